@@ -1,0 +1,54 @@
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
+const appOnly = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*', '@/*'];
+
+/** Imports run one way: apps → viewer → djvu and pages. Each package may use only those listed. */
+const boundary = (name, allowed, bannedGlobals) => ({
+  files: [`packages/${name}/src/**`],
+  ignores: tests,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group: [...appOnly, '@reader/*', ...allowed.map((other) => `!@reader/${other}`)] }] },
+    ],
+    'no-restricted-globals': ['error', 'process', 'Buffer', ...bannedGlobals],
+  },
+});
+const dom = ['window', 'document', 'self', 'navigator', 'OffscreenCanvas', 'ImageData', 'Worker', 'postMessage'];
+
+export default defineConfig(
+  { ignores: ['**/dist', '**/generated', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios', 'test-results'] },
+  tseslint.configs.strict,
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  // Pixel loops index typed arrays within known bounds.
+  { files: [...tests, 'packages/**', 'tools/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  {
+    files: ['apps/mobile/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // Metro finds assets, and loads its own configuration, through require().
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  boundary('pages', [], dom),
+  boundary('djvu', [], dom),
+  boundary('storage', [], dom),
+  boundary('core', ['pages'], dom),
+  boundary('viewer', ['djvu', 'pages'], ['fetch', 'XMLHttpRequest', 'WebSocket']),
+);

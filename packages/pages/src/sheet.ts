@@ -1,0 +1,25 @@
+import type { Point, Rect, Size } from './geometry.ts';
+
+/** A page as the file stores it, after its stored rotation, measured in points (1/72 inch). */
+export interface Sheet extends Size {
+  /** The printed page number, where the file gives one. */
+  label?: string;
+}
+
+/** A sheet (from 0) and a point on it, in fractions of the uncropped sheet from its top left. */
+export interface Place extends Point {
+  sheet: number;
+}
+
+export interface Word {
+  text: string;
+  /** In fractions of the sheet. */
+  rect: Rect;
+  /** True for the last word of a printed line. */
+  endsLine: boolean;
+}
+
+/** RGBA, row by row from the top. */
+export interface Picture extends Size {
+  data: Uint8ClampedArray;
+}

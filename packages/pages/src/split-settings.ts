@@ -1,0 +1,26 @@
+/** Where the cut crosses the sheet's top and bottom edges, in fractions of its width. */
+export interface Cut {
+  top: number;
+  bottom: number;
+}
+
+/** What was found on a spread. Tilts are the clockwise slope of each half's lines, in degrees. */
+export interface SheetSplit {
+  cut: Cut;
+  tilt: { left: number; right: number };
+}
+
+/** The reader's ruling on one sheet. A split with no cut is made at the gutter that is found. */
+export type SheetOverride = { kind: 'whole' } | { kind: 'split'; cut: Cut | null };
+
+export type Direction = 'ltr' | 'rtl';
+
+export interface SplitSettings {
+  enabled: boolean;
+  direction: Direction;
+  straighten: boolean;
+  /** The reader's cut for every split sheet that has none of its own. */
+  cutForAll: Cut | null;
+  /** By sheet. */
+  overrides: Record<string, SheetOverride>;
+}

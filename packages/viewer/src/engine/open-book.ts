@@ -1,0 +1,53 @@
+import type { PageFrame, Rect, Sheet, SheetSplit, Size, Word } from '@reader/pages';
+import type { BookFile, LinkTarget, PageColours } from '../protocol/index.ts';
+
+/** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
+export type ReadRange = (path: string, offset: number, length: number) => Promise<Uint8Array>;
+
+/** The `path` under which the host serves the viewer's pack. */
+export const PACK_PATH = ':pack';
+
+export interface Link {
+  /** In fractions of the sheet. */
+  rect: Rect;
+  target: LinkTarget;
+}
+
+export interface PaintRequest {
+  frame: PageFrame;
+  /** The whole page at this zoom, in device pixels. */
+  size: Size;
+  /** The part of `size` to paint, in whole pixels. */
+  tile: Rect;
+  /** Null leaves the file's own colours. */
+  colours: PageColours | null;
+}
+
+/** What the pixels say about a page, in fractions of the frame that was asked about. */
+export interface PrintLayout {
+  /** Null on a blank page. */
+  box: Rect | null;
+  columns: Rect[];
+}
+
+/** A book of either format. Every call fails with a `ViewerFailure`; a bad sheet fails alone. */
+export interface OpenBook {
+  readonly sheets: readonly Sheet[];
+  /** The caller owns the bitmap, and closes it. */
+  paint(request: PaintRequest, signal: AbortSignal): Promise<ImageBitmap>;
+  /** The same sheet always gives the same answer. */
+  findSplit(sheet: number, signal: AbortSignal): Promise<SheetSplit>;
+  findPrint(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout>;
+  /** The file's words in its own order, or the recognised ones. */
+  words(sheet: number, signal: AbortSignal): Promise<Word[]>;
+  links(sheet: number, signal: AbortSignal): Promise<Link[]>;
+  /** The book closes when its last user has released it. */
+  release(): void;
+}
+
+export interface Engine {
+  /** How many paints are worth having in flight at once. */
+  readonly parallelism: number;
+  /** Opening a file that is open already shares it. `knownSheets` saves reading every sheet's size again. */
+  open(file: BookFile, knownSheets: readonly Sheet[] | null, signal: AbortSignal): Promise<OpenBook>;
+}

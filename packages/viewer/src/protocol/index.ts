@@ -1,0 +1,11 @@
+import { jobCalls, jobEvents } from './jobs.ts';
+import { surfaceCalls, surfaceEvents } from './surface.ts';
+
+export * from './call.ts';
+export * from './failure.ts';
+export * from './jobs.ts';
+export * from './surface.ts';
+export type { BookFile, FailureCode, FileMetadata, LinkTarget, OutlineEntry } from './shapes.ts';
+
+export const viewerCalls = { ...jobCalls, ...surfaceCalls };
+export const viewerEvents = { ...jobEvents, ...surfaceEvents };

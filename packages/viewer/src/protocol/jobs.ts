@@ -1,0 +1,34 @@
+import type { SearchQuery, Word } from '@reader/pages';
+import { z } from 'zod';
+import { call } from './call.ts';
+import { type BookFile, fileMetadata, hit, image, index, outlineEntry, sheet, word } from './shapes.ts';
+
+/** Work on a file that needs nothing on screen. A job shares the open book when it names the same file. */
+export const jobCalls = {
+  /** All that Import needs. The cover is the first sheet, uncropped. */
+  probe: call<{ file: BookFile; coverWidth: number }>()(
+    z.object({
+      sheets: z.array(sheet),
+      outline: z.array(outlineEntry),
+      metadata: fileMetadata,
+      hasTextLayer: z.boolean(),
+      cover: image.nullable(),
+    }),
+  ),
+  hash: call<{ file: Pick<BookFile, 'path' | 'size'> }>()(z.object({ sha256: z.string() })),
+  sheetImage: call<{ file: BookFile; sheet: number; width: number }>()(image),
+  /** Recognised words count as the sheet's own. */
+  words: call<{ file: BookFile; sheet: number }>()(z.array(word)),
+  sheetsWithoutText: call<{ file: BookFile }>()(z.array(index)),
+  /** Gives the open book the recognised words of some sheets, replacing any given before. */
+  supplyWords: call<{ file: BookFile; sheets: { sheet: number; words: Word[] }[] }>()(z.null()),
+  /** Hits arrive in `searchProgress` events, in sheet order. */
+  search: call<{ file: BookFile; query: SearchQuery; searchId: number }>()(
+    z.object({ stoppedAtLimit: z.boolean(), sheetsWithText: index }),
+  ),
+  proposeContents: call<{ file: BookFile }>()(z.array(outlineEntry)),
+};
+
+export const jobEvents = {
+  searchProgress: z.object({ searchId: index, hits: z.array(hit), sheetsSearched: index }),
+};

@@ -1,0 +1,81 @@
+import type { Place } from '@reader/pages';
+import { z } from 'zod';
+
+export const index = z.int().nonnegative();
+export const point = z.object({ x: z.number(), y: z.number() });
+export const place = point.extend({ sheet: index });
+export const rect = point.extend({ w: z.number(), h: z.number() });
+export const sheet = z.object({ width: z.number(), height: z.number(), label: z.string().optional() });
+export const word = z.object({ text: z.string(), rect, endsLine: z.boolean() });
+export const hit = z.object({
+  sheet: index,
+  rects: z.array(rect),
+  before: z.string(),
+  match: z.string(),
+  after: z.string(),
+});
+export const sheetSplit = z.object({
+  cut: z.object({ top: z.number(), bottom: z.number() }),
+  tilt: z.object({ left: z.number(), right: z.number() }),
+});
+
+const matrix = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]).readonly();
+export const frame = z.object({
+  sheet: index,
+  size: z.object({ width: z.number(), height: z.number() }),
+  toSheet: matrix,
+  toPage: matrix,
+  outline: z.array(point).readonly(),
+});
+
+/** An encoded image, as base64. */
+export const image = z.object({
+  base64: z.string(),
+  type: z.enum(['image/jpeg', 'image/png']),
+  width: index,
+  height: index,
+});
+
+/** Entries are in reading order; `depth` is 0 at the top level. */
+export const outlineEntry = z.object({ title: z.string(), depth: index, place: place.nullable() });
+export type OutlineEntry = z.infer<typeof outlineEntry>;
+
+/** As the file gives it, junk included. Sources are listed best first (XMP before Info). */
+export const fileMetadata = z.object({
+  titles: z.array(z.string()),
+  authors: z.array(z.string()),
+  subjects: z.array(z.string()),
+  sequence: z.string().nullable(),
+  publisher: z.string().nullable(),
+  year: z.int().nullable(),
+  isbn: z.string().nullable(),
+  language: z.string().nullable(),
+});
+export type FileMetadata = z.infer<typeof fileMetadata>;
+
+/** A file that the host can read by ranges. `path` is relative to the app's own storage. */
+export interface BookFile {
+  path: string;
+  size: number;
+  format: 'pdf' | 'djvu';
+  password?: string;
+}
+
+export type LinkTarget = { place: Place } | { url: string };
+
+export const failureCode = z.enum([
+  'password-needed',
+  'password-wrong',
+  'incomplete',
+  'damaged',
+  'pages-in-other-files',
+  'secure-djvu',
+  'over-limit',
+  'unreadable',
+  'invalid-pattern',
+  'search-too-slow',
+  'cancelled',
+  'viewer-stopped',
+  'internal',
+]);
+export type FailureCode = z.infer<typeof failureCode>;

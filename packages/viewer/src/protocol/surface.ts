@@ -1,0 +1,81 @@
+import type { CropSettings, Insets, Place, Rect, Sheet, SheetSplit, SplitSettings } from '@reader/pages';
+import { z } from 'zod';
+import { call } from './call.ts';
+import { type BookFile, failureCode, frame, image, index, place, rect, sheet, sheetSplit } from './shapes.ts';
+
+export interface PageColours {
+  paper: string;
+  ink: string;
+}
+
+export interface View {
+  colours: PageColours;
+  turnMode: 'scroll' | 'curl' | 'slide';
+  split: SplitSettings;
+  crop: CropSettings;
+  reducedMotion: boolean;
+  /** The notch and the home bar, in CSS pixels. */
+  safeArea: Insets;
+}
+
+/** The surface's few sentences, from the app's string catalogue. */
+export interface SurfaceText {
+  pageMissing: string;
+  pageDamaged: string;
+}
+
+/** Something saved that is painted on a sheet. Rectangles and paths are in fractions of the sheet. */
+export type Mark = { id: string; sheet: number; colour: string } & (
+  | { kind: 'highlight'; rects: Rect[] }
+  | { kind: 'note' | 'sticker'; rects: Rect[]; label: string }
+  | { kind: 'ink'; strokes: { points: [number, number, number][]; width: number; tool: 'pen' | 'highlighter' }[] }
+);
+
+export interface SheetRects {
+  sheet: number;
+  rects: Rect[];
+}
+
+/** Pages are numbered from 0. */
+export const surfaceCalls = {
+  /** Answers once the book is open and laid out at `place`. `known` is what earlier openings found. */
+  show: call<{
+    file: BookFile;
+    place: Place;
+    zoom: number;
+    view: View;
+    text: SurfaceText;
+    known: { sheets: Sheet[] | null; splits: Record<string, SheetSplit> };
+  }>()(z.object({ sheets: z.array(sheet) })),
+  hide: call<null>()(z.null()),
+  /** Keeps the reader on the same spot. */
+  setView: call<View>()(z.null()),
+  goTo: call<{ place: Place } | { page: number }>()(z.null()),
+  /** Forward or back in reading order. */
+  turn: call<{ by: 1 | -1 }>()(z.null()),
+  /** Replaces the marks of the sheets named. */
+  setMarks: call<{ sheets: number[]; marks: Mark[] }>()(z.null()),
+  /** Paints a search hit or a spoken sentence, and brings it into view. Null clears it. */
+  spotlight: call<SheetRects | null>()(z.null()),
+  clearSelection: call<null>()(z.null()),
+  /** A page as shown. `plain` is black on white, for recognition; `uncropped` is for setting the crop. */
+  pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
+  /** The gutter that is found on a sheet, whether or not it is split. */
+  findSplit: call<{ sheet: number }>()(sheetSplit),
+  /** Where the visible pages lie in the viewer, in CSS pixels: for drawing over them. */
+  pagesOnScreen: call<null>()(z.array(z.object({ page: index, box: rect, frame }))),
+};
+
+export const surfaceEvents = {
+  /** The reader's place changed. `cause` tells the reader's own movement from a jump or a new layout. */
+  moved: z.object({ place, page: index, pageCount: index, cause: z.enum(['reader', 'jump', 'layout']) }),
+  zoomed: z.object({ zoom: z.number() }),
+  centreTapped: z.null(),
+  splitFound: z.object({ sheet: index, split: sheetSplit }),
+  /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */
+  selected: z.object({ text: z.string(), place, rects: z.array(rect) }).nullable(),
+  /** The surface follows no link by itself. */
+  linkTapped: z.union([z.object({ place }), z.object({ url: z.string() })]),
+  markTapped: z.object({ id: z.string() }),
+  pageFailed: z.object({ page: index, code: failureCode }),
+};

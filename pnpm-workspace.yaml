@@ -1,0 +1,21 @@
+packages:
+  - apps/*
+  - packages/*
+  - tools
+  - e2e
+
+# Gradle's autolinking does not follow symlinks.
+nodeLinker: hoisted
+
+allowBuilds:
+  esbuild: true
+  node: true
+
+catalog:
+  zod: ^4.7.3
+
+overrides:
+  '@react-native/metro-config': 0.86.3
+
+minimumReleaseAgeExclude:
+  - zod@4.7.3

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('apps/mobile/src/', import.meta.url)) } },
+  test: {
+    include: ['{apps,packages,tools}/**/*.test.ts'],
+    setupFiles: ['tools/seed-properties.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
