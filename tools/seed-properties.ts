@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // A fixed seed makes a failure repeat on every machine. Set SEED to explore others.
 fc.configureGlobal({ seed: Number(process.env['SEED'] ?? 1) });
