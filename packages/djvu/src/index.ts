@@ -1,1 +1,2 @@
-export {};
+export { DjvuError, type DjvuErrorCode } from './errors.ts';
+export type * from './types.ts';

@@ -1,0 +1,97 @@
+/** A file read by ranges. A read never passes `size`. */
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+}
+
+/** In the scan's own pixels, after its stored rotation. */
+export interface SheetSize extends Size {
+  dpi: number;
+}
+
+/** RGBA, row by row from the top. */
+export interface Picture extends Size {
+  data: Uint8ClampedArray<ArrayBuffer>;
+}
+
+/** Rectangles on a sheet are in fractions of it, after its stored rotation, from the top left. */
+export interface Word {
+  text: string;
+  rect: Rect;
+  endsLine: boolean;
+}
+
+export type Target = { sheet: number } | { url: string };
+
+export interface Link {
+  rect: Rect;
+  target: Target;
+}
+
+export interface Bookmark {
+  title: string;
+  /** Null when it names nothing in this book. */
+  target: Target | null;
+  children: Bookmark[];
+}
+
+export interface Metadata {
+  /** BibTeX and PDF keys (`title`, `author`, `year`…), all in lower case. */
+  fields: Map<string, string>;
+  xmp: string | null;
+}
+
+export interface SheetText {
+  sheet: number;
+  /** The text layer as stored, with its own spaces and line breaks. Empty when it is absent or damaged. */
+  text: string;
+}
+
+export interface DrawRequest {
+  /** The whole sheet at the wanted scale, in whole pixels. The two axes scale independently. */
+  size: Size;
+  /** The part of `size` to draw, in whole pixels and inside it. All of it when absent. */
+  region?: Rect;
+  /** `background` leaves out the print; `mask` is the print alone, black on white. */
+  layers?: 'all' | 'background' | 'mask';
+}
+
+/** Plain garbage-collected data, with nothing to release. */
+export interface DecodedSheet extends SheetSize {
+  /** `bitonal` is black on white, `compound` has print over a background or in colour, `photo` has no mask. */
+  readonly kind: 'bitonal' | 'compound' | 'photo';
+  /** The memory held now. Drawing may add to it, since each level of detail is worked out when first needed. */
+  readonly bytes: number;
+  /** Writes to the start of `into` when given, which saves allocating a buffer for every picture. */
+  draw(request: DrawRequest, into?: Uint8ClampedArray<ArrayBuffer>): Picture;
+}
+
+/** Sheets count from 0. Calls fail with a `DjvuError`, the source's own error or the signal's reason. */
+export interface DjvuDocument {
+  readonly sheetCount: number;
+  /** The printed page numbers, where the file gives them. */
+  readonly labels: readonly (string | undefined)[];
+  /** Reads the head of every sheet, so it is worth keeping between openings. Null for a lost or damaged sheet. */
+  sheetSizes(signal?: AbortSignal): Promise<(SheetSize | null)[]>;
+  /** Like `metadata`, `links` and `words`, it is empty when the data is damaged. */
+  outline(): Promise<Bookmark[]>;
+  metadata(): Promise<Metadata>;
+  links(sheet: number): Promise<Link[]>;
+  /** In the file's order. */
+  words(sheet: number): Promise<Word[]>;
+  /** The text of the given sheets in that order, without boxes, read in large batches. */
+  texts(sheets: readonly number[], signal?: AbortSignal): AsyncGenerator<SheetText>;
+  decode(sheet: number, signal?: AbortSignal): Promise<DecodedSheet>;
+}
