@@ -10,6 +10,7 @@ nodeLinker: hoisted
 allowBuilds:
   esbuild: true
   node: true
+  tesseract.js: false
 
 catalog:
   zod: ^4.7.3
