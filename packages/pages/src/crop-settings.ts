@@ -1,4 +1,5 @@
 import type { Insets } from './geometry.ts';
+import type { Side } from './pagination.ts';
 
 export const MAX_CROP_INSET = 0.4;
 
@@ -9,4 +10,12 @@ export interface CropSettings {
   insets: Insets;
   oddInsets: Insets | null;
   evenInsets: Insets | null;
+}
+
+/** `page` counts from 0, so the first page is odd. Halves go by side, since a lone cover would flip their parity. */
+export const isOddPage = (page: number, side: Side): boolean => (side === 'whole' ? page % 2 === 0 : side === 'right');
+
+export function manualInsets(settings: CropSettings, page: number, side: Side): Insets {
+  if (settings.scope === 'all') return settings.insets;
+  return (isOddPage(page, side) ? settings.oddInsets : settings.evenInsets) ?? settings.insets;
 }

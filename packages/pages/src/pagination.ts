@@ -1,9 +1,8 @@
-import { clamp, type Size } from './geometry.ts';
+import { clamp, type Point, type Size } from './geometry.ts';
 import type { Place } from './sheet.ts';
-import type { Cut, SplitSettings } from './split-settings.ts';
+import { CENTRE_SPLIT, type Cut, type SplitSettings } from './split-settings.ts';
 
 const SPREAD_RATIO = 1.2;
-const CENTRE_CUT: Cut = { top: 0.5, bottom: 0.5 };
 
 export type Side = 'whole' | 'left' | 'right';
 
@@ -37,6 +36,8 @@ export function chosenCut(sheet: number, settings: SplitSettings): Cut | null {
 
 export const cutAt = (cut: Cut, y: number): number => cut.top + (cut.bottom - cut.top) * y;
 
+export const sideOf = ({ x, y }: Point, cut: Cut): 'left' | 'right' => (x < cutAt(cut, y) ? 'left' : 'right');
+
 /** Needs only sheet sizes, so the page count is known before anything is decoded. */
 export function paginate(sheets: readonly Size[], settings: SplitSettings): Pagination {
   const halves: Side[] = settings.direction === 'rtl' ? ['right', 'left'] : ['left', 'right'];
@@ -52,9 +53,9 @@ export function paginate(sheets: readonly Size[], settings: SplitSettings): Pagi
     return (pages[first]?.side ?? 'whole') === 'whole' ? [first] : [first, first + 1];
   }
 
-  function pageOf(place: Place, found = CENTRE_CUT): number {
+  function pageOf(place: Place, found = CENTRE_SPLIT.cut): number {
     const [first = 0, second] = pagesOf(place.sheet);
-    const side = place.x < cutAt(chosenCut(place.sheet, settings) ?? found, place.y) ? 'left' : 'right';
+    const side = sideOf(place, chosenCut(place.sheet, settings) ?? found);
     return second === undefined || side === halves[0] ? first : second;
   }
 

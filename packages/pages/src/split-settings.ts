@@ -10,6 +10,8 @@ export interface SheetSplit {
   tilt: { left: number; right: number };
 }
 
+export const CENTRE_SPLIT: SheetSplit = { cut: { top: 0.5, bottom: 0.5 }, tilt: { left: 0, right: 0 } };
+
 /** The reader's ruling on one sheet. A split with no cut is made at the gutter that is found. */
 export type SheetOverride = { kind: 'whole' } | { kind: 'split'; cut: Cut | null };
 

@@ -16,3 +16,12 @@ export interface Hit {
   match: string;
   after: string;
 }
+
+/** A stretch of joined text, from `start` up to but not including `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** Finds up to `limit` matches in a sheet's joined text, in order and not overlapping. */
+export type Matcher = (text: string, limit?: number) => Span[];
