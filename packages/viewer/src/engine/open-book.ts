@@ -4,8 +4,7 @@ import type { BookFile, LinkTarget, PageColours } from '../protocol/index.ts';
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
 export type ReadRange = (path: string, offset: number, length: number) => Promise<Uint8Array>;
 
-/** The `path` under which the host serves the viewer's pack. */
-export const PACK_PATH = ':pack';
+export { PACK_PATH } from '../protocol/envelope.ts';
 
 export interface Link {
   /** In fractions of the sheet. */

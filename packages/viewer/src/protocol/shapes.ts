@@ -76,6 +76,7 @@ export const failureCode = z.enum([
   'search-too-slow',
   'cancelled',
   'viewer-stopped',
+  'viewer-too-old',
   'internal',
 ]);
 export type FailureCode = z.infer<typeof failureCode>;

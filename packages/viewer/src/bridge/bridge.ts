@@ -1,0 +1,67 @@
+import type { ReadRange } from '../engine/open-book.ts';
+import {
+  type Emit,
+  type Encoding,
+  type FromViewer,
+  type Handlers,
+  type ToViewer,
+  type viewerCalls,
+  type viewerEvents,
+  ViewerFailure,
+} from '../protocol/index.ts';
+import { createReads } from './reads.ts';
+
+export interface Transport {
+  encoding: Encoding;
+  post(text: string): void;
+  listen(listener: (message: string | ToViewer) => void): void;
+}
+
+/** The viewer's end of the bridge. */
+export interface Bridge {
+  read: ReadRange;
+  emit: Emit<typeof viewerEvents>;
+  /** Starts answering calls, and tells the app so. */
+  serve(handlers: Partial<Handlers<typeof viewerCalls>>): void;
+}
+
+type Handler = (params: unknown, signal: AbortSignal) => unknown;
+
+export function createBridge(transport: Transport): Bridge {
+  const post = (message: FromViewer): void => transport.post(JSON.stringify(message));
+  const reads = createReads(post);
+  const running = new Map<number, AbortController>();
+
+  async function run(id: number, handler: Handler, params: unknown): Promise<void> {
+    const controller = new AbortController();
+    running.set(id, controller);
+    try {
+      const result = await handler(params, controller.signal);
+      if (!controller.signal.aborted) post({ kind: 'result', id, result });
+    } catch (error) {
+      const code = error instanceof ViewerFailure ? error.code : 'internal';
+      post({ kind: 'failure', id, code, message: error instanceof Error ? error.message : String(error) });
+    } finally {
+      running.delete(id);
+    }
+  }
+
+  function serve(handlers: object): void {
+    transport.listen((received) => {
+      const message = typeof received === 'string' ? (JSON.parse(received) as ToViewer) : received;
+      switch (message.kind) {
+        case 'call':
+          return void run(message.id, (handlers as Record<string, Handler>)[message.name]!, message.params);
+        case 'abort':
+          return running.get(message.id)?.abort(new ViewerFailure('cancelled'));
+        case 'bytes':
+          return reads.answer(message.id, message.answers);
+        case 'ping':
+          return post({ kind: 'pong' });
+      }
+    });
+    post({ kind: 'ready', encoding: transport.encoding });
+  }
+
+  return { read: reads.read, emit: (name, payload) => post({ kind: 'event', name, payload }), serve };
+}

@@ -1,0 +1,2 @@
+export { createViewerClient } from './client.ts';
+export type * from './types.ts';

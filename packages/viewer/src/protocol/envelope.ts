@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { failureCode, index } from './shapes.ts';
+
+/** The `path` under which the host serves the viewer's pack. */
+export const PACK_PATH = ':pack';
+
+/** One `read` message stays within these, so that the app's thread is never held for long. */
+export const MAX_BATCH_RANGES = 64;
+export const MAX_BATCH_BYTES = 1024 * 1024;
+export const MAX_BATCHES_IN_FLIGHT = 4;
+/** Room for the largest answer: a whole page as a base64 image. */
+export const MAX_MESSAGE_LENGTH = 48 * 1024 * 1024;
+
+const range = z.object({ path: z.string(), offset: index, length: index });
+export type ByteRange = z.infer<typeof range>;
+
+/** A phone's bridge carries only text; an iframe takes the bytes themselves. */
+const encoding = z.enum(['base64', 'binary']);
+export type Encoding = z.infer<typeof encoding>;
+export type EncodedBytes = string | Uint8Array;
+
+const batch = z
+  .array(range)
+  .max(MAX_BATCH_RANGES)
+  .refine((ranges) => ranges.reduce((sum, { length }) => sum + length, 0) <= MAX_BATCH_BYTES);
+
+/** Always sent as JSON text. The viewer parses books, so the app trusts nothing in it. */
+export const fromViewer = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('ready'), encoding }),
+  z.object({ kind: z.literal('too-old') }),
+  z.object({ kind: z.literal('pong') }),
+  z.object({ kind: z.literal('result'), id: index, result: z.unknown() }),
+  z.object({ kind: z.literal('failure'), id: index, code: failureCode, message: z.string() }),
+  z.object({ kind: z.literal('event'), name: z.string(), payload: z.unknown() }),
+  z.object({ kind: z.literal('read'), id: index, ranges: batch }),
+]);
+export type FromViewer = z.infer<typeof fromViewer>;
+
+export type ReadAnswer = { bytes: EncodedBytes } | { error: string };
+
+/** Sent as JSON text where the encoding is base64, and as it is otherwise. */
+export type ToViewer =
+  | { kind: 'call'; id: number; name: string; params: unknown }
+  | { kind: 'abort'; id: number }
+  | { kind: 'ping' }
+  | { kind: 'bytes'; id: number; answers: ReadAnswer[] };
