@@ -20,6 +20,11 @@ export interface View {
 
 /** The surface's few sentences, from the app's string catalogue. */
 export interface SurfaceText {
+  /** A page's accessible name. `{page}` and `{count}` are filled in. */
+  pageName: string;
+  /** The names of the buttons that only screen readers meet. */
+  nextPage: string;
+  previousPage: string;
   pageMissing: string;
   pageDamaged: string;
 }
