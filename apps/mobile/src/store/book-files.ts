@@ -1,0 +1,22 @@
+import type { Book } from '@reader/core';
+import { files } from '@/platform/files';
+import { BOOKS_FOLDER, bookPath } from '@/platform/paths';
+import { bookFileAdded, bookFileRemoved } from './device';
+import { store } from './store';
+
+type BookName = Pick<Book, 'id' | 'format'>;
+
+export const listBookFiles = async (): Promise<string[]> =>
+  (await files.list(BOOKS_FOLDER)).map((name) => name.slice(0, name.lastIndexOf('.')));
+
+/** Makes a complete temporary file the book's own. */
+export async function attachBookFile(book: BookName, temporaryPath: string): Promise<void> {
+  await files.move(temporaryPath, bookPath(book));
+  store.dispatch(bookFileAdded(book.id));
+}
+
+/** The book stays listed, as "Not downloaded". */
+export async function removeBookFile(book: BookName): Promise<void> {
+  await files.remove(bookPath(book));
+  store.dispatch(bookFileRemoved(book.id));
+}
