@@ -1,6 +1,9 @@
 import type { Book } from '@reader/core';
+import type { BookFile } from '@reader/viewer/protocol';
 import { files } from '@/platform/files';
 import { BOOKS_FOLDER, bookPath } from '@/platform/paths';
+import { bookPasswordKey } from '@/platform/secret-store';
+import { secrets } from '@/platform/secrets';
 import { bookFileAdded, bookFileRemoved } from './device';
 import { store } from './store';
 
@@ -20,3 +23,12 @@ export async function removeBookFile(book: BookName): Promise<void> {
   await files.remove(bookPath(book));
   store.dispatch(bookFileRemoved(book.id));
 }
+
+/** The book as the viewer takes it, with its password where one is kept. */
+export async function bookFileOf(book: BookName & Pick<Book, 'sizeBytes'>): Promise<BookFile> {
+  const password = book.format === 'pdf' ? await secrets.get(bookPasswordKey(book.id)) : null;
+  return { path: bookPath(book), size: book.sizeBytes, format: book.format, password: password ?? undefined };
+}
+
+export const keepBookPassword = (bookId: string, password: string): Promise<void> =>
+  secrets.set(bookPasswordKey(bookId), password);

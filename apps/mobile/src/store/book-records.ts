@@ -39,7 +39,8 @@ export function loadBookRecords<Type extends BookRecordType>(
     );
     const found = new Map(rows.map(({ id, json }) => [id, JSON.parse(json) as RecordOf<Type>]));
     for (const { type: other, record } of bookRecordQueue.pending.values()) {
-      const wanted = other === type && (bookId ?? record.bookId) === record.bookId && (wantedIds?.has(record.id) ?? true);
+      const wanted =
+        other === type && (bookId ?? record.bookId) === record.bookId && (wantedIds?.has(record.id) ?? true);
       if (wanted) found.set(record.id, record as RecordOf<Type>);
     }
     return [...found.values()].filter((record) => withTombstones || !record.deleted);

@@ -1,5 +1,5 @@
 export { type BookCache, bookCache, loadSheets, saveSheets } from './book-cache';
-export { attachBookFile, removeBookFile } from './book-files';
+export { attachBookFile, bookFileOf, keepBookPassword, removeBookFile } from './book-files';
 export { loadBookRecords } from './book-records';
 export { inTransaction, putRows, withDatabase } from './database';
 export { useBook, useBookRecords, useIsOnDevice, useMetadata } from './hooks';
