@@ -1,0 +1,25 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
+import { useAppFonts } from '@/ui/theme/use-app-fonts';
+
+export function RootLayout(): ReactElement | null {
+  const scheme = useScheme();
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palettes[scheme].background } };
+  }, [scheme]);
+  if (!useAppFonts()) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false }} />
+        <DialogHost />
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/ui';
+import * as strings from '@/ui/strings';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title={strings.common.tabs.settings} scroll>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import * as strings from './strings';
+import { Text } from './text';
+import { CONTENT_WIDTH, GUTTER, themedStyles } from './theme';
+
+interface Props {
+  title: string;
+  /** Given for a pushed screen, and absent for a tab. Usually `goBack`. */
+  onBack?(): void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Pads and scrolls the children. Leave it off when they hold a list of their own. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, onBack, leading, actions, scroll, children }: Props): ReactElement {
+  const styles = useStyles();
+  const start = onBack ? <IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} /> : leading;
+  return (
+    <SafeAreaView edges={onBack ? undefined : ['top', 'left', 'right']} style={styles.screen}>
+      <View style={styles.bar}>
+        {start}
+        <Text
+          role="heading"
+          variant={onBack ? 'header' : 'heading'}
+          numberOfLines={1}
+          style={[styles.title, !start && styles.indented]}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
+  bar: { minHeight: 56, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  indented: { paddingLeft: GUTTER - 6 },
+  body: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: GUTTER,
+    paddingTop: 8,
+    paddingBottom: 40,
+    gap: 20,
+  },
+}));

@@ -1,0 +1,20 @@
+export const common = {
+  appName: 'DjVu PDF Reader',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  offline: 'Offline',
+  retry: 'Retry',
+  save: 'Save',
+  tabs: {
+    library: 'Library',
+    annotations: 'Annotations',
+    add: 'Add books',
+    discover: 'Discover',
+    settings: 'Settings',
+  },
+  notFound: { title: 'Nothing here', text: 'That address leads to no screen.', action: 'Go to the library' },
+  crashed: { title: 'Something went wrong', text: 'Your books and notes are safe.' },
+} as const;

@@ -1,0 +1,2 @@
+// The string catalogue: `import * as strings from '@/ui/strings'`.
+export { common } from './common';

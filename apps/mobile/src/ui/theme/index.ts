@@ -1,0 +1,4 @@
+export * from './colours';
+export * from './tokens';
+export * from './type';
+export * from './use-colours';
