@@ -1,3 +1,5 @@
 export * from './records/index.ts';
 export * from './errors.ts';
 export * from './library/index.ts';
+export * from './api/index.ts';
+export * from './sync/index.ts';

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { id, stamped, time } from '../records/fields.ts';
+import { recordSchemas, type Typed } from '../records/index.ts';
+
+/** The text of a note or summary that lost to another device's version. The server makes these. */
+export const recoveredTextSchema = stamped.extend({
+  id: z.string().min(1).max(200),
+  bookId: id,
+  from: z.enum(['annotation', 'summary']),
+  text: z.string(),
+  writtenAt: time,
+});
+export type RecoveredText = z.infer<typeof recoveredTextSchema>;
+
+/** Whatever travels by sync. */
+export type Synced = Typed | { type: 'recoveredText'; record: RecoveredText };
+export type SyncedType = Synced['type'];
+
+const variant = (type: string, record: z.ZodType) => z.object({ type: z.literal(type), record });
+
+export const syncedSchema = z.discriminatedUnion('type', [
+  variant('recoveredText', recoveredTextSchema),
+  ...Object.entries(recordSchemas).map(([type, record]) => variant(type, record)),
+]) as z.ZodType as z.ZodType<Synced, Synced>;
+
+export interface RecordRef {
+  type: SyncedType;
+  id: string;
+}
+
+export const refOf = ({ type, record }: Synced): RecordRef => ({ type, id: record.id });
+
+/** JSON, so that any id makes a key that a database accepts. */
+export const recordKey = (ref: RecordRef): string => JSON.stringify([ref.type, ref.id]);
+
+export const keyOfItem = (item: Synced): string => recordKey(refOf(item));

@@ -1,0 +1,3 @@
+export * from './items.ts';
+export * from './memory-backend.ts';
+export * from './memory-store.ts';
