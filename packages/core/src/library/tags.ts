@@ -1,0 +1,42 @@
+import { newStamp, revised, type Typed } from '../records/index.ts';
+import { type Catalogue, live, liveRecords } from './catalogue.ts';
+import { distinctNames, nameKey } from './names.ts';
+
+export const MAX_TAG_LENGTH = 80;
+
+/** Two devices can each make a tag of the same name, so a tag is known by its name rather than its id. */
+export function tagNamesByBook(catalogue: Catalogue): Map<string, string[]> {
+  const byBook = new Map<string, string[]>();
+  for (const { bookId, tagId } of liveRecords(catalogue.bookTag)) {
+    const name = live(catalogue.tag[tagId])?.name;
+    if (name === undefined) continue;
+    const names = byBook.get(bookId);
+    if (!names) byBook.set(bookId, [name]);
+    else if (!names.some((other) => nameKey(other) === nameKey(name))) names.push(name);
+  }
+  return byBook;
+}
+
+/** The records that give a book exactly these tags. A name that exists in any letter case is reused. */
+export function tagBook(catalogue: Catalogue, bookId: string, names: readonly string[], newId: () => string): Typed[] {
+  const missing = new Map(distinctNames(names).map((name) => [nameKey(name), name]));
+  const wanted = new Set(missing.keys());
+  const records: Typed[] = [];
+
+  for (const link of liveRecords(catalogue.bookTag).filter((other) => other.bookId === bookId)) {
+    const key = nameKey(live(catalogue.tag[link.tagId])?.name ?? '');
+    if (wanted.has(key)) missing.delete(key);
+    else records.push({ type: 'bookTag', record: revised(link, { deleted: true }) });
+  }
+
+  const known = new Map(liveRecords(catalogue.tag).map((tag) => [nameKey(tag.name), tag]));
+  for (const [key, name] of missing) {
+    const tag = known.get(key) ?? { ...newStamp(newId()), name };
+    if (!known.has(key)) records.push({ type: 'tag', record: tag });
+    const id = `${bookId}:${tag.id}`;
+    const earlier = catalogue.bookTag[id];
+    const link = earlier ? revised(earlier, { deleted: false }) : { ...newStamp(id), bookId, tagId: tag.id };
+    records.push({ type: 'bookTag', record: link });
+  }
+  return records;
+}
