@@ -8,6 +8,7 @@ packages:
 nodeLinker: hoisted
 
 allowBuilds:
+  core-js: false
   esbuild: true
   node: true
   tesseract.js: false
@@ -20,3 +21,6 @@ overrides:
 
 minimumReleaseAgeExclude:
   - zod@4.7.3
+
+patchedDependencies:
+  pdfjs-dist: patches/pdfjs-dist.patch
