@@ -76,3 +76,10 @@ export function invert([a, b, c, d, e, f]: Matrix): Matrix {
 
 /** From fractions of `rect` to the space that it lies in. */
 export const outOf = ({ x, y, w, h }: Rect): Matrix => [w, 0, 0, h, x, y];
+
+/** `size` scaled to about `area` whole pixels. */
+export function withArea({ width, height }: Size, area: number): Size {
+  const scale = Math.sqrt(area / (width * height));
+  const side = (length: number): number => clamp(Math.round(length * scale), 1, area);
+  return { width: side(width), height: side(height) };
+}
