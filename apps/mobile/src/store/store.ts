@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { messageOf } from '@reader/core';
 import { configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { shelfSlice } from '@/features/library/shelf-slice';
 import { deviceSlice, type Medium, writeFinished } from './device';
 import { createPersistence } from './persistence';
 import { createRows } from './rows';
@@ -22,6 +23,7 @@ export const store = configureStore({
   reducer: {
     catalogue: persistence.catalogue,
     device: deviceSlice.reducer,
+    shelf: persistence.settings(shelfSlice),
   },
   // These development checks walk the whole catalogue on every action.
   middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),

@@ -1,7 +1,8 @@
 import { MAX_CROP_INSET } from '@reader/pages';
 import { z } from 'zod';
 
-export const id = z.string().min(1).max(100);
+/** Ids name files, so one that arrives by sync must not hold a dot or a slash. */
+export const id = z.string().regex(/^[\w:-]{1,100}$/);
 /** Always UTC with milliseconds, so that two times compare as strings. */
 export const time = z.iso.datetime({ precision: 3 });
 export const colour = z.string().regex(/^#[0-9a-f]{6}$/i);

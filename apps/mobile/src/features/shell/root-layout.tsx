@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StoreGate } from '@/features/library/store-gate';
 import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
 import { useAppFonts } from '@/ui/theme/use-app-fonts';
 
@@ -16,7 +17,9 @@ export function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <StoreGate>
+          <Stack screenOptions={{ headerShown: false }} />
+        </StoreGate>
         <DialogHost />
         <ToastHost />
       </ThemeProvider>

@@ -1,2 +1,3 @@
 // The string catalogue: `import * as strings from '@/ui/strings'`.
 export { common } from './common';
+export { library } from './library';

@@ -1,0 +1,23 @@
+import { messageOf } from '@reader/core';
+import { becomeOnlyInstance } from '@/platform/single-instance';
+import { watchDeletions } from '@/store/book-removal';
+import { flushStore, openStore } from '@/store/lifecycle';
+import { observable } from '@/ui';
+
+export type LibraryState =
+  { kind: 'opening' | 'open' } | { kind: 'elsewhere'; takeOver(): void } | { kind: 'failed'; cause: string };
+
+export const libraryState = observable<LibraryState>({ kind: 'opening' });
+
+async function start(): Promise<void> {
+  await becomeOnlyInstance({
+    onBlocked: (takeOver) => libraryState.set({ kind: 'elsewhere', takeOver }),
+    beforeYielding: flushStore,
+  });
+  await openStore();
+  libraryState.set({ kind: 'open' });
+  watchDeletions().catch(console.warn);
+}
+
+// Begun as the code loads, so that it overlaps the loading of fonts.
+start().catch((error: unknown) => libraryState.set({ kind: 'failed', cause: messageOf(error) }));
