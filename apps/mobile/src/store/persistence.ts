@@ -1,4 +1,4 @@
-import type { Reducer, Slice } from '@reduxjs/toolkit';
+import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
 import type { Catalogue } from '@reader/core';
 import { persistReducer } from 'redux-persist';
 import { z } from 'zod';
@@ -6,10 +6,16 @@ import { catalogueReducer } from './catalogue';
 import { catalogueStorage, type SliceStorage } from './catalogue-rows';
 import type { Rows } from './rows';
 
+interface SettingsSlice {
+  name: string;
+  reducer(state: object | undefined, action: UnknownAction): object;
+  getInitialState(): object;
+}
+
 export interface Persistence {
   catalogue: Reducer<Catalogue>;
   /** Keeps a slice between runs. Only top-level fields that differ from its initial state are stored. */
-  settings<State extends object>(slice: Pick<Slice<State>, 'name' | 'reducer' | 'getInitialState'>): Reducer<State>;
+  settings<Slice extends SettingsSlice>(slice: Slice): Slice['reducer'];
   /** Why slices could not be loaded. Those are never written. */
   loadFailures: unknown[];
 }

@@ -6,7 +6,7 @@ import { distinctNames, tidyName } from './names.ts';
 export type BookDetails = Omit<Metadata, keyof Stamped | 'coverPath' | 'source'>;
 
 /** As the file gives it. Titles are listed best first. */
-export type FoundMetadata = Omit<BookDetails, 'title' | 'sequenceNo'> & { titles: string[] };
+export type FileDetails = Omit<BookDetails, 'title' | 'sequenceNo'> & { titles: string[] };
 
 export const MAX_DETAIL_LENGTH = 500;
 export const MAX_NAMES = 100;
@@ -28,7 +28,7 @@ const meaningful = (values: readonly (string | null)[]): string[] =>
   distinctNames(values.map((value) => cleaned(value ?? '')).filter(isMeaningful)).slice(0, MAX_NAMES);
 
 /** Keeps what is worth showing. A junk title falls back to the tidied file name. */
-export function extractedDetails(found: FoundMetadata, fileName: string): BookDetails {
+export function extractedDetails(found: FileDetails, fileName: string): BookDetails {
   return {
     title: meaningful(found.titles).find((title) => !FILE_LIKE.test(title)) ?? titleFromFileName(fileName),
     authors: meaningful(found.authors).filter((author) => !ACCOUNT_NAME.test(author)),
