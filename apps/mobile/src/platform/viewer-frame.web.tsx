@@ -1,0 +1,36 @@
+import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import { viewerHtml } from '../../generated/viewer-html';
+import type { ViewerFrameProps } from './viewer-frame';
+
+export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactElement {
+  const frame = useRef<HTMLIFrameElement>(null);
+
+  useLayoutEffect(() => {
+    const link = attach((message) => frame.current?.contentWindow?.postMessage(message, '*'));
+    const receive = ({ source, data }: MessageEvent): void => {
+      if (source === frame.current?.contentWindow) link.receive(data);
+    };
+    window.addEventListener('message', receive);
+    return () => {
+      window.removeEventListener('message', receive);
+      link.lost();
+    };
+  }, [attach]);
+
+  // Keys turn pages only while the frame has the focus.
+  useEffect(() => {
+    if (active) frame.current?.focus();
+  }, [active]);
+
+  return (
+    <iframe
+      ref={frame}
+      title={title}
+      srcDoc={viewerHtml}
+      // With no origin of its own, the page can't reach the app's storage.
+      sandbox="allow-scripts"
+      inert={!active}
+      style={{ width: '100%', height: '100%', border: 0, outline: 0 }}
+    />
+  );
+}
