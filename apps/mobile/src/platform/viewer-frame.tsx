@@ -51,6 +51,7 @@ export function ViewerFrame({ attach }: ViewerFrameProps): ReactElement {
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
       // The viewer scrolls, zooms and selects by itself.
+      scrollEnabled={false}
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}

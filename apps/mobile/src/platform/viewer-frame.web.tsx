@@ -30,7 +30,7 @@ export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactE
       // With no origin of its own, the page can't reach the app's storage.
       sandbox="allow-scripts"
       inert={!active}
-      style={{ width: '100%', height: '100%', border: 0, outline: 0 }}
+      style={{ width: '100%', height: '100%', border: 0, outline: 0, colorScheme: 'light' }}
     />
   );
 }

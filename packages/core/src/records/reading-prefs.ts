@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { colour, id, insets, stamped } from './fields.ts';
+import { colour, id, insets, place, stamped } from './fields.ts';
 
 const cut = z.object({ top: z.number().min(0).max(1), bottom: z.number().min(0).max(1) });
 
@@ -21,6 +21,8 @@ const choices = z.object({
     z.string(),
     z.union([z.object({ kind: z.literal('whole') }), z.object({ kind: z.literal('split'), cut: cut.nullable() })]),
   ),
+  /** The number printed on one page of a scan, from which the others follow. */
+  printedPage: z.object({ place, number: z.int() }).nullable(),
   zoom: z.number().min(1).max(8),
 });
 

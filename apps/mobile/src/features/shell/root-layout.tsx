@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StoreGate } from '@/features/library/store-gate';
+import { ReaderLayer } from '@/features/reader/reader-layer';
 import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
 import { useAppFonts } from '@/ui/theme/use-app-fonts';
 
@@ -20,6 +21,7 @@ export function RootLayout(): ReactElement | null {
         <StoreGate>
           <Stack screenOptions={{ headerShown: false }} />
         </StoreGate>
+        <ReaderLayer />
         <DialogHost />
         <ToastHost />
       </ThemeProvider>

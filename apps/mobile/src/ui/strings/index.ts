@@ -1,3 +1,4 @@
 // The string catalogue: `import * as strings from '@/ui/strings'`.
 export { common } from './common';
 export { library } from './library';
+export { viewer } from './viewer';

@@ -1,0 +1,80 @@
+import type { ReadingChoices } from '@reader/core';
+import {
+  appliedSplit,
+  centreOf,
+  frameOf,
+  paginate,
+  type Pagination,
+  type Place,
+  placeOnSheet,
+  type Rect,
+  type Sheet,
+  type SheetSplit,
+} from '@reader/pages';
+import { splitSettingsOf } from './choices';
+
+/** A book's pages as the reader counts them, from 0. */
+export interface BookPages extends Omit<Pagination, 'pageOf'> {
+  sheets: readonly Sheet[];
+  count: number;
+  pageOf(place: Place): number;
+  /** The page that holds the middle of a rectangle. */
+  pageOfRect(sheet: number, rect: Rect): number;
+  /** The top of a page. */
+  placeOf(page: number): Place;
+  /** The number printed on a page, where it is known and is not simply the page's position. */
+  labelOf(page: number): string | null;
+  /** The page meant by what was typed: a printed number first, then a position from 1. */
+  find(typed: string): number | null;
+}
+
+export function bookPagesOf(
+  sheets: readonly Sheet[],
+  splits: ReadonlyMap<number, SheetSplit>,
+  choices: ReadingChoices,
+): BookPages {
+  const settings = splitSettingsOf(choices);
+  const { pages, pagesOf, ...pagination } = paginate(sheets, settings);
+  const pageOf = (place: Place): number => pagination.pageOf(place, splits.get(place.sheet)?.cut);
+  const { printedPage } = choices;
+  const firstNumber = printedPage && printedPage.number - pageOf(printedPage.place);
+
+  function printedOn(page: number): string | undefined {
+    if (firstNumber !== null) return firstNumber + page >= 1 ? String(firstNumber + page) : undefined;
+    const shown = pages[page];
+    // A sheet's label names both of its halves, and so neither.
+    return shown?.side === 'whole' ? sheets[shown.sheet]?.label : undefined;
+  }
+
+  function placeOf(page: number): Place {
+    const shown = pages[page];
+    const size = shown && sheets[shown.sheet];
+    if (!shown || !size) return { sheet: Math.max(0, sheets.length - 1), x: 0.5, y: 0 };
+    const { cut } = appliedSplit(shown.sheet, settings, splits.get(shown.sheet));
+    return placeOnSheet(frameOf(shown, size, { cut, tilt: { left: 0, right: 0 } }), { x: 0.5, y: 0 });
+  }
+
+  function find(typed: string): number | null {
+    const wanted = typed.trim();
+    const exact = pages.findIndex((_, page) => printedOn(page) === wanted);
+    const labelled =
+      exact >= 0 ? exact : pages.findIndex((_, page) => printedOn(page)?.toLowerCase() === wanted.toLowerCase());
+    const page = labelled < 0 && /^\d+$/.test(wanted) ? Number(wanted) - 1 : labelled;
+    return wanted !== '' && page >= 0 && page < pages.length ? page : null;
+  }
+
+  return {
+    sheets,
+    pages,
+    count: pages.length,
+    pagesOf,
+    pageOf,
+    pageOfRect: (sheet, rect) => pageOf({ sheet, ...centreOf(rect) }),
+    placeOf,
+    labelOf(page) {
+      const printed = printedOn(page);
+      return printed && printed !== String(page + 1) ? printed : null;
+    },
+    find,
+  };
+}

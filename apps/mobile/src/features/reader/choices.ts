@@ -1,0 +1,43 @@
+import type { ReadingChoices, ReadingPrefs } from '@reader/core';
+import { type CropSettings, NO_INSETS, type SplitSettings } from '@reader/pages';
+import type { Scheme } from '@/ui/theme/colours';
+import { DEFAULT_CUSTOM_COLOURS } from '@/ui/theme/page-themes';
+
+/** A book's saved preferences over the defaults. */
+export function choicesOf(prefs: ReadingPrefs | undefined, scheme: Scheme = 'light'): ReadingChoices {
+  return {
+    theme: scheme === 'dark' ? 'night' : 'day',
+    customColours: DEFAULT_CUSTOM_COLOURS,
+    turnMode: 'scroll',
+    cropMode: 'off',
+    cropScope: 'all',
+    cropInsets: NO_INSETS,
+    oddInsets: null,
+    evenInsets: null,
+    splitSpreads: false,
+    splitOffered: false,
+    direction: 'ltr',
+    straighten: true,
+    cutForAll: null,
+    sheetOverrides: {},
+    printedPage: null,
+    zoom: 1,
+    ...prefs,
+  };
+}
+
+export const splitSettingsOf = (choices: ReadingChoices): SplitSettings => ({
+  enabled: choices.splitSpreads,
+  direction: choices.direction,
+  straighten: choices.straighten,
+  cutForAll: choices.cutForAll,
+  overrides: choices.sheetOverrides,
+});
+
+export const cropSettingsOf = (choices: ReadingChoices): CropSettings => ({
+  mode: choices.cropMode,
+  scope: choices.cropScope,
+  insets: choices.cropInsets,
+  oddInsets: choices.oddInsets,
+  evenInsets: choices.evenInsets,
+});
