@@ -1,6 +1,7 @@
 export * from './crop-settings.ts';
 export * from './frame.ts';
 export * from './geometry.ts';
+export * from './ink.ts';
 export * from './pagination.ts';
 export * from './print/auto-crop.ts';
 export { columnAt } from './print/columns.ts';

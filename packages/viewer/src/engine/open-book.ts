@@ -1,4 +1,4 @@
-import type { PageFrame, Rect, Sheet, SheetSplit, Size, Word } from '@reader/pages';
+import type { PageFrame, PrintLayout, Rect, Sheet, SheetSplit, Size, Word } from '@reader/pages';
 import type { BookFile, LinkTarget, PageColours } from '../protocol/index.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
@@ -20,13 +20,6 @@ export interface PaintRequest {
   tile: Rect;
   /** Null leaves the file's own colours. */
   colours: PageColours | null;
-}
-
-/** What the pixels say about a page, in fractions of the frame that was asked about. */
-export interface PrintLayout {
-  /** Null on a blank page. */
-  box: Rect | null;
-  columns: Rect[];
 }
 
 /** A book of either format. Every call fails with a `ViewerFailure`; a bad sheet fails alone. */

@@ -10,6 +10,8 @@ export interface PageColours {
 
 export interface View {
   colours: PageColours;
+  /** Paints pages as the file has them. The surroundings keep `colours`. */
+  originalColours?: boolean;
   turnMode: 'scroll' | 'curl' | 'slide';
   split: SplitSettings;
   crop: CropSettings;

@@ -1,0 +1,166 @@
+import {
+  appliedSplit,
+  autoInsets,
+  chosenCut,
+  cropFrame,
+  cropSamples,
+  type Cut,
+  frameOf,
+  type Insets,
+  manualInsets,
+  type MeasuredPage,
+  NO_INSETS,
+  type Page,
+  type PageFrame,
+  paginate,
+  type Pagination,
+  type Place,
+  type PrintLayout,
+  type SheetSplit,
+} from '@reader/pages';
+import type { OpenBook } from '../../engine/open-book.ts';
+import type { View } from '../../protocol/index.ts';
+
+export interface PrintedPage extends MeasuredPage {
+  print: PrintLayout;
+}
+
+/** Equal for frames that show the same thing. */
+export const frameKey = ({ sheet, toSheet, outline }: PageFrame): string =>
+  `${sheet}:${toSheet.join()}:${outline.map(({ x }) => x).join()}`;
+
+/** What the pixels of one book have told so far. It outlives any change of view. */
+export class Findings {
+  readonly book: OpenBook;
+  readonly splits = new Map<number, SheetSplit>();
+  private readonly prints = new Map<string, PrintLayout>();
+  private readonly onSplit: (sheet: number, split: SheetSplit) => void;
+
+  constructor(book: OpenBook, known: Record<string, SheetSplit>, onSplit: Findings['onSplit']) {
+    this.book = book;
+    this.onSplit = onSplit;
+    for (const [sheet, split] of Object.entries(known)) this.splits.set(Number(sheet), split);
+  }
+
+  async split(sheet: number, signal: AbortSignal): Promise<SheetSplit> {
+    const split = this.splits.get(sheet) ?? (await this.book.findSplit(sheet, signal));
+    if (!this.splits.has(sheet)) {
+      this.splits.set(sheet, split);
+      this.onSplit(sheet, split);
+    }
+    return split;
+  }
+
+  async print(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout> {
+    const print = this.prints.get(frameKey(frame)) ?? (await this.book.findPrint(frame, signal));
+    this.prints.set(frameKey(frame), print);
+    return print;
+  }
+}
+
+/**
+ * The frames of a book's pages under one choice of split and crop. A frame is an estimate until its gutter and print
+ * have been found. Then it is settled, and never changes again.
+ */
+export class Frames {
+  readonly pagination: Pagination;
+  private readonly findings: Findings;
+  private readonly view: Pick<View, 'split' | 'crop'>;
+  private readonly settled = new Map<number, PageFrame>();
+  private readonly samples = new Map<number, Promise<PrintedPage | null>>();
+  private readonly lifetime = new AbortController();
+  private firstAutoInsets: Insets | undefined;
+
+  constructor(findings: Findings, view: Frames['view']) {
+    this.findings = findings;
+    this.view = view;
+    this.pagination = paginate(findings.book.sheets, view.split);
+  }
+
+  pageAt(page: number): Page {
+    const found = this.pagination.pages[page];
+    if (!found) throw new RangeError(`The book has no page ${page + 1}`);
+    return found;
+  }
+
+  pageOf(place: Place): number {
+    return this.pagination.pageOf(place, this.findings.splits.get(place.sheet)?.cut);
+  }
+
+  cutOf(sheet: number): Cut {
+    return this.splitOf(sheet).cut;
+  }
+
+  isSettled(page: number): boolean {
+    return this.settled.has(page) || (this.view.crop.mode !== 'auto' && !this.lacksGutter(page));
+  }
+
+  at(page: number): PageFrame {
+    const known = this.settled.get(page);
+    if (known) return known;
+    const { crop } = this.view;
+    const insets = crop.mode === 'manual' ? manualInsets(crop, page, this.pageAt(page).side) : this.firstAutoInsets;
+    const frame = cropFrame(this.wholeFrame(page), insets ?? NO_INSETS);
+    if (this.isSettled(page)) this.settled.set(page, frame);
+    return frame;
+  }
+
+  /** A sheet that can't be examined keeps its estimate, and painting it then says what is wrong. */
+  async settle(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.isSettled(page)) return this.at(page);
+    const frame = await this.examine(page, signal).catch(() => this.at(page));
+    signal.throwIfAborted();
+    if (!this.settled.has(page)) this.settled.set(page, frame);
+    return this.at(page);
+  }
+
+  async uncropped(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.lacksGutter(page)) await this.findings.split(this.pageAt(page).sheet, signal);
+    return this.wholeFrame(page);
+  }
+
+  async printed(page: number, signal: AbortSignal): Promise<PrintedPage> {
+    const frame = await this.uncropped(page, signal);
+    return { frame, print: await this.findings.print(frame, signal) };
+  }
+
+  close(): void {
+    this.lifetime.abort();
+  }
+
+  private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.view.crop.mode !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
+    const [own, samples] = await Promise.all([
+      this.printed(page, signal),
+      Promise.all(cropSamples(this.pagination.pages, page).map((sample) => this.sample(sample))),
+    ]);
+    const insets = autoInsets(
+      own,
+      samples.filter((sample) => sample !== null),
+    );
+    this.firstAutoInsets ??= insets;
+    return cropFrame(own.frame, insets);
+  }
+
+  /** Many pages wait for the same samples, so no one page's cancellation stops them. */
+  private sample(page: number): Promise<PrintedPage | null> {
+    const sample = this.samples.get(page) ?? this.printed(page, this.lifetime.signal).catch(() => null);
+    this.samples.set(page, sample);
+    return sample;
+  }
+
+  private lacksGutter(page: number): boolean {
+    const { sheet, side } = this.pageAt(page);
+    const { split } = this.view;
+    return side !== 'whole' && !this.findings.splits.has(sheet) && (split.straighten || !chosenCut(sheet, split));
+  }
+
+  private splitOf(sheet: number): SheetSplit {
+    return appliedSplit(sheet, this.view.split, this.findings.splits.get(sheet));
+  }
+
+  private wholeFrame(page: number): PageFrame {
+    const found = this.pageAt(page);
+    return frameOf(found, this.findings.book.sheets[found.sheet]!, this.splitOf(found.sheet));
+  }
+}

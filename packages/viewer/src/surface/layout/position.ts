@@ -1,0 +1,66 @@
+import {
+  clamp,
+  cutAt,
+  type PageFrame,
+  type Place,
+  placeOnSheet,
+  pointOnPage,
+  type Rect,
+  rectOnPage,
+  centreOf,
+} from '@reader/pages';
+import { aimAt, currentPage, openPage, reveal, spotOn } from './aim.ts';
+import { anchoredOn, type Camera, placePages, type Scene } from './camera.ts';
+import type { Frames } from './frames.ts';
+
+/** Keeps a place off the cut itself, where either half could claim it. */
+const CLEARANCE = 0.001;
+
+/**
+ * Where the reader was sent. It holds until they move by themselves, so that a jump reports the page asked for, and
+ * a new layout or a frame that settles late finds the same spot again.
+ */
+export type Destination = { place: Place } | { page: number } | { sheet: number; area: Rect };
+
+export function pageOfDestination(frames: Frames, destination: Destination): number {
+  if ('page' in destination) return clamp(destination.page, 0, frames.pagination.pages.length - 1);
+  return frames.pageOf(
+    'place' in destination ? destination.place : { sheet: destination.sheet, ...centreOf(destination.area) },
+  );
+}
+
+export function cameraFor(scene: Scene, frames: Frames, destination: Destination, camera: Camera): Camera {
+  const page = pageOfDestination(frames, destination);
+  if ('page' in destination) return openPage(scene, camera, page);
+  const frame = frames.at(page);
+  if ('area' in destination) {
+    const isInView = placePages(scene, camera).some((placed) => placed.page === page);
+    const from = isInView ? anchoredOn(scene, camera, page) : openPage(scene, camera, page);
+    return reveal(scene, from, rectOnPage(frame, destination.area));
+  }
+  const { x, y } = pointOnPage(frame, destination.place);
+  const isHead = destination.place.y <= 0 || y < 2 * CLEARANCE;
+  return aimAt(scene, { page, x: clamp(x, 0, 1), y: isHead ? 0 : Math.min(y, 1) }, camera.zoom);
+}
+
+/** A straightened or leaning half's frame overhangs the other half, and the sheet's edges. */
+export function placeWithin(frame: PageFrame, point: { x: number; y: number }): Place {
+  const place = placeOnSheet(frame, point);
+  const y = clamp(place.y, 0, 1);
+  const edge = (top: number, bottom: number): number =>
+    cutAt({ top: frame.outline[top]!.x, bottom: frame.outline[bottom]!.x }, y);
+  return { sheet: frame.sheet, x: clamp(place.x, edge(0, 3) + CLEARANCE, edge(1, 2) - CLEARANCE), y };
+}
+
+export function positionOf(
+  scene: Scene,
+  frames: Frames,
+  { camera, travel, destination }: { camera: Camera; travel: 1 | -1; destination: Destination | null },
+): { page: number; place: Place } {
+  const page = destination ? pageOfDestination(frames, destination) : currentPage(scene, camera, travel);
+  if (destination && 'place' in destination) return { page, place: destination.place };
+  const spot = spotOn(scene, camera, page);
+  // The reading point can lie beside a narrow page, or below a short one.
+  const x = spot.x > 0 && spot.x < 1 ? spot.x : scene.direction === 'rtl' ? 0.75 : 0.25;
+  return { page, place: placeWithin(frames.at(page), { x, y: spot.y }) };
+}

@@ -1,0 +1,110 @@
+import {
+  centreOf,
+  chain,
+  clamp,
+  inkColour,
+  isOnSide,
+  type Cut,
+  type PageFrame,
+  type Rect,
+  rectOnPage,
+  type Side,
+  type Size,
+  strokePath,
+  unionOf,
+} from '@reader/pages';
+import type { Mark, PageColours } from '../../protocol/index.ts';
+import { cover, cssMatrix, element } from '../dom.ts';
+
+const SVG = 'http://www.w3.org/2000/svg';
+
+/** All that is needed to put things from a sheet on one of its pages. */
+export interface Ground {
+  frame: PageFrame;
+  sheet: Size;
+  side: Side;
+  cut: Cut;
+}
+
+/** Those of a sheet's rectangles that belong to this page, in fractions of it. */
+export const rectsOn = ({ frame, side, cut }: Ground, rects: readonly Rect[]): Rect[] =>
+  rects.filter((rect) => isOnSide(rect, side, cut)).map((rect) => rectOnPage(frame, rect));
+
+/** Boxes that tint the paper and leave the print readable. */
+export function wash(className: string, rects: readonly Rect[]): HTMLElement[] {
+  if (rects.length === 0) return [];
+  const group = element('div', `wash ${className}`);
+  group.append(...rects.map((rect) => cover(element('div', 'box'), rect)));
+  return [group];
+}
+
+function inkLayer(
+  { frame, sheet }: Ground,
+  marks: readonly Mark[],
+  tool: 'pen' | 'highlighter',
+  colours: PageColours,
+): Element[] {
+  const group = document.createElementNS(SVG, 'g');
+  for (const mark of marks) {
+    for (const stroke of mark.kind === 'ink' ? mark.strokes.filter((each) => each.tool === tool) : []) {
+      const path = group.appendChild(document.createElementNS(SVG, 'path'));
+      path.setAttribute('d', strokePath(stroke, sheet));
+      path.setAttribute('fill', tool === 'pen' ? inkColour(mark.colour, colours) : mark.colour);
+      path.dataset.mark = mark.id;
+    }
+  }
+  if (!group.firstChild) return [];
+  group.setAttribute('transform', cssMatrix(chain([1 / sheet.width, 0, 0, 1 / sheet.height, 0, 0], frame.toPage)));
+  const svg = document.createElementNS(SVG, 'svg');
+  const attributes = {
+    class: tool === 'pen' ? 'ink' : 'ink wash',
+    viewBox: '0 0 1 1',
+    preserveAspectRatio: 'none',
+    'aria-hidden': 'true',
+  };
+  for (const [name, value] of Object.entries(attributes)) svg.setAttribute(name, value);
+  svg.append(group);
+  return [svg];
+}
+
+/** A note on words hangs at the end of their first line, clear of the print. One on a bare spot sits on that spot. */
+function badge(kind: 'note' | 'sticker', label: string, rects: Rect[]): HTMLElement {
+  const button = element('button', `badge ${kind}`, { type: 'button', 'aria-label': label });
+  const first = rects[0]!;
+  const isOnWords = first.w > 0 && first.h > 0;
+  const { x, y } = isOnWords ? { x: first.x + first.w, y: first.y } : centreOf(unionOf(rects));
+  button.classList.toggle('beside', isOnWords);
+  // However the page is cropped, the badge stays whole on it.
+  const keptIn = (share: number): string => `clamp(20px, ${clamp(share, 0, 1) * 100}%, 100% - 20px)`;
+  Object.assign(button.style, { left: keptIn(x), top: keptIn(y) });
+  return button;
+}
+
+export function drawMarks(
+  ground: Ground,
+  marks: readonly Mark[],
+  colours: PageColours,
+  onTap: (id: string) => void,
+): Node[] {
+  const washes = element('div', 'wash');
+  const badges: HTMLElement[] = [];
+  for (const mark of marks) {
+    if (mark.kind === 'ink') continue;
+    const rects = rectsOn(ground, mark.rects);
+    const boxes = rects.filter(({ w }) => w > 0).map((rect) => cover(element('div', 'box'), rect));
+    const buttons = mark.kind === 'highlight' || rects.length === 0 ? [] : [badge(mark.kind, mark.label, rects)];
+    for (const node of [...boxes, ...buttons]) {
+      node.style.setProperty('--colour', mark.colour);
+      Object.assign(node.dataset, { mark: mark.id, tappable: '' });
+      node.addEventListener('click', () => onTap(mark.id));
+    }
+    washes.append(...boxes);
+    badges.push(...buttons);
+  }
+  return [
+    ...(washes.firstChild ? [washes] : []),
+    ...inkLayer(ground, marks, 'highlighter', colours),
+    ...inkLayer(ground, marks, 'pen', colours),
+    ...badges,
+  ];
+}

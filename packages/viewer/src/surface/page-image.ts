@@ -1,0 +1,25 @@
+import { fromUint8Array } from 'js-base64';
+import type { PageColours, ParamsOf, ResultOf, surfaceCalls } from '../protocol/index.ts';
+import { scaled } from './paint/tiles.ts';
+import type { Session } from './session.ts';
+
+type PageImageCall = typeof surfaceCalls.pageImage;
+
+const BLACK_ON_WHITE: PageColours = { paper: '#ffffff', ink: '#000000' };
+
+/** A picture of a page for the app: a thumbnail, the crop editor's page, or the input of recognition. */
+export async function pageImage(
+  { frames, findings, view }: Session,
+  { page, width, style }: ParamsOf<PageImageCall>,
+  signal: AbortSignal,
+): Promise<ResultOf<PageImageCall>> {
+  const frame = await (style === 'shown' ? frames.settle(page, signal) : frames.uncropped(page, signal));
+  const size = scaled(frame.size, width / frame.size.width);
+  const tile = { x: 0, y: 0, w: size.width, h: size.height };
+  const colours = style === 'plain' ? BLACK_ON_WHITE : view.colours;
+  const bitmap = await findings.book.paint({ frame, size, tile, colours }, signal);
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.86 });
+  return { base64: fromUint8Array(new Uint8Array(await blob.arrayBuffer())), type: 'image/jpeg', ...size, frame };
+}

@@ -1,0 +1,70 @@
+import type { Page, PageFrame, Rect, Word } from '@reader/pages';
+import { element, resize, setData } from './dom.ts';
+import { Pictures } from './paint/pictures.ts';
+import { scaled } from './paint/tiles.ts';
+
+type LayerName = 'marks' | 'spotlight' | 'selection' | 'text';
+
+/** One page's elements. The leaf is the screen-sized paper that slides or curls, and the face is the page on it. */
+export class PageView {
+  readonly page: number;
+  readonly source: Page;
+  readonly leaf = element('div', 'leaf');
+  readonly face: HTMLElement;
+  readonly pictures: Pictures;
+  /** Null until they have been read. */
+  words: Word[] | null = null;
+  /** The keys of pictures that could not be made. */
+  readonly failed = new Set<string>();
+  private readonly layers = new Map<LayerName, { node: HTMLElement; inputs: unknown[] }>();
+  private readonly notice = element('p', 'notice');
+  private laid = { width: 0, height: 0 };
+
+  constructor(page: number, source: Page, name: string, pictures = new Pictures()) {
+    this.page = page;
+    this.source = source;
+    this.pictures = pictures;
+    this.face = element('div', 'page', { role: 'group', 'aria-label': name });
+    Object.assign(this.face.dataset, { page: page + 1, sheet: source.sheet + 1, side: source.side, sharp: false });
+    this.face.append(
+      element('span', 'folio', { 'aria-hidden': 'true', 'data-number': String(page + 1) }),
+      pictures.layer,
+    );
+    this.leaf.append(this.face);
+    this.leaf.hidden = true;
+  }
+
+  /** While the zoom changes the page is only scaled, which needs no layout. */
+  place(box: Rect, frame: PageFrame, isZooming: boolean): void {
+    const size = scaled({ width: box.w, height: box.h }, 1);
+    const differs = size.width !== this.laid.width || size.height !== this.laid.height;
+    if (differs && (!isZooming || this.laid.width === 0)) resize(this.face, (this.laid = size));
+    const snap = (length: number): number => Math.round(length * devicePixelRatio) / devicePixelRatio;
+    const scale = isZooming ? ` scale(${box.w / this.laid.width},${box.h / this.laid.height})` : '';
+    this.face.style.transform = `translate(${snap(box.x)}px,${snap(box.y)}px)${scale}`;
+    this.pictures.alignTo(frame);
+  }
+
+  /** Draws a layer over the pictures, unless it was last drawn from the same inputs. */
+  draw(name: LayerName, inputs: unknown[], content: () => Node[]): void {
+    const old = this.layers.get(name);
+    if (old?.inputs.every((input, at) => input === inputs[at])) return;
+    const node = old?.node ?? this.face.appendChild(element('div', `layer ${name}`));
+    node.replaceChildren(...content());
+    this.layers.set(name, { node, inputs });
+  }
+
+  /** Says why there is no picture. Null takes the notice away. */
+  showFailure(sentence: string | null): void {
+    setData(this.face, 'failed', sentence !== null);
+    this.notice.textContent = sentence;
+    if (sentence === null) return this.notice.remove();
+    this.pictures.clear();
+    this.face.append(this.notice);
+  }
+
+  remove(): void {
+    this.leaf.remove();
+    if (this.face.contains(this.pictures.layer)) this.pictures.clear();
+  }
+}

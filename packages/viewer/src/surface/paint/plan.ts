@@ -1,0 +1,108 @@
+import type { Rect, Size } from '@reader/pages';
+import { openPage } from '../layout/aim.ts';
+import { boxOf, type Camera, fittedSize, type Placed, placePages, type Scene, shifted } from '../layout/camera.ts';
+import { cappedSize, scaled, tilesInView } from './tiles.ts';
+
+/** Pictures out of sight are planned only while all the pictures together stay under this. */
+export const PICTURE_BUDGET_BYTES = 96 * 2 ** 20;
+const PAGES_AHEAD = 3;
+const PAGES_BEHIND = 2;
+/** In a zoomed column, tiles are made this many screens ahead. */
+const SCREENS_AHEAD = 0.4;
+
+export interface PictureTask {
+  /** A whole page at its fitted size, or a tile of it at the zoom. */
+  kind: 'whole' | 'tile';
+  page: number;
+  size: Size;
+  tile: Rect;
+  inView: boolean;
+}
+
+export type Task = PictureTask | { kind: 'frame' | 'text'; page: number };
+
+export interface Outlook {
+  scene: Scene;
+  camera: Camera;
+  /** The page being read. */
+  focus: number;
+  /** What is on the screen now. During a turn that is two pages. */
+  visible: readonly Placed[];
+  travel: 1 | -1;
+  /** While zooming, tiles would be out of date before they were made. Text waits for rest. */
+  motion: 'none' | 'moving' | 'zooming';
+  pixelRatio: number;
+  isSettled(page: number): boolean;
+}
+
+export const bytesOf = ({ tile }: PictureTask): number => 4 * tile.w * tile.h;
+
+/** Everything that should exist for this view, most urgent first. Whatever is not listed can be cancelled or dropped. */
+export function planWork({ scene, camera, focus, visible, travel, motion, pixelRatio, isSettled }: Outlook): Task[] {
+  const screen = { x: 0, y: 0, w: scene.viewport.width, h: scene.viewport.height };
+  const wholeSize = (page: number): Size => cappedSize(scaled(fittedSize(scene, page), pixelRatio));
+
+  /** A page in a column may appear only when no page between it and the reader can still change size and push it. */
+  function isFixed(page: number): boolean {
+    for (let at = page; scene.continuous && at !== focus; at += Math.sign(focus - page))
+      if (!isSettled(at)) return false;
+    return isSettled(scene.continuous ? focus : page);
+  }
+
+  function whole(page: number, inView: boolean): Task[] {
+    if (page < 0 || page >= scene.pageCount) return [];
+    if (!isFixed(page)) return [{ kind: 'frame', page }];
+    const size = wholeSize(page);
+    return [{ kind: 'whole', page, size, tile: { x: 0, y: 0, w: size.width, h: size.height }, inView }];
+  }
+
+  function tiles({ page, box }: Placed, inView: boolean): Task[] {
+    if (motion === 'zooming' || !isFixed(page)) return [];
+    const size = scaled(scaled({ width: box.w, height: box.h }, 1), pixelRatio);
+    if (size.width <= wholeSize(page).width) return [];
+    return tilesInView(size, box, screen).map((tile) => ({ kind: 'tile', page, size, tile, inView }));
+  }
+
+  const pages = visible.map(({ page }) => page);
+  const [first, last] = [Math.min(...pages), Math.max(...pages)];
+  const beyond = (way: number, count: number): number[] =>
+    Array.from({ length: count }, (_, step) => (way > 0 ? last : first) + way * (step + 1));
+  const [ahead, behind] = [beyond(travel, PAGES_AHEAD), beyond(-travel, PAGES_BEHIND)];
+  const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));
+
+  function nextView(): Placed[] {
+    if (scene.continuous) return placePages(scene, shifted(camera, { x: 0, y: -travel * SCREENS_AHEAD * screen.h }));
+    const page = ahead[0]!;
+    if (page < 0 || page >= scene.pageCount) return [];
+    return [{ page, box: boxOf(scene, openPage(scene, camera, page, travel > 0 ? 'head' : 'foot')) }];
+  }
+
+  const wishes: Task[] = [
+    ...inView.flatMap(({ page }) => whole(page, true)),
+    ...inView.flatMap((placed) => tiles(placed, true)),
+    ...whole(ahead[0]!, false),
+    ...inView.flatMap(({ page }) => (motion === 'none' && isFixed(page) ? [{ kind: 'text' as const, page }] : [])),
+    ...nextView().flatMap((placed) => tiles(placed, false)),
+    ...[ahead[1]!, behind[0]!, ...ahead.slice(2), ...behind.slice(1)].flatMap((page) => whole(page, false)),
+  ];
+  return withinBudget(wishes);
+}
+
+export const isPicture = (task: Task): task is PictureTask => 'tile' in task;
+
+export const taskKey = (task: Task): string =>
+  isPicture(task)
+    ? `${task.kind} ${task.page} ${task.size.width}x${task.size.height} ${task.tile.x},${task.tile.y}`
+    : `${task.kind} ${task.page}`;
+
+function withinBudget(wishes: Task[]): Task[] {
+  const seen = new Set<string>();
+  let bytes = 0;
+  return wishes.filter((task) => {
+    if (seen.has(taskKey(task))) return false;
+    seen.add(taskKey(task));
+    if (!isPicture(task)) return true;
+    bytes += bytesOf(task);
+    return task.inView || bytes <= PICTURE_BUDGET_BYTES;
+  });
+}

@@ -1,0 +1,116 @@
+import { isDarkPaper, type Size } from '@reader/pages';
+import type { SurfaceText, View } from '../protocol/index.ts';
+import { element, setData } from './dom.ts';
+import { boxOf, PAGE_GAP, type Placed, placePages, type Scene } from './layout/camera.ts';
+import type { Frames } from './layout/frames.ts';
+import { CurlView } from './motion/curl-view.ts';
+import type { Shot, Turn } from './motion/steering.ts';
+import { PageView } from './page-view.ts';
+
+/** Keeps the elements of the pages near the reader, and puts them where a shot says. */
+export class Stage {
+  readonly node = element('div', 'stage', { role: 'document' });
+  /** What is on the screen, as of the last shot. */
+  visible: Placed[] = [];
+  private readonly leaves = element('div', 'leaves');
+  private readonly thumb = element('div', 'thumb');
+  private readonly curl = new CurlView();
+  private readonly text: SurfaceText;
+  private views = new Map<number, PageView>();
+  private frames: Frames;
+  private curls = false;
+
+  constructor(frames: Frames, text: SurfaceText) {
+    this.frames = frames;
+    this.text = text;
+    this.node.append(this.leaves, this.curl.node, this.thumb);
+  }
+
+  dress({ colours, originalColours, turnMode, reducedMotion }: View): void {
+    this.node.style.setProperty('--paper', colours.paper);
+    this.node.style.setProperty('--ink', colours.ink);
+    setData(this.node, 'mode', turnMode);
+    setData(this.node, 'dark', isDarkPaper(colours.paper) && !originalColours);
+    this.curls = turnMode === 'curl' && !reducedMotion;
+  }
+
+  /** The pages in view hand their pictures on, to show until those for the new split or crop are ready. */
+  repaginate(frames: Frames, inView: number[]): void {
+    const old = this.views;
+    const donors = new Set(this.visible.flatMap(({ page }) => old.get(page) ?? []));
+    this.frames = frames;
+    this.views = new Map();
+    this.visible = [];
+    for (const page of inView) {
+      const { sheet, side } = frames.pageAt(page);
+      const donor = [...donors].find(({ source }) => source.sheet === sheet && [side, 'whole'].includes(source.side));
+      if (donor) donors.delete(donor);
+      this.create(page, donor);
+    }
+    for (const view of old.values()) view.remove();
+  }
+
+  viewOf(page: number): PageView {
+    return this.views.get(page) ?? this.create(page);
+  }
+
+  keepOnly(pages: ReadonlySet<number>): void {
+    for (const [page, view] of this.views) {
+      if (pages.has(page)) continue;
+      this.views.delete(page);
+      view.remove();
+    }
+  }
+
+  show(scene: Scene, { camera, turn, motion }: Shot): void {
+    const cameras = turn ? [turn.from, turn.to].filter((each) => each !== null) : [];
+    this.visible = turn
+      ? cameras.map((each) => ({ page: each.page, box: boxOf(scene, each) }))
+      : placePages(scene, camera);
+    for (const { page, box } of this.visible) this.viewOf(page).place(box, this.frames.at(page), motion === 'zooming');
+    const curling = turn?.to && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
+    for (const view of this.views.values()) {
+      const hidden = !this.visible.some(({ page }) => page === view.page);
+      if (view.leaf.hidden !== hidden) view.leaf.hidden = hidden;
+      view.leaf.style.transform =
+        turn && !curling && !hidden ? `translateX(${slideOffset(scene, turn, view.page)}px)` : '';
+    }
+    if (turn && curling)
+      this.curl.show(curling, this.visible.find(({ page }) => page === curling.page)!.box, turn, scene);
+    else this.curl.hide();
+    setData(this.node, 'motion', motion);
+    if (scene.continuous) this.moveThumb(scene);
+  }
+
+  measure(): Size {
+    return { width: this.node.clientWidth, height: this.node.clientHeight };
+  }
+
+  remove(): void {
+    this.keepOnly(new Set());
+    this.node.remove();
+  }
+
+  private moveThumb({ pageCount, viewport, safeArea }: Scene): void {
+    const { page, box } = this.visible[0]!;
+    const share = Math.min(1, Math.max(0, page - box.y / box.h) / Math.max(1, pageCount - viewport.height / box.h));
+    const track = viewport.height - safeArea.top - safeArea.bottom;
+    this.thumb.style.transform = `translate(${-safeArea.right}px,calc(${safeArea.top + share * track}px - ${share * 100}%))`;
+  }
+
+  private create(page: number, donor?: PageView): PageView {
+    const count = this.frames.pagination.pages.length;
+    const name = this.text.pageName.replace('{page}', String(page + 1)).replace('{count}', String(count));
+    const view = new PageView(page, this.frames.pageAt(page), name, donor?.pictures);
+    // Screen readers follow the order of the elements.
+    const next = Math.min(...[...this.views.keys()].filter((other) => other > page));
+    this.leaves.insertBefore(view.leaf, this.views.get(next)?.leaf ?? null);
+    this.views.set(page, view);
+    return view;
+  }
+}
+
+function slideOffset({ viewport, direction }: Scene, { by, from, progress }: Turn, page: number): number {
+  const way = direction === 'rtl' ? -by : by;
+  return way * (viewport.width + PAGE_GAP) * (page === from.page ? -progress : 1 - progress);
+}
