@@ -1,4 +1,5 @@
 import { columnAt, type Point, rectOnPage, rectOnSheet, placeOnSheet, pointOnPage } from '@reader/pages';
+import { setData } from '../dom.ts';
 import { fitColumn } from '../layout/aim.ts';
 import { anchoredOn, constrain, fractionIn, type Placed, zoomedAbout } from '../layout/camera.ts';
 import { Selection } from '../overlay/selection.ts';
@@ -111,6 +112,7 @@ export class TouchControls implements GestureListener {
     this.select(at, FINGER_REACH, true);
     if (this.selecting && this.selecting !== at) overlays.selection.extendTo(this.selecting);
     overlays.selection.report();
+    setData(stage.node, 'selecting', this.selecting !== null);
   }
 
   holdMove(to: Point): void {
@@ -121,6 +123,7 @@ export class TouchControls implements GestureListener {
 
   holdEnd(): void {
     this.selecting = null;
+    setData(this.session.stage.node, 'selecting', false);
     this.session.overlays.selection.report();
   }
 

@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+import { type CropSettings, NO_INSETS, type Place, type SplitSettings } from '@reader/pages';
+import type { CallName, CallParams, CallResult, Events } from '@reader/viewer/client';
+import type { BookFile, View } from '@reader/viewer/protocol';
+import type {} from './page.ts';
+
+export { startViewerHost, type ViewerHost } from './server.ts';
+
+export const DAY = { paper: '#ffffff', ink: '#1a1a1a' };
+export const NIGHT = { paper: '#1a1a1a', ink: '#e0e0e0' };
+
+export type ViewChoices = Partial<Omit<View, 'split' | 'crop'>> & {
+  split?: Partial<SplitSettings>;
+  crop?: Partial<CropSettings>;
+};
+
+export const viewWith = ({ split, crop, ...rest }: ViewChoices = {}): View => ({
+  colours: DAY,
+  turnMode: 'scroll',
+  reducedMotion: false,
+  safeArea: NO_INSETS,
+  split: { enabled: false, direction: 'ltr', straighten: true, cutForAll: null, overrides: {}, ...split },
+  crop: { mode: 'off', scope: 'all', insets: NO_INSETS, oddInsets: null, evenInsets: null, ...crop },
+  ...rest,
+});
+
+export const callViewer = <Name extends CallName>(
+  page: Page,
+  name: Name,
+  params: CallParams<Name>,
+): Promise<CallResult<Name>> =>
+  page.evaluate((call) => window.viewer.call(call.name, call.params as never), { name, params: params as unknown } as {
+    name: CallName;
+    params: unknown;
+  }) as Promise<CallResult<Name>>;
+
+/** The payloads of all such events so far. */
+export const heard = <Name extends keyof Events>(page: Page, name: Name): Promise<Events[Name][]> =>
+  page.evaluate(
+    (wanted) => window.heard.filter((event) => event.name === wanted).map(({ payload }) => payload),
+    name as string,
+  ) as Promise<Events[Name][]>;
+
+export const showBook = (
+  page: Page,
+  file: BookFile,
+  choices: ViewChoices = {},
+  { place = { sheet: 0, x: 0, y: 0 }, zoom = 1 }: { place?: Place; zoom?: number } = {},
+): Promise<CallResult<'show'>> =>
+  callViewer(page, 'show', {
+    file,
+    place,
+    zoom,
+    view: viewWith(choices),
+    known: { sheets: null, splits: {} },
+    text: {
+      pageName: 'Page {page} of {count}',
+      nextPage: 'Next page',
+      previousPage: 'Previous page',
+      pageMissing: 'This page is missing',
+      pageDamaged: 'This page is damaged',
+    },
+  });

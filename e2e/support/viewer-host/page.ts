@@ -1,0 +1,33 @@
+import { createViewerClient, type Events, type ViewerClient } from '@reader/viewer/client';
+import { viewerEvents } from '@reader/viewer/protocol';
+
+declare global {
+  interface Window {
+    viewer: ViewerClient;
+    /** Every event so far, oldest first. */
+    heard: { name: keyof Events; payload: unknown }[];
+  }
+}
+
+const files = new Map<string, Promise<Blob>>();
+
+window.heard = [];
+window.viewer = createViewerClient({
+  async read({ path, offset, length }) {
+    const file = files.get(path) ?? fetch(`/file?${new URLSearchParams({ path })}`).then((answer) => answer.blob());
+    files.set(path, file);
+    return new Uint8Array(await (await file).slice(offset, offset + length).arrayBuffer());
+  },
+  remount: () => location.reload(),
+});
+for (const name of Object.keys(viewerEvents) as (keyof Events)[]) {
+  window.viewer.on(name, (payload) => window.heard.push({ name, payload }));
+}
+
+// With no sandbox the frame shares this page's process, and so its CPU throttling and its performance entries.
+const frame = Object.assign(document.createElement('iframe'), { title: 'Book pages', src: '/viewer' });
+frame.style.cssText = 'position:fixed;inset:0;width:100%;height:100%;border:0';
+const link = window.viewer.attach((message) => frame.contentWindow?.postMessage(message, '*'));
+addEventListener('message', ({ data }) => link.receive(data));
+document.body.append(frame);
+frame.focus();
