@@ -35,7 +35,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   // Pixel loops index typed arrays within known bounds.
-  { files: [...tests, 'packages/**', 'tools/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  { files: [...tests, 'packages/**', 'tools/**', 'e2e/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
     files: ['apps/mobile/**'],
     plugins: { 'react-hooks': reactHooks },

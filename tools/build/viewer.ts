@@ -7,7 +7,7 @@ import type { BuildStep } from './step.ts';
 
 const SOURCE = fromRoot('packages', 'viewer', 'src');
 const PDFJS = fromRoot('node_modules', 'pdfjs-dist');
-const PDFJS_DATA = ['cmaps/*.bcmap', 'standard_fonts/*.{pfb,ttf}', 'wasm/{jbig2,openjpeg,qcms_bg}.wasm'];
+const PDFJS_DATA = ['cmaps/*.bcmap', 'standard_fonts/*.{pfb,ttf}', 'wasm/{jbig2,openjpeg}.wasm'];
 
 const BUNDLING = {
   bundle: true,

@@ -1,5 +1,7 @@
 import { createBridge } from './bridge/bridge.ts';
 import { pageTransport } from './bridge/page-transport.ts';
+import { createEngine, createJobHandlers } from './engine/index.ts';
 
 const bridge = createBridge(pageTransport());
-bridge.serve({});
+const engine = createEngine(bridge.read);
+bridge.serve({ ...createJobHandlers(engine, bridge.emit) });

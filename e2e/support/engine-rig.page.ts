@@ -1,0 +1,86 @@
+// Runs in the browser: the engine with no surface and no app, reading the files that a test hands it.
+import * as pages from '@reader/pages';
+import { createEngine, createJobHandlers } from '@reader/viewer/engine/index.ts';
+import type { PaintRequest } from '@reader/viewer/engine/open-book.ts';
+import type { BookFile, PageColours } from '@reader/viewer/protocol';
+
+const files = new Map<string, Blob>();
+const signal = new AbortController().signal;
+const reads = { bytes: 0, count: 0 };
+
+const input = Object.assign(document.createElement('input'), { type: 'file' });
+document.body.append(input);
+
+function startEngine() {
+  const engine = createEngine(async (path, offset, length) => {
+    reads.count++;
+    if (path !== ':pack') reads.bytes += length;
+    return new Uint8Array(
+      await files
+        .get(path)!
+        .slice(offset, offset + length)
+        .arrayBuffer(),
+    );
+  });
+  const jobs = createJobHandlers(engine, (_, progress) => rig.onHits(progress.hits));
+  return { engine, jobs };
+}
+
+export interface PageView {
+  file: BookFile;
+  sheet: number;
+  width: number;
+  colours?: PageColours;
+  side?: pages.Side;
+  split?: pages.SheetSplit;
+  insets?: pages.Insets;
+  tile?: pages.Rect;
+}
+
+function requestFor(sheets: readonly pages.Sheet[], view: Omit<PageView, 'file'>): PaintRequest {
+  const { sheet, width, colours = null, side = 'whole', split, insets, tile } = view;
+  const frame = pages.frameOf({ sheet, side }, sheets[sheet]!, split, insets);
+  const height = Math.round((width * frame.size.height) / frame.size.width);
+  return { frame, size: { width, height }, tile: tile ?? { x: 0, y: 0, w: width, h: height }, colours };
+}
+
+let started: ReturnType<typeof startEngine> | undefined;
+
+const rig = {
+  signal,
+  reads,
+  files,
+  requestFor,
+  onHits: (_hits: pages.Hit[]): void => {},
+  get engine() {
+    return (started ??= startEngine()).engine;
+  },
+  get jobs() {
+    return (started ??= startEngine()).jobs;
+  },
+  keepChosenFile: (path: string): unknown => files.set(path, input.files![0]!),
+
+  /** As a PNG data URL. */
+  async paint(view: PageView): Promise<string> {
+    const book = await rig.engine.open(view.file, null, signal);
+    const bitmap = await book.paint(requestFor(book.sheets, view), signal).finally(book.release);
+    const canvas = Object.assign(document.createElement('canvas'), { width: bitmap.width, height: bitmap.height });
+    canvas.getContext('2d')!.drawImage(bitmap, 0, 0);
+    bitmap.close();
+    return canvas.toDataURL();
+  },
+
+  async search(file: BookFile, query: pages.SearchQuery) {
+    const hits: pages.Hit[] = [];
+    rig.onHits = (found) => void hits.push(...found);
+    return { hits, ...(await rig.jobs.search({ file, query, searchId: 0 }, signal)) };
+  },
+};
+
+declare global {
+  interface Window {
+    rig: typeof rig;
+  }
+}
+
+window.rig = rig;

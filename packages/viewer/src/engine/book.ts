@@ -1,0 +1,82 @@
+import { createSplitFinder, type Sheet, surveySize } from '@reader/pages';
+import { LRUCache } from 'lru-cache';
+import { type BookFile, ViewerFailure } from '../protocol/index.ts';
+import type { OpenBook } from './open-book.ts';
+import { type BookText, createBookText } from './search/book-text.ts';
+import type { BookRef, BookTasks } from './workers/book-tasks.ts';
+import type { BookLane } from './workers/lanes.ts';
+
+type Task = Exclude<keyof BookTasks, 'wake' | 'close'>;
+
+/** An open book, with what the jobs need of it besides. */
+export interface Book extends Omit<OpenBook, 'release'> {
+  readonly text: BookText;
+  /** Work on one sheet goes to the worker that has decoded it. */
+  run<Name extends Task>(
+    task: Name,
+    sheet: number,
+    params: Omit<Parameters<BookTasks[Name]>[0], 'book'>,
+    signal: AbortSignal,
+  ): Promise<Awaited<ReturnType<BookTasks[Name]>>>;
+  close(): void;
+}
+
+export interface BookLanes {
+  /** Shared with every other book of the format. */
+  painting: BookLane[];
+  text: BookLane[];
+}
+
+const NEVER_CANCELLED = new AbortController().signal;
+/** More than the workers can hold decoded. */
+const SHEETS_REMEMBERED = 64;
+let nextId = 0;
+
+export async function openBook(file: BookFile, known: readonly Sheet[] | null, lanes: BookLanes): Promise<Book> {
+  const book: BookRef = { id: nextId++, file };
+  const used = new Set<BookLane>();
+  const homes = new LRUCache<number, BookLane>({ max: SHEETS_REMEMBERED });
+
+  function laneFor(sheet: number): BookLane {
+    const lane = homes.get(sheet) ?? lanes.painting.reduce((best, other) => (other.load < best.load ? other : best));
+    homes.set(sheet, lane);
+    used.add(lane);
+    return lane;
+  }
+
+  const run: Book['run'] = (task, sheet, params, signal) =>
+    laneFor(sheet).run(task, { ...params, book } as Parameters<BookTasks[typeof task]>[0], signal);
+
+  function closeInWorkers(): void {
+    for (const lane of used) lane.run('close', { id: book.id }, NEVER_CANCELLED).catch(() => {});
+  }
+
+  async function sheetsOf(): Promise<readonly Sheet[]> {
+    const count = await run('open', 0, {}, NEVER_CANCELLED);
+    if (count === 0) throw new ViewerFailure('damaged', 'It has no pages');
+    return known?.length === count ? known : run('sheets', 0, {}, NEVER_CANCELLED);
+  }
+
+  const sheets = await sheetsOf().catch((error: unknown) => {
+    closeInWorkers();
+    throw error;
+  });
+  const text = createBookText(book, sheets.length, lanes.text);
+
+  return {
+    sheets,
+    text,
+    run,
+    paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
+    findSplit: createSplitFinder(sheets, (sheet, signal) =>
+      run('surveySpread', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),
+    ),
+    findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
+    words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
+    links: (sheet, signal) => run('links', sheet, { sheet }, signal),
+    close() {
+      closeInWorkers();
+      text.close();
+    },
+  };
+}

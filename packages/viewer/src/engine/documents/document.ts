@@ -1,0 +1,52 @@
+import type { Picture, Rect, Sheet, Size, Word } from '@reader/pages';
+import type { FileMetadata, OutlineEntry } from '../../protocol/index.ts';
+import type { Link } from '../open-book.ts';
+
+export interface Drawing {
+  sheet: number;
+  /** The whole sheet at the wanted scale, in whole pixels. */
+  size: Size;
+  /** The part of `size` to draw, in whole pixels and inside it. */
+  region: Rect;
+}
+
+/** A small picture of a whole sheet, and what the file says about how it was made. */
+export interface Overview {
+  picture: Picture;
+  /** Where images were placed on a typeset sheet, in fractions of it. A scan is one image that covers it. */
+  images: Rect[];
+}
+
+/** A book of either format, as a worker or `inspect` sees it. */
+export interface BookDocument {
+  readonly sheetCount: number;
+  sheets(signal: AbortSignal): Promise<Sheet[]>;
+  outline(): Promise<OutlineEntry[]>;
+  metadata(): Promise<FileMetadata>;
+  links(sheet: number): Promise<Link[]>;
+  words(sheet: number): Promise<Word[]>;
+  /** The text that search runs on, for each of `sheets`. It is empty where a sheet is damaged. */
+  texts(sheets: readonly number[], signal: AbortSignal): Promise<string[]>;
+  /** In the file's own colours. It may use `into`, which has room for the region, for the pixels. */
+  draw(drawing: Drawing, signal: AbortSignal, into?: Uint8ClampedArray<ArrayBuffer>): Promise<Picture>;
+  overview(sheet: number, size: Size, signal: AbortSignal): Promise<Overview>;
+  /** True once a sheet is known to hold no scanned paper, so that there is nothing to whiten. */
+  isClean(sheet: number): boolean;
+  close(): void;
+}
+
+const A4: Size = { width: 595, height: 842 };
+
+/** A lost sheet keeps its place in the book, at the size of the one before it. */
+export function withLostSheets(sizes: readonly (Size | null)[], labels: readonly (string | undefined)[]): Sheet[] {
+  let last = sizes.find((size) => size !== null) ?? A4;
+  return sizes.map((size, sheet) => {
+    last = size ?? last;
+    const label = labels[sheet];
+    return { width: last.width, height: last.height, ...(label ? { label } : {}) };
+  });
+}
+
+export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, w: width, h: height });
+
+export const wholeSheet = (sheet: number, size: Size): Drawing => ({ sheet, size, region: wholeOf(size) });

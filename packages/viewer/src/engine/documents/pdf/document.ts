@@ -1,0 +1,109 @@
+import type { ByteSource } from '@reader/djvu';
+import { joinWords, type Size, type Word } from '@reader/pages';
+import pLimit from 'p-limit';
+import { ViewerFailure } from '../../../protocol/failure.ts';
+import type { FileMetadata } from '../../../protocol/index.ts';
+import { type BookDocument, wholeSheet, withLostSheets } from '../document.ts';
+import { fileMetadata } from '../metadata.ts';
+import { drawPage, imagesOf } from './draw.ts';
+import type { PdfPlatform } from './platform.ts';
+import { createSessions, type Session } from './session.ts';
+import { linksOf, outlineOf } from './targets.ts';
+import { wordsOf } from './words.ts';
+
+/** Enough pages at once for their reads to share round trips. */
+const PAGES_AT_ONCE = 32;
+
+/** A damaged part leaves the rest of the book; a file that can't be read fails the whole job. */
+const unlessDamaged = <Value>(work: Promise<Value>, otherwise: Value): Promise<Value> =>
+  work.catch((error: unknown) => {
+    if (error instanceof ViewerFailure && ['damaged', 'incomplete'].includes(error.code)) return otherwise;
+    throw error;
+  });
+
+async function metadataOf({ pdf }: Session): Promise<FileMetadata> {
+  const { info, metadata } = await pdf.getMetadata();
+  const { Custom, ...standard } = info as { Custom?: Map<string, unknown> | object };
+  const custom = Custom instanceof Map ? [...Custom] : Object.entries(Custom ?? {});
+  const fields = [...custom, ...Object.entries(standard)].flatMap(([key, value]) =>
+    typeof value === 'string' ? [[key.toLowerCase(), value] as const] : [],
+  );
+  return fileMetadata(new Map(fields), (metadata?.getRaw() as string | undefined) ?? null);
+}
+
+export async function openPdfDocument(
+  source: ByteSource,
+  password: string | undefined,
+  platform: PdfPlatform,
+): Promise<BookDocument> {
+  const { use, close } = createSessions(source, password, platform);
+  const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
+    close();
+    throw error;
+  });
+  const clean = new Set<number>();
+
+  const words = (sheet: number): Promise<Word[]> =>
+    unlessDamaged(
+      use(async ({ pdf }) => wordsOf(await pdf.getPage(sheet + 1))),
+      [],
+    );
+
+  const sizeOf = (sheet: number): Promise<Size | null> =>
+    unlessDamaged<Size | null>(
+      use(async ({ pdf }) => (await pdf.getPage(sheet + 1)).getViewport({ scale: 1 })),
+      null,
+    );
+
+  const mapSheets = <Value>(sheets: readonly number[], signal: AbortSignal, work: (sheet: number) => Promise<Value>) =>
+    pLimit(PAGES_AT_ONCE).map(sheets, (sheet) => {
+      signal.throwIfAborted();
+      return work(sheet);
+    });
+
+  return {
+    sheetCount,
+    async sheets(signal) {
+      const sizes = await mapSheets([...Array(sheetCount).keys()], signal, sizeOf);
+      if (!sizes.some(Boolean)) await use(({ pdf }) => pdf.getPage(1));
+      const labels = await unlessDamaged(
+        use(({ pdf }) => pdf.getPageLabels()),
+        null,
+      );
+      return withLostSheets(sizes, labels ?? []);
+    },
+    outline: () =>
+      unlessDamaged(
+        use(({ pdf }) => outlineOf(pdf)),
+        [],
+      ),
+    metadata: () => unlessDamaged(use(metadataOf), fileMetadata(new Map(), null)),
+    links: (sheet) =>
+      unlessDamaged(
+        use(({ pdf }) => linksOf(pdf, sheet)),
+        [],
+      ),
+    words,
+    texts: (sheets, signal) => mapSheets(sheets, signal, async (sheet) => joinWords(await words(sheet)).text),
+    draw: (drawing, signal) =>
+      use(async ({ withPage }) => {
+        const drawn = await withPage(drawing.sheet, (page) => drawPage(page, drawing, platform, signal));
+        if (!drawn.hasImages) clean.add(drawing.sheet);
+        return drawn.picture;
+      }),
+    overview: (sheet, size, signal) =>
+      use(({ withPage }) =>
+        withPage(sheet, async (page) => {
+          const { picture } = await drawPage(
+            page,
+            { ...wholeSheet(sheet, size), recordImages: true },
+            platform,
+            signal,
+          );
+          return { picture, images: imagesOf(page) };
+        }),
+      ),
+    isClean: (sheet) => clean.has(sheet),
+    close,
+  };
+}

@@ -1,0 +1,66 @@
+import { boundsOf, type Picture, type Rect } from '@reader/pages';
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { ViewerFailure } from '../../../protocol/failure.ts';
+import type { Drawing } from '../document.ts';
+import type { PdfPlatform } from './platform.ts';
+
+export interface Drawn {
+  picture: Picture;
+  hasImages: boolean;
+}
+
+const IMAGE_OPERATORS = new Set([OPS.paintImageXObject, OPS.paintInlineImageXObject]);
+
+/** pdf.js skips an image that it can't decode, which would show a damaged scan as an empty page. */
+function isLostScan(page: PDFPageProxy, { data }: Picture): boolean {
+  const images = [...(page.objs as Iterable<[string, unknown]>)];
+  return images.length > 0 && images.every(([, image]) => !image) && data.every((value) => value === 255);
+}
+
+/** `recordImages` fills in what `imagesOf` reads. */
+export async function drawPage(
+  page: PDFPageProxy,
+  { size, region, recordImages = false }: Drawing & { recordImages?: boolean },
+  platform: PdfPlatform,
+  signal: AbortSignal,
+): Promise<Drawn> {
+  signal.throwIfAborted();
+  const natural = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: size.width / natural.width });
+  const canvas = platform.createCanvas(region.w, region.h);
+  // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  let hasImages = false;
+  const task = page.render({
+    canvas: canvas as unknown as HTMLCanvasElement,
+    viewport,
+    transform: [1, 0, 0, size.height / viewport.height, -region.x, -region.y],
+    recordImages,
+    operationsFilter(index: number, { fnArray }: { fnArray: number[] }) {
+      hasImages ||= IMAGE_OPERATORS.has(fnArray[index]!);
+      return true;
+    },
+  });
+  task.onContinue = platform.pause;
+  const cancel = (): void => task.cancel();
+  signal.addEventListener('abort', cancel);
+  try {
+    await task.promise;
+    const picture = context.getImageData(0, 0, region.w, region.h);
+    const isWhole = region.w === size.width && region.h === size.height;
+    if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
+    return { picture, hasImages };
+  } finally {
+    signal.removeEventListener('abort', cancel);
+    // Safari frees a canvas only when it is emptied.
+    Object.assign(canvas, { width: 0, height: 0 });
+  }
+}
+
+/** pdf.js records three corners of each image, in fractions of the canvas. */
+export function imagesOf(page: PDFPageProxy): Rect[] {
+  const values = (page.imageCoordinates ?? []) as ArrayLike<number>;
+  return Array.from({ length: values.length / 6 }, (_, image) =>
+    boundsOf([0, 2, 4].map((corner) => ({ x: values[6 * image + corner]!, y: values[6 * image + corner + 1]! }))),
+  );
+}

@@ -1,0 +1,55 @@
+/** What pdf.js needs from where it runs: a worker in the app, or Node under `inspect`. */
+export interface PdfPlatform {
+  /** One of pdf.js's own character maps, fonts or image decoders, by file name. */
+  readData(name: string): Promise<Uint8Array>;
+  createCanvas(width: number, height: number): OffscreenCanvas;
+  /** Without it, glyphs are drawn as paths. */
+  fonts?: FontFaceSet;
+  /** Lets waiting messages in, so that a long drawing can be cancelled. */
+  pause(resume: () => void): void;
+}
+
+interface Surface {
+  canvas: OffscreenCanvas;
+  context: OffscreenCanvasRenderingContext2D | null;
+}
+
+/** pdf.js takes these as classes. Its own use the DOM, or fetch from the network. */
+export function factoriesFor(platform: PdfPlatform): object {
+  // A canvas on the CPU: every picture is read back to be recoloured.
+  const contextOf = (canvas: OffscreenCanvas, alpha: boolean): Surface['context'] =>
+    canvas.getContext('2d', { alpha, willReadFrequently: true });
+
+  class CanvasFactory {
+    create(width: number, height: number): Surface {
+      const canvas = platform.createCanvas(width, height);
+      return { canvas, context: contextOf(canvas, true) };
+    }
+    reset({ canvas }: Surface, width: number, height: number): void {
+      Object.assign(canvas, { width, height });
+    }
+    destroy(surface: Surface): void {
+      this.reset(surface, 0, 0);
+    }
+    getNoAlphaContext(canvas: OffscreenCanvas): Surface['context'] {
+      return contextOf(canvas, false);
+    }
+  }
+
+  /** Given "none", pdf.js applies masks and transfer functions to the pixels itself. */
+  class FilterFactory {
+    addFilter = (): string => 'none';
+    addAlphaFilter = this.addFilter;
+    addLuminosityFilter = this.addFilter;
+    addKnockoutFilter = this.addFilter;
+    destroy(): void {}
+  }
+
+  class BinaryDataFactory {
+    fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+      return platform.readData(filename);
+    }
+  }
+
+  return { CanvasFactory, FilterFactory, BinaryDataFactory };
+}

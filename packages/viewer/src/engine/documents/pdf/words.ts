@@ -1,0 +1,100 @@
+import { boundsOf, chain, clamp, cornersOf, type Matrix, transform, unionOf, type Word } from '@reader/pages';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { TextItem, TextStyle } from 'pdfjs-dist/types/src/display/api.js';
+import { toFractions } from './geometry.ts';
+
+/** `wordEdges` comes from our patch to pdf.js: the start and end of each word along the run, as drawn. */
+type Run = TextItem & { wordEdges?: number[] };
+
+/** In ems. Runs closer than this are one word: pdf.js ends a run at every change of font or baseline. */
+const TOUCHING = 0.2;
+/** An accent is drawn over the letter before or after it, so the pen steps back by about one letter. */
+const OVERLAPPING = 1;
+const SPACING_ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
+const COMBINING_ACCENTS = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327\u0328';
+const ACCENTED = new RegExp(`([${SPACING_ACCENTS}])(\\p{L})`, 'uy');
+
+interface Piece {
+  text: string;
+  /** From the run's own space, in which x runs along the line, to the page's. */
+  toPage: Matrix;
+  from: number;
+  to: number;
+  em: number;
+  style: TextStyle | undefined;
+}
+
+function piecesOf(run: Run, style: TextStyle | undefined): Piece[] {
+  const [a, b, c, d, e, f] = run.transform as unknown as Matrix;
+  const [across, up] = [Math.hypot(a, b) || 1, Math.hypot(c, d) || 1];
+  const toPage: Matrix = style?.vertical
+    ? [-c / up, -d / up, a / across, b / across, e, f]
+    : [a / across, b / across, c / up, d / up, e, f];
+  const length = style?.vertical ? run.height : run.width;
+  const texts = [...run.str.matchAll(/[^ ]+/g)];
+  const backwards = run.dir === 'rtl';
+  // A glyph can stand for a phrase with spaces of its own. The run's width is then shared out by letters.
+  const edges = run.wordEdges?.length === 2 * texts.length ? run.wordEdges : null;
+  return texts.map(({ 0: text, index }, i) => {
+    const drawn = backwards ? texts.length - 1 - i : i;
+    const letters = backwards ? run.str.length - index - text.length : index;
+    const from = edges?.[2 * drawn] ?? (length * letters) / run.str.length;
+    const to = edges?.[2 * drawn + 1] ?? (length * (letters + text.length)) / run.str.length;
+    return { text, toPage, from, to, em: style?.vertical ? across : up, style };
+  });
+}
+
+/** Fonts state wild ascents and descents, maths fonts above all. */
+function boxOf({ toPage, from, to, em, style }: Piece, toSheet: Matrix): Word['rect'] {
+  const above = style?.vertical ? 0.5 : clamp(style?.ascent || 0, 0.78, 0.95);
+  const below = style?.vertical ? 0.5 : clamp(Math.abs(style?.descent || 0), 0.22, 0.3);
+  const matrix = chain(toPage, toSheet);
+  const corners = cornersOf({ x: from, y: -below * em, w: to - from, h: (above + below) * em });
+  return boundsOf(corners.map((corner) => transform(matrix, corner)));
+}
+
+/** Where `next` starts, in ems from the end of `last`: along its line, and off it. */
+function stepBetween(last: Piece, next: Piece, backwards: boolean): { along: number; off: number } {
+  const end = transform(last.toPage, { x: backwards ? last.from : last.to, y: 0 });
+  const start = transform(next.toPage, { x: backwards ? next.to : next.from, y: 0 });
+  const [x, y] = [start.x - end.x, start.y - end.y];
+  const [a, b] = last.toPage;
+  const em = Math.max(last.em, next.em);
+  return { along: ((backwards ? -1 : 1) * (x * a + y * b)) / em, off: Math.abs(y * a - x * b) / em };
+}
+
+/** TeX's older fonts draw an accent, step back, and draw the letter under it. */
+function joined(text: string, next: string): string {
+  ACCENTED.lastIndex = text.length - 1;
+  return (text + next).replace(ACCENTED, (_, accent: string, letter: string) =>
+    (letter.replace('ı', 'i') + COMBINING_ACCENTS[SPACING_ACCENTS.indexOf(accent)]!).normalize(),
+  );
+}
+
+/** In the file's order, each in a box as wide as its own glyphs. */
+export async function wordsOf(page: PDFPageProxy): Promise<Word[]> {
+  const { items, styles } = await page.getTextContent();
+  const toSheet = toFractions(page);
+  const words: Word[] = [];
+  let last: Piece | null = null;
+  let spaced = false;
+  for (const run of items as Run[]) {
+    spaced ||= run.str.startsWith(' ');
+    for (const piece of piecesOf(run, styles[run.fontName])) {
+      const word = words.at(-1);
+      const rect = boxOf(piece, toSheet);
+      const step = last && stepBetween(last, piece, run.dir === 'rtl');
+      if (word && step && !spaced && step.off < 0.7 && step.along < TOUCHING && step.along > -OVERLAPPING) {
+        word.text = joined(word.text, piece.text);
+        word.rect = unionOf([word.rect, rect]);
+      } else {
+        if (word && step) word.endsLine = step.off >= 0.7;
+        words.push({ text: piece.text, rect, endsLine: true });
+      }
+      last = piece;
+      spaced = true;
+    }
+    if (run.str) spaced = run.str.endsWith(' ');
+  }
+  return words;
+}

@@ -1,0 +1,67 @@
+import type { Size } from '@reader/pages';
+import {
+  type BookFile,
+  type Emit,
+  type Handlers,
+  type jobCalls,
+  type jobEvents,
+  ViewerFailure,
+} from '../protocol/index.ts';
+import type { Book } from './book.ts';
+import type { BookEngine } from './engine.ts';
+
+/** A sheet far taller than it is wide is drawn narrower than asked. */
+const TALLEST = 3;
+
+function sizeAt({ width, height }: Size, wanted: number): Size {
+  const scale = wanted / Math.max(width, height / TALLEST);
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+function sheetImage(book: Book, sheet: number, width: number, signal: AbortSignal) {
+  const size = book.sheets[sheet];
+  if (!size) throw new ViewerFailure('internal', `There is no sheet ${sheet}`);
+  return book.run('sheetImage', sheet, { sheet, size: sizeAt(size, width) }, signal);
+}
+
+export function createJobHandlers(
+  engine: BookEngine,
+  emit: Emit<typeof jobEvents>,
+): Omit<Handlers<typeof jobCalls>, 'proposeContents'> {
+  const onBook =
+    <Params extends { file: BookFile }, Result>(
+      work: (book: Book, params: Params, signal: AbortSignal) => Result | Promise<Result>,
+    ) =>
+    async (params: Params, signal: AbortSignal): Promise<Result> => {
+      const book = await engine.open(params.file, null, signal);
+      try {
+        return await work(book, params, signal);
+      } finally {
+        book.release();
+      }
+    };
+
+  return {
+    probe: onBook(async (book, { coverWidth }, signal) => ({
+      sheets: [...book.sheets],
+      ...(await book.run('describe', 0, {}, signal)),
+      // A book whose first sheet is damaged can still be read.
+      cover: await sheetImage(book, 0, coverWidth, signal).catch(() => null),
+    })),
+    hash: async ({ file }, signal) => ({ sha256: await engine.hash(file, signal) }),
+    sheetImage: onBook((book, { sheet, width }, signal) => sheetImage(book, sheet, width, signal)),
+    words: onBook((book, { sheet }, signal) => book.words(sheet, signal)),
+    sheetsWithoutText: onBook((book, _, signal) => book.text.sheetsWithoutText(signal)),
+    supplyWords: onBook((book, { sheets }) => {
+      for (const { sheet, words } of sheets) book.text.recognised.set(sheet, words);
+      return null;
+    }),
+    search: onBook((book, { query, searchId }, signal) =>
+      book.text.search(
+        query,
+        (hits, sheetsSearched) => emit('searchProgress', { searchId, hits, sheetsSearched }),
+        signal,
+      ),
+    ),
+  };
+}

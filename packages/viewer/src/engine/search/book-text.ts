@@ -1,0 +1,97 @@
+import { type Hit, isInvalidPattern, MAX_HITS, type SearchQuery, type Word } from '@reader/pages';
+import pLimit from 'p-limit';
+import { ViewerFailure } from '../../protocol/failure.ts';
+import type { BookRef } from '../workers/book-tasks.ts';
+import type { Patience } from '../workers/lane.ts';
+import type { BookLane } from '../workers/lanes.ts';
+import type { TextBlock } from './text-index.ts';
+
+const REGEX_PATIENCE: Patience = { seconds: 4, failure: new ViewerFailure('search-too-slow') };
+/** A PDF's text is interpreted and a DjVu's only unpacked, so these take about as long. */
+const BLOCK_SHEETS = { pdf: 8, djvu: 32 };
+
+export interface SearchSummary {
+  stoppedAtLimit: boolean;
+  sheetsWithText: number;
+}
+
+export type Report = (hits: Hit[], sheetsSearched: number) => void;
+
+export interface BookText {
+  /** By sheet. */
+  recognised: Map<number, Word[]>;
+  search(query: SearchQuery, report: Report, signal: AbortSignal): Promise<SearchSummary>;
+  sheetsWithoutText(signal: AbortSignal): Promise<number[]>;
+  close(): void;
+}
+
+type Work<Result> = (lane: BookLane, block: TextBlock & { book: BookRef }, signal: AbortSignal) => Promise<Result>;
+
+/** Work on a whole book's text. It has workers of its own, so that it never holds up a page. */
+export function createBookText(book: BookRef, sheetCount: number, lanes: BookLane[]): BookText {
+  const recognised = new Map<number, Word[]>();
+  const blockSheets = BLOCK_SHEETS[book.file.format];
+  // One block at a time on each worker, so that a hang is blamed on the block that caused it.
+  const turns = lanes.map(() => pLimit(1));
+
+  /** Yields in sheet order. A block always goes to the same worker, which keeps its text. */
+  async function* eachBlock<Result>(work: Work<Result>, signal: AbortSignal) {
+    const stop = new AbortController();
+    const abort = (): void => stop.abort();
+    signal.throwIfAborted();
+    signal.addEventListener('abort', abort);
+    const blocks = Array.from({ length: Math.ceil(sheetCount / blockSheets) }, (_, block) => {
+      const first = block * blockSheets;
+      const sheets = Array.from({ length: Math.min(blockSheets, sheetCount - first) }, (_, i) => first + i);
+      const words = new Map(
+        sheets.flatMap((sheet) => (recognised.has(sheet) ? [[sheet, recognised.get(sheet)!]] : [])),
+      );
+      const lane = block % lanes.length;
+      const result = turns[lane]!(work, lanes[lane]!, { book, sheets, recognised: words }, stop.signal);
+      result.catch(() => {});
+      return { sheets, result };
+    });
+    try {
+      for (const { sheets, result } of blocks) yield { sheets, result: await result };
+    } finally {
+      signal.removeEventListener('abort', abort);
+      abort();
+    }
+  }
+
+  async function search(query: SearchQuery, report: Report, signal: AbortSignal): Promise<SearchSummary> {
+    if (isInvalidPattern(query)) throw new ViewerFailure('invalid-pattern');
+    let found = 0;
+    let sheetsWithText = 0;
+    const blocks = eachBlock(async (lane, block, stop) => {
+      const request = { ...block, query, limit: MAX_HITS - found };
+      if (query.mode === 'regex') {
+        await lane.run('sheetsWithText', block, stop);
+        // A pattern that is running away can't hear a cancellation, so its turn is kept until it ends or is ended.
+        await lane.run('rehearse', request, stop.aborted ? stop : new AbortController().signal, REGEX_PATIENCE);
+      }
+      return lane.run('findHits', request, stop);
+    }, signal);
+    for await (const { sheets, result } of blocks) {
+      const hits = result.hits.slice(0, MAX_HITS - found);
+      found += hits.length;
+      sheetsWithText += result.sheetsWithText;
+      report(hits, sheets.at(-1)! + 1);
+      if (found === MAX_HITS) break;
+    }
+    return { stoppedAtLimit: found === MAX_HITS, sheetsWithText };
+  }
+
+  async function sheetsWithoutText(signal: AbortSignal): Promise<number[]> {
+    const without: number[] = [];
+    for await (const { sheets, result } of eachBlock(
+      (lane, block, stop) => lane.run('sheetsWithText', block, stop),
+      signal,
+    )) {
+      without.push(...sheets.filter((sheet) => !result.includes(sheet)));
+    }
+    return without;
+  }
+
+  return { recognised, search, sheetsWithoutText, close: () => lanes.forEach((lane) => lane.stop()) };
+}

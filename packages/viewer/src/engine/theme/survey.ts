@@ -1,0 +1,160 @@
+import { clamp, type Picture, type Rect } from '@reader/pages';
+import type { Overview } from '../documents/document.ts';
+import { pixelsOf } from '../paint/pixels.ts';
+import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf, percentile } from './cells.ts';
+import { luma } from './colour.ts';
+import { BINDING_SHADOW, couldBePaper, EVEN_LIGHT, findPaper, followPaper, paperField, plainPaper } from './paper.ts';
+import {
+  isContinuousTone,
+  isPhoto,
+  isPlacedPhoto,
+  markPhoto,
+  markRims,
+  markSurround,
+  merged,
+  photoEdges,
+} from './zones.ts';
+
+/** Where a sheet's paper and pictures are. It depends on no theme, so changing theme reads nothing again. */
+export interface Ground extends Grid {
+  /** For each pixel of the overview: the paper's colour there, with its zone in the top byte. */
+  map: Int32Array;
+  /** Shares of the paper's light: at or above `white` is paper, at or below `black` is full ink. */
+  white: number;
+  black: number;
+}
+
+/** A `picture` is a cover, a photograph or a dark page, and is kept whole. `clean` print is on pure white. */
+export type Survey = { kind: 'picture' } | { kind: 'clean' | 'scan'; ground: Ground };
+
+const SCAN_COVERAGE = 0.6;
+const LEAST_PAPER = 0.12;
+const PURE_WHITE = 252;
+const MOST_IMAGES = 500;
+
+const area = ({ w, h }: Rect): number => w * h;
+const count = (flags: Uint8Array): number => flags.reduce((sum, flag) => sum + flag, 0);
+
+function flagsOf(grid: Grid, members: number[]): Uint8Array {
+  const flags = new Uint8Array(grid.width * grid.height);
+  for (const cell of members) flags[cell] = 1;
+  return flags;
+}
+
+/** The grain of blank paper sets how much is wiped clean; the darkest print, how much faint ink is strengthened. */
+function levelsOf(cells: Cells, isPaper: Uint8Array): { grain: number; white: number; black: number } {
+  const depths = [...isPaper.keys()]
+    .filter((cell) => isPaper[cell])
+    .map((cell) => 1 - cells.darkest[cell]! / Math.max(1, luma(cells.lightest[cell]!)));
+  const grain = percentile(depths, 0.15);
+  // The overview blurs strokes to about two thirds of their depth.
+  return {
+    grain,
+    white: 1 - clamp(0.06 + 2 * grain, 0, 0.14),
+    black: clamp(1 - 1.5 * percentile(depths, 0.95), 0.08, 0.3),
+  };
+}
+
+/** A photograph's sky can pass for paper, but there is no print on it. */
+function isAllPhoto(cells: Cells, isPaper: Uint8Array, surround: Patch[]): boolean {
+  const members = surround.flatMap((patch) => patch.members);
+  if (members.length < 0.3 * isPaper.length || !isContinuousTone(members.map((cell) => cells.lightest[cell]!)))
+    return false;
+  const { width } = cells;
+  const printed = isPaper.filter(
+    (_, cell) =>
+      [cell, cell - 1, cell + 1, cell - width, cell + width].every((near) => isPaper[near]) &&
+      cells.darkest[cell]! < 0.8 * luma(cells.lightest[cell]!),
+  );
+  return printed.length < 0.25 * count(isPaper);
+}
+
+function groundOf(
+  picture: Picture,
+  paper: Int32Array,
+  photos: Rect[],
+  surround: Uint8Array,
+): Omit<Ground, 'white' | 'black'> {
+  const zones = new Uint8Array(paper.length);
+  markSurround(zones, picture, paper, surround);
+  for (const photo of photos) markPhoto(zones, picture, photo);
+  markRims(zones, picture);
+  for (let at = 0; at < paper.length; at++) paper[at] = (paper[at]! & 0xffffff) | (zones[at]! << 24);
+  return { width: picture.width, height: picture.height, map: paper };
+}
+
+function surveyTypeset(picture: Picture, cells: Cells, paper: number, images: Rect[]): Survey {
+  const isPaper = plainPaper(cells, paper);
+  const photos = images.filter((image) => isPlacedPhoto(cells, isPaper, image));
+  const field = new Int32Array(pixelsOf(picture).length).fill(paper);
+  const ground = groundOf(picture, field, photos, new Uint8Array(isPaper.length));
+  return { kind: 'clean', ground: { ...ground, white: 1, black: 0 } };
+}
+
+function surveyScan(picture: Picture, cells: Cells, paper: number): Survey {
+  const isPaper = plainPaper(cells, paper);
+  followPaper(cells, isPaper, paper, EVEN_LIGHT);
+  const patches = patchesOf(cells, (cell) => !isPaper[cell]);
+  if (
+    isAllPhoto(
+      cells,
+      isPaper,
+      patches.filter(({ touchesEdge }) => touchesEdge),
+    )
+  )
+    return { kind: 'picture' };
+
+  const isFramed = ({ members, box, touchesEdge }: Patch): boolean =>
+    !touchesEdge || (members.length > 0.75 * area(box) && Math.min(box.w / cells.width, box.h / cells.height) > 0.2);
+  const boxes = merged(
+    patches.filter((patch) => isFramed(patch) && isPhoto(cells, patch)).map(({ box }) => box),
+    0,
+  );
+  const inPhoto = flagsOf(
+    cells,
+    boxes.flatMap((box) => cellsIn(cells, box)),
+  );
+  const inside = patches.flatMap(({ members, touchesEdge }) => (touchesEdge ? [] : members));
+  inPhoto.forEach((flag, cell) => flag && (isPaper[cell] = 0));
+  followPaper(
+    cells,
+    isPaper,
+    paper,
+    BINDING_SHADOW,
+    flagsOf(cells, [...inside, ...boxes.flatMap((box) => cellsIn(cells, box))]),
+  );
+  if (count(isPaper) === 0) return { kind: 'picture' };
+
+  const { grain, white, black } = levelsOf(cells, isPaper);
+  const isClean = grain === 0 && luma(paper) >= PURE_WHITE;
+  const field = isClean ? new Int32Array(pixelsOf(picture).length).fill(paper) : paperField(cells, isPaper, picture);
+  const photos = boxes.map((box) => photoEdges(picture, field, box));
+  const surround = patchesOf(cells, (cell) => !isPaper[cell] && !inPhoto[cell]).filter(
+    ({ touchesEdge }) => touchesEdge,
+  );
+  const ground = groundOf(
+    picture,
+    field,
+    photos,
+    flagsOf(
+      cells,
+      surround.flatMap(({ members }) => members),
+    ),
+  );
+  return isClean
+    ? { kind: 'clean', ground: { ...ground, white: 1, black: 0 } }
+    : { kind: 'scan', ground: { ...ground, white, black } };
+}
+
+export function surveySheet({ picture, images }: Overview): Survey {
+  const cells = cellsOf(picture);
+  const { colour, share } = findPaper(cells);
+  if (share < LEAST_PAPER || !couldBePaper(colour)) return { kind: 'picture' };
+  const { width, height } = picture;
+  const inPixels = images
+    .slice(0, MOST_IMAGES)
+    .map(({ x, y, w, h }) => ({ x: x * width, y: y * height, w: w * width, h: h * height }));
+  const placed = merged(inPixels, 0.5);
+  const isScan = placed.some((image) => area(image) >= SCAN_COVERAGE * width * height);
+  return isScan ? surveyScan(picture, cells, colour) : surveyTypeset(picture, cells, colour, placed);
+}

@@ -1,0 +1,114 @@
+import type { ByteSource } from '@reader/djvu';
+import {
+  findPrint,
+  isUsableText,
+  type PageFrame,
+  type Picture,
+  printSize,
+  type Size,
+  surveySpread,
+} from '@reader/pages';
+import { fromUint8Array } from 'js-base64';
+import type { BookFile, ResultOf, jobCalls } from '../../protocol/index.ts';
+import { type BookDocument, wholeOf, wholeSheet } from '../documents/document.ts';
+import type { PaintRequest, ReadRange } from '../open-book.ts';
+import { createPainter } from '../paint/painter.ts';
+import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
+
+/** Every task names its book, so that a new worker can take up where a dead one left off. */
+export interface BookRef {
+  id: number;
+  file: BookFile;
+}
+
+type OpenDocument = (source: ByteSource, file: BookFile) => Promise<BookDocument>;
+type EncodedImage = ResultOf<typeof jobCalls.sheetImage>;
+
+const SHEETS_SAMPLED_FOR_TEXT = 9;
+const JPEG_QUALITY = 0.86;
+
+const imageDataOf = ({ data, width, height }: Picture): ImageData =>
+  new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
+
+async function encode(picture: Picture): Promise<EncodedImage> {
+  const { width, height } = picture;
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d', { willReadFrequently: true })!.putImageData(imageDataOf(picture), 0, 0);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return { base64: fromUint8Array(new Uint8Array(await blob.arrayBuffer())), type: 'image/jpeg', width, height };
+}
+
+/** Looks at sheets spread through the book: a scan often has text on its title page alone, or on all but that. */
+async function hasTextLayer(document: BookDocument, signal: AbortSignal): Promise<boolean> {
+  const count = Math.min(SHEETS_SAMPLED_FOR_TEXT, document.sheetCount);
+  for (let sample = 0; sample < count; sample++) {
+    const [text = ''] = await document.texts([Math.floor(((sample + 0.5) * document.sheetCount) / count)], signal);
+    if (isUsableText(text)) return true;
+  }
+  return false;
+}
+
+const withParts = (document: BookDocument) => ({
+  document,
+  painter: createPainter(document),
+  index: createTextIndex(document),
+});
+type Book = ReturnType<typeof withParts>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the table is its own type
+export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
+  const books = new Map<number, Promise<Book>>();
+
+  function bookOf({ id, file }: BookRef): Promise<Book> {
+    if (!books.has(id)) {
+      const source: ByteSource = { size: file.size, read: (offset, length) => read(file.path, offset, length) };
+      const opening = openDocument(source, file).then(withParts);
+      opening.catch(() => books.delete(id));
+      books.set(id, opening);
+    }
+    return books.get(id)!;
+  }
+
+  const task =
+    <Params extends object, Result>(
+      work: (book: Book, params: Params, signal: AbortSignal) => Result | Promise<Result>,
+    ) =>
+    async (params: Params & { book: BookRef }, signal: AbortSignal): Promise<Result> =>
+      work(await bookOf(params.book), params, signal);
+
+  return {
+    wake: async () => {},
+    open: task(({ document }) => document.sheetCount),
+    async close({ id }: { id: number }) {
+      const book = books.get(id);
+      books.delete(id);
+      (await book)?.document.close();
+    },
+    sheets: task(({ document }, _, signal) => document.sheets(signal)),
+    describe: task(async ({ document }, _, signal) => ({
+      outline: await document.outline(),
+      metadata: await document.metadata(),
+      hasTextLayer: await hasTextLayer(document, signal),
+    })),
+    words: task(({ document }, { sheet }: { sheet: number }) => document.words(sheet)),
+    links: task(({ document }, { sheet }: { sheet: number }) => document.links(sheet)),
+    paint: task(({ painter }, request: PaintRequest, signal) =>
+      painter.paint(request, signal, (picture) => createImageBitmap(imageDataOf(picture))),
+    ),
+    sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
+      encode(await document.draw(wholeSheet(sheet, size), signal)),
+    ),
+    surveySpread: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
+      surveySpread(await document.draw(wholeSheet(sheet, size), signal)),
+    ),
+    findPrint: task(({ painter }, { frame }: { frame: PageFrame }, signal) => {
+      const size = printSize(frame.size);
+      return painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);
+    }),
+    sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
+    rehearse: task(({ index }, search: TextSearch, signal) => index.rehearse(search, signal)),
+    findHits: task(({ index }, search: TextSearch, signal) => index.findHits(search, signal)),
+  };
+}
+
+export type BookTasks = ReturnType<typeof createBookTasks>;

@@ -1,0 +1,21 @@
+// pdf.js's legacy build uses these, which iOS 16.4 lacks.
+import 'core-js/actual/array-buffer/transfer-to-fixed-length.js';
+import 'core-js/actual/promise/with-resolvers.js';
+import { openPdfDocument } from '../documents/pdf/document.ts';
+import type { PdfPlatform } from '../documents/pdf/platform.ts';
+import { createBookTasks } from './book-tasks.ts';
+import { page, serve } from './serve.ts';
+
+// A message to ourselves yields at once, where a timer would wait.
+const paused: (() => void)[] = [];
+const { port1, port2 } = new MessageChannel();
+port1.onmessage = () => paused.shift()!();
+
+const platform: PdfPlatform = {
+  readData: page.readPacked,
+  createCanvas: (width, height) => new OffscreenCanvas(width, height),
+  fonts: (self as { fonts?: FontFaceSet }).fonts,
+  pause: (resume) => port2.postMessage(paused.push(resume)),
+};
+
+serve(createBookTasks(page.read, (source, { password }) => openPdfDocument(source, password, platform)));

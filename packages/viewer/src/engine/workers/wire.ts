@@ -1,0 +1,19 @@
+import type { FailureCode } from '../../protocol/index.ts';
+import type { ReadRange } from '../open-book.ts';
+
+/** A worker's work, by name. */
+export type Tasks = Record<string, (params: never, signal: AbortSignal) => Promise<unknown>>;
+
+export type Outcome = { result: unknown } | { code: FailureCode; message: string };
+
+/** What a worker offers the page. */
+export interface WorkerSide {
+  run(id: number, task: string, params: unknown): Promise<Outcome>;
+  cancel(id: number): void;
+}
+
+/** What the page offers a worker. */
+export interface PageSide {
+  read: ReadRange;
+  readPacked(name: string): Promise<Uint8Array>;
+}
