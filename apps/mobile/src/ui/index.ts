@@ -10,6 +10,7 @@ export * from './list-row';
 export * from './motion';
 export * from './observable';
 export * from './overlay';
+export * from './picker-field';
 export * from './progress-bar';
 export * from './screen';
 export * from './section';

@@ -11,7 +11,7 @@ export const FACETS = ['authors', 'subjects', 'sequences', 'publishers', 'tags']
 export type Facet = (typeof FACETS)[number];
 
 /** The groups that a rule fills. */
-export const RULE_GROUPS = ['popular', 'recent', 'new', 'read', 'reading'] as const;
+export const RULE_GROUPS = ['reading', 'new', 'recent', 'popular', 'read'] as const;
 export type RuleGroup = (typeof RULE_GROUPS)[number];
 
 /** The part of the library that the shelf shows. */

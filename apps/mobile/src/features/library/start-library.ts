@@ -19,5 +19,7 @@ async function start(): Promise<void> {
   watchDeletions().catch(console.warn);
 }
 
-// Begun as the code loads, so that it overlaps the loading of fonts.
-start().catch((error: unknown) => libraryState.set({ kind: 'failed', cause: messageOf(error) }));
+/** Begun as the code loads, so that it overlaps the loading of fonts. It stays pending after a failure. */
+export const libraryOpened = new Promise<void>((resolve) => {
+  start().then(resolve, (error: unknown) => libraryState.set({ kind: 'failed', cause: messageOf(error) }));
+});

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ImportHost } from '@/features/import/import-host';
 import { StoreGate } from '@/features/library/store-gate';
 import { ReaderLayer } from '@/features/reader/reader-layer';
 import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
@@ -20,6 +21,7 @@ export function RootLayout(): ReactElement | null {
         <StatusBar style="auto" />
         <StoreGate>
           <Stack screenOptions={{ headerShown: false }} />
+          <ImportHost />
         </StoreGate>
         <ReaderLayer />
         <DialogHost />

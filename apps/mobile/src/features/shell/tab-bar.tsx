@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { openAddSheet } from '@/features/import/import-host';
 import { Icon, type IconName, radii, shadows, Text, themedStyles, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View style={styles.tab} />
         {buttons.slice(2)}
       </View>
-      <Touchable aria-label={tabs.add} onPress={() => router.push('/import')} style={styles.add}>
+      <Touchable aria-label={tabs.add} onPress={openAddSheet} style={styles.add}>
         <Icon name="add" size={30} tone="onAccentFill" />
       </Touchable>
     </View>

@@ -2,3 +2,4 @@
 export { common } from './common';
 export { library } from './library';
 export { viewer } from './viewer';
+export { importing } from './importing';

@@ -45,3 +45,9 @@ const dark: Colours = {
 
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
+
+/** For a book without a cover: a hue of its own, the same in light and dark. */
+export function coverColours(title: string): { paper: string; ink: string } {
+  const hue = [...title].reduce((hash, character) => (hash * 31 + (character.codePointAt(0) ?? 0)) % 360, 0);
+  return { paper: `hsl(${hue}, 40%, 80%)`, ink: `hsl(${hue}, 45%, 18%)` };
+}

@@ -1,0 +1,28 @@
+import { type Book, BOOK_MIME_TYPES, live, messageOf, tagBook } from '@reader/core';
+import { newId } from '@/platform/ids';
+import { bookPath } from '@/platform/paths';
+import { shareFile } from '@/platform/share';
+import { saveRecords, store, updateBook } from '@/store';
+import { confirmLoss, toast } from '@/ui';
+import * as strings from '@/ui/strings';
+
+const { menu, folders } = strings.library;
+
+export const saveTags = (bookId: string, names: readonly string[]): void =>
+  saveRecords(tagBook(store.getState().catalogue, bookId, names, newId));
+
+export function moveBook(bookId: string, folderId: string | null): void {
+  updateBook(bookId, { folderId });
+  toast(folders.moved(live(store.getState().catalogue.folder[folderId ?? ''])?.name ?? folders.root));
+}
+
+export const exportBook = (book: Book): Promise<void> =>
+  shareFile({ name: book.fileName, mimeType: BOOK_MIME_TYPES[book.format], content: { path: bookPath(book) } }).catch(
+    (error: unknown) => toast(menu.exportFailed(messageOf(error)), { tone: 'error' }),
+  );
+
+/** The store clears up after the tombstone. */
+export async function deleteBook(bookId: string, title: string): Promise<void> {
+  const question = { title: menu.deleteTitle(title), text: menu.deleteText, action: strings.common.delete };
+  if (await confirmLoss(question)) updateBook(bookId, { deleted: true });
+}

@@ -1,0 +1,169 @@
+import { type Book, progressOf, type ShelfBook } from '@reader/core';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsOnDevice } from '@/store';
+import { fonts, GUTTER, Icon, IconButton, ProgressBar, radii, Text, themedStyles, Touchable } from '@/ui';
+import * as strings from '@/ui/strings';
+import { BookCover } from './book-cover';
+
+const words = strings.library.book;
+
+export const GRID_GAP = 12;
+
+export interface CellProps {
+  entry: ShelfBook;
+  coverWidth: number;
+  /** The drag handle, under manual sort. */
+  handle?: ReactNode;
+  onOpen?(): void;
+  onMenu?(): void;
+  onHold?(): void;
+}
+
+function BookProgress({ book }: { book: Book }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.fill}>
+        <ProgressBar label={words.progress} value={progressOf(book)} height={3} />
+      </View>
+      <Text variant="small" tone="muted">
+        {words.percent(progressOf(book))}
+      </Text>
+    </View>
+  );
+}
+
+/** Says that the file is missing, or else that the book is new or finished. */
+function StatusBadge({ book }: { book: Book }): ReactElement | null {
+  const styles = useStyles();
+  const onDevice = useIsOnDevice(book.id);
+  if (onDevice && book.status === 'reading') return null;
+  const tone = !onDevice ? 'warning' : book.status === 'read' ? 'success' : 'accentText';
+  return (
+    <View style={[styles.badge, tone === 'accentText' && styles.newBadge]}>
+      {tone !== 'accentText' && <Icon name={onDevice ? 'checkmark-circle' : 'cloud-outline'} size={12} tone={tone} />}
+      <Text variant="small" tone={tone} numberOfLines={1}>
+        {onDevice ? words.statuses[book.status] : words.notDownloaded}
+      </Text>
+    </View>
+  );
+}
+
+export function BookRow({ entry, coverWidth, handle, onOpen, onMenu, onHold }: CellProps): ReactElement {
+  const styles = useStyles();
+  const { book, metadata } = entry;
+  const isReading = book.status === 'reading';
+  return (
+    <View testID="shelf-book" style={styles.row}>
+      <Touchable aria-label={metadata.title} onPress={onOpen} onLongPress={onHold} style={styles.rowMain}>
+        <BookCover metadata={metadata} width={coverWidth} />
+        <View style={styles.rowWords}>
+          <Text numberOfLines={2} style={styles.rowTitle}>
+            {metadata.title}
+          </Text>
+          {metadata.authors.length > 0 && (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {metadata.authors.join(', ')}
+            </Text>
+          )}
+          {isReading && <BookProgress book={book} />}
+          <View style={[styles.line, styles.facts]}>
+            <StatusBadge book={book} />
+            <Text variant="small" tone="muted">
+              {words.formats[book.format]} ·{' '}
+              {isReading ? words.page(book.currentPage, book.pageCount) : words.pages(book.pageCount)}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <IconButton icon="ellipsis-vertical" size={18} tone="muted" label={words.menu(metadata.title)} onPress={onMenu} />
+      {handle}
+    </View>
+  );
+}
+
+export function BookTile({ entry, coverWidth, handle, onOpen, onMenu, onHold }: CellProps): ReactElement {
+  const styles = useStyles();
+  const { book, metadata } = entry;
+  return (
+    <View testID="shelf-book" style={[styles.tile, { width: coverWidth }]}>
+      <Touchable aria-label={metadata.title} onPress={onOpen} onLongPress={onHold} style={styles.tileMain}>
+        <View>
+          <BookCover metadata={metadata} width={coverWidth} />
+          <View style={styles.tileBadge}>
+            <StatusBadge book={book} />
+          </View>
+        </View>
+        <ProgressBar label={words.progress} value={progressOf(book)} height={3} />
+        <View style={styles.tileWords}>
+          <Text numberOfLines={2} style={styles.tileTitle}>
+            {metadata.title}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {metadata.authors.join(', ')}
+          </Text>
+        </View>
+      </Touchable>
+      <Touchable aria-label={words.menu(metadata.title)} onPress={onMenu} style={[styles.corner, styles.right]}>
+        <CoverDot icon="ellipsis-horizontal" />
+      </Touchable>
+      {handle && <View style={styles.corner}>{handle}</View>}
+    </View>
+  );
+}
+
+/** An icon that stands out on any cover. */
+export function CoverDot({ icon }: { icon: 'ellipsis-horizontal' | 'move' }): ReactElement {
+  return (
+    <View style={useStyles().dot}>
+      <Icon name={icon} size={14} tone="onToast" />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  facts: { flexWrap: 'wrap', marginTop: 3 },
+  badge: {
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: radii.round,
+    backgroundColor: colours.card,
+  },
+  newBadge: { borderColor: colours.accentTint, backgroundColor: colours.accentTint },
+  row: {
+    paddingRight: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.background,
+    userSelect: 'none',
+  },
+  rowMain: { flex: 1, paddingLeft: GUTTER, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  rowWords: { flex: 1, gap: 3 },
+  rowTitle: { fontFamily: fonts.serifBold, fontSize: 15, lineHeight: 21 },
+  tile: { alignSelf: 'center', marginBottom: GRID_GAP, backgroundColor: colours.background, userSelect: 'none' },
+  tileMain: { gap: 6 },
+  tileBadge: { position: 'absolute', left: 4, right: 4, bottom: 6, flexDirection: 'row' },
+  tileWords: { minHeight: 54 },
+  tileTitle: { fontFamily: fonts.serifBold, fontSize: 13, lineHeight: 18 },
+  corner: { position: 'absolute', top: 0, width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  right: { right: 0 },
+  dot: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colours.toast,
+    opacity: 0.72,
+  },
+}));

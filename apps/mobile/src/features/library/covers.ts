@@ -1,0 +1,63 @@
+import { type Book, safeFileName } from '@reader/core';
+import { toByteArray } from 'base64-js';
+import { useEffect, useState } from 'react';
+import { viewer } from '@/features/viewer/viewer';
+import { files } from '@/platform/files';
+import { coverFolder } from '@/platform/paths';
+import { writeFile } from '@/platform/write-file';
+import { bookFileOf, store, useIsOnDevice } from '@/store';
+
+/** In pixels: enough for the largest cover on a dense screen. */
+export const COVER_WIDTH = 480;
+
+/** The name says which sheet it shows, so that another device can draw the same cover. */
+export const sheetCoverPath = (bookId: string, sheet: number): string => `${coverFolder(bookId)}/sheet-${sheet}.jpg`;
+
+/** A path that came by sync is trusted only for its last part. */
+export const localCoverPath = (bookId: string, coverPath: string): string =>
+  `${coverFolder(bookId)}/${safeFileName(coverPath.slice(coverPath.lastIndexOf('/') + 1))}`;
+
+export const writeImage = (path: string, image: { base64: string }): Promise<void> =>
+  writeFile(path, toByteArray(image.base64));
+
+export async function drawSheetCover(book: Book, sheet: number, path: string): Promise<void> {
+  await writeImage(path, await viewer.call('sheetImage', { file: await bookFileOf(book), sheet, width: COVER_WIDTH }));
+}
+
+const knownUris = new Map<string, string>();
+const redrawn = new Map<string, Promise<void>>();
+let lastDrawing = Promise.resolve();
+
+/** Covers don't sync, so one that is missing is drawn from the book: one at a time, and once a run. */
+function redraw(bookId: string, path: string): Promise<void> {
+  async function draw(): Promise<void> {
+    const book = store.getState().catalogue.book[bookId];
+    if (book && !book.deleted) await drawSheetCover(book, Number(/sheet-(\d+)\.jpg$/.exec(path)?.[1] ?? 0), path);
+  }
+  if (!redrawn.has(path)) redrawn.set(path, (lastDrawing = lastDrawing.then(draw).catch(console.warn)));
+  return redrawn.get(path) ?? lastDrawing;
+}
+
+async function findCover(bookId: string, path: string, onDevice: boolean): Promise<void> {
+  if (onDevice && !(await files.size(path))) await redraw(bookId, path);
+  if (await files.size(path)) knownUris.set(path, await files.uri(path));
+}
+
+/** Undefined while it is being found, and where the book has no cover. */
+export function useCoverUri(bookId: string, coverPath: string | null): string | undefined {
+  const onDevice = useIsOnDevice(bookId);
+  const path = coverPath && localCoverPath(bookId, coverPath);
+  const [, setFound] = useState('');
+  const uri = path ? knownUris.get(path) : undefined;
+  useEffect(() => {
+    if (path && !uri) findCover(bookId, path, onDevice).then(() => setFound(`${path}:${onDevice}`), console.warn);
+  }, [bookId, path, uri, onDevice]);
+  return uri;
+}
+
+export async function removeCover(bookId: string, coverPath: string): Promise<void> {
+  const path = localCoverPath(bookId, coverPath);
+  knownUris.delete(path);
+  redrawn.delete(path);
+  await files.remove(path);
+}

@@ -1,0 +1,16 @@
+import { type Catalogue, live, type Scope } from '@reader/core';
+import { observable } from '@/ui';
+import * as strings from '@/ui/strings';
+
+export const ALL_BOOKS: Scope = { kind: 'all' };
+
+/** The folder or group that the shelf shows. Every start shows all books. */
+export const shelfScope = observable<Scope>(ALL_BOOKS);
+
+export const scopeKey = (scope: Scope): string => Object.values(scope).join('/');
+
+export function scopeName(scope: Scope, folders: Catalogue['folder']): string {
+  const { groups, folders: folderWords } = strings.library;
+  if (scope.kind === 'folder') return live(folders[scope.id ?? ''])?.name ?? folderWords.root;
+  return scope.kind === 'facet' ? `${groups.names[scope.facet]} › ${scope.name}` : groups.names[scope.kind];
+}

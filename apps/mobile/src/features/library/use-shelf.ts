@@ -1,0 +1,48 @@
+import {
+  booksIn,
+  type Catalogue,
+  type LibraryQuery,
+  librarySearch,
+  live,
+  type Scope,
+  type ShelfBook,
+  shelfBooks,
+  sortShelf,
+} from '@reader/core';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { useAppSelector } from '@/store';
+import { useObservable } from '@/ui';
+import { ALL_BOOKS, shelfScope } from './shelf-scope';
+
+export interface Shelf {
+  folders: Catalogue['folder'];
+  /** Every book, sorted. */
+  books: readonly ShelfBook[];
+  scope: Scope;
+  /** A search covers the whole library, whatever the scope. */
+  searching: boolean;
+  shown: readonly ShelfBook[];
+}
+
+export function useShelf(query: LibraryQuery): Shelf {
+  // Under another screen the shelf stands still, so that a page turn never sorts the library.
+  const isFocused = useIsFocused();
+  const catalogue = useAppSelector(
+    (state) => state.catalogue,
+    (before, after) => !isFocused || before === after,
+  );
+  const sort = useAppSelector((state) => state.shelf.sort);
+  const chosen = useObservable(shelfScope);
+  const isGone = chosen.kind === 'folder' && chosen.id !== null && !live(catalogue.folder[chosen.id]);
+  const scope = isGone ? ALL_BOOKS : chosen;
+  const searching = query.text.trim() !== '';
+
+  const books = useMemo(() => sortShelf(shelfBooks(catalogue), sort), [catalogue, sort]);
+  const search = useMemo(() => librarySearch(books), [books]);
+  const shown = useMemo(
+    () => (searching ? search(query) : booksIn(books, scope, Date.now())),
+    [books, search, searching, query, scope],
+  );
+  return { folders: catalogue.folder, books, scope, searching, shown };
+}
