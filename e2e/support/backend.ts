@@ -8,7 +8,7 @@ import { fromRoot } from '../../tools/paths.ts';
 
 export interface Backend {
   url: string;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** The real backend and web build, on a free loopback port with empty data. */
@@ -19,8 +19,8 @@ export async function startBackend(env: Record<string, string> = {}): Promise<Ba
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');
-  async function stop(): Promise<void> {
-    server.kill();
+  async function stop(signal?: NodeJS.Signals): Promise<void> {
+    server.kill(signal);
     await exited;
     rmSync(data, { recursive: true, force: true });
   }

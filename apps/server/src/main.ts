@@ -1,13 +1,17 @@
-import { join } from 'node:path';
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
+import { messageOf } from '@reader/core';
+import { readConfig } from './config.ts';
+import { startServer } from './server.ts';
 
-const root = join(import.meta.dirname, '../../mobile/dist');
-const hostname = process.env['HOST'] ?? '127.0.0.1';
-
-const app = new Hono().use(serveStatic({ root })).get('*', serveStatic({ root, path: 'index.html' }));
-
-serve({ fetch: app.fetch, hostname, port: Number(process.env['PORT'] ?? 8080) }, ({ port }) => {
-  console.log(`DjVu PDF Reader is at http://${hostname}:${port}`);
-});
+try {
+  const config = readConfig(process.env);
+  const server = await startServer(config);
+  console.log(`DjVu PDF Reader is at ${server.address}`);
+  if (config.PUBLIC_URL) console.log(`Phones reach it at ${config.PUBLIC_URL}`);
+  console.log(`Its data is in ${config.DATA_DIR}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.close().finally(() => process.exit()));
+  }
+} catch (error) {
+  console.error(`The backend could not start. ${messageOf(error)}`);
+  process.exit(1);
+}

@@ -6,7 +6,7 @@ export const signInContract = {
   authorizePath: '/auth/authorize',
   tokenPath: '/auth/token',
   /** The phone app's URL scheme, and where both it and the web build are sent back to. */
-  scheme: 'djvu-pdf-reader',
+  scheme: 'djvupdfreader',
   redirectPath: 'signed-in',
 } as const;
 

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { metadataSchema } from '../records/catalogue.ts';
-import { endpoint, noInput } from './endpoint.ts';
+import { type CallEndpoint, endpoint, noInput } from './endpoint.ts';
+import { languageSchema } from './language.ts';
 
 export const MAX_TRANSLATION_LENGTH = 5000;
 export const MAX_ONLINE_QUERY_LENGTH = 300;
 
-const language = z.string().max(20);
+const { code } = languageSchema.shape;
 const query = z.string().trim().min(1).max(MAX_ONLINE_QUERY_LENGTH);
 
-const languagePairSchema = z.object({ from: language, to: language });
+const languagePairSchema = z.object({ from: languageSchema, to: languageSchema });
 export type LanguagePair = z.infer<typeof languagePairSchema>;
 
 const foundMetadataSchema = metadataSchema.pick({
@@ -42,16 +43,11 @@ const providerSchema = z.enum(['preprints', 'books', 'web']);
 export type BookProvider = z.infer<typeof providerSchema>;
 
 export const onlineApi = {
-  languagePairs: endpoint(
-    'GET',
-    '/online/languages',
-    noInput,
-    z.object({ pairs: z.array(languagePairSchema), names: z.record(z.string(), z.string()) }),
-  ),
+  languagePairs: endpoint('GET', '/online/languages', noInput, z.object({ pairs: z.array(languagePairSchema) })),
   translate: endpoint(
     'POST',
     '/online/translate',
-    languagePairSchema.extend({ text: z.string().trim().min(1).max(MAX_TRANSLATION_LENGTH) }),
+    z.object({ from: code, to: code, text: z.string().trim().min(1).max(MAX_TRANSLATION_LENGTH) }),
     z.object({ text: z.string() }),
   ),
   lookupMetadata: endpoint(
@@ -68,12 +64,17 @@ export const onlineApi = {
   ),
 };
 
-export type TranslationLanguages = z.infer<typeof onlineApi.languagePairs.output>;
-
 /** The online helpers, as the app sees them and as the backend provides them. */
 export interface OnlineHelpers {
-  languagePairs(): Promise<TranslationLanguages>;
+  languagePairs(): Promise<LanguagePair[]>;
   translate(text: string, from: string, to: string): Promise<string>;
   lookupMetadata(query: MetadataQuery): Promise<FoundMetadata[]>;
   searchBooks(provider: BookProvider, query: string): Promise<FoundBook[]>;
 }
+
+export const onlineHelpersOver = (call: CallEndpoint): OnlineHelpers => ({
+  languagePairs: async () => (await call(onlineApi.languagePairs, {})).pairs,
+  translate: async (text, from, to) => (await call(onlineApi.translate, { text, from, to })).text,
+  lookupMetadata: async (query) => (await call(onlineApi.lookupMetadata, query)).matches,
+  searchBooks: async (provider, query) => (await call(onlineApi.searchBooks, { provider, query })).books,
+});

@@ -4,7 +4,7 @@ import { recordSchemas, type Typed } from '../records/index.ts';
 
 /** The text of a note or summary that lost to another device's version. The server makes these. */
 export const recoveredTextSchema = stamped.extend({
-  id: z.string().min(1).max(200),
+  id: z.string().regex(/^[\w:-]{1,200}$/),
   bookId: id,
   from: z.enum(['annotation', 'summary']),
   text: z.string(),
@@ -30,7 +30,6 @@ export interface RecordRef {
 
 export const refOf = ({ type, record }: Synced): RecordRef => ({ type, id: record.id });
 
-/** JSON, so that any id makes a key that a database accepts. */
-export const recordKey = (ref: RecordRef): string => JSON.stringify([ref.type, ref.id]);
+export const recordKey = (ref: RecordRef): string => `${ref.type}/${ref.id}`;
 
 export const keyOfItem = (item: Synced): string => recordKey(refOf(item));

@@ -1,0 +1,104 @@
+import { backendCaller, type OnlineHelpers, onlineHelpersOver } from '@reader/core';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { findProgram } from '../../../../e2e/support/browser.ts';
+import { startBackend } from '../test/backend.ts';
+import { startUpstreams } from '../test/upstreams.ts';
+
+const upstreams = await startUpstreams();
+afterAll(upstreams.close);
+
+async function helpersWith(env: Record<string, string>): Promise<OnlineHelpers> {
+  const backend = await startBackend(env);
+  onTestFinished(backend.close);
+  return onlineHelpersOver(backendCaller(backend.address));
+}
+
+describe('translate', () => {
+  it('runs Apertium, on text that stays text', async ({ skip }) => {
+    skip(!findProgram('apertium') && !process.env['CI'], 'Apertium is not installed');
+    const online = await helpersWith({});
+    expect(await online.languagePairs()).toContainEqual({
+      from: { code: 'eng', name: 'English' },
+      to: { code: 'spa', name: 'Spanish' },
+    });
+    expect(await online.translate('The number is small. $(x) [^]', 'eng', 'spa')).toBe(
+      'El número es pequeño. $(x) [^]',
+    );
+    await expect(online.translate('word', '-V', 'spa')).rejects.toMatchObject({ code: 'not-set-up' });
+  });
+
+  it('calls LibreTranslate where its address is set', async () => {
+    const online = await helpersWith({ LIBRETRANSLATE_URL: upstreams.address, LIBRETRANSLATE_KEY: 'key' });
+    expect(await online.languagePairs()).toMatchObject([{ from: { name: 'English' }, to: { name: 'Russian' } }]);
+    expect(await online.translate('slope', 'en', 'ru')).toBe('slope from en to ru');
+    await expect(online.translate('x'.repeat(5001), 'en', 'ru')).rejects.toMatchObject({ code: 'invalid' });
+    await expect(online.translate('x'.repeat(70_000), 'en', 'ru')).rejects.toMatchObject({ code: 'too-large' });
+  });
+});
+
+describe('lookupMetadata', () => {
+  it('finds the book of an ISBN in Crossref, and not its chapters', async () => {
+    expect(await (await helpersWith(upstreams.env)).lookupMetadata({ isbn: '978-0-306-40615-7' })).toEqual([
+      {
+        title: 'Sums, Slopes and Areas: A First Course',
+        authors: ['Ada Gödel', 'The Slope Group'],
+        subjects: ['Analysis'],
+        sequence: 'Pebble Texts',
+        publisher: 'Rise & Run',
+        year: 1998,
+        isbn: '9780306406157',
+        language: 'en',
+      },
+    ]);
+  });
+
+  it('finds titles, and asks Open Library for what Crossref lacks', async () => {
+    const online = await helpersWith(upstreams.env);
+    expect(await online.lookupMetadata({ title: 'sums' })).toMatchObject([{ year: null }, { year: 1998 }]);
+    expect(await online.lookupMetadata({ isbn: '0-8044-2957-x' })).toMatchObject([{ publisher: 'Night Press' }]);
+  });
+});
+
+describe('searchBooks', () => {
+  it('reads the arXiv and Open Library formats', async () => {
+    const online = await helpersWith(upstreams.env);
+    expect(await online.searchBooks('preprints', '"Optics" (slopes')).toEqual([
+      {
+        title: 'Optics of slopes with n < 1',
+        authors: ['Emmy Möbius'],
+        year: 2027,
+        url: `${upstreams.address}/abs/2701.00001v1`,
+        fileUrl: `${upstreams.address}/pdf/2701.00001v1`,
+      },
+    ]);
+    expect(await online.searchBooks('preprints', 'zebras')).toEqual([]);
+    expect(await online.searchBooks('books', 'optics')).toMatchObject([
+      { title: 'Optics for Owls', authors: ['Tawny Strix'], year: 1954, url: `${upstreams.address}/works/OL1W` },
+      { authors: [], year: null, url: `${upstreams.address}/works/OL2W` },
+    ]);
+  });
+
+  it.each([
+    ['throttled', 'arXiv is busy. Try again in a minute.'],
+    ['garbled', 'arXiv sent an answer that could not be read.'],
+    ['malformed', 'arXiv refused the query.'],
+  ])('names the cause of a %s call', async (query, message) => {
+    const online = await helpersWith(upstreams.env);
+    await expect(online.searchBooks('preprints', query)).rejects.toMatchObject({ code: 'upstream-failed', message });
+  });
+});
+
+it('says what is not set up', async () => {
+  vi.stubEnv('PATH', '/nonexistent');
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const online = await helpersWith({});
+  await expect(online.languagePairs()).rejects.toThrow('Translation is not set up on this server.');
+  await expect(online.lookupMetadata({ title: 'a' })).rejects.toMatchObject({ code: 'not-set-up' });
+  await expect(online.searchBooks('books', 'a')).rejects.toMatchObject({ code: 'not-set-up' });
+});
+
+it('limits the calls of a minute', async () => {
+  const online = await helpersWith(upstreams.env);
+  await Promise.all(Array.from({ length: 60 }, () => online.searchBooks('books', '?')));
+  await expect(online.searchBooks('books', '?')).rejects.toMatchObject({ code: 'too-many-requests' });
+});
