@@ -132,7 +132,7 @@ describe('sync', () => {
 
   it('fails a refused record alone', async () => {
     const { a, b } = twoDevices();
-    b.write(noteItem('taken', 'x', NOW, 'another book'));
+    b.write(noteItem('taken', 'x', NOW, 'other'));
     await b.sync();
     a.store.put(
       tagItem('nameless', ''),
