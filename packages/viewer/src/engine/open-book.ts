@@ -4,7 +4,7 @@ import type { BookFile, LinkTarget, PageColours } from '../protocol/index.ts';
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
 export type ReadRange = (path: string, offset: number, length: number) => Promise<Uint8Array>;
 
-export { PACK_PATH } from '../protocol/envelope.ts';
+export { PACK_PATH } from '../protocol/constants.ts';
 
 export interface Link {
   /** In fractions of the sheet. */

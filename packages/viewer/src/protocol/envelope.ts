@@ -1,15 +1,6 @@
 import { z } from 'zod';
+import { MAX_BATCH_BYTES, MAX_BATCH_RANGES } from './constants.ts';
 import { failureCode, index } from './shapes.ts';
-
-/** The `path` under which the host serves the viewer's pack. */
-export const PACK_PATH = ':pack';
-
-/** One `read` message stays within these, so that the app's thread is never held for long. */
-export const MAX_BATCH_RANGES = 64;
-export const MAX_BATCH_BYTES = 1024 * 1024;
-export const MAX_BATCHES_IN_FLIGHT = 4;
-/** Room for the largest answer: a whole page as a base64 image. */
-export const MAX_MESSAGE_LENGTH = 48 * 1024 * 1024;
 
 const range = z.object({ path: z.string(), offset: index, length: index });
 export type ByteRange = z.infer<typeof range>;

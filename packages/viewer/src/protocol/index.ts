@@ -2,6 +2,7 @@ import { jobCalls, jobEvents } from './jobs.ts';
 import { surfaceCalls, surfaceEvents } from './surface.ts';
 
 export * from './call.ts';
+export * from './constants.ts';
 export * from './envelope.ts';
 export * from './failure.ts';
 export * from './jobs.ts';
