@@ -16,6 +16,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#A85A3A' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { backendUrl: process.env['BACKEND_URL'] },
   plugins: [
     'expo-router',
     'expo-font',

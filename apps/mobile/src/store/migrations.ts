@@ -17,4 +17,13 @@ export const MIGRATIONS: readonly string[] = [
      json TEXT NOT NULL,
      PRIMARY KEY (book_id, kind, sheet)
    );`,
+  `CREATE TABLE sync_states (
+     type TEXT NOT NULL,
+     id TEXT NOT NULL,
+     synced_version TEXT NOT NULL,
+     last_synced_at TEXT NOT NULL,
+     PRIMARY KEY (type, id)
+   );
+   CREATE TABLE sync_progress (library TEXT NOT NULL, device TEXT NOT NULL, cursor TEXT);
+   CREATE TABLE recovered_texts (id TEXT PRIMARY KEY, json TEXT NOT NULL);`,
 ];

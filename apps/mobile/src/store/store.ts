@@ -3,6 +3,7 @@ import { messageOf } from '@reader/core';
 import { configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { shelfSlice } from '@/features/library/shelf-slice';
+import { syncSlice } from '@/features/sync/sync-slice';
 import { deviceSlice, type Medium, writeFinished } from './device';
 import { createPersistence } from './persistence';
 import { createRows } from './rows';
@@ -24,6 +25,7 @@ export const store = configureStore({
     catalogue: persistence.catalogue,
     device: deviceSlice.reducer,
     shelf: persistence.settings(shelfSlice),
+    sync: persistence.settings(syncSlice),
   },
   // These development checks walk the whole catalogue on every action.
   middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),

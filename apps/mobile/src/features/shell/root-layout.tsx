@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ImportHost } from '@/features/import/import-host';
 import { StoreGate } from '@/features/library/store-gate';
 import { ReaderLayer } from '@/features/reader/reader-layer';
+import { AutoSync } from '@/features/sync/auto-sync';
 import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
 import { useAppFonts } from '@/ui/theme/use-app-fonts';
 
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement | null {
         <StoreGate>
           <Stack screenOptions={{ headerShown: false }} />
           <ImportHost />
+          <AutoSync />
         </StoreGate>
         <ReaderLayer />
         <DialogHost />

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { SyncSection } from '@/features/sync/sync-section';
 import { Screen } from '@/ui';
 import * as strings from '@/ui/strings';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen title={strings.common.tabs.settings} scroll>
-      {null}
+      <SyncSection />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  copied: 'Copied',
+  notCopied: 'Could not copy',
   delete: 'Delete',
   done: 'Done',
   offline: 'Offline',

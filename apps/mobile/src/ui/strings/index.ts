@@ -3,3 +3,4 @@ export { common } from './common';
 export { library } from './library';
 export { viewer } from './viewer';
 export { importing } from './importing';
+export { sync } from './sync';

@@ -1,0 +1,1 @@
+export { SignedInScreen as default } from '@/features/sync/signed-in-screen';
