@@ -17,7 +17,7 @@ export interface Pagination {
   pages: readonly Page[];
   /** The one or two pages of a sheet, in reading order. */
   pagesOf(sheet: number): number[];
-  /** `found` is the sheet's own gutter, where it is known. */
+  /** `found` is the sheet's own gutter, where it is known. The place (0, 0) means the sheet's start, in either direction. */
   pageOf(place: Place, found?: Cut): number;
 }
 
@@ -55,6 +55,7 @@ export function paginate(sheets: readonly Size[], settings: SplitSettings): Pagi
 
   function pageOf(place: Place, found = CENTRE_SPLIT.cut): number {
     const [first = 0, second] = pagesOf(place.sheet);
+    if (place.x === 0 && place.y === 0) return first;
     const side = sideOf(place, chosenCut(place.sheet, settings) ?? found);
     return second === undefined || side === halves[0] ? first : second;
   }

@@ -57,3 +57,22 @@ export function blobsOf(mask: Uint8Array, { width, height }: Size): Blob[] {
   }
   return blobs;
 }
+
+/** Sorts blobs into groups whose members lie in the same or neighbouring cells of `cell` pixels. */
+export function groupsOf(blobs: readonly Blob[], { width, height }: Size, cell: number): Blob[][] {
+  const grid = { width: Math.ceil(width / cell), height: Math.ceil(height / cell) };
+  const cellOf = (at: number): number => ((at / width / cell) | 0) * grid.width + (((at % width) / cell) | 0);
+  const cells = new Uint8Array(grid.width * grid.height);
+  for (const blob of blobs) for (const at of blob.pixels) cells[cellOf(at)] = 1;
+  const groupOfCell = new Int32Array(cells.length);
+  const groups = blobsOf(cells, grid).map((group, index): Blob[] => {
+    for (const at of group.pixels) groupOfCell[at] = index;
+    return [];
+  });
+  for (const blob of blobs) groups[groupOfCell[cellOf(blob.pixels[0]!)]!]!.push(blob);
+  return groups;
+}
+
+/** How far `inner` stays inside `outer` where they come closest. Negative if it sticks out. */
+export const clearanceIn = (outer: Box, inner: Box): number =>
+  Math.min(inner.left - outer.left, inner.top - outer.top, outer.right - inner.right, outer.bottom - inner.bottom);

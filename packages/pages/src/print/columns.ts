@@ -5,7 +5,7 @@ import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 const MIN_GAP = 0.014;
 const MIN_COLUMN = 0.18;
 /** How much print must stand on each side of a gap, one line above another. */
-const MIN_DEPTH = 0.1;
+const MIN_DEPTH = 0.15;
 
 function rowsCovered(marks: readonly Box[], gap: Box): number {
   const rows = new Uint8Array(heightOf(gap));

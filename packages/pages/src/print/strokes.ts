@@ -2,14 +2,11 @@ import type { Size } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 
 /** How much darker than the paper on both sides of it a pixel must be. */
-const CONTRAST = 0.14;
+const CONTRAST = 0.12;
 /** Grey levels that noise alone can make, which matters on a black border. */
-const NOISE = 10;
+const NOISE = 8;
 /** In pixels. A stroke may be up to twice as thick; anything broader is shadow, border or picture. */
 const REACH = 5;
-
-export const UPRIGHT = 1;
-export const LEVEL = 2;
 
 export interface Greys extends Size {
   data: Uint8Array;
@@ -21,25 +18,36 @@ export function greysOf({ data, width, height }: Picture): Greys {
   return { data: greys, width, height };
 }
 
-/** For each pixel, whether it lies in an `UPRIGHT` stroke, a `LEVEL` one, or both. Print has many of each. */
+function brightest(data: Uint8Array, from: number, step: number, count: number): number {
+  let most = 0;
+  for (let at = from + step * count; at !== from; at -= step) if (data[at]! > most) most = data[at]!;
+  return most;
+}
+
+/** For each pixel in a stroke, how many grey levels it lies below the paper on both sides; zero for the rest. */
 export function strokesOf({ data, width, height }: Greys): Uint8Array {
   const strokes = new Uint8Array(data.length);
-  for (let y = 0; y < height; y++) {
-    const up = Math.min(REACH, y) * width;
-    const down = Math.min(REACH, height - 1 - y) * width;
+  for (let y = 1; y < height - 1; y++) {
+    const up = Math.min(REACH, y);
+    const down = Math.min(REACH, height - 1 - y);
     for (let x = 1, at = y * width + 1; x < width - 1; x++, at++) {
-      const paper = (data[at]! + NOISE) / (1 - CONTRAST);
-      if (paper > 255) continue;
-      const left = Math.min(REACH, x);
-      const right = Math.min(REACH, width - 1 - x);
-      if (reaches(data, at, -1, -left, paper) && reaches(data, at, 1, right, paper)) strokes[at] = UPRIGHT;
-      if (reaches(data, at, -width, -up, paper) && reaches(data, at, width, down, paper)) strokes[at]! |= LEVEL;
+      const least = (data[at]! + NOISE) / (1 - CONTRAST);
+      if (least > 255) continue;
+      let across = brightest(data, at, -1, Math.min(REACH, x));
+      if (across >= least) across = Math.min(across, brightest(data, at, 1, Math.min(REACH, width - 1 - x)));
+      let along = brightest(data, at, -width, up);
+      if (along >= least) along = Math.min(along, brightest(data, at, width, down));
+      const paper = Math.max(across, along);
+      if (paper >= least) strokes[at] = paper - data[at]!;
     }
   }
   return strokes;
 }
 
-function reaches(data: Uint8Array, from: number, step: number, distance: number, tone: number): boolean {
-  for (let at = from + distance; at !== from; at -= step) if (data[at]! >= tone) return true;
-  return false;
+/** Whether a walk in steps of `step` crosses the middle of a stroke at this pixel. */
+export function isCrossing({ data }: Greys, at: number, step: number): boolean {
+  const [grey, before, after] = [data[at]!, data[at - step]!, data[at + step]!];
+  if (before <= grey || after < grey) return false;
+  const sides = Math.min(Math.max(before, data[at - 2 * step] ?? 0), Math.max(after, data[at + 2 * step] ?? 0));
+  return sides > (grey + NOISE) / (1 - CONTRAST / 2);
 }

@@ -1,46 +1,80 @@
 import { clamp } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 import type { Cut } from '../split-settings.ts';
-import { alongLines, readStrip } from './strip.ts';
+import { alongLines, lastingStep, readStrip, type Strip } from './strip.ts';
 
-export const K = { ink: 2, clear: 0.1, lean: 0.01, centre: 0.3, fold: 0.12, free: 0.03, near: 0.3, maxInk: 0.3 };
+/** Where the cut may cross mid-height, and how much further we look for the ends of a gap, in fractions of the width. */
 const WINDOW = { from: 0.4, to: 0.6 };
 const OVERLOOK = 0.08;
+/** A cut this far from print on both sides is as clear as one need be. */
+const CLEARANCE = 0.04;
+/** In degrees. */
 const MAX_LEAN = 5;
+const LEAN_STEP = 0.25;
+
+/** A line's score is its likeness to a fold, with these added or taken away. */
+const WEIGHT = { ink: 2, clearance: 0.05, perDegree: 0.01, offCentre: 0.3 };
+const VISIBLE_FOLD = 0.07;
+/** Mean ink along a line: below the first it is clear of print, and above the second it is no gutter. */
+const CLEAR_INK = 0.03;
+const CROSSING_INK = 0.25;
 
 export interface Gutter {
   cut: Cut;
+  /** `none` when print runs right across, or when a side is blank and no fold shows. Then `cut` is only a guess. */
   evidence: 'fold' | 'gap' | 'none';
+  /** Where else a cut could cross mid-height at no more cost. */
   clear: { from: number; to: number };
 }
 
-export function findGutter(picture: Picture): Gutter {
-  const strip = readStrip(picture, WINDOW.from - OVERLOOK, WINDOW.to + OVERLOOK);
-  const fraction = (x: number): number => (strip.left + x + 0.5) / picture.width;
-  const first = Math.ceil(WINDOW.from * picture.width) - strip.left;
-  const last = Math.floor(WINDOW.to * picture.width) - strip.left - 1;
-  let best = { score: -Infinity, x: 0, slope: 0, fold: 0, ink: 0, from: 0, to: 0 };
-  for (let lean = -MAX_LEAN; lean <= MAX_LEAN; lean += 0.25) {
+/** A possible cut, in columns of the strip. `from` and `to` bound the print-free gap around it. */
+interface Line {
+  score: number;
+  x: number;
+  slope: number;
+  fold: number;
+  ink: number;
+  from: number;
+  to: number;
+}
+
+function bestLine(strip: Strip, sheetWidth: number): Line {
+  const first = Math.ceil(WINDOW.from * sheetWidth) - strip.left;
+  const end = Math.floor(WINDOW.to * sheetWidth) - strip.left;
+  let best: Line = { score: -Infinity, x: 0, slope: 0, fold: 0, ink: 1, from: 0, to: 0 };
+  // Upright lines come first, so that most later ones are ruled out cheaply.
+  for (let lean = 0; lean <= MAX_LEAN; lean = lean < 0 ? -lean : -lean - LEAN_STEP) {
     const slope = Math.tan((lean * Math.PI) / 180);
-    const ink = alongLines(strip, strip.ink, slope);
-    const fold = alongLines(strip, strip.fold, slope);
-    for (let x = first; x <= last; x++) {
-      let score = fold[x]! - K.ink * ink[x]! - K.lean * Math.abs(lean) - K.centre * Math.abs(fraction(x) - 0.5);
-      if (score + K.clear <= best.score) continue;
+    const { ink, valley, step } = alongLines(strip, slope);
+    for (let x = first; x < end; x++) {
+      const offCentre = Math.abs((strip.left + x + 0.5) / sheetWidth - 0.5);
+      const cost = WEIGHT.ink * ink[x]! + WEIGHT.perDegree * Math.abs(lean) + WEIGHT.offCentre * offCentre;
+      if (valley[x]! + step[x]! + WEIGHT.clearance - cost <= best.score) continue;
       let [from, to] = [x, x];
-      while (from > 0 && ink[from - 1]! < K.free) from--;
-      while (to < strip.width - 1 && ink[to + 1]! < K.free) to++;
-      score += K.clear * Math.min(1, Math.min(x - from, to - x) / (0.04 * picture.width));
-      if (score > best.score) best = { score, x, slope, fold: fold[x]!, ink: ink[x]!, from, to };
+      while (from > 0 && ink[from - 1]! < CLEAR_INK) from--;
+      while (to < strip.width - 1 && ink[to + 1]! < CLEAR_INK) to++;
+      const fold = valley[x]! + lastingStep(strip, x, slope);
+      const score = fold + WEIGHT.clearance * Math.min(1, Math.min(x - from, to - x) / (CLEARANCE * sheetWidth)) - cost;
+      if (score > best.score) best = { score, x, slope, fold, ink: ink[x]!, from, to };
     }
   }
-  const bounded = best.from > 0 && best.to < strip.width - 1;
-  const evidence = best.ink > K.maxInk ? 'none' : best.fold >= K.fold ? 'fold' : bounded ? 'gap' : 'none';
-  const middle = clamp(fraction(evidence === 'gap' ? (best.from + best.to) / 2 : best.x), WINDOW.from, WINDOW.to);
-  const lean = (best.slope * picture.height) / picture.width / 2;
-  return {
-    cut: { top: middle - lean, bottom: middle + lean },
-    evidence,
-    clear: best.ink > K.maxInk ? WINDOW : { from: fraction(best.from), to: fraction(best.to) },
+  return best;
+}
+
+/** The straight line through the middle fifth of a spread that crosses least print and looks most like a fold. */
+export function findGutter(picture: Picture): Gutter {
+  const strip = readStrip(picture, WINDOW.from - OVERLOOK, WINDOW.to + OVERLOOK);
+  const line = bestLine(strip, picture.width);
+  const inWindow = (x: number): number => clamp((strip.left + x + 0.5) / picture.width, WINDOW.from, WINDOW.to);
+  const cutThrough = (x: number): Cut => {
+    const lean = (line.slope * picture.height) / picture.width / 2;
+    return { top: inWindow(x) - lean, bottom: inWindow(x) + lean };
   };
+  if (line.ink > CROSSING_INK) return { cut: cutThrough(line.x), evidence: 'none', clear: WINDOW };
+
+  const room = Math.min((line.to - line.from) / 2, (CLEARANCE / 2) * picture.width);
+  const clear = { from: inWindow(line.from + room), to: inWindow(line.to - room) };
+  if (line.fold >= VISIBLE_FOLD) return { cut: cutThrough(line.x), evidence: 'fold', clear };
+  const hasTwoSides = line.from > 0 && line.to < strip.width - 1;
+  return { cut: cutThrough((line.from + line.to) / 2), evidence: hasTwoSides ? 'gap' : 'none', clear };
 }
