@@ -1,0 +1,44 @@
+export type StorageFailure =
+  /** No connection could be made. */
+  | 'unreachable'
+  /** The connection ended, or fell silent, before the job was done. */
+  | 'dropped'
+  | 'wrong-password'
+  /** A drive no longer accepts the app's sign-in. */
+  | 'signed-out'
+  | 'denied'
+  | 'not-found'
+  | 'too-many-files'
+  | 'device-full'
+  | 'remote-full'
+  /** The other side is overloaded or has failed; a later try may work. */
+  | 'busy'
+  /** The other side demands a protocol version or a kind of sign-in that we lack. */
+  | 'unsupported'
+  | 'bad-reply'
+  /** The copy differs from the original. */
+  | 'mismatch'
+  | 'cancelled';
+
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+  readonly reason: StorageFailure;
+
+  constructor(reason: StorageFailure, detail: string = reason) {
+    super(detail);
+    this.reason = reason;
+  }
+}
+
+export const failedWith = (error: unknown, reason: StorageFailure): boolean =>
+  error instanceof StorageError && error.reason === reason;
+
+/** How Node and Android, iOS, and browsers each say that a write found no room. */
+const NO_ROOM = /ENOSPC|No space left|enough space|out of space|QuotaExceeded/i;
+
+/** Names the cause of an error that a socket, a transfer or a file write threw. */
+export function transferError(error: unknown, otherwise: StorageFailure, signal?: AbortSignal): StorageError {
+  if (signal?.aborted) return new StorageError('cancelled');
+  if (error instanceof StorageError) return error;
+  return new StorageError(NO_ROOM.test(String(error)) ? 'device-full' : otherwise, String(error));
+}
