@@ -9,6 +9,7 @@ export type StorageFailure =
   | 'denied'
   | 'not-found'
   | 'too-many-files'
+  | 'too-large'
   | 'device-full'
   | 'remote-full'
   /** The other side is overloaded or has failed; a later try may work. */

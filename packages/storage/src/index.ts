@@ -1,1 +1,14 @@
-export {};
+export { type ContentServer, startContentServer } from './content-server/content-server.ts';
+export type { ServedBook, Shelf, Upload } from './content-server/shelf.ts';
+export type { DriveAccess, Tokens } from './drives/api-client.ts';
+export { GOOGLE_DRIVE_ORIGIN, googleDrive } from './drives/google-drive.ts';
+export { platformDrive } from './drives/platform-drive.ts';
+export { downloadVerified, uploadVerified } from './drives/verified.ts';
+export { YANDEX_DISK_ORIGIN, yandexDisk } from './drives/yandex-disk.ts';
+export { failedWith, StorageError, type StorageFailure, transferError } from './errors.ts';
+export type { HashAlgorithm, LocalFile, Transfer } from './files.ts';
+export { fetchHttp, fetchSend } from './http/fetch-http.ts';
+export type { Http, HttpReply } from './http/http.ts';
+export type { Network, RawSocket } from './net/network.ts';
+export { type Drive, type RemoteEntry, type RemoteSource, TOP_FOLDER } from './remote.ts';
+export * from './shares/network-share.ts';

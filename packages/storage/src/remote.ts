@@ -1,3 +1,4 @@
+import { extensionOf } from '@reader/core';
 import { StorageError } from './errors.ts';
 import type { HashAlgorithm, LocalFile, Transfer } from './files.ts';
 
@@ -13,6 +14,7 @@ export interface RemoteEntry {
 export const TOP_FOLDER = '';
 
 const MAX_FOLDER_ENTRIES = 100_000;
+export const MAX_FOLDER_PAGES = 2_000;
 
 /** Adds one page to a listing, up to a limit, since a faulty server could page for ever. */
 export function addEntries(listing: RemoteEntry[], page: RemoteEntry[]): void {
@@ -38,4 +40,14 @@ export interface Drive extends RemoteSource {
   /** Never replaces a file that is already there. */
   upload(from: LocalFile, name: string, transfer?: Transfer): Promise<Receipt>;
   remove(path: string): Promise<void>;
+}
+
+/** `name`, or `name (2)` and so on, such that no entry of the folder has it in any letter case. */
+export function freeName(name: string, folder: RemoteEntry[]): string {
+  const taken = new Set(folder.map((entry) => entry.name.toLowerCase()));
+  const plain = name.replace(/[/\\]/g, ' ');
+  const stem = plain.slice(0, plain.length - extensionOf(plain).length);
+  let candidate = plain;
+  for (let copy = 2; taken.has(candidate.toLowerCase()); copy++) candidate = `${stem} (${copy})${extensionOf(plain)}`;
+  return candidate;
 }
