@@ -48,7 +48,7 @@ export default defineConfig(
   },
   boundary('pages', [], dom),
   boundary('djvu', [], dom),
-  boundary('storage', [], dom),
+  boundary('storage', ['core'], dom),
   boundary('core', ['pages'], dom),
   boundary('viewer', ['djvu', 'pages'], ['fetch', 'XMLHttpRequest', 'WebSocket']),
 );

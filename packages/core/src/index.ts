@@ -3,3 +3,4 @@ export * from './errors.ts';
 export * from './library/index.ts';
 export * from './api/index.ts';
 export * from './sync/index.ts';
+export * from './text.ts';

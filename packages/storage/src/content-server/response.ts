@@ -54,7 +54,7 @@ export async function sendResponse(connection: Connection, response: Response): 
     return;
   }
   await sendHead(connection, response, body.size);
-  for (let offset = 0; offset < body.size; ) {
+  for (let offset = 0; offset < body.size;) {
     const piece = await body.file.read(offset, Math.min(FILE_PIECE_BYTES, body.size - offset));
     if (piece.length === 0) throw new StorageError('mismatch', 'The file shrank while it was being sent');
     await connection.write(piece);

@@ -1,4 +1,4 @@
-import { extensionOf } from '@reader/core';
+import { extensionOf, MAX_BOOK_BYTES } from '@reader/core';
 import { fromUtf8, joinBytes } from '../bytes.ts';
 import { failedWith } from '../errors.ts';
 import { fillFile } from '../files.ts';
@@ -8,7 +8,6 @@ import { Refusal, type Request } from './request.ts';
 import { attachment, html, type Response, script, text } from './response.ts';
 import type { Shelf } from './shelf.ts';
 
-const MAX_UPLOAD_BYTES = 2 * 1024 ** 3;
 const MAX_NAME_LENGTH = 255;
 const MAX_FORM_BYTES = 256;
 const BOOK_TYPES: Record<string, string> = { '.pdf': 'application/pdf', '.djvu': 'image/vnd.djvu' };
@@ -48,7 +47,7 @@ function download(id: string, shelf: Shelf): Response {
 async function upload(request: Request, path: string, shelf: Shelf): Promise<Response> {
   const name = path.replace(/^.*[/\\]/s, '').replace(/\p{Cc}/gu, '');
   if (name.length > MAX_NAME_LENGTH) throw new Refusal(400, 'The file’s name is too long.');
-  if (request.bodyBytes > MAX_UPLOAD_BYTES) throw new Refusal(413, 'The file is larger than 2 GB.');
+  if (request.bodyBytes > MAX_BOOK_BYTES) throw new Refusal(413, 'The file is larger than 2 GB.');
   let diskFull = false;
   const problem = await shelf.accept({
     name,

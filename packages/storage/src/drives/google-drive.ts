@@ -51,7 +51,11 @@ export function googleDrive(access: DriveAccess): Drive {
     let pageToken: string | undefined;
     // A page may be short, or empty, before the end. Only the lack of a token ends the list.
     for (let pages = 0; pages < MAX_FOLDER_PAGES; pages++) {
-      const page = await api.get(withQuery(filesUrl, { ...query, ...(pageToken && { pageToken }) }), pageSchema, signal);
+      const page = await api.get(
+        withQuery(filesUrl, { ...query, ...(pageToken && { pageToken }) }),
+        pageSchema,
+        signal,
+      );
       addEntries(
         entries,
         page.files

@@ -3,9 +3,15 @@ import type { LocalFile, Transfer } from '../files.ts';
 import type { Drive, RemoteSource } from '../remote.ts';
 
 /** Resolves with the path on the drive only once its size and checksum there are the original's. */
-export async function uploadVerified(drive: Drive, file: LocalFile, name: string, transfer?: Transfer): Promise<string> {
+export async function uploadVerified(
+  drive: Drive,
+  file: LocalFile,
+  name: string,
+  transfer?: Transfer,
+): Promise<string> {
   const { path, size, checksum } = await drive.upload(file, name, transfer);
-  if (size === (await file.size()) && checksum.value.toLowerCase() === (await file.hash(checksum.algorithm))) return path;
+  if (size === (await file.size()) && checksum.value.toLowerCase() === (await file.hash(checksum.algorithm)))
+    return path;
   // The mismatch is the news, whether or not the spoilt copy can be removed.
   await drive.remove(path).catch(() => undefined);
   throw new StorageError('mismatch');

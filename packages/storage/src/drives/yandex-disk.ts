@@ -40,7 +40,12 @@ export function yandexDisk(access: DriveAccess): Drive {
       const { items, total } = (await api.get(url, folderSchema, signal))._embedded;
       addEntries(
         entries,
-        items.map(({ name, path, type, size = null }) => ({ name, path, kind: type === 'dir' ? 'folder' : 'file', size })),
+        items.map(({ name, path, type, size = null }) => ({
+          name,
+          path,
+          kind: type === 'dir' ? 'folder' : 'file',
+          size,
+        })),
       );
       if (items.length === 0 || entries.length >= total) return entries;
     }

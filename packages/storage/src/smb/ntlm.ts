@@ -47,7 +47,14 @@ function authenticateMessage(
   parts: { lmResponse: Uint8Array; ntResponse: Uint8Array; domain: string; user: string },
 ): Uint8Array {
   const [workstation, exchangedKey] = [zeros(0), zeros(0)];
-  const payload = [parts.lmResponse, parts.ntResponse, utf16(parts.domain), utf16(parts.user), workstation, exchangedKey];
+  const payload = [
+    parts.lmResponse,
+    parts.ntResponse,
+    utf16(parts.domain),
+    utf16(parts.user),
+    workstation,
+    exchangedKey,
+  ];
   let offset = AUTHENTICATE_HEADER_BYTES;
   const pointers = payload.flatMap(({ length }) => {
     offset += length;

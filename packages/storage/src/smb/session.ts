@@ -32,7 +32,7 @@ export interface FolderEntry {
 
 function parseEntries(listing: Fields): FolderEntry[] {
   const entries: FolderEntry[] = [];
-  for (let at = 0; ; ) {
+  for (let at = 0; ;) {
     const nameLength = listing.u32(at + ENTRY.nameLength);
     entries.push({
       name: listing.utf16(at + ENTRY.name, nameLength),
@@ -125,7 +125,8 @@ export class Session {
       { replyBytes: length },
     );
     const data = fields.bytes(fields.u8(BODY + 2), fields.u32(BODY + 4));
-    if (data.length === 0 || data.length > length) throw new StorageError('bad-reply', 'An SMB read has a wrong length');
+    if (data.length === 0 || data.length > length)
+      throw new StorageError('bad-reply', 'An SMB read has a wrong length');
     return data;
   }
 }
