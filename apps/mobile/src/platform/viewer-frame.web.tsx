@@ -17,9 +17,12 @@ export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactE
     };
   }, [attach]);
 
-  // Keys turn pages only while the frame has the focus.
+  // Keys turn pages only while the frame has the focus, and no event tells when a closing sheet has dropped it.
   useEffect(() => {
-    if (active) frame.current?.focus();
+    if (!active) return;
+    frame.current?.focus();
+    const timer = setInterval(() => document.activeElement === document.body && frame.current?.focus(), 200);
+    return () => clearInterval(timer);
   }, [active]);
 
   return (

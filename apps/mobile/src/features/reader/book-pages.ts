@@ -24,6 +24,8 @@ export interface BookPages extends Omit<Pagination, 'pageOf'> {
   placeOf(page: number): Place;
   /** The number printed on a page, where it is known and is not simply the page's position. */
   labelOf(page: number): string | null;
+  /** The printed number, or else the position from 1. */
+  nameOf(page: number): string;
   /** The page meant by what was typed: a printed number first, then a position from 1. */
   find(typed: string): number | null;
 }
@@ -75,6 +77,7 @@ export function bookPagesOf(
       const printed = printedOn(page);
       return printed && printed !== String(page + 1) ? printed : null;
     },
+    nameOf: (page) => printedOn(page) || String(page + 1),
     find,
   };
 }

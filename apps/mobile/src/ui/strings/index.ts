@@ -4,3 +4,4 @@ export { library } from './library';
 export { viewer } from './viewer';
 export { importing } from './importing';
 export { sync } from './sync';
+export { reader } from './reader';

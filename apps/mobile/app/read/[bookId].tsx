@@ -1,0 +1,1 @@
+export { ReadRoute as default } from '@/features/reader/read-route';

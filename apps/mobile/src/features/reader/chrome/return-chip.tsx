@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/ui';
+import * as strings from '@/ui/strings';
+import { useReading } from '../reading';
+import { useBarStyles } from './bar-styles';
+
+export function ReturnChip(): ReactElement | null {
+  const bar = useBarStyles();
+  const { pages, page, selection, returnTo, jumpBack, forgetReturns } = useReading();
+  const from = returnTo && pages.pageOf(returnTo);
+  if (from === undefined || from === page || selection) return null;
+  const { backToPage, dismiss } = strings.reader;
+  return (
+    <View style={[bar.floating, bar.pill]}>
+      <Button kind="plain" icon="arrow-undo-outline" label={backToPage(pages.nameOf(from))} onPress={jumpBack} />
+      <IconButton icon="close" size={18} tone="muted" label={dismiss} onPress={forgetReturns} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { CONTENT_WIDTH, GUTTER, IconButton, Text } from '@/ui';
+import * as strings from '@/ui/strings';
+import { type Selection, useReading } from '../reading';
+import { selectionActions } from '../selection-actions';
+import { useBarStyles } from './bar-styles';
+import { ToolButton } from './tool-button';
+
+interface Props {
+  selection: Selection;
+  style: StyleProp<ViewStyle>;
+}
+
+export function SelectionBar({ selection, style }: Props): ReactElement {
+  const reading = useReading();
+  const { title, noText, clear } = strings.reader.selection;
+  const hasText = selection.text.trim() !== '';
+  return (
+    <View role="toolbar" aria-label={title} style={[useBarStyles().bottom, style]}>
+      <View style={[styles.row, styles.heading]}>
+        <Text testID="selected-text" variant="quote" tone="muted" numberOfLines={1} style={styles.quote}>
+          {hasText ? selection.text.slice(0, 200) : noText}
+        </Text>
+        <IconButton icon="close" label={clear} tone="muted" onPress={reading.clearSelection} />
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        {selectionActions
+          .filter(({ withoutText }) => hasText || withoutText)
+          .map(({ label, icon, onPress }) => (
+            <ToolButton
+              key={label}
+              label={label}
+              icon={icon}
+              style={styles.action}
+              onPress={() => onPress(selection, reading)}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row' },
+  heading: { alignItems: 'center', paddingLeft: GUTTER, paddingRight: 6 },
+  quote: { flex: 1 },
+  actions: { flexWrap: 'wrap', paddingBottom: 4 },
+  action: { width: '20%' },
+});

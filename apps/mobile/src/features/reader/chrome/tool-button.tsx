@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName, Text, Touchable, type TouchableProps } from '@/ui';
+
+interface Props extends TouchableProps {
+  icon: IconName;
+  label: string;
+}
+
+export function ToolButton({ icon, label, style, ...rest }: Props): ReactElement {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
+      <Icon name={icon} size={21} />
+      <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 52, paddingTop: 7, paddingBottom: 4, alignItems: 'center', gap: 3 },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+import { ReturnChip } from './chrome/return-chip';
+import { SplitOffer } from './display/split-offer';
+import { SearchBar } from './search/search-bar';
+
+/** Mounted for as long as a book is open. Whatever they draw is stacked above the bottom bar, in this order. */
+export const companions: ComponentType[] = [ReturnChip, SplitOffer, SearchBar];

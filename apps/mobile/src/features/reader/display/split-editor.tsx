@@ -1,0 +1,119 @@
+import { chosenCut, clamp, type Cut, type Size } from '@reader/pages';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { viewer } from '@/features/viewer/viewer';
+import { Button, Choices, SwitchRow, useColours } from '@/ui';
+import * as strings from '@/ui/strings';
+import { splitSettingsOf } from '../choices';
+import { useDrag } from '../drag';
+import { optionsOf } from '../options';
+import { useReading } from '../reading';
+import { useViewerAnswer } from '../use-viewer-answer';
+import { EditorScreen, HANDLE_ROOM, usePictureWidth } from './editor-screen';
+import { Handle } from './handle';
+import { AUTOMATIC_ALL, automaticOne, keepWhole, splitAll, splitOne } from './split-rules';
+
+const text = strings.reader.split;
+/** Each half keeps at least this share of the sheet. */
+const MIN_HALF = 0.1;
+
+interface LineProps {
+  size: Size;
+  cut: Cut;
+  onChange(cut: Cut): void;
+}
+
+function CutLine({ size: { width, height }, cut, onChange }: LineProps): ReactElement {
+  const { accent, knob } = useColours();
+  const within = (x: number): number => clamp(x, MIN_HALF, 1 - MIN_HALF);
+  const wholeLine = useDrag(() => ({
+    move: ({ x }) => onChange({ top: within(cut.top + x / width), bottom: within(cut.bottom + x / width) }),
+  }));
+  const ends = { x1: cut.top * width, y1: 0, x2: cut.bottom * width, y2: height };
+  return (
+    <>
+      <View {...wholeLine} aria-hidden style={styles.overPicture}>
+        <Svg width={width} height={height} style={styles.line}>
+          <Line {...ends} stroke={knob} strokeWidth={3.5} strokeOpacity={0.8} />
+          <Line {...ends} stroke={accent} strokeWidth={1.5} />
+        </Svg>
+      </View>
+      {(['top', 'bottom'] as const).map((end) => (
+        <Handle
+          key={end}
+          label={text.ends[end]}
+          at={{ x: cut[end] * width, y: end === 'top' ? 0 : height }}
+          value={cut[end]}
+          max={1}
+          change={({ x }) => x / width}
+          onChange={(x) => onChange({ ...cut, [end]: within(x) })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SplitEditor(): ReactElement {
+  const { file, pages, page, choices, choose, close } = useReading();
+  const [sheet] = useState(pages.pages[page]?.sheet ?? 0);
+  const override = choices.sheetOverrides[sheet];
+  const [whole, setWhole] = useState(override?.kind === 'whole');
+  const [scope, setScope] = useState<keyof typeof text.scopes>('sheet');
+  const [cut, setCut] = useState(chosenCut(sheet, splitSettingsOf(choices)));
+  const width = usePictureWidth();
+  const { value, failure } = useViewerAnswer(
+    useCallback(
+      (signal) =>
+        Promise.all([
+          viewer.call('sheetImage', { file, sheet, width }, signal),
+          viewer.call('findSplit', { sheet }, signal),
+        ]),
+      [file, sheet, width],
+    ),
+  );
+  const [picture, found] = value ?? [];
+  const shownCut = cut ?? found?.cut;
+  const forAll = scope === 'all' && !whole;
+
+  function save(): void {
+    if (whole) choose(keepWhole(choices, sheet));
+    else choose(forAll ? splitAll(choices, pages.sheets, sheet, cut) : splitOne(choices, sheet, cut));
+  }
+
+  function automatic(): void {
+    const size = pages.sheets[sheet];
+    if (forAll) choose(AUTOMATIC_ALL);
+    else if (size && found) choose(automaticOne(choices, size, sheet, found.cut));
+    close();
+  }
+
+  return (
+    <EditorScreen
+      title={text.adjust}
+      caption={`${text.sheet(sheet + 1, pages.sheets.length)}. ${whole ? text.wholeHint : text.hint}`}
+      picture={picture}
+      failure={failure}
+      handles={(size) => !whole && shownCut && <CutLine size={size} cut={shownCut} onChange={setCut} />}
+      onSave={save}
+    >
+      <Choices
+        label={text.applyTo}
+        options={optionsOf(text.scopes)}
+        value={forAll ? 'all' : 'sheet'}
+        onChange={(chosen) => {
+          setScope(chosen);
+          if (chosen === 'all') setWhole(false);
+        }}
+      />
+      <SwitchRow label={text.keepWhole} value={whole} style={styles.flush} onChange={setWhole} />
+      <Button label={text.automatic} icon="refresh-outline" disabled={!found} onPress={automatic} />
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overPicture: { position: 'absolute', inset: HANDLE_ROOM },
+  line: { pointerEvents: 'none' },
+  flush: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,55 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { PlainPdf } from '@/platform/plain-pdf';
+import { useBook, useIsOnDevice } from '@/store';
+import { ColoursOverride, EmptyState } from '@/ui';
+import * as strings from '@/ui/strings';
+import { pageColoursOf, paletteOnPage } from '@/ui/theme/page-themes';
+import { Cover, Opening } from './covers';
+import { OpenBook } from './open-book';
+import { PlainView } from './plain-view';
+import { useChoices } from './session/use-choices';
+
+const AWAKE_TAG = 'reader';
+
+function useAwake(awake: boolean): void {
+  useEffect(() => {
+    if (!awake) return;
+    // A browser may refuse, and reading goes on all the same.
+    activateKeepAwakeAsync(AWAKE_TAG).catch(() => undefined);
+    return () => void deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
+  }, [awake]);
+}
+
+export function Reader({ bookId, focused }: { bookId: string; focused: boolean }): ReactElement {
+  const book = useBook(bookId);
+  const onDevice = useIsOnDevice(bookId);
+  const { choices, choose } = useChoices(bookId);
+  const [plain, setPlain] = useState(false);
+  const { paper, ink } = choices ? pageColoursOf(choices) : {};
+  const palette = useMemo(() => (paper && ink ? paletteOnPage({ paper, ink }) : null), [paper, ink]);
+  useAwake(focused);
+
+  function body(): ReactElement {
+    if (!book) {
+      return (
+        <Cover>
+          <EmptyState icon="help-circle-outline" {...strings.reader.missing} />
+        </Cover>
+      );
+    }
+    if (!onDevice) {
+      return (
+        <Cover bookId={bookId}>
+          <EmptyState icon="cloud-offline-outline" {...strings.reader.notDownloaded} />
+        </Cover>
+      );
+    }
+    if (!choices) return <Opening bookId={bookId} />;
+    if (plain) return <PlainView book={book} onLeave={() => setPlain(false)} />;
+    const showPlain = PlainPdf && book.format === 'pdf' ? () => setPlain(true) : null;
+    return <OpenBook book={book} choices={choices} choose={choose} focused={focused} showPlain={showPlain} />;
+  }
+
+  return <ColoursOverride value={palette}>{body()}</ColoursOverride>;
+}
