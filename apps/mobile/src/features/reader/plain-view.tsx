@@ -20,7 +20,9 @@ export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): R
   useEffect(() => {
     if (state) return;
     bookFileOf(book)
-      .then(async ({ path, password }) => setState({ uri: await files.uri(path), password, page: book.place.sheet + 1 }))
+      .then(async ({ path, password }) =>
+        setState({ uri: await files.uri(path), password, page: book.place.sheet + 1 }),
+      )
       .catch(fail);
   }, [book, state]);
 

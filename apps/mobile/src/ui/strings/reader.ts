@@ -24,7 +24,14 @@ export const reader = {
     leave: 'Full view',
   },
   link: { title: 'Open this link?', open: 'Open', refused: 'Only web links can be opened' },
-  selection: { title: 'Selection', copy: 'Copy', copied: 'Copied', notCopied: 'The text could not be copied', noText: 'No text here', clear: 'Clear selection' },
+  selection: {
+    title: 'Selection',
+    copy: 'Copy',
+    copied: 'Copied',
+    notCopied: 'The text could not be copied',
+    noText: 'No text here',
+    clear: 'Clear selection',
+  },
   goTo: {
     title: 'Go to page',
     label: 'Page',

@@ -2,7 +2,12 @@ import { radii, shadows, themedStyles } from '@/ui';
 
 /** What the reader's bars, and the cards that float above them, have in common. */
 export const useBarStyles = themedStyles((colours) => ({
-  top: { borderBottomWidth: 1, borderColor: colours.border, backgroundColor: colours.background, boxShadow: shadows.bar },
+  top: {
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.background,
+    boxShadow: shadows.bar,
+  },
   bottom: { borderTopWidth: 1, borderColor: colours.border, backgroundColor: colours.background },
   floating: {
     borderWidth: 1,

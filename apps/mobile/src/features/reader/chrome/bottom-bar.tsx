@@ -31,7 +31,13 @@ export function BottomBar({ style }: { style: StyleProp<ViewStyle> }): ReactElem
             {counter}
           </Text>
           {label !== null && (
-            <Text testID="page-label" variant="small" tone="muted" numberOfLines={1} style={{ maxWidth: minWidth - 12 }}>
+            <Text
+              testID="page-label"
+              variant="small"
+              tone="muted"
+              numberOfLines={1}
+              style={{ maxWidth: minWidth - 12 }}
+            >
               {strings.reader.printedPage(label)}
             </Text>
           )}

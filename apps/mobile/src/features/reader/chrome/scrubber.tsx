@@ -92,7 +92,9 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
         <View style={[styles.fill, { width: length * share }]} />
       </View>
       <View style={[styles.knob, { left: knobAt - KNOB / 2 }]} />
-      {scrubbed !== null && <Thumbnail page={scrubbed} left={clamp(knobAt - cardWidth / 2, 0, width - cardWidth / 2)} />}
+      {scrubbed !== null && (
+        <Thumbnail page={scrubbed} left={clamp(knobAt - cardWidth / 2, 0, width - cardWidth / 2)} />
+      )}
     </View>
   );
 }

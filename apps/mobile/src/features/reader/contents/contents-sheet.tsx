@@ -28,7 +28,12 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
         if (place) jump({ place });
       }}
     >
-      <Text variant={depth === 0 ? 'strong' : 'body'} tone={current ? 'accentText' : 'text'} numberOfLines={3} style={styles.title}>
+      <Text
+        variant={depth === 0 ? 'strong' : 'body'}
+        tone={current ? 'accentText' : 'text'}
+        numberOfLines={3}
+        style={styles.title}
+      >
         {name}
       </Text>
       <Text variant="caption" tone={current ? 'accentText' : 'muted'} numberOfLines={1} style={styles.page}>
@@ -71,7 +76,14 @@ export function ContentsSheet(): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  entry: { minHeight: 52, paddingVertical: 8, paddingRight: GUTTER, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  entry: {
+    minHeight: 52,
+    paddingVertical: 8,
+    paddingRight: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   current: { backgroundColor: colours.accentTint },
   title: { flex: 1 },
   page: { maxWidth: 90 },

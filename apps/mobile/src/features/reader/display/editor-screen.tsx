@@ -44,7 +44,7 @@ export function EditorScreen({ title, caption, picture, failure, handles, onSave
     const size = { width: picture.width * scale, height: picture.height * scale };
     return (
       <View style={styles.box}>
-        <Image testID="editor-picture" alt={caption} source={source} cachePolicy="none" style={[styles.picture, size]} />
+        <Image testID="editor-picture" alt={caption} source={source} cachePolicy="none" style={size} />
         {handles(size)}
       </View>
     );
@@ -76,7 +76,6 @@ const useStyles = themedStyles((colours) => ({
   stage: { flex: 1, backgroundColor: colours.border, userSelect: 'none' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   box: { padding: HANDLE_ROOM },
-  picture: { pointerEvents: 'none' },
   below: { flexGrow: 0, maxHeight: '45%' },
   beside: { flexGrow: 0, width: 290 },
   controls: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', padding: GUTTER, paddingTop: 12, gap: 10 },

@@ -97,7 +97,7 @@ export function SplitEditor(): ReactElement {
       handles={(size) => !whole && shownCut && <CutLine size={size} cut={shownCut} onChange={setCut} />}
       onSave={save}
     >
-      <Choices
+      <Choices<typeof scope>
         label={text.applyTo}
         options={optionsOf(text.scopes)}
         value={forAll ? 'all' : 'sheet'}

@@ -18,7 +18,11 @@ export const keepWhole = ({ cutForAll, sheetOverrides }: SplitRulings, sheet: nu
 });
 
 /** A null cut leaves the line where it would be anyway. */
-export const splitOne = ({ cutForAll, sheetOverrides }: SplitRulings, sheet: number, cut: Cut | null): SplitRulings => ({
+export const splitOne = (
+  { cutForAll, sheetOverrides }: SplitRulings,
+  sheet: number,
+  cut: Cut | null,
+): SplitRulings => ({
   cutForAll,
   sheetOverrides: { ...sheetOverrides, [sheet]: { kind: 'split', cut } },
 });

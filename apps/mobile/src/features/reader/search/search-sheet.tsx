@@ -2,7 +2,19 @@ import type { SearchQuery } from '@reader/pages';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Choices, Field, fonts, GUTTER, ProgressBar, radii, Sheet, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
+import {
+  Choices,
+  Field,
+  fonts,
+  GUTTER,
+  ProgressBar,
+  radii,
+  Sheet,
+  Text,
+  themedStyles,
+  TOUCH_TARGET,
+  Touchable,
+} from '@/ui';
 import * as strings from '@/ui/strings';
 import { optionsOf } from '../options';
 import { useReading } from '../reading';

@@ -126,7 +126,9 @@ export function openSession({ book, place, zoom, view, saveZoom }: Start): Sessi
       .catch((error: unknown) => {
         if (signal.aborted) return;
         const locked = failureCodeOf(error).startsWith('password');
-        halt(locked ? { name: 'password', wrong: password !== undefined } : { name: 'failed', cause: failureText(error) });
+        halt(
+          locked ? { name: 'password', wrong: password !== undefined } : { name: 'failed', cause: failureText(error) },
+        );
       })
       .finally(() => clearTimeout(deadline));
   }
