@@ -34,15 +34,16 @@ export const pageColoursOf = ({
 export const contrastOf = (one: string, other: string): number => colord(one).contrast(other);
 
 /** Whether white stands out on it better than black. */
-export const isDarkPaper = (paper: string): boolean => contrastOf(paper, EXTREMES[1]) > contrastOf(paper, EXTREMES[0]);
+export const wantsLightText = (paper: string): boolean =>
+  contrastOf(paper, EXTREMES[1]) > contrastOf(paper, EXTREMES[0]);
 
-export const strongestInkOn = (paper: string): string => EXTREMES[isDarkPaper(paper) ? 1 : 0];
+export const strongestInkOn = (paper: string): string => EXTREMES[wantsLightText(paper) ? 1 : 0];
 
 const blend = (from: string, to: string, share: number): string => colord(from).mix(to, share).toHex();
 
 /** The app's palette in a page's colours. Its text stays readable whatever colours were chosen. */
 export function paletteOnPage({ paper, ink }: PageColours): Colours {
-  const base = palettes[isDarkPaper(paper) ? 'dark' : 'light'];
+  const base = palettes[wantsLightText(paper) ? 'dark' : 'light'];
   const strongest = strongestInkOn(paper);
   const ground = (wanted: string): string => (contrastOf(wanted, strongest) >= TEXT_CONTRAST ? wanted : paper);
   const card = ground(blend(paper, ink, 0.04));

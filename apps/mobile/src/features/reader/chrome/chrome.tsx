@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useColours, useTransition } from '@/ui';
 import * as strings from '@/ui/strings';
-import { isDarkPaper } from '@/ui/theme/page-themes';
+import { wantsLightText } from '@/ui/theme/page-themes';
 import { companions } from '../companions';
 import { useReading } from '../reading';
 import { useSteadyInsets } from '../session/use-view';
@@ -63,7 +63,7 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[StyleSheet.absoluteFill, styles.overPages]}>
-      {focused && <StatusBar hidden={!shown && !panelOpen} style={isDarkPaper(background) ? 'light' : 'dark'} />}
+      {focused && <StatusBar hidden={!shown && !panelOpen} style={wantsLightText(background) ? 'light' : 'dark'} />}
       <Pressable
         role="button"
         aria-label={strings.reader.showControls}

@@ -1,7 +1,7 @@
 import type { ContentsRow } from '@reader/core';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { editContents } from '@/features/library/book-routes';
 import { Button, EmptyState, GUTTER, Sheet, Text, themedStyles, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { useReading } from '../reading';
@@ -47,7 +47,7 @@ export function ContentsSheet(): ReactElement {
   const { book, close } = useReading();
   const { entries, current } = useContents();
   const { title, edit, empty } = strings.reader.contents;
-  const openEditor = (): void => router.push(`/book/${book.id}/contents`);
+  const openEditor = (): void => editContents(book.id);
   const actions = (
     <>
       <Button kind="plain" label={edit} onPress={openEditor} />
