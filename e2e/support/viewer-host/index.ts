@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { type CropSettings, NO_INSETS, type Place, type SplitSettings } from '@reader/pages';
+import { type CropSettings, NO_INSETS, type Place, type Sheet, type SplitSettings } from '@reader/pages';
 import type { CallName, CallParams, CallResult, Events } from '@reader/viewer/client';
 import type { BookFile, View } from '@reader/viewer/protocol';
 import type {} from './page.ts';
@@ -41,23 +41,28 @@ export const heard = <Name extends keyof Events>(page: Page, name: Name): Promis
     name as string,
   ) as Promise<Events[Name][]>;
 
-export const showBook = (
-  page: Page,
+export const showing = (
   file: BookFile,
   choices: ViewChoices = {},
-  { place = { sheet: 0, x: 0, y: 0 }, zoom = 1 }: { place?: Place; zoom?: number } = {},
-): Promise<CallResult<'show'>> =>
-  callViewer(page, 'show', {
-    file,
-    place,
-    zoom,
-    view: viewWith(choices),
-    known: { sheets: null, splits: {} },
-    text: {
-      pageName: 'Page {page} of {count}',
-      nextPage: 'Next page',
-      previousPage: 'Previous page',
-      pageMissing: 'This page is missing',
-      pageDamaged: 'This page is damaged',
-    },
-  });
+  {
+    place = { sheet: 0, x: 0, y: 0 },
+    zoom = 1,
+    sheets = null,
+  }: { place?: Place; zoom?: number; sheets?: Sheet[] | null } = {},
+): CallParams<'show'> => ({
+  file,
+  place,
+  zoom,
+  view: viewWith(choices),
+  known: { sheets, splits: {} },
+  text: {
+    pageName: 'Page {page} of {count}',
+    nextPage: 'Next page',
+    previousPage: 'Previous page',
+    pageMissing: 'This page is missing',
+    pageDamaged: 'This page is damaged',
+  },
+});
+
+export const showBook = (page: Page, ...what: Parameters<typeof showing>): Promise<CallResult<'show'>> =>
+  callViewer(page, 'show', showing(...what));

@@ -1,5 +1,5 @@
 import type { PageFrame, PrintLayout, Rect, Sheet, SheetSplit, Size, Word } from '@reader/pages';
-import type { BookFile, LinkTarget, PageColours } from '../protocol/index.ts';
+import type { BookFile, EncodedImage, LinkTarget, PageColours } from '../protocol/index.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
 export type ReadRange = (path: string, offset: number, length: number) => Promise<Uint8Array>;
@@ -27,6 +27,8 @@ export interface OpenBook {
   readonly sheets: readonly Sheet[];
   /** The caller owns the bitmap, and closes it. */
   paint(request: PaintRequest, signal: AbortSignal): Promise<ImageBitmap>;
+  /** The same picture, encoded in the worker. */
+  image(request: PaintRequest, signal: AbortSignal): Promise<EncodedImage>;
   /** The same sheet always gives the same answer. */
   findSplit(sheet: number, signal: AbortSignal): Promise<SheetSplit>;
   findPrint(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout>;

@@ -7,7 +7,7 @@ export * from './envelope.ts';
 export * from './failure.ts';
 export * from './jobs.ts';
 export * from './surface.ts';
-export type { BookFile, FailureCode, FileMetadata, LinkTarget, OutlineEntry } from './shapes.ts';
+export type { BookFile, EncodedImage, FailureCode, FileMetadata, LinkTarget, OutlineEntry } from './shapes.ts';
 
 export const viewerCalls = { ...jobCalls, ...surfaceCalls };
 export const viewerEvents = { ...jobEvents, ...surfaceEvents };

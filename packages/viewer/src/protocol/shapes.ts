@@ -35,6 +35,7 @@ export const image = z.object({
   width: index,
   height: index,
 });
+export type EncodedImage = z.infer<typeof image>;
 
 /** Entries are in reading order; `depth` is 0 at the top level. */
 export const outlineEntry = z.object({ title: z.string(), depth: index, place: place.nullable() });

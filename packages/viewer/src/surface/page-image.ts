@@ -1,4 +1,3 @@
-import { fromUint8Array } from 'js-base64';
 import type { PageColours, ParamsOf, ResultOf, surfaceCalls } from '../protocol/index.ts';
 import { scaled } from './paint/tiles.ts';
 import type { Session } from './session.ts';
@@ -17,9 +16,5 @@ export async function pageImage(
   const size = scaled(frame.size, width / frame.size.width);
   const tile = { x: 0, y: 0, w: size.width, h: size.height };
   const colours = style === 'plain' ? BLACK_ON_WHITE : view.colours;
-  const bitmap = await findings.book.paint({ frame, size, tile, colours }, signal);
-  const canvas = new OffscreenCanvas(size.width, size.height);
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.86 });
-  return { base64: fromUint8Array(new Uint8Array(await blob.arrayBuffer())), type: 'image/jpeg', ...size, frame };
+  return { ...(await findings.book.image({ frame, size, tile, colours }, signal)), frame };
 }

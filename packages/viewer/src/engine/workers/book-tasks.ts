@@ -9,7 +9,7 @@ import {
   surveySpread,
 } from '@reader/pages';
 import { fromUint8Array } from 'js-base64';
-import type { BookFile, ResultOf, jobCalls } from '../../protocol/index.ts';
+import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { type BookDocument, wholeOf, wholeSheet } from '../documents/document.ts';
 import type { PaintRequest, ReadRange } from '../open-book.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -22,7 +22,6 @@ export interface BookRef {
 }
 
 type OpenDocument = (source: ByteSource, file: BookFile) => Promise<BookDocument>;
-type EncodedImage = ResultOf<typeof jobCalls.sheetImage>;
 
 const SHEETS_SAMPLED_FOR_TEXT = 9;
 const JPEG_QUALITY = 0.86;
@@ -95,6 +94,7 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     paint: task(({ painter }, request: PaintRequest, signal) =>
       painter.paint(request, signal, (picture) => createImageBitmap(imageDataOf(picture))),
     ),
+    image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       encode(await document.draw(wholeSheet(sheet, size), signal)),
     ),

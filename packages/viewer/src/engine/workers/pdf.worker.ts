@@ -11,6 +11,9 @@ const paused: (() => void)[] = [];
 const { port1, port2 } = new MessageChannel();
 port1.onmessage = () => paused.shift()!();
 
+// pdf.js shows an image's pixels as squares once it is enlarged past the screen's ratio, which a worker doesn't have.
+Object.assign(self, { devicePixelRatio: 6 });
+
 const platform: PdfPlatform = {
   readData: page.readPacked,
   createCanvas: (width, height) => new OffscreenCanvas(width, height),
