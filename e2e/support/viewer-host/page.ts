@@ -1,5 +1,6 @@
 import { createViewerClient, type Events, type ViewerClient } from '@reader/viewer/client';
 import { viewerEvents } from '@reader/viewer/protocol';
+import { viewerHtml } from '../../../apps/mobile/generated/viewer-html.ts';
 
 declare global {
   interface Window {
@@ -25,7 +26,7 @@ for (const name of Object.keys(viewerEvents) as (keyof Events)[]) {
 }
 
 // With no sandbox the frame shares this page's process, and so its CPU throttling and its performance entries.
-const frame = Object.assign(document.createElement('iframe'), { title: 'Book pages', src: '/viewer' });
+const frame = Object.assign(document.createElement('iframe'), { title: 'Book pages', srcdoc: viewerHtml });
 frame.style.cssText = 'position:fixed;inset:0;width:100%;height:100%;border:0';
 const link = window.viewer.attach((message) => frame.contentWindow?.postMessage(message, '*'));
 addEventListener('message', ({ data }) => link.receive(data));

@@ -3,7 +3,6 @@ import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { type BookFile, PACK_PATH } from '@reader/viewer/protocol';
 import { build } from 'esbuild';
 import { fromRoot } from '../../../tools/paths.ts';
@@ -17,16 +16,12 @@ export interface ViewerHost {
 
 /** Serves the built viewer in a bare page with no app around it, on loopback. */
 export async function startViewerHost(): Promise<ViewerHost> {
-  const generated = fromRoot('apps', 'mobile', 'generated');
-  const { viewerHtml } = (await import(pathToFileURL(join(generated, 'viewer-html.ts')).href)) as {
-    viewerHtml: string;
-  };
   const script = await build({ entryPoints: [join(import.meta.dirname, 'page.ts')], bundle: true, write: false });
   const pages: Record<string, string> = {
-    '/': `<!doctype html><meta name="viewport" content="width=device-width, initial-scale=1"><body><script>${script.outputFiles[0]!.text}</script>`,
-    '/viewer': viewerHtml,
+    '/': '<!doctype html><meta name="viewport" content="width=device-width, initial-scale=1"><body><script src="/page.js"></script>',
+    '/page.js': script.outputFiles[0]!.text,
   };
-  const files = new Map([[PACK_PATH, join(generated, 'viewer.pack')]]);
+  const files = new Map([[PACK_PATH, fromRoot('apps/mobile/generated/viewer.pack')]]);
 
   const server = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url ?? '/', 'http://127.0.0.1');

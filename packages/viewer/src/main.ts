@@ -5,4 +5,13 @@ import { createSurface } from './surface/index.ts';
 
 const bridge = createBridge(pageTransport());
 const engine = createEngine(bridge.read);
-bridge.serve({ ...createJobHandlers(engine, bridge.emit), ...createSurface(document.body, engine, bridge.emit) });
+const jobs = createJobHandlers(engine, bridge.emit);
+const surface = createSurface(document.body, engine, bridge.emit);
+bridge.serve({
+  ...jobs,
+  ...surface,
+  async supplyWords(params, signal) {
+    await jobs.supplyWords(params, signal);
+    return surface.rereadText(null, signal);
+  },
+});

@@ -65,6 +65,8 @@ export const surfaceCalls = {
   /** Paints a search hit or a spoken sentence, and brings it into view. Null clears it. */
   spotlight: call<SheetRects | null>()(z.null()),
   clearSelection: call<null>()(z.null()),
+  /** Reads the words of the pages on show again. `supplyWords` does this by itself. */
+  rereadText: call<null>()(z.null()),
   /** A page as shown. `plain` is black on white, for recognition; `uncropped` is for setting the crop. */
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
   /** The gutter that is found on a sheet, whether or not it is split. */

@@ -1,5 +1,6 @@
 import type { Engine } from '../engine/open-book.ts';
-import { type Emit, type Handlers, type surfaceCalls, type surfaceEvents, ViewerFailure } from '../protocol/index.ts';
+import { ViewerFailure } from '../protocol/failure.ts';
+import type { Emit, Handlers, surfaceCalls, surfaceEvents } from '../protocol/index.ts';
 import { addTurningButtons, listenToKeys, listenToWheel } from './input/keys-and-wheel.ts';
 import { listenToPointers } from './input/pointers.ts';
 import { pageImage } from './page-image.ts';
@@ -61,6 +62,7 @@ export function createSurface(
     setMarks: order((open, { sheets, marks }) => open.overlays.setMarks(sheets, marks)),
     spotlight: order((open, target) => open.spotlight(target)),
     clearSelection: order((open) => open.overlays.selection.clear()),
+    rereadText: order((open) => open.stage.forgetWords()),
     pageImage: (params, signal) => pageImage(shown(), params, signal),
     findSplit: ({ sheet }, signal) => shown().findings.split(sheet, signal),
     pagesOnScreen() {

@@ -5,7 +5,7 @@ import { setData } from './dom.ts';
 import { stepColumn } from './layout/aim.ts';
 import { anchoredOn, MAX_ZOOM, placePages, type Scene } from './layout/camera.ts';
 import { Findings, Frames } from './layout/frames.ts';
-import { cameraFor, type Destination, positionOf } from './layout/position.ts';
+import { cameraFor, type Destination, pageOfDestination, positionOf } from './layout/position.ts';
 import { Steering } from './motion/steering.ts';
 import { Overlays } from './overlay/overlays.ts';
 import { Painter } from './paint/painter.ts';
@@ -134,11 +134,17 @@ export class Session {
 
   spotlight(target: SheetRects | null): void {
     this.overlays.spotlight = target;
-    if (!target?.rects[0]) return this.requestRender();
+    if (!target?.rects[0]) return;
     // A hit that runs on to the next column or half is shown from its start.
     const all = unionOf(target.rects);
     const area = all.w < 0.45 && all.h < 0.25 ? all : target.rects[0];
-    this.arrive({ sheet: target.sheet, area });
+    const destination = { sheet: target.sheet, area };
+    const page = pageOfDestination(this.frames, destination);
+    if (!placePages(this.scene, this.steering.camera).some((placed) => placed.page === page))
+      return this.arrive(destination);
+    this.steering.glide(cameraFor(this.scene, this.frames, destination, this.steering.camera));
+    this.destination = destination;
+    this.reporter.cause = 'jump';
   }
 
   /** The reader moved the camera, so wherever they were last sent no longer holds. */
@@ -150,8 +156,8 @@ export class Session {
 
   /** Ends any motion at once, so that the pages stay where they are now said to be. */
   halt(): void {
+    this.steering.release({ x: 0, y: 0 });
     this.steering.jump(this.steering.camera);
-    this.steering.correct(this.steering.camera);
     this.render();
   }
 

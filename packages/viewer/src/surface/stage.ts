@@ -4,7 +4,7 @@ import { element, setData } from './dom.ts';
 import { boxOf, PAGE_GAP, type Placed, placePages, type Scene } from './layout/camera.ts';
 import type { Frames } from './layout/frames.ts';
 import { CurlView } from './motion/curl-view.ts';
-import type { Shot, Turn } from './motion/steering.ts';
+import type { Shot, Turn } from './motion/shot.ts';
 import { PageView } from './page-view.ts';
 
 /** Keeps the elements of the pages near the reader, and puts them where a shot says. */
@@ -80,6 +80,10 @@ export class Stage {
     else this.curl.hide();
     setData(this.node, 'motion', motion);
     if (scene.continuous) this.moveThumb(scene);
+  }
+
+  forgetWords(): void {
+    for (const view of this.views.values()) view.words = null;
   }
 
   measure(): Size {

@@ -55,6 +55,7 @@
   pointer-events: none;
 }
 .page,
+.passage,
 [data-tappable] {
   pointer-events: auto;
 }
@@ -107,11 +108,19 @@
   text-align: center;
 }
 
+.wash,
+.ink {
+  z-index: 1;
+}
 .wash {
   mix-blend-mode: multiply;
   opacity: 0.6;
 }
-.stage[data-dark='true'] .wash {
+.stage[data-dark='true'] .wash,
+.ink {
+  z-index: 1;
+}
+.wash {
   mix-blend-mode: screen;
   opacity: 0.27;
 }
@@ -139,7 +148,7 @@
   height: 44px;
   margin: -22px;
   background: none;
-  z-index: 2;
+  z-index: 3;
 }
 .badge.beside {
   margin: -29px 0 0 -15px;
@@ -175,9 +184,10 @@
   contain: strict;
   color: transparent;
   font-size: 2px;
+  cursor: text;
 }
-.layer.text {
-  z-index: 1;
+.links {
+  z-index: 2;
 }
 .link {
   background: none;

@@ -20,7 +20,7 @@ export interface GestureListener {
   tap(at: Point): void;
   doubleTap(at: Point): void;
   dragStart(from: Point, travel: Point): void;
-  drag(by: Point): void;
+  drag(by: Point, to: Point): void;
   /** In pixels a millisecond. Also ends a pinch, and a touch that caught something. */
   release(velocity: Point): void;
   pinch(centre: Point, factor: number, by: Point): void;
@@ -83,7 +83,7 @@ export class Recogniser {
     if (this.phase === 'pinching') return this.pinch(before, contact);
     this.trail = [...this.trail.filter(({ time }) => contact.time - time <= VELOCITY_WINDOW_MS), contact];
     const hasLeftStart = apart(this.start, contact) > SLOP;
-    if (this.phase === 'dragging') this.listener.drag(between(before, contact));
+    if (this.phase === 'dragging') this.listener.drag(between(before, contact), contact);
     else if (this.phase === 'holding' && hasLeftStart) this.listener.holdMove(contact);
     else if (this.phase === 'pressed' && hasLeftStart) {
       this.become('dragging');
@@ -91,7 +91,7 @@ export class Recogniser {
       this.listener.dragStart(this.start, travel);
       // The page starts from the edge of the slop, so that it does not leap.
       const beyond = 1 - SLOP / apart(this.start, contact);
-      this.listener.drag({ x: travel.x * beyond, y: travel.y * beyond });
+      this.listener.drag({ x: travel.x * beyond, y: travel.y * beyond }, contact);
     }
   }
 

@@ -30,6 +30,7 @@ export class TouchControls implements GestureListener {
   }
 
   touch(): boolean {
+    this.session.requestRender();
     return this.session.steering.catchFling();
   }
 
@@ -79,12 +80,12 @@ export class TouchControls implements GestureListener {
   }
 
   dragStart(from: Point, travel: Point): void {
-    if (this.contact.isMouse && this.select(from, MOUSE_REACH, false)) this.selecting = { x: from.x, y: from.y };
+    if (this.contact.isMouse && this.select(from, MOUSE_REACH, false)) this.selecting = from;
     else this.session.steering.startDrag(from, travel);
   }
 
-  drag(by: Point): void {
-    if (this.selecting) return this.holdMove({ x: this.selecting.x + by.x, y: this.selecting.y + by.y });
+  drag(by: Point, to: Point): void {
+    if (this.selecting) return this.holdMove(to);
     this.session.steering.dragBy(by);
     this.session.readerMoved();
   }
@@ -106,8 +107,7 @@ export class TouchControls implements GestureListener {
     const { stage, overlays, frames, lifetime } = this.session;
     const view = stage.viewOf(this.pageNear(at).page);
     this.selecting = at;
-    // Words may have been recognised since the page was first read.
-    if (!view.words?.length) await overlays.readText(view, frames, lifetime.signal).catch(() => null);
+    if (!view.words) await overlays.readText(view, frames, lifetime.signal).catch(() => null);
     if (lifetime.signal.aborted) return;
     this.select(at, FINGER_REACH, true);
     if (this.selecting && this.selecting !== at) overlays.selection.extendTo(this.selecting);

@@ -7,6 +7,7 @@ import {
   type Cut,
   frameOf,
   type Insets,
+  isOddPage,
   manualInsets,
   type MeasuredPage,
   NO_INSETS,
@@ -67,7 +68,7 @@ export class Frames {
   private readonly findings: Findings;
   private readonly view: Pick<View, 'split' | 'crop'>;
   private readonly settled = new Map<number, PageFrame>();
-  private readonly samples = new Map<number, Promise<PrintedPage | null>>();
+  private readonly samples = new Map<string, Promise<PrintedPage[]>>();
   private readonly lifetime = new AbortController();
   private firstAutoInsets: Insets | undefined;
 
@@ -130,23 +131,23 @@ export class Frames {
 
   private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
     if (this.view.crop.mode !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
-    const [own, samples] = await Promise.all([
-      this.printed(page, signal),
-      Promise.all(cropSamples(this.pagination.pages, page).map((sample) => this.sample(sample))),
-    ]);
-    const insets = autoInsets(
-      own,
-      samples.filter((sample) => sample !== null),
-    );
+    const [own, samples] = await Promise.all([this.printed(page, signal), this.samplesFor(page)]);
+    const insets = autoInsets(own, samples);
     this.firstAutoInsets ??= insets;
     return cropFrame(own.frame, insets);
   }
 
   /** Many pages wait for the same samples, so no one page's cancellation stops them. */
-  private sample(page: number): Promise<PrintedPage | null> {
-    const sample = this.samples.get(page) ?? this.printed(page, this.lifetime.signal).catch(() => null);
-    this.samples.set(page, sample);
-    return sample;
+  private samplesFor(page: number): Promise<PrintedPage[]> {
+    const { side } = this.pageAt(page);
+    const kind = `${side} ${isOddPage(page, side)}`;
+    const examine = (sample: number): Promise<PrintedPage | never[]> =>
+      this.printed(sample, this.lifetime.signal).catch(() => []);
+    const samples =
+      this.samples.get(kind) ??
+      Promise.all(cropSamples(this.pagination.pages, page).map(examine)).then((found) => found.flat());
+    this.samples.set(kind, samples);
+    return samples;
   }
 
   private lacksGutter(page: number): boolean {

@@ -3,10 +3,10 @@ import { cssMatrix, cssPolygon, element, resize } from '../dom.ts';
 import { rectIn, type Scene } from '../layout/camera.ts';
 import type { PageView } from '../page-view.ts';
 import { curlLeaf } from './curl.ts';
-import type { Turn } from './steering.ts';
+import type { Turn } from './shot.ts';
 
 /** How far a leaf that is held near a corner swings towards the middle, as a share of its distance from there. */
-const SWING = 0.3;
+const SWING = 0.18;
 /** The print that shows through the back is faint, so a small copy will do. */
 const GHOST_SIDE = 640;
 /** The shadings are small squares of this side in the style sheet, and are stretched into place. */

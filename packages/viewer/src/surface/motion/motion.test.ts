@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { constrain, type Scene } from '../layout/camera.ts';
 import { between, pagesOf, sceneOf } from '../test/scenes.ts';
 import { curlLeaf } from './curl.ts';
-import { type Shot, Steering } from './steering.ts';
+import type { Shot } from './shot.ts';
+import { Steering } from './steering.ts';
 
 const LEAF = { width: 400, height: 800 };
 const STILL = { x: 0, y: 0 };

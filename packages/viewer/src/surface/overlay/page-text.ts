@@ -45,5 +45,7 @@ export function drawText(
       return anchor;
     }),
   );
-  return [...passages, ...anchors];
+  const linkLayer = element('div', 'layer links');
+  for (const anchor of anchors) linkLayer.append(anchor);
+  return [...passages, linkLayer];
 }

@@ -39,6 +39,7 @@ export class Selection {
   rects: Rect[] = [];
   private readonly emit: Emit<typeof surfaceEvents>;
   private range: Range | null = null;
+  private reported: Rect[] | null = null;
   /** From the finger to the word that it moves, so that the finger need not cover the print. */
   private offset: Point = { x: 0, y: 0 };
 
@@ -76,10 +77,11 @@ export class Selection {
     if (moving !== null && moving !== range.ends.moving) this.update({ ...range, ends: { ...range.ends, moving } });
   }
 
-  /** Tells the app. It hears nothing while a finger is still choosing. */
+  /** Tells the app of any change. It hears nothing while a finger is still choosing. */
   report(): void {
     const { range, rects } = this;
-    if (!range) return;
+    if (!range || rects === this.reported) return;
+    this.reported = rects;
     const words = chosen(range);
     const point = words[0] ? centreOf(rectOnPage(range.frame, words[0].rect)) : range.spot;
     this.emit('selected', { text: copyText(words), place: placeWithin(range.frame, point), rects });

@@ -1,6 +1,7 @@
 import type { PageFrame } from '@reader/pages';
 import type { OpenBook } from '../../engine/open-book.ts';
-import { type FailureCode, type PageColours, ViewerFailure } from '../../protocol/index.ts';
+import { ViewerFailure } from '../../protocol/failure.ts';
+import type { FailureCode, PageColours } from '../../protocol/index.ts';
 import { frameKey, type Frames } from '../layout/frames.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
