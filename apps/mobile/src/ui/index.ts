@@ -20,3 +20,4 @@ export * from './text';
 export * from './theme';
 export * from './toast';
 export * from './touchable';
+export * from './use-discard-guard';

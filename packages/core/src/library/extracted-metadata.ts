@@ -27,12 +27,30 @@ const isMeaningful = (value: string): boolean =>
 const meaningful = (values: readonly (string | null)[]): string[] =>
   distinctNames(values.map((value) => cleaned(value ?? '')).filter(isMeaningful)).slice(0, MAX_NAMES);
 
+const MAX_SUBJECT_WORDS = 8;
+const wordCount = (text: string): number => text.trim().split(/\s+/).length;
+const isFullName = (text: string): boolean => wordCount(text) > 1 && /\p{L}{2}/u.test(text);
+
+/** A comma parts authors only when it stands between whole names: not in "Knuth, Donald E.". */
+function splitAuthors(text: string): string[] {
+  return text.split(/;|,? (?:and|&) /).flatMap((part) => {
+    const names = part.split(',');
+    return names.every(isFullName) ? names : [part];
+  });
+}
+
+/** Files often hold an abstract where a subject belongs, and that would make a group of its own. */
+function splitSubjects(text: string): string[] {
+  const subjects = text.split(text.includes(';') ? ';' : ',');
+  return subjects.every((subject) => wordCount(subject) <= MAX_SUBJECT_WORDS) ? subjects : [];
+}
+
 /** Keeps what is worth showing. A junk title falls back to the tidied file name. */
 export function extractedDetails(found: FileDetails, fileName: string): BookDetails {
   return {
     title: meaningful(found.titles).find((title) => !FILE_LIKE.test(title)) ?? titleFromFileName(fileName),
-    authors: meaningful(found.authors).filter((author) => !ACCOUNT_NAME.test(author)),
-    subjects: meaningful(found.subjects),
+    authors: meaningful(found.authors.flatMap(splitAuthors)).filter((author) => !ACCOUNT_NAME.test(author)),
+    subjects: meaningful(found.subjects.flatMap(splitSubjects)),
     sequence: meaningful([found.sequence])[0] ?? null,
     sequenceNo: null,
     publisher: meaningful([found.publisher])[0] ?? null,

@@ -21,9 +21,11 @@ export function formatByName(fileName: string): TypeCheck {
   return { unsupported: extension === '.djv' ? 'djv-extension' : 'wrong-extension' };
 }
 
+const asText = (head: Uint8Array): string => String.fromCharCode(...head.subarray(0, SIGNATURE_WINDOW));
+
 /** What the first `SIGNATURE_WINDOW` bytes say, whatever the name. */
 export function formatByContent(head: Uint8Array): Book['format'] | 'web-page' | null {
-  const text = String.fromCharCode(...head.subarray(0, SIGNATURE_WINDOW));
+  const text = asText(head);
   if (text.startsWith('AT&TFORM')) return 'djvu';
   if (text.includes('%PDF')) return 'pdf';
   return /<(!doctype html|html|head|body)\b/i.test(text) ? 'web-page' : null;
@@ -36,4 +38,12 @@ export function signatureMismatch(format: Book['format'], head: Uint8Array): Uns
   if (found === format) return null;
   if (found === null) return `not-${format}`;
   return found === 'web-page' ? found : `really-${found}`;
+}
+
+/** For the kinds of picture that every device can show as a cover, and null for anything else. */
+export function pictureExtension(head: Uint8Array): string | null {
+  const text = asText(head);
+  if (text.startsWith('\xff\xd8\xff')) return '.jpg';
+  if (text.startsWith('\x89PNG')) return '.png';
+  return text.startsWith('RIFF') && text.startsWith('WEBP', 8) ? '.webp' : null;
 }

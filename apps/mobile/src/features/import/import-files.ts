@@ -1,13 +1,11 @@
-import { isOutOfSpace, messageOf } from '@reader/core';
-import { ViewerFailure } from '@reader/viewer/protocol';
 import { libraryOpened } from '@/features/library/start-library';
-import { failureText } from '@/features/viewer/failure-text';
 import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { temporaryPath } from '@/platform/paths';
 import { observable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { hashRemainingBooks } from './book-hashes';
+import { causeText } from './cause-text';
 import { importFile, type ImportOutcome, type ImportProgress, type ImportSource } from './import-file';
 import { settleUnfinishedBooks } from './shelve-book';
 
@@ -34,11 +32,6 @@ const hashWhileIdle = (): void => void hashRemainingBooks(isIdle);
 /** Files go one at a time, so that prompts come in order and each sees the books before it. */
 let last: Promise<unknown> = libraryOpened.then(settleUnfinishedBooks).catch(console.warn).then(hashWhileIdle);
 
-function causeOf(error: unknown): string {
-  if (error instanceof ViewerFailure) return failureText(error);
-  return isOutOfSpace(error) ? strings.importing.outOfSpace : messageOf(error);
-}
-
 function createJob(source: ImportSource): { job: ImportJob; run(): Promise<ImportOutcome> } {
   const id = newId();
   const stop = new AbortController();
@@ -51,7 +44,7 @@ function createJob(source: ImportSource): { job: ImportJob; run(): Promise<Impor
     try {
       return await importFile(source, path, stop.signal, (progress) => stop.signal.aborted || show(progress));
     } catch (error) {
-      return stop.signal.aborted ? cancelled : { status: 'failed', cause: causeOf(error) };
+      return stop.signal.aborted ? cancelled : { status: 'failed', cause: causeText(error) };
     }
   }
 

@@ -5,3 +5,4 @@ export { viewer } from './viewer';
 export { importing } from './importing';
 export { sync } from './sync';
 export { reader } from './reader';
+export { editors } from './editors';

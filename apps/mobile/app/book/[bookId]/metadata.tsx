@@ -1,0 +1,1 @@
+export { MetadataScreen as default } from '@/features/editors/metadata-screen';

@@ -1,0 +1,135 @@
+import {
+  type BookDetails,
+  type DetailsForm,
+  formOf,
+  type FormReading,
+  live,
+  type Metadata,
+  metadataOf,
+  readDetailsForm,
+  revised,
+} from '@reader/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { causeText } from '@/features/import/cause-text';
+import { saveTags } from '@/features/library/book-actions';
+import { removeCover } from '@/features/library/covers';
+import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/features/library/tag-editor';
+import { files } from '@/platform/files';
+import { saveRecords, store } from '@/store';
+import { Button, Field, goBack, Screen, Section, Text, toast, useDiscardGuard } from '@/ui';
+import * as strings from '@/ui/strings';
+import { BookRoute, type EditorProps } from './book-route';
+import { CoverField, type NewCover } from './cover-field';
+
+const words = strings.editors.metadata;
+
+export const MetadataScreen = (): ReactElement => <BookRoute title={words.title} Editor={MetadataEditor} />;
+
+/** Changes only what was edited, on the record as it is by now. */
+async function saveMetadata(
+  bookId: string,
+  changes: Partial<Metadata>,
+  cover: NewCover | null | undefined,
+): Promise<void> {
+  if (cover) await files.move(cover.waitingAt, cover.coverPath);
+  const { catalogue } = store.getState();
+  const book = live(catalogue.book[bookId]);
+  if (!book) return;
+  const before = metadataOf(book, catalogue.metadata[bookId]);
+  const coverPath = cover === undefined ? before.coverPath : (cover?.coverPath ?? null);
+  saveRecords([{ type: 'metadata', record: revised(before, { ...changes, coverPath }) }]);
+  if (before.coverPath && before.coverPath !== coverPath) await removeCover(bookId, before.coverPath);
+}
+
+function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
+  const [edited, setEdited] = useState<Partial<DetailsForm>>({});
+  const [source, setSource] = useState<Metadata['source']>('manual');
+  const [problems, setProblems] = useState<FormReading['problems']>({});
+  const [cover, setCover] = useState<NewCover | null>();
+  const [tags, setTags] = useState<TagDraft>();
+  const [saving, setSaving] = useState(false);
+  const [storedTags] = useState(() => tagDraftOf(book.id));
+  const form = { ...formOf(metadata), ...edited };
+  const detailsChanged = Object.keys(edited).length > 0 || cover !== undefined;
+  const leave = useDiscardGuard(detailsChanged || tags !== undefined);
+
+  function edit(fields: Partial<DetailsForm>, by: Metadata['source']): void {
+    setEdited((before) => ({ ...before, ...fields }));
+    setSource(by);
+    setProblems((before) => Object.fromEntries(Object.entries(before).filter(([name]) => !(name in fields))));
+  }
+
+  async function save(): Promise<void> {
+    const reading = readDetailsForm(edited);
+    setProblems(reading.problems);
+    // The field may be out of sight.
+    const [problem] = Object.values(reading.problems);
+    if (problem) return toast(words.problems[problem], { tone: 'error' });
+    setSaving(true);
+    try {
+      if (detailsChanged) await saveMetadata(book.id, { ...reading.changes, source }, cover);
+      if (tags) saveTags(book.id, tagsOf(tags));
+      leave();
+    } catch (error) {
+      setSaving(false);
+      toast(words.cover.failed(causeText(error)), { tone: 'error' });
+    }
+  }
+
+  const field = (name: keyof BookDetails, { style, ...input }: TextInputProps = {}): ReactElement => (
+    <Field
+      label={words.fields[name]}
+      value={form[name]}
+      error={problems[name] && words.problems[problems[name]]}
+      containerStyle={style}
+      onChangeText={(text) => edit({ [name]: text }, 'manual')}
+      {...input}
+    />
+  );
+
+  return (
+    <Screen
+      scroll
+      title={words.title}
+      onBack={goBack}
+      actions={<Button kind="plain" label={strings.common.save} disabled={saving} onPress={() => void save()} />}
+    >
+      <CoverField book={book} metadata={metadata} cover={cover} onChange={setCover} />
+      <View style={styles.fields}>
+        {field('title')}
+        {field('authors', { autoCapitalize: 'words', autoCorrect: false })}
+        <Text variant="caption" tone="muted" style={styles.hint}>
+          {words.listHint}
+        </Text>
+        {field('subjects', { placeholder: words.listHint })}
+        <View style={styles.pair}>
+          {field('sequence', { style: styles.wide })}
+          {field('sequenceNo', { style: styles.narrow, inputMode: 'decimal' })}
+        </View>
+        <View style={styles.pair}>
+          {field('publisher', { style: styles.wide })}
+          {field('year', { style: styles.narrow, inputMode: 'numeric' })}
+        </View>
+        <View style={styles.pair}>
+          {field('isbn', { style: styles.wide, autoCapitalize: 'characters', autoCorrect: false })}
+          {field('language', { style: styles.narrow, autoCapitalize: 'none' })}
+        </View>
+      </View>
+      <Section title={strings.library.tags.title}>
+        <TagEditor draft={tags ?? storedTags} onChange={setTags} />
+      </Section>
+      <Text variant="caption" tone="muted" selectable>
+        {book.fileName} · {strings.importing.size(book.sizeBytes)}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 12 },
+  hint: { marginTop: -8 },
+  pair: { flexDirection: 'row', gap: 10 },
+  wide: { flex: 7 },
+  narrow: { flex: 3 },
+});
