@@ -22,6 +22,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-asset',
     'expo-sqlite',
+    './plugins/with-library',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

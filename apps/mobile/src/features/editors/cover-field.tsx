@@ -2,7 +2,7 @@ import { type Book, type Metadata, pictureExtension, SIGNATURE_WINDOW } from '@r
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookCover } from '@/features/library/book-cover';
-import { drawSheetCover, sheetCoverPath } from '@/features/library/covers';
+import { drawSheetCover, LETTERED_COVER, sheetCoverPath } from '@/features/library/covers';
 import { loadPagination } from '@/features/reader/pagination';
 import { causeText } from '@/features/import/cause-text';
 import { files } from '@/platform/files';
@@ -63,7 +63,7 @@ interface Props {
 export function CoverField({ book, metadata, cover, onChange }: Props): ReactElement {
   const onDevice = useIsOnDevice(book.id);
   const [drawing, setDrawing] = useState(false);
-  const coverPath = cover === null ? null : metadata.coverPath;
+  const coverPath = cover === null ? LETTERED_COVER : metadata.coverPath;
 
   const take = (choice: Promise<NewCover | undefined>): Promise<void> =>
     choice.then(
@@ -82,7 +82,12 @@ export function CoverField({ book, metadata, cover, onChange }: Props): ReactEle
       <View style={styles.actions}>
         <ListRow icon="image-outline" label={words.fromImage} onPress={() => void take(coverFromPicture(book))} />
         <ListRow icon="document-outline" label={words.fromPage} disabled={!onDevice || drawing} onPress={takePage} />
-        <ListRow icon="close" label={words.remove} disabled={!cover && !coverPath} onPress={() => onChange(null)} />
+        <ListRow
+          icon="close"
+          label={words.remove}
+          disabled={!cover && coverPath === LETTERED_COVER}
+          onPress={() => onChange(null)}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import {
   type BookDetails,
   type DetailsForm,
+  formatSize,
   formOf,
   type FormReading,
   live,
@@ -10,10 +11,10 @@ import {
   revised,
 } from '@reader/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { causeText } from '@/features/import/cause-text';
 import { saveTags } from '@/features/library/book-actions';
-import { removeCover } from '@/features/library/covers';
+import { LETTERED_COVER, localCoverPath, removeCover } from '@/features/library/covers';
 import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/features/library/tag-editor';
 import { files } from '@/platform/files';
 import { saveRecords, store } from '@/store';
@@ -37,9 +38,9 @@ async function saveMetadata(
   const book = live(catalogue.book[bookId]);
   if (!book) return;
   const before = metadataOf(book, catalogue.metadata[bookId]);
-  const coverPath = cover === undefined ? before.coverPath : (cover?.coverPath ?? null);
+  const coverPath = cover === undefined ? before.coverPath : (cover?.coverPath ?? LETTERED_COVER);
   saveRecords([{ type: 'metadata', record: revised(before, { ...changes, coverPath }) }]);
-  if (before.coverPath && before.coverPath !== coverPath) await removeCover(bookId, before.coverPath);
+  if (localCoverPath(before) !== localCoverPath({ id: bookId, coverPath })) await removeCover(before);
 }
 
 function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
@@ -77,12 +78,14 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
     }
   }
 
-  const field = (name: keyof BookDetails, { style, ...input }: TextInputProps = {}): ReactElement => (
+  const field = (
+    name: keyof BookDetails,
+    input: TextInputProps & { containerStyle?: ViewStyle } = {},
+  ): ReactElement => (
     <Field
       label={words.fields[name]}
       value={form[name]}
       error={problems[name] && words.problems[problems[name]]}
-      containerStyle={style}
       onChangeText={(text) => edit({ [name]: text }, 'manual')}
       {...input}
     />
@@ -104,23 +107,23 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
         </Text>
         {field('subjects', { placeholder: words.listHint })}
         <View style={styles.pair}>
-          {field('sequence', { style: styles.wide })}
-          {field('sequenceNo', { style: styles.narrow, inputMode: 'decimal' })}
+          {field('sequence', { containerStyle: styles.wide })}
+          {field('sequenceNo', { containerStyle: styles.narrow, inputMode: 'decimal' })}
         </View>
         <View style={styles.pair}>
-          {field('publisher', { style: styles.wide })}
-          {field('year', { style: styles.narrow, inputMode: 'numeric' })}
+          {field('publisher', { containerStyle: styles.wide })}
+          {field('year', { containerStyle: styles.narrow, inputMode: 'numeric' })}
         </View>
         <View style={styles.pair}>
-          {field('isbn', { style: styles.wide, autoCapitalize: 'characters', autoCorrect: false })}
-          {field('language', { style: styles.narrow, autoCapitalize: 'none' })}
+          {field('isbn', { containerStyle: styles.wide, autoCapitalize: 'characters', autoCorrect: false })}
+          {field('language', { containerStyle: styles.narrow, autoCapitalize: 'none' })}
         </View>
       </View>
       <Section title={strings.library.tags.title}>
         <TagEditor draft={tags ?? storedTags} onChange={setTags} />
       </Section>
       <Text variant="caption" tone="muted" selectable>
-        {book.fileName} · {strings.importing.size(book.sizeBytes)}
+        {book.fileName} · {formatSize(book.sizeBytes)}
       </Text>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { formatSize } from '@reader/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openBook } from '@/features/library/book-routes';
@@ -19,7 +20,7 @@ const LOOKS: Record<ImportJob['state']['status'], { icon: IconName; tone: keyof 
 function detailOf({ state, size }: ImportJob): string | null {
   if (state.status === 'failed') return state.cause;
   if (state.status === 'done' && state.attached) return words.attached;
-  return state.status === 'copying' && !size && state.bytes > 0 ? words.size(state.bytes) : null;
+  return state.status === 'copying' && !size && state.bytes > 0 ? formatSize(state.bytes) : null;
 }
 
 export const ImportRow = memo(function ImportRow({ job }: { job: ImportJob }): ReactElement {
@@ -37,7 +38,7 @@ export const ImportRow = memo(function ImportRow({ job }: { job: ImportJob }): R
             {words.stages[state.status]}
           </Text>
           <Text variant="caption" tone="muted">
-            {size ? words.size(size) : ''}
+            {size ? formatSize(size) : ''}
           </Text>
         </View>
         {detail && (

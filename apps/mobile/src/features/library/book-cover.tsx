@@ -16,7 +16,7 @@ interface Props {
 
 export function BookCover({ metadata, width, previewUri }: Props): ReactElement {
   const styles = useStyles();
-  const storedUri = useCoverUri(metadata.id, metadata.coverPath);
+  const storedUri = useCoverUri(metadata);
   const uri = previewUri ?? storedUri;
   const [wideUri, setWideUri] = useState<string>();
   const { paper, ink } = coverColours(metadata.title);

@@ -1,4 +1,4 @@
-import { type Book, safeFileName } from '@reader/core';
+import { type Book, type Metadata, safeFileName } from '@reader/core';
 import { toByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 import { viewer } from '@/features/viewer/viewer';
@@ -10,12 +10,20 @@ import { bookFileOf, store, useIsOnDevice } from '@/store';
 /** In pixels: enough for the largest cover on a dense screen. */
 export const COVER_WIDTH = 480;
 
-/** The name says which sheet it shows, so that another device can draw the same cover. */
+/** The `coverPath` of a book whose cover was removed: it shows its title instead. */
+export const LETTERED_COVER = 'none';
+
+type Covered = Pick<Metadata, 'id' | 'coverPath'>;
+
+/** The name says which sheet it shows, so that it can be drawn again. */
 export const sheetCoverPath = (bookId: string, sheet: number): string => `${coverFolder(bookId)}/sheet-${sheet}.jpg`;
 
-/** A path that came by sync is trusted only for its last part. */
-export const localCoverPath = (bookId: string, coverPath: string): string =>
-  `${coverFolder(bookId)}/${safeFileName(coverPath.slice(coverPath.lastIndexOf('/') + 1))}`;
+/** Without a path, as after a sync, a book shows its first sheet. A cover never lies outside its book's folder. */
+export function localCoverPath({ id, coverPath }: Covered): string | null {
+  if (coverPath === LETTERED_COVER) return null;
+  if (coverPath === null) return sheetCoverPath(id, 0);
+  return `${coverFolder(id)}/${safeFileName(coverPath.slice(coverPath.lastIndexOf('/') + 1))}`;
+}
 
 export const writeImage = (path: string, image: { base64: string }): Promise<void> =>
   writeFile(path, toByteArray(image.base64));
@@ -44,9 +52,10 @@ async function findCover(bookId: string, path: string, onDevice: boolean): Promi
 }
 
 /** Undefined while it is being found, and where the book has no cover. */
-export function useCoverUri(bookId: string, coverPath: string | null): string | undefined {
+export function useCoverUri(metadata: Covered): string | undefined {
+  const bookId = metadata.id;
   const onDevice = useIsOnDevice(bookId);
-  const path = coverPath && localCoverPath(bookId, coverPath);
+  const path = localCoverPath(metadata);
   const [, setFound] = useState('');
   const uri = path ? knownUris.get(path) : undefined;
   useEffect(() => {
@@ -55,8 +64,9 @@ export function useCoverUri(bookId: string, coverPath: string | null): string | 
   return uri;
 }
 
-export async function removeCover(bookId: string, coverPath: string): Promise<void> {
-  const path = localCoverPath(bookId, coverPath);
+export async function removeCover(metadata: Covered): Promise<void> {
+  const path = localCoverPath(metadata);
+  if (!path) return;
   knownUris.delete(path);
   redrawn.delete(path);
   await files.remove(path);

@@ -1,11 +1,3 @@
-const SIZE_UNITS = ['bytes', 'KB', 'MB', 'GB'];
-
-function size(bytes: number): string {
-  const unit = Math.min(SIZE_UNITS.length - 1, Math.floor(Math.log10(Math.max(1, bytes)) / 3));
-  const value = bytes / 1000 ** unit;
-  return `${value.toFixed(unit > 0 && value < 10 ? 1 : 0)} ${SIZE_UNITS[unit]}`;
-}
-
 export const importing = {
   title: 'Import',
   from: 'Import from',
@@ -19,7 +11,6 @@ export const importing = {
   showLibrary: 'Show in library',
   open: (name: string) => `Open ${name}`,
   cancel: (name: string) => `Cancel ${name}`,
-  size,
   stages: {
     queued: 'Queued',
     copying: 'Copying',
