@@ -22,7 +22,7 @@ export interface Bridge {
   read: ReadRange;
   emit: Emit<typeof viewerEvents>;
   /** Starts answering calls, and tells the app so. */
-  serve(handlers: Partial<Handlers<typeof viewerCalls>>): void;
+  serve(handlers: Handlers<typeof viewerCalls>): void;
 }
 
 type Handler = (params: unknown, signal: AbortSignal) => unknown;

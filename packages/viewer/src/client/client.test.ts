@@ -14,6 +14,8 @@ import {
 } from '../protocol/index.ts';
 import { createViewerClient, HEARTBEAT_MS, MAX_SILENT_BEATS } from './client.ts';
 
+type AllHandlers = Parameters<Bridge['serve']>[0];
+
 const BOOK = Uint8Array.from({ length: 5.5 * MAX_BATCH_BYTES }, (_, at) => (at * 7 + (at >> 11)) & 255);
 const file = { path: 'books/a.pdf', size: BOOK.length };
 const answerHash = { hash: () => ({ sha256: 'abc' }) };
@@ -32,7 +34,7 @@ function setUp() {
     },
   });
 
-  function load(handlers: Parameters<Bridge['serve']>[0], encoding: Encoding = 'base64') {
+  function load(handlers: Partial<AllHandlers>, encoding: Encoding = 'base64') {
     let deliver: (message: string | ToViewer) => void = () => undefined;
     const posted: { kind: string }[] = [];
     const link = client.attach((message) => queueMicrotask(() => deliver(message)));
@@ -44,7 +46,7 @@ function setUp() {
         queueMicrotask(() => link.receive(text));
       },
     });
-    bridge.serve(handlers);
+    bridge.serve(handlers as AllHandlers);
     return { bridge, link, posted };
   }
 

@@ -12,6 +12,8 @@ export interface SelectionAction {
   icon: IconName;
   /** Works on a bare place too, where the page has no text. */
   withoutText?: boolean;
+  /** Offline it is faded, and a tap only says so. */
+  needsNetwork?: boolean;
   /** The selection stays until the action clears it. */
   onPress(selection: Selection, reading: Reading): void;
 }

@@ -22,10 +22,10 @@ export function RootLayout(): ReactElement | null {
         <StatusBar style="auto" />
         <StoreGate>
           <Stack screenOptions={{ headerShown: false }} />
+          <ReaderLayer />
           <ImportHost />
           <AutoSync />
         </StoreGate>
-        <ReaderLayer />
         <DialogHost />
         <ToastHost />
       </ThemeProvider>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { requireOnline, useOnline } from '@/platform/online';
 import { CONTENT_WIDTH, GUTTER, IconButton, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { type Selection, useReading } from '../reading';
@@ -15,6 +16,7 @@ interface Props {
 export function SelectionBar({ selection, style }: Props): ReactElement {
   const reading = useReading();
   const { title, noText, clear } = strings.reader.selection;
+  const online = useOnline();
   const hasText = selection.text.trim() !== '';
   return (
     <View role="toolbar" aria-label={title} style={[useBarStyles().bottom, style]}>
@@ -27,13 +29,15 @@ export function SelectionBar({ selection, style }: Props): ReactElement {
       <View style={[styles.row, styles.actions]}>
         {selectionActions
           .filter(({ withoutText }) => hasText || withoutText)
-          .map(({ label, icon, onPress }) => (
+          .map(({ label, icon, needsNetwork, onPress }) => (
             <ToolButton
               key={label}
               label={label}
               icon={icon}
-              style={styles.action}
-              onPress={() => onPress(selection, reading)}
+              style={[styles.action, needsNetwork && !online && styles.faded]}
+              onPress={async () => {
+                if (!needsNetwork || (await requireOnline())) onPress(selection, reading);
+              }}
             />
           ))}
       </View>
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', paddingLeft: GUTTER, paddingRight: 6 },
   quote: { flex: 1 },
   actions: { flexWrap: 'wrap', paddingBottom: 4 },
+  faded: { opacity: 0.35 },
   action: { width: '20%' },
 });
