@@ -1,8 +1,9 @@
+import { djvuStep } from './djvu.ts';
 import { type BuildStep, runIfStale } from './step.ts';
 import { viewerStep } from './viewer.ts';
 import { webStep } from './web.ts';
 
 /** What the app's bundle is made from, in order. Phone builds need these too. */
-const generated: BuildStep[] = [viewerStep];
+const generated: BuildStep[] = [djvuStep, viewerStep];
 
 for (const step of process.argv.includes('--no-web') ? generated : [...generated, webStep]) await runIfStale(step);

@@ -72,7 +72,7 @@ export interface DrawRequest {
 export interface DecodedSheet extends SheetSize {
   /** `bitonal` is black on white, `compound` has print over a background or in colour, `photo` has no mask. */
   readonly kind: 'bitonal' | 'compound' | 'photo';
-  /** The memory held now. Drawing may add to it, since each level of detail is worked out when first needed. */
+  /** The memory that it holds, which never changes. */
   readonly bytes: number;
   /** Writes to the start of `into` when given, which saves allocating a buffer for every picture. */
   draw(request: DrawRequest, into?: Uint8ClampedArray<ArrayBuffer>): Picture;
