@@ -36,6 +36,8 @@ export default defineConfig(
   },
   // Pixel loops index typed arrays within known bounds.
   { files: [...tests, 'packages/**', 'tools/**', 'e2e/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  // AssemblyScript has no `import type`.
+  { files: ['packages/djvu/assembly/**'], rules: { '@typescript-eslint/consistent-type-imports': 'off' } },
   {
     files: ['apps/mobile/**'],
     plugins: { 'react-hooks': reactHooks },

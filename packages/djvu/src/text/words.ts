@@ -10,7 +10,7 @@ const STACKED: number[] = [Kind.page, Kind.paragraph, Kind.line];
 const BIAS = 0x8000;
 const WHOLE_SHEET = { width: 1, height: 1 };
 
-const LINE_BREAKS = /[\n\r\v\f\x1d-\x1f]+/; // eslint-disable-line no-control-regex -- the format's separators
+const LINE_BREAKS = /[\n\r\v\f\x1d-\x1f]+/;
 const WORDS = /[^\s\p{Cc}]+/gu;
 
 /** A box in pixels from the bottom left of the unrotated sheet, and the bytes of text in it. */
