@@ -10,6 +10,11 @@ export interface Drawing {
   region: Rect;
 }
 
+export interface DrawnPicture extends Picture {
+  /** Hands the picture over without copying it. Null once `data` has been read, since that may have been changed. */
+  takeBitmap?(): ImageBitmap | null;
+}
+
 /** A small picture of a whole sheet, and what the file says about how it was made. */
 export interface Overview {
   picture: Picture;
@@ -28,7 +33,7 @@ export interface BookDocument {
   /** The text that search runs on, for each of `sheets`. It is empty where a sheet is damaged. */
   texts(sheets: readonly number[], signal: AbortSignal): Promise<string[]>;
   /** In the file's own colours. It may use `into`, which has room for the region, for the pixels. */
-  draw(drawing: Drawing, signal: AbortSignal, into?: Uint8ClampedArray<ArrayBuffer>): Promise<Picture>;
+  draw(drawing: Drawing, signal: AbortSignal, into?: Uint8ClampedArray<ArrayBuffer>): Promise<DrawnPicture>;
   overview(sheet: number, size: Size, signal: AbortSignal): Promise<Overview>;
   /** True once a sheet is known to hold no scanned paper, so that there is nothing to whiten. */
   isClean(sheet: number): boolean;

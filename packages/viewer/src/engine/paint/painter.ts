@@ -12,7 +12,7 @@ import {
   transform,
 } from '@reader/pages';
 import { ViewerFailure } from '../../protocol/failure.ts';
-import type { BookDocument, Drawing } from '../documents/document.ts';
+import type { BookDocument, Drawing, DrawnPicture } from '../documents/document.ts';
 import type { PaintRequest } from '../open-book.ts';
 import { createThemes } from '../theme/themes.ts';
 import { fillOutside, WHITE } from './pixels.ts';
@@ -30,7 +30,7 @@ export interface Painter {
   paint<Result>(
     request: PaintRequest,
     signal: AbortSignal,
-    take: (picture: Picture) => Result | Promise<Result>,
+    take: (picture: DrawnPicture) => Result | Promise<Result>,
   ): Promise<Result>;
 }
 

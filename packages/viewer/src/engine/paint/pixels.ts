@@ -22,7 +22,6 @@ export function blend(from: number, to: number, share: number): number {
 /** Paints every pixel whose centre lies outside a convex polygon, given in pixels. */
 export function fillOutside(picture: Picture, polygon: readonly Point[], colour: number): void {
   const { width, height } = picture;
-  const pixels = pixelsOf(picture);
   for (let row = 0; row < height; row++) {
     const y = row + 0.5;
     let [left, right] = [width, 0];
@@ -33,6 +32,8 @@ export function fillOutside(picture: Picture, polygon: readonly Point[], colour:
       left = Math.min(left, Math.max(0, x));
       right = Math.max(right, Math.min(width, x));
     });
+    if (left === 0 && right === width) continue;
+    const pixels = pixelsOf(picture);
     pixels.fill(colour, row * width, row * width + left);
     pixels.fill(colour, row * width + right, (row + 1) * width);
   }

@@ -9,6 +9,7 @@ import {
   surveySpread,
 } from '@reader/pages';
 import { fromUint8Array } from 'js-base64';
+import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { type BookDocument, wholeOf, wholeSheet } from '../documents/document.ts';
 import type { PaintRequest, ReadRange } from '../open-book.ts';
@@ -51,6 +52,8 @@ const withParts = (document: BookDocument) => ({
   document,
   painter: createPainter(document),
   index: createTextIndex(document),
+  // The page asks for the most urgent first, and sharing the thread would only make that one later.
+  inTurn: pLimit(1),
 });
 type Book = ReturnType<typeof withParts>;
 
@@ -72,8 +75,13 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     <Params extends object, Result>(
       work: (book: Book, params: Params, signal: AbortSignal) => Result | Promise<Result>,
     ) =>
-    async (params: Params & { book: BookRef }, signal: AbortSignal): Promise<Result> =>
-      work(await bookOf(params.book), params, signal);
+    async (params: Params & { book: BookRef }, signal: AbortSignal): Promise<Result> => {
+      const book = await bookOf(params.book);
+      return book.inTurn(() => {
+        signal.throwIfAborted();
+        return work(book, params, signal);
+      });
+    };
 
   return {
     wake: async () => {},
@@ -81,7 +89,8 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     async close({ id }: { id: number }) {
       const book = books.get(id);
       books.delete(id);
-      (await book)?.document.close();
+      const open = await book;
+      await open?.inTurn(open.document.close);
     },
     sheets: task(({ document }, _, signal) => document.sheets(signal)),
     describe: task(async ({ document }, _, signal) => ({
@@ -92,7 +101,7 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     words: task(({ document }, { sheet }: { sheet: number }) => document.words(sheet)),
     links: task(({ document }, { sheet }: { sheet: number }) => document.links(sheet)),
     paint: task(({ painter }, request: PaintRequest, signal) =>
-      painter.paint(request, signal, (picture) => createImageBitmap(imageDataOf(picture))),
+      painter.paint(request, signal, (picture) => picture.takeBitmap?.() ?? createImageBitmap(imageDataOf(picture))),
     ),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>

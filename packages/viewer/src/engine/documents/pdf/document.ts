@@ -13,6 +13,12 @@ import { wordsOf } from './words.ts';
 
 /** Enough pages at once for their reads to share round trips. */
 const PAGES_AT_ONCE = 32;
+const CHUNK_BYTES = 64 * 1024;
+/** A file this small costs less to read at once than by round trips. */
+const SMALL_FILE_BYTES = 512 * 1024;
+/** In a file this large, the pages' sizes lie far apart, and reading them in the usual chunks would read most of it. */
+const LARGE_FILE_BYTES = 16 * 2 ** 20;
+const SPARSE_CHUNK_BYTES = 4 * 1024;
 
 /** A damaged part leaves the rest of the book; a file that can't be read fails the whole job. */
 const unlessDamaged = <Value>(work: Promise<Value>, otherwise: Value): Promise<Value> =>
@@ -36,7 +42,8 @@ export async function openPdfDocument(
   password: string | undefined,
   platform: PdfPlatform,
 ): Promise<BookDocument> {
-  const { use, close } = createSessions(source, password, platform);
+  const chunkBytes = source.size <= SMALL_FILE_BYTES ? SMALL_FILE_BYTES : CHUNK_BYTES;
+  const { use, close } = createSessions({ source, password, platform, chunkBytes });
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
     close();
     throw error;
@@ -49,22 +56,28 @@ export async function openPdfDocument(
       [],
     );
 
-  const sizeOf = (sheet: number): Promise<Size | null> =>
-    unlessDamaged<Size | null>(
-      use(async ({ pdf }) => (await pdf.getPage(sheet + 1)).getViewport({ scale: 1 })),
-      null,
-    );
-
   const mapSheets = <Value>(sheets: readonly number[], signal: AbortSignal, work: (sheet: number) => Promise<Value>) =>
     pLimit(PAGES_AT_ONCE).map(sheets, (sheet) => {
       signal.throwIfAborted();
       return work(sheet);
     });
 
+  async function sizesOf(signal: AbortSignal): Promise<(Size | null)[]> {
+    const sparse =
+      source.size > LARGE_FILE_BYTES && createSessions({ source, password, platform, chunkBytes: SPARSE_CHUNK_BYTES });
+    const sizeOf = (sheet: number): Promise<Size | null> =>
+      (sparse ? sparse.use : use)(async ({ pdf }) => (await pdf.getPage(sheet + 1)).getViewport({ scale: 1 }));
+    try {
+      return await mapSheets([...Array(sheetCount).keys()], signal, (sheet) => unlessDamaged(sizeOf(sheet), null));
+    } finally {
+      if (sparse) sparse.close();
+    }
+  }
+
   return {
     sheetCount,
     async sheets(signal) {
-      const sizes = await mapSheets([...Array(sheetCount).keys()], signal, sizeOf);
+      const sizes = await sizesOf(signal);
       if (!sizes.some(Boolean)) await use(({ pdf }) => pdf.getPage(1));
       const labels = await unlessDamaged(
         use(({ pdf }) => pdf.getPageLabels()),

@@ -1,20 +1,39 @@
 import { boundsOf, type Picture, type Rect } from '@reader/pages';
 import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { ViewerFailure } from '../../../protocol/failure.ts';
-import type { Drawing } from '../document.ts';
+import type { Drawing, DrawnPicture } from '../document.ts';
 import type { PdfPlatform } from './platform.ts';
 
 export interface Drawn {
-  picture: Picture;
+  picture: DrawnPicture;
   hasImages: boolean;
 }
 
 const IMAGE_OPERATORS = new Set([OPS.paintImageXObject, OPS.paintInlineImageXObject]);
 
 /** pdf.js skips an image that it can't decode, which would show a damaged scan as an empty page. */
-function isLostScan(page: PDFPageProxy, { data }: Picture): boolean {
+function isLostScan(page: PDFPageProxy, picture: Picture): boolean {
   const images = [...(page.objs as Iterable<[string, unknown]>)];
-  return images.length > 0 && images.every(([, image]) => !image) && data.every((value) => value === 255);
+  return images.length > 0 && images.every(([, image]) => !image) && picture.data.every((value) => value === 255);
+}
+
+/** Reads the pixels back only if someone asks for them: that takes longer than drawing a page of text. */
+function pictureOn(canvas: OffscreenCanvas, context: OffscreenCanvasRenderingContext2D): DrawnPicture {
+  const { width, height } = canvas;
+  let data: Uint8ClampedArray | undefined;
+  function emptying<Value>(value: Value): Value {
+    // Safari frees a canvas only when it is emptied.
+    Object.assign(canvas, { width: 0, height: 0 });
+    return value;
+  }
+  return {
+    width,
+    height,
+    get data() {
+      return (data ??= emptying(context.getImageData(0, 0, width, height).data));
+    },
+    takeBitmap: () => (data ? null : emptying(canvas.transferToImageBitmap())),
+  };
 }
 
 /** `recordImages` fills in what `imagesOf` reads. */
@@ -46,14 +65,12 @@ export async function drawPage(
   signal.addEventListener('abort', cancel);
   try {
     await task.promise;
-    const picture = context.getImageData(0, 0, region.w, region.h);
+    const picture = pictureOn(canvas, context);
     const isWhole = region.w === size.width && region.h === size.height;
     if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
     return { picture, hasImages };
   } finally {
     signal.removeEventListener('abort', cancel);
-    // Safari frees a canvas only when it is emptied.
-    Object.assign(canvas, { width: 0, height: 0 });
   }
 }
 

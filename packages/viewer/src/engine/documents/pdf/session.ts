@@ -13,9 +13,6 @@ import { ViewerFailure } from '../../../protocol/failure.ts';
 import { createRecent } from '../recent.ts';
 import { factoriesFor, type PdfPlatform } from './platform.ts';
 
-const CHUNK_BYTES = 16 * 1024;
-/** A file this small costs less to read at once than by round trips. */
-const SMALL_FILE_BYTES = 256 * 1024;
 /** pdf.js keeps every byte and font that it has read, so a session is retired after this much more than its opening. */
 const SESSION_BYTES = 24 * 2 ** 20;
 const INTERPRETED_BYTES = 24 * 2 ** 20;
@@ -47,7 +44,14 @@ function interpretedBytes(page: PDFPageProxy): number {
   return bytes;
 }
 
-function start(source: ByteSource, password: string | undefined, platform: PdfPlatform): Running {
+export interface SessionOptions {
+  source: ByteSource;
+  password: string | undefined;
+  platform: PdfPlatform;
+  chunkBytes: number;
+}
+
+function start({ source, password, platform, chunkBytes }: SessionOptions): Running {
   let allowance = Infinity;
   const range = new PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {
@@ -68,7 +72,7 @@ function start(source: ByteSource, password: string | undefined, platform: PdfPl
     ...factoriesFor(platform),
     range,
     password,
-    rangeChunkSize: source.size <= SMALL_FILE_BYTES ? SMALL_FILE_BYTES : CHUNK_BYTES,
+    rangeChunkSize: chunkBytes,
     disableAutoFetch: true,
     disableStream: true,
     useWorkerFetch: false,
@@ -103,7 +107,7 @@ async function failureOf(error: unknown, source: ByteSource): Promise<unknown> {
 }
 
 /** One open PDF, which is opened afresh whenever it has grown too large or a read has failed. */
-export function createSessions(source: ByteSource, password: string | undefined, platform: PdfPlatform): Sessions {
+export function createSessions(options: SessionOptions): Sessions {
   let current: Running | null = null;
 
   function retire(running: Running): void {
@@ -115,7 +119,7 @@ export function createSessions(source: ByteSource, password: string | undefined,
   return {
     async use(work) {
       if (current?.retired) retire(current);
-      const running = (current ??= start(source, password, platform));
+      const running = (current ??= start(options));
       let user!: (error: unknown) => void;
       try {
         return await new Promise((resolve, reject) => {
@@ -123,7 +127,7 @@ export function createSessions(source: ByteSource, password: string | undefined,
           running.ready.then(work).then(resolve, reject);
         });
       } catch (error) {
-        throw await failureOf(error, source);
+        throw await failureOf(error, options.source);
       } finally {
         running.users.delete(user);
         if (running !== current) retire(running);
