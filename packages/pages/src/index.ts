@@ -1,6 +1,8 @@
 export * from './crop-settings.ts';
 export * from './frame.ts';
 export * from './geometry.ts';
+export { outlineLines, type SheetLines } from './headings/lines.ts';
+export * from './headings/propose.ts';
 export * from './ink.ts';
 export * from './pagination.ts';
 export * from './print/auto-crop.ts';

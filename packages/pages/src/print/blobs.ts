@@ -76,3 +76,10 @@ export function groupsOf(blobs: readonly Blob[], { width, height }: Size, cell: 
 /** How far `inner` stays inside `outer` where they come closest. Negative if it sticks out. */
 export const clearanceIn = (outer: Box, inner: Box): number =>
   Math.min(inner.left - outer.left, inner.top - outer.top, outer.right - inner.right, outer.bottom - inner.bottom);
+
+/** Negative when they overlap. */
+export const distanceBetween = (a: Box, b: Box): number =>
+  Math.max(a.left - b.right, b.left - a.right, a.top - b.bottom, b.top - a.bottom);
+
+export const lengthOf = (box: Box): number => Math.max(widthOf(box), heightOf(box));
+export const breadthOf = (box: Box): number => Math.min(widthOf(box), heightOf(box));

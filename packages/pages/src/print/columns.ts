@@ -1,11 +1,14 @@
 import { clamp, type Point, type Rect } from '../geometry.ts';
+import { median } from '../statistics.ts';
 import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 
-/** All in fractions of the print's width. */
-const MIN_GAP = 0.014;
-const MIN_COLUMN = 0.18;
-/** How much print must stand on each side of a gap, one line above another. */
-const MIN_DEPTH = 0.15;
+/** The least that makes two columns, in pixels. Spaces between words line up too, but only for a few lines. */
+interface Least {
+  gap: number;
+  width: number;
+  /** How many rows must hold print on each side of the gap. */
+  depth: number;
+}
 
 function rowsCovered(marks: readonly Box[], gap: Box): number {
   const rows = new Uint8Array(heightOf(gap));
@@ -32,36 +35,43 @@ function channelAt(marks: readonly Box[], area: Box, left: number, right: number
   return best;
 }
 
-function divide(marks: readonly Box[], printWidth: number): Box[] {
+function divide(marks: readonly Box[], least: Least): Box[] {
   if (marks.length === 0) return [];
   const area = enclosing(marks);
-  const gapWidth = Math.max(2, Math.round(MIN_GAP * printWidth));
-  const minColumn = MIN_COLUMN * printWidth;
+
   const channels: Box[] = [];
-  for (let x = Math.round(area.left + minColumn); x + gapWidth <= area.right - minColumn; x += 2) {
-    channels.push(channelAt(marks, area, x, x + gapWidth));
+  for (let x = Math.round(area.left + least.width); x + least.gap <= area.right - least.width; x += 2) {
+    channels.push(channelAt(marks, area, x, x + least.gap));
   }
 
   for (const gap of channels.sort((a, b) => heightOf(b) - heightOf(a))) {
-    if (heightOf(gap) < 2 * MIN_DEPTH * printWidth) break;
+    if (heightOf(gap) < 1.5 * least.depth) break;
     const beside = within(marks, gap);
     const sides = [beside.filter((mark) => mark.left < gap.left), beside.filter((mark) => mark.left >= gap.left)];
     const isColumn = (side: Box[]): boolean =>
-      rowsCovered(side, gap) >= MIN_DEPTH * printWidth && widthOf(enclosing(side)) >= minColumn;
+      rowsCovered(side, gap) >= least.depth && widthOf(enclosing(side)) >= least.width;
     if (!sides.every(isColumn)) continue;
     const above = marks.filter((mark) => mark.top < gap.top);
     const below = marks.filter((mark) => mark.top >= gap.top && mark.bottom > gap.bottom);
-    return [above, ...sides, below].flatMap((part) => divide(part, printWidth));
+    return [above, ...sides, below].flatMap((part) => divide(part, least));
   }
   return [area];
 }
 
 /** Divides print at tall empty channels. What spans the columns, such as a title, is a block of its own. */
-export const findColumns = (marks: readonly Box[]): Box[] =>
-  divide(
+export function findColumns(marks: readonly Box[]): Box[] {
+  if (marks.length === 0) return [];
+  const printWidth = widthOf(enclosing(marks));
+  const letterHeight = median(marks.map(heightOf));
+  return divide(
     [...marks].sort((a, b) => a.top - b.top),
-    widthOf(enclosing(marks)),
+    {
+      gap: Math.max(2, Math.round(0.014 * printWidth), Math.round(0.6 * letterHeight)),
+      width: 0.18 * printWidth,
+      depth: Math.max(0.15 * printWidth, 10 * letterHeight),
+    },
   );
+}
 
 /** The column under `point`, or else the nearest. Null on a blank page. */
 export function columnAt(columns: readonly Rect[], point: Point): Rect | null {

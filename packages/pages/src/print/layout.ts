@@ -1,5 +1,6 @@
-import { type Rect, type Size, withArea } from '../geometry.ts';
-import type { Picture } from '../sheet.ts';
+import { type PageFrame, rectOnPage } from '../frame.ts';
+import { type Rect, type Size, unionOf, withArea } from '../geometry.ts';
+import type { Picture, Word } from '../sheet.ts';
 import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 import { findColumns } from './columns.ts';
 import { findMarks } from './marks.ts';
@@ -30,11 +31,20 @@ export function findPrint(picture: Picture): PrintLayout {
   });
   const greys = greysOf(picture);
   const paper = findPaper(greys);
-  const marks = findMarks(greys, paper);
-  if (marks.length === 0) return { box: null, paper: inFractions(paper.box), columns: [] };
+  const { sure, slight } = findMarks(greys, paper);
+  const marks = [...sure, ...slight];
   return {
-    box: inFractions(enclosing(marks)),
+    box: marks.length > 0 ? inFractions(enclosing(marks)) : null,
     paper: inFractions(paper.box),
-    columns: findColumns(marks).map(inFractions),
+    columns: findColumns(sure.length > 0 ? sure : slight).map(inFractions),
   };
+}
+
+/** Widens the box to hold the sheet's words, where a text layer knows of print too faint or too near an edge to see. */
+export function withWords(print: PrintLayout, frame: PageFrame, words: readonly Word[]): PrintLayout {
+  const rects = words
+    .filter((word) => /\p{L}.*\p{L}.*\p{L}/u.test(word.text.slice(0, 20)))
+    .map((word) => rectOnPage(frame, word.rect))
+    .filter(({ x, y, w, h }) => x >= 0 && y >= 0 && x + w <= 1 && y + h <= 1);
+  return rects.length > 0 ? { ...print, box: unionOf(print.box ? [print.box, ...rects] : rects) } : print;
 }

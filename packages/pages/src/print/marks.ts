@@ -1,6 +1,19 @@
-import { type Blob, blobsOf, type Box, clearanceIn, enclosing, groupsOf, heightOf, widthOf } from './blobs.ts';
+import {
+  type Blob,
+  blobsOf,
+  type Box,
+  breadthOf,
+  clearanceIn,
+  distanceBetween,
+  enclosing,
+  groupsOf,
+  heightOf,
+  lengthOf,
+  widthOf,
+} from './blobs.ts';
 import type { Paper } from './paper.ts';
-import { type Greys, isCrossing, strokesOf } from './strokes.ts';
+import { type Greys, strokesOf } from './strokes.ts';
+import { type Patch, patchOf } from './texture.ts';
 
 /** The share of the paper, all round, in which page edges and folds lie. */
 const RIM = 0.15;
@@ -9,89 +22,109 @@ const WORD_SPACE = 5;
 const SMALLEST_LETTER = 4;
 const SHORT_WORD = 24;
 const NEAR = 10;
+/** The texture below which a mark is a line, above which it is lettering, and which proves it so beside an edge. */
+const TEXTURE = { line: 0.5, lettering: 0.6, wideByEdge: 1.1, tallByEdge: 2.5 };
+/** With fewer level strokes than this for each upright one, tall marks are streaks. */
+const STREAKS = 0.3;
 
-/** Marks that stand together: a word, a paragraph, a figure, or a patch of dirt. */
-interface Group extends Box {
-  blobs: Blob[];
-  /** The deepest of its strokes, in grey levels. */
-  contrast: number;
-  /** Strokes crossed for each pixel of its length, in the direction that crosses fewer. Letters give 1 or more. */
-  texture: number;
+export interface Marks {
+  /** What is surely print: words, paragraphs, figures. */
+  sure: Box[];
+  /** Small or plain marks that belong to the page too: its number, a rule, a bullet. */
+  slight: Box[];
 }
 
-function describe(blobs: Blob[], greys: Greys, strokes: Uint8Array): Group {
-  const box = enclosing(blobs);
-  let [contrast, across, down] = [0, 0, 0];
-  for (const blob of blobs) {
-    for (const at of blob.pixels) {
-      contrast = Math.max(contrast, strokes[at]!);
-      if (isCrossing(greys, at, 1)) across++;
-      if (isCrossing(greys, at, greys.width)) down++;
-    }
-  }
-  return { ...box, blobs, contrast, texture: Math.min(across / widthOf(box), down / heightOf(box)) };
+function withoutRim(page: Box): Box {
+  const [x, y] = [RIM * widthOf(page), RIM * heightOf(page)];
+  return { left: page.left + x, top: page.top + y, right: page.right - x, bottom: page.bottom - y };
 }
 
-const distanceBetween = (a: Box, b: Box): number =>
-  Math.max(a.left - b.right, b.left - a.right, a.top - b.bottom, b.top - a.bottom);
+const isStreaks = (patch: Patch): boolean =>
+  heightOf(patch) > 2 * Math.max(SHORT_WORD, widthOf(patch)) && patch.levelShare < STREAKS;
 
-/** The boxes of everything printed on a page, without specks, page edges, the fold or what lies beside the book. */
-export function findMarks(greys: Greys, paper: Paper): Box[] {
-  const { width, height } = greys;
-  const page = paper.box;
-  const [rimX, rimY] = [RIM * widthOf(page), RIM * heightOf(page)];
-  const inner = { left: page.left + rimX, top: page.top + rimY, right: page.right - rimX, bottom: page.bottom - rimY };
-  const isInner = (at: number): boolean =>
-    at % width > inner.left && at % width < inner.right && at > inner.top * width && at < inner.bottom * width;
-  const strokes = strokesOf(greys);
-
-  function isEdge(blob: Blob): boolean {
-    const [long, short] = [Math.max(widthOf(blob), heightOf(blob)), Math.min(widthOf(blob), heightOf(blob))];
-    if (long < SHORT_WORD) return false;
-    const touches = clearanceIn(page, blob) < NEAR / 2;
-    if (blob.pixels.filter(isInner).length > (touches ? 0.2 * blob.pixels.length : 0)) return false;
-    const { texture } = describe([blob], greys, strokes);
-    if (touches) return texture < 0.5 || heightOf(blob) > 2 * SHORT_WORD;
-    return (texture < 0.5 && long > 6 * short) || (long > height / 2 && texture < 2);
+/** A page's edge, the fold, or the side of the stack of leaves. */
+function isEdge(blob: Blob, page: Box, greys: Greys, strokes: Uint8Array): boolean {
+  if (lengthOf(blob) < SHORT_WORD) return false;
+  const { left, top, right, bottom } = withoutRim(page);
+  const { width } = greys;
+  const innerPixels = blob.pixels.filter(
+    (at) => at % width > left && at % width < right && at > top * width && at < bottom * width,
+  );
+  const innerShare = innerPixels.length / blob.pixels.length;
+  if (innerShare > 0.4) return false;
+  const patch = patchOf([blob], greys, strokes);
+  const isHuge = lengthOf(blob) > greys.height / 2;
+  if (clearanceIn(page, blob) < NEAR / 2) {
+    if (isHuge && patch.levelShare < STREAKS) return true;
+    return innerShare < 0.2 && (patch.texture < TEXTURE.line || heightOf(blob) > 2 * SHORT_WORD);
   }
+  const isLine = patch.texture < TEXTURE.line && lengthOf(blob) > 6 * breadthOf(blob);
+  return innerShare === 0 && (isLine || (isHuge && patch.texture < TEXTURE.tallByEdge));
+}
 
-  const isOnPaper = (box: Box): boolean => !paper.liesOnBed || distanceBetween(page, box) < -2;
-  const edges = new Set<Blob>();
-  const blobs = blobsOf(strokes, greys).filter((blob) => (isEdge(blob) ? !edges.add(blob) : isOnPaper(blob)));
-  const groups = groupsOf(blobs, greys, WORD_SPACE).map((members) => describe(members, greys, strokes));
-
-  const edgeCells = new Set<number>();
+function edgeTest(edges: Blob[], page: Box, width: number): (box: Box) => boolean {
   const cellOf = (x: number, y: number): number => Math.floor(y / NEAR) * width + Math.floor(x / NEAR);
-  for (const edge of edges) for (const at of edge.pixels) edgeCells.add(cellOf(at % width, at / width));
-  function isByAnEdge(box: Box): boolean {
+  const cells = new Set<number>();
+  for (const edge of edges) for (const at of edge.pixels) cells.add(cellOf(at % width, at / width));
+  return (box) => {
     if (clearanceIn(page, box) < NEAR) return true;
     for (let y = box.top - NEAR / 2; y < box.bottom + NEAR; y += NEAR / 2) {
-      for (let x = box.left - NEAR / 2; x < box.right + NEAR; x += NEAR / 2)
-        if (edgeCells.has(cellOf(x, y))) return true;
+      for (let x = box.left - NEAR / 2; x < box.right + NEAR; x += NEAR / 2) if (cells.has(cellOf(x, y))) return true;
     }
     return false;
+  };
+}
+
+/** Everything printed on a page, without specks, page edges, the fold or what lies beside the book. */
+export function findMarks(greys: Greys, paper: Paper): Marks {
+  const page = paper.box;
+  const inner = withoutRim(page);
+  const strokes = strokesOf(greys);
+  const isOnPaper = (box: Box): boolean => !paper.liesOnBed || distanceBetween(page, box) < -breadthOf(box) / 2;
+  const edges: Blob[] = [];
+  const blobs: Blob[] = [];
+  for (const blob of blobsOf(strokes, greys)) {
+    if (isEdge(blob, page, greys, strokes)) edges.push(blob);
+    else if (isOnPaper(blob)) blobs.push(blob);
+  }
+  const isByAnEdge = edgeTest(edges, page, greys.width);
+  const patches = groupsOf(blobs, greys, WORD_SPACE).map((group) => patchOf(group, greys, strokes));
+  const largest = patches.reduce((most, patch) => (patch.blobs.length > most.blobs.length ? patch : most), patches[0]!);
+
+  function isSure(patch: Patch): boolean {
+    if (lengthOf(patch) < SHORT_WORD || patch.contrast < largest.contrast / 4 || isStreaks(patch)) return false;
+    const isTall = heightOf(patch) > widthOf(patch);
+    if (isByAnEdge(patch)) return patch.texture >= (isTall ? TEXTURE.tallByEdge : TEXTURE.wideByEdge);
+    return patch.texture >= TEXTURE.lettering;
   }
 
-  const ink = groups.reduce((most, group) => (group.blobs.length > most.blobs.length ? group : most), groups[0]!);
-  const isSure = (group: Group): boolean =>
-    Math.max(widthOf(group), heightOf(group)) >= SHORT_WORD &&
-    group.contrast > ink.contrast / 4 &&
-    group.texture >= (isByAnEdge(group) ? (heightOf(group) > widthOf(group) ? 2.5 : 1.1) : 0.6);
-  const sure = groups.filter(isSure);
+  const sure = patches.filter(isSure);
   const body = sure.length > 0 ? enclosing(sure) : inner;
+  // On a scan that shows the book's edges, a lone mark out in a side margin is likelier dirt than print.
+  const showsEdges =
+    edges.some((edge) => heightOf(edge) > 2 * SHORT_WORD && clearanceIn(body, edge) < -NEAR) || paper.liesOnBed;
 
-  function belongs(group: Group): boolean {
-    if (clearanceIn(body, group) >= 0) return sure.length > 0 || heightOf(group) >= SMALLEST_LETTER;
-    const isSpeck = heightOf(group) < SMALLEST_LETTER && widthOf(group) < SHORT_WORD;
-    if (isSpeck || group.contrast < ink.contrast / 3 || isByAnEdge(group)) return false;
-    return distanceBetween(body, group) < NEAR || group.texture >= 0.5 || distanceBetween(inner, group) < 0;
+  function isSlight(patch: Patch): boolean {
+    const isSpeck = heightOf(patch) < SMALLEST_LETTER && widthOf(patch) < SHORT_WORD;
+    if (isSpeck || patch.contrast < largest.contrast / (showsEdges ? 2 : 3) || isByAnEdge(patch)) return false;
+    if (distanceBetween(body, patch) < NEAR) return true;
+    if (
+      showsEdges &&
+      Math.max(body.left - patch.right, patch.left - body.right) > 2 * SHORT_WORD &&
+      lengthOf(patch) < SHORT_WORD
+    )
+      return false;
+    return (
+      patch.texture >= TEXTURE.line ||
+      (distanceBetween(inner, patch) < 0 && (!showsEdges || lengthOf(patch) >= SHORT_WORD))
+    );
   }
 
   const solids = paper.solids.filter(
     (solid) => isOnPaper(solid) && (distanceBetween(inner, solid) < 0 || !isByAnEdge(solid)),
   );
-  return [
-    ...solids,
-    ...groups.filter((group) => sure.includes(group) || belongs(group)).flatMap((group) => group.blobs),
-  ];
+  return {
+    sure: [...solids, ...sure.flatMap((patch) => patch.blobs.filter((blob) => lengthOf(blob) >= SMALLEST_LETTER))],
+    slight: patches.filter((patch) => !isSure(patch) && isSlight(patch)),
+  };
 }

@@ -1,5 +1,5 @@
 import { median, quantile } from '../statistics.ts';
-import { blobsOf, type Box, heightOf, widthOf } from './blobs.ts';
+import { blobsOf, type Box, breadthOf, lengthOf } from './blobs.ts';
 import type { Greys } from './strokes.ts';
 
 /** In pixels: small enough to see a border's edge, large enough to hold some paper among letters. */
@@ -7,7 +7,7 @@ const CELL = 4;
 /** Below this share of the paper's tone, an area is border or picture. */
 const DARK = 0.6;
 /** A fall to this share of the tone, within a few cells, may be where the page ends and the scanner's bed begins. */
-const FALL = 0.88;
+const FALL = 0.9;
 const FALL_CELLS = 4;
 
 export interface Paper {
@@ -32,25 +32,39 @@ function brightestInCells({ data, width, height }: Greys): Greys {
   return { data: cells, ...grid };
 }
 
-/** How many lines to peel, given the tone of each from the picture's edge to its middle. */
-function borderDepth(tones: number[], darkBelow: number): number {
+/** The tones of one row or column of cells. */
+interface Line {
+  /** Of its middle half. */
+  usual: number;
+  /** Nearly all of it is darker than this, from end to end. */
+  bright: number;
+}
+
+/** How many lines to peel, given those from the picture's edge to its middle. */
+function borderDepth(lines: Line[], darkBelow: number): number {
+  const tones = lines.map((line) => line.usual);
   for (let depth = Math.floor(0.8 * tones.length); depth > 0; depth--) {
     const inside = tones[Math.min(tones.length - 1, depth + FALL_CELLS)]!;
     const limit = Math.max(darkBelow, FALL * Math.min(inside, median(tones.slice(depth))));
-    // Beyond a figure the paper comes back; beyond the page it hardly does.
-    if (tones[depth - 1]! < limit && quantile(tones.slice(0, depth), 0.6) < limit) return depth;
+    if (tones[depth - 1]! >= limit) continue;
+    // A figure has paper beyond it and at its ends. A border has paper at one of those at most.
+    const band = lines.slice(Math.max(0, depth - 2 * FALL_CELLS), depth);
+    const spansPage = depth < tones.length / 2 && band.filter((line) => line.bright < limit).length >= 2;
+    if (spansPage || quantile(tones.slice(0, depth), 0.6) < limit) return depth;
   }
   return 0;
 }
 
-function peel(cells: Greys, axis: 'rows' | 'columns', darkBelow: number): [number, number] {
-  const { data, width, height } = cells;
+function peel({ data, width, height }: Greys, axis: 'rows' | 'columns', darkBelow: number): [number, number] {
   const [count, length, next, along] = axis === 'rows' ? [height, width, width, 1] : [width, height, 1, width];
-  const tones = Array.from({ length: count }, (_, line) =>
-    median(Array.from({ length: (length + 1) >> 1 }, (_, i) => data[line * next + (i + (length >> 2)) * along]!)),
-  );
-  const depthFrom = (ends: number[]): number => borderDepth(ends.slice(0, count >> 1), darkBelow);
-  return [depthFrom(tones), count - depthFrom(tones.reverse())];
+  const tones = new Uint8Array(length);
+  const lines = Array.from({ length: count }, (_, line): Line => {
+    for (let i = 0; i < length; i++) tones[i] = data[line * next + i * along]!;
+    const usual = median(tones.subarray(length >> 2, length - (length >> 2)));
+    return { usual, bright: quantile(tones, axis === 'rows' ? 0.9 : 0.75) };
+  });
+  const depthFrom = (ends: Line[]): number => borderDepth(ends.slice(0, count >> 1), darkBelow);
+  return [depthFrom(lines), count - depthFrom(lines.reverse())];
 }
 
 export function findPaper(greys: Greys): Paper {
@@ -69,9 +83,12 @@ export function findPaper(greys: Greys): Paper {
     cells,
   ).filter((blob) => {
     // A straightened page has blank wedges round it, so a border need not quite reach the edge.
-    const slack = 0.02 * Math.max(widthOf(blob), heightOf(blob)) + 2;
+    const [long, short] = [lengthOf(blob), breadthOf(blob)];
+    const slack = 0.02 * long + 2;
     const clearance = Math.min(blob.left, blob.top, cells.width - blob.right, cells.height - blob.bottom);
-    return clearance > slack && Math.min(widthOf(blob), heightOf(blob)) > 2;
+
+    // The dark side of a thick book is long and thin, or bent round a corner.
+    return clearance > slack && short > Math.max(2, long / 8) && blob.pixels.length > (long * short) / 4;
   });
   return {
     box: inPixels({ left, top, right, bottom }),
