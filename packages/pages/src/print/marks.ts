@@ -39,23 +39,25 @@ function withoutRim(page: Box): Box {
   return { left: page.left + x, top: page.top + y, right: page.right - x, bottom: page.bottom - y };
 }
 
+const holds =
+  (box: Box, width: number) =>
+  (at: number): boolean =>
+    at % width > box.left && at % width < box.right && at > box.top * width && at < box.bottom * width;
+
 const isStreaks = (patch: Patch): boolean =>
   heightOf(patch) > 2 * Math.max(SHORT_WORD, widthOf(patch)) && patch.levelShare < STREAKS;
 
 /** A page's edge, the fold, or the side of the stack of leaves. */
 function isEdge(blob: Blob, page: Box, greys: Greys, strokes: Uint8Array): boolean {
   if (lengthOf(blob) < SHORT_WORD) return false;
-  const { left, top, right, bottom } = withoutRim(page);
-  const { width } = greys;
-  const innerPixels = blob.pixels.filter(
-    (at) => at % width > left && at % width < right && at > top * width && at < bottom * width,
-  );
-  const innerShare = innerPixels.length / blob.pixels.length;
+  const inner = withoutRim(page);
+  const innerShare = blob.pixels.filter(holds(inner, greys.width)).length / blob.pixels.length;
   if (innerShare > 0.4) return false;
   const patch = patchOf([blob], greys, strokes);
   const isHuge = lengthOf(blob) > greys.height / 2;
   if (clearanceIn(page, blob) < NEAR / 2) {
-    if (isHuge && patch.levelShare < STREAKS) return true;
+    const fillsPage = blob.pixels.some(holds(withoutRim(inner), greys.width));
+    if (isHuge && patch.levelShare < STREAKS && !fillsPage) return true;
     return innerShare < 0.2 && (patch.texture < TEXTURE.line || heightOf(blob) > 2 * SHORT_WORD);
   }
   const isLine = patch.texture < TEXTURE.line && lengthOf(blob) > 6 * breadthOf(blob);
@@ -66,7 +68,9 @@ function edgeTest(edges: Blob[], page: Box, width: number): (box: Box) => boolea
   const cellOf = (x: number, y: number): number => Math.floor(y / NEAR) * width + Math.floor(x / NEAR);
   const cells = new Set<number>();
   for (const edge of edges) for (const at of edge.pixels) cells.add(cellOf(at % width, at / width));
+  const inner = withoutRim(page);
   return (box) => {
+    if (clearanceIn(inner, box) > 0) return false;
     if (clearanceIn(page, box) < NEAR) return true;
     for (let y = box.top - NEAR / 2; y < box.bottom + NEAR; y += NEAR / 2) {
       for (let x = box.left - NEAR / 2; x < box.right + NEAR; x += NEAR / 2) if (cells.has(cellOf(x, y))) return true;
@@ -80,15 +84,17 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
   const page = paper.box;
   const inner = withoutRim(page);
   const strokes = strokesOf(greys);
-  const isOnPaper = (box: Box): boolean => !paper.liesOnBed || distanceBetween(page, box) < -breadthOf(box) / 2;
+  const isOnPaper = (box: Box): boolean =>
+    !paper.liesOnBed || distanceBetween(page, box) < -Math.min(breadthOf(box) / 2, SHORT_WORD);
   const edges: Blob[] = [];
   const blobs: Blob[] = [];
   for (const blob of blobsOf(strokes, greys)) {
-    if (isEdge(blob, page, greys, strokes)) edges.push(blob);
-    else if (isOnPaper(blob)) blobs.push(blob);
+    (isEdge(blob, page, greys, strokes) ? edges : blobs).push(blob);
   }
   const isByAnEdge = edgeTest(edges, page, greys.width);
-  const patches = groupsOf(blobs, greys, WORD_SPACE).map((group) => patchOf(group, greys, strokes));
+  const patches = groupsOf(blobs, greys, WORD_SPACE)
+    .map((group) => patchOf(group, greys, strokes))
+    .filter(isOnPaper);
   const largest = patches.reduce((most, patch) => (patch.blobs.length > most.blobs.length ? patch : most), patches[0]!);
 
   function isSure(patch: Patch): boolean {
@@ -106,7 +112,19 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
 
   function isSlight(patch: Patch): boolean {
     const isSpeck = heightOf(patch) < SMALLEST_LETTER && widthOf(patch) < SHORT_WORD;
-    if (isSpeck || patch.contrast < largest.contrast / (showsEdges ? 2 : 3) || isByAnEdge(patch)) return false;
+    if (isSpeck || patch.contrast < largest.contrast / (showsEdges ? 2 : 3)) return false;
+    if (isByAnEdge(patch)) {
+      // A tight scan leaves the page number close to the edge.
+      const isAboveOrBelow = patch.left > body.left - NEAR && patch.right < body.right + NEAR;
+      const isNumberShaped =
+        heightOf(patch) < SHORT_WORD && patch.texture >= (showsEdges ? TEXTURE.wideByEdge : TEXTURE.line);
+      return (
+        isAboveOrBelow &&
+        isNumberShaped &&
+        clearanceIn(page, patch) > 1 &&
+        (!showsEdges || distanceBetween(body, patch) < SHORT_WORD)
+      );
+    }
     if (distanceBetween(body, patch) < NEAR) return true;
     if (
       showsEdges &&
