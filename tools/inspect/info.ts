@@ -1,25 +1,36 @@
-import { type Bookmark, openDjvu } from '@reader/djvu';
-import { fileSource } from './file-source.ts';
+import { basename } from 'node:path';
+import { extractedDetails } from '@reader/core';
+import type { OutlineEntry } from '@reader/viewer/protocol';
+import { NEVER_CANCELLED, openBook } from './open.ts';
 import type { Command } from './verb.ts';
 
-const entryOf = ({ title, target, children }: Bookmark): object => ({
-  title,
-  page: target && 'sheet' in target ? target.sheet + 1 : null,
-  children: children.map(entryOf),
-});
+interface Branch {
+  title: string;
+  page: number | null;
+  children: Branch[];
+}
 
-export async function* info({ path }: Command): AsyncGenerator<object> {
-  const book = await openDjvu(fileSource(path));
-  const { fields } = await book.metadata();
+function treeOf(entries: OutlineEntry[]): Branch[] {
+  const levels: Branch[][] = [[]];
+  for (const { title, depth, place } of entries) {
+    levels[depth]!.push({ title, page: place && place.sheet + 1, children: (levels[depth + 1] = []) });
+  }
+  return levels[0]!;
+}
+
+export async function* info(command: Command): AsyncGenerator<object> {
+  const book = await openBook(command);
+  const { title, authors } = extractedDetails(await book.metadata(), basename(command.path));
+  const labels = await book.labels();
   yield {
-    format: 'djvu',
-    title: fields.get('title') ?? null,
-    authors: fields.get('author')?.split(' and ') ?? [],
-    pages: (await book.sheetSizes()).map((size, sheet) => ({
+    format: book.format,
+    title,
+    authors,
+    pages: (await book.sizes(NEVER_CANCELLED)).map((size, sheet) => ({
       width: size?.width ?? null,
       height: size?.height ?? null,
-      label: book.labels[sheet] ?? null,
+      label: labels[sheet] ?? null,
     })),
-    outline: (await book.outline()).map(entryOf),
+    outline: treeOf(await book.outline()),
   };
 }

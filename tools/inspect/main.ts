@@ -9,6 +9,7 @@ const VERBS = new Map<string, () => Promise<Verb>>([
   ['info', async () => (await import('./info.ts')).info],
   ['render', async () => (await import('./render.ts')).render],
   ['spreads', async () => (await import('./spreads.ts')).spreads],
+  ['search', async () => (await import('./search.ts')).search],
   ['words', async () => (await import('./words.ts')).words],
 ]);
 

@@ -51,13 +51,13 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     for (const lane of used) lane.run('close', { id: book.id }, NEVER_CANCELLED).catch(() => {});
   }
 
-  async function sheetsOf(): Promise<readonly Sheet[]> {
+  async function readSheets(): Promise<readonly Sheet[]> {
     const count = await run('open', 0, {}, NEVER_CANCELLED);
     if (count === 0) throw new ViewerFailure('damaged', 'It has no pages');
     return known?.length === count ? known : run('sheets', 0, {}, NEVER_CANCELLED);
   }
 
-  const sheets = await sheetsOf().catch((error: unknown) => {
+  const sheets = await readSheets().catch((error: unknown) => {
     closeInWorkers();
     throw error;
   });

@@ -24,10 +24,7 @@ function sheetImage(book: Book, sheet: number, width: number, signal: AbortSigna
   return book.run('sheetImage', sheet, { sheet, size: sizeAt(size, width) }, signal);
 }
 
-export function createJobHandlers(
-  engine: BookEngine,
-  emit: Emit<typeof jobEvents>,
-): Omit<Handlers<typeof jobCalls>, 'proposeContents'> {
+export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvents>): Handlers<typeof jobCalls> {
   const onBook =
     <Params extends { file: BookFile }, Result>(
       work: (book: Book, params: Params, signal: AbortSignal) => Result | Promise<Result>,
@@ -63,5 +60,6 @@ export function createJobHandlers(
         signal,
       ),
     ),
+    proposeContents: onBook((book, _, signal) => book.text.proposeContents(signal)),
   };
 }

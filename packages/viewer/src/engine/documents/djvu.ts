@@ -1,12 +1,11 @@
 import { type Bookmark, type ByteSource, type DecodedSheet, openDjvu, type Target } from '@reader/djvu';
 import { joinWords, WHOLE } from '@reader/pages';
 import type { LinkTarget, OutlineEntry } from '../../protocol/index.ts';
-import { type BookDocument, wholeSheet, withLostSheets } from './document.ts';
+import { type BookDocument, wholeSheet } from './document.ts';
 import { fileMetadata } from './metadata.ts';
 import { createRecent } from './recent.ts';
 
 const DECODED_BYTES = 24 * 2 ** 20;
-const POINTS_PER_INCH = 72;
 
 const targetOf = (target: Target): LinkTarget =>
   'url' in target ? target : { place: { sheet: target.sheet, x: 0, y: 0 } };
@@ -19,7 +18,7 @@ const entriesOf = (bookmarks: Bookmark[], depth: number): OutlineEntry[] =>
 
 /** Joining whole lines gives the text that joining their words would, without decoding any box. */
 const searchText = (layer: string): string =>
-  // eslint-disable-next-line no-control-regex -- DjVu ends lines, paragraphs, regions and columns with these.
+  // DjVu ends lines, paragraphs, regions and columns with these.
   joinWords(layer.split(/\s*[\n\v\x1d\x1f][\s\x1d\x1f]*/).map((text) => ({ text, rect: WHOLE, endsLine: true }))).text;
 
 export async function openDjvuDocument(source: ByteSource): Promise<BookDocument> {
@@ -43,13 +42,8 @@ export async function openDjvuDocument(source: ByteSource): Promise<BookDocument
 
   return {
     sheetCount: djvu.sheetCount,
-    async sheets(signal) {
-      const sizes = (await djvu.sheetSizes(signal)).map((size) => {
-        const scale = size ? POINTS_PER_INCH / size.dpi : 0;
-        return size && { width: size.width * scale, height: size.height * scale };
-      });
-      return withLostSheets(sizes, djvu.labels);
-    },
+    sizes: (signal) => djvu.sheetSizes(signal),
+    labels: async () => djvu.labels,
     outline: async () => entriesOf(await djvu.outline(), 0),
     async metadata() {
       const { fields, xmp } = await djvu.metadata();

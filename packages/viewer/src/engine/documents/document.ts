@@ -2,6 +2,15 @@ import type { Picture, Rect, Sheet, Size, Word } from '@reader/pages';
 import type { FileMetadata, OutlineEntry } from '../../protocol/index.ts';
 import type { Link } from '../open-book.ts';
 
+export const POINTS_PER_INCH = 72;
+/** Safari's largest canvas. */
+export const MAX_PICTURE_PIXELS = 4096 * 4096;
+
+/** In the file's own units, after rotation: a DjVu's pixels, or a PDF's points. */
+export interface StoredSize extends Size {
+  dpi: number;
+}
+
 export interface Drawing {
   sheet: number;
   /** The whole sheet at the wanted scale, in whole pixels. */
@@ -25,7 +34,10 @@ export interface Overview {
 /** A book of either format, as a worker or `inspect` sees it. */
 export interface BookDocument {
   readonly sheetCount: number;
-  sheets(signal: AbortSignal): Promise<Sheet[]>;
+  /** Null for a sheet that is lost. */
+  sizes(signal: AbortSignal): Promise<(StoredSize | null)[]>;
+  /** The printed page numbers, where the file gives them. */
+  labels(): Promise<readonly (string | undefined)[]>;
   outline(): Promise<OutlineEntry[]>;
   metadata(): Promise<FileMetadata>;
   links(sheet: number): Promise<Link[]>;
@@ -40,15 +52,20 @@ export interface BookDocument {
   close(): void;
 }
 
-const A4: Size = { width: 595, height: 842 };
+const A4: StoredSize = { width: 595, height: 842, dpi: POINTS_PER_INCH };
 
 /** A lost sheet keeps its place in the book, at the size of the one before it. */
-export function withLostSheets(sizes: readonly (Size | null)[], labels: readonly (string | undefined)[]): Sheet[] {
+export async function sheetsOf(document: BookDocument, signal: AbortSignal): Promise<Sheet[]> {
+  const [sizes, labels] = [await document.sizes(signal), await document.labels()];
   let last = sizes.find((size) => size !== null) ?? A4;
   return sizes.map((size, sheet) => {
-    last = size ?? last;
+    const { width, height, dpi } = (last = size ?? last);
     const label = labels[sheet];
-    return { width: last.width, height: last.height, ...(label ? { label } : {}) };
+    return {
+      width: (width * POINTS_PER_INCH) / dpi,
+      height: (height * POINTS_PER_INCH) / dpi,
+      ...(label ? { label } : {}),
+    };
   });
 }
 

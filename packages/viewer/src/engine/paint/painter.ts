@@ -12,15 +12,13 @@ import {
   transform,
 } from '@reader/pages';
 import { ViewerFailure } from '../../protocol/failure.ts';
-import type { BookDocument, Drawing, DrawnPicture } from '../documents/document.ts';
+import { type BookDocument, type Drawing, type DrawnPicture, MAX_PICTURE_PIXELS } from '../documents/document.ts';
 import type { PaintRequest } from '../open-book.ts';
 import { createThemes } from '../theme/themes.ts';
 import { fillOutside, WHITE } from './pixels.ts';
 import { createScratch } from './scratch.ts';
 import { warp } from './warp.ts';
 
-/** Safari's largest canvas. */
-export const MAX_PICTURE_PIXELS = 4096 * 4096;
 /** A page to be straightened is drawn this much finer, so that turning it costs no sharpness. */
 const OVERSAMPLING = 1.5;
 const MAX_OVERSAMPLED_PIXELS = 6e6;

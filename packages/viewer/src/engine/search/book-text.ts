@@ -1,14 +1,22 @@
-import { type Hit, isInvalidPattern, MAX_HITS, type SearchQuery, type Word } from '@reader/pages';
+import {
+  type Heading,
+  type Hit,
+  isInvalidPattern,
+  MAX_HITS,
+  proposeHeadings,
+  type SearchQuery,
+  type SheetLines,
+  type Word,
+} from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import type { BookRef } from '../workers/book-tasks.ts';
 import type { Patience } from '../workers/lane.ts';
 import type { BookLane } from '../workers/lanes.ts';
+import { blocksOf, REGEX_SECONDS } from './blocks.ts';
 import type { TextBlock } from './text-index.ts';
 
-const REGEX_PATIENCE: Patience = { seconds: 4, failure: new ViewerFailure('search-too-slow') };
-/** A PDF's text is interpreted and a DjVu's only unpacked, so these take about as long. */
-const BLOCK_SHEETS = { pdf: 8, djvu: 32 };
+const REGEX_PATIENCE: Patience = { seconds: REGEX_SECONDS, failure: new ViewerFailure('search-too-slow') };
 
 export interface SearchSummary {
   stoppedAtLimit: boolean;
@@ -22,6 +30,7 @@ export interface BookText {
   recognised: Map<number, Word[]>;
   search(query: SearchQuery, report: Report, signal: AbortSignal): Promise<SearchSummary>;
   sheetsWithoutText(signal: AbortSignal): Promise<number[]>;
+  proposeContents(signal: AbortSignal): Promise<Heading[]>;
   close(): void;
 }
 
@@ -30,7 +39,6 @@ type Work<Result> = (lane: BookLane, block: TextBlock & { book: BookRef }, signa
 /** Work on a whole book's text. It has workers of its own, so that it never holds up a page. */
 export function createBookText(book: BookRef, sheetCount: number, lanes: BookLane[]): BookText {
   const recognised = new Map<number, Word[]>();
-  const blockSheets = BLOCK_SHEETS[book.file.format];
   // One block at a time on each worker, so that a hang is blamed on the block that caused it.
   const turns = lanes.map(() => pLimit(1));
 
@@ -40,9 +48,7 @@ export function createBookText(book: BookRef, sheetCount: number, lanes: BookLan
     const abort = (): void => stop.abort();
     signal.throwIfAborted();
     signal.addEventListener('abort', abort);
-    const blocks = Array.from({ length: Math.ceil(sheetCount / blockSheets) }, (_, block) => {
-      const first = block * blockSheets;
-      const sheets = Array.from({ length: Math.min(blockSheets, sheetCount - first) }, (_, i) => first + i);
+    const blocks = blocksOf(sheetCount, book.file.format).map((sheets, block) => {
       const words = new Map(
         sheets.flatMap((sheet) => (recognised.has(sheet) ? [[sheet, recognised.get(sheet)!]] : [])),
       );
@@ -93,5 +99,12 @@ export function createBookText(book: BookRef, sheetCount: number, lanes: BookLan
     return without;
   }
 
-  return { recognised, search, sheetsWithoutText, close: () => lanes.forEach((lane) => lane.stop()) };
+  async function proposeContents(signal: AbortSignal): Promise<Heading[]> {
+    const lines: SheetLines[] = [];
+    for await (const { result } of eachBlock((lane, block, stop) => lane.run('outlineLines', block, stop), signal))
+      lines.push(...result);
+    return proposeHeadings(lines);
+  }
+
+  return { recognised, search, sheetsWithoutText, proposeContents, close: () => lanes.forEach((lane) => lane.stop()) };
 }

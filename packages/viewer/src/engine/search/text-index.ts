@@ -41,14 +41,14 @@ const KEPT_WORDS = 100_000;
 
 const indexed = (text: string): SheetText => ({ text, isUsable: isUsableText(text) });
 
-function matcherOf(query: SearchQuery): Matcher {
+export function matcherOf(query: SearchQuery): Matcher {
   const matcher = createMatcher(query);
-  if (!matcher) throw new ViewerFailure('invalid-pattern');
+  if (!matcher) throw new ViewerFailure('invalid-pattern', 'Invalid pattern');
   return matcher;
 }
 
 /** Keeps each sheet's text once it has been read. Boxes are fetched only for sheets with a hit. */
-export function createTextIndex(document: BookDocument): TextIndex {
+export function createTextIndex(document: BookDocument, compile = matcherOf): TextIndex {
   const texts = new LRUCache<number, SheetText>({
     maxSize: KEPT_CHARACTERS,
     sizeCalculation: ({ text }) => text.length + 1,
@@ -77,11 +77,11 @@ export function createTextIndex(document: BookDocument): TextIndex {
       return block.sheets.filter((_, i) => found[i]!.isUsable);
     },
     async rehearse(search, signal) {
-      const matcher = matcherOf(search.query);
+      const matcher = compile(search.query);
       for (const { text } of await textsOf(search, signal)) matcher(text, search.limit);
     },
     async findHits(search, signal) {
-      const matcher = matcherOf(search.query);
+      const matcher = compile(search.query);
       const found = await textsOf(search, signal);
       const hits: Hit[] = [];
       for (const [i, sheet] of search.sheets.entries()) {

@@ -2,6 +2,7 @@ import type { ByteSource } from '@reader/djvu';
 import {
   findPrint,
   isUsableText,
+  outlineLines,
   type PageFrame,
   type Picture,
   printSize,
@@ -11,7 +12,7 @@ import {
 import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
-import { type BookDocument, wholeOf, wholeSheet } from '../documents/document.ts';
+import { type BookDocument, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
 import type { PaintRequest, ReadRange } from '../open-book.ts';
 import { createPainter } from '../paint/painter.ts';
 import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
@@ -92,7 +93,7 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       const open = await book;
       await open?.inTurn(open.document.close);
     },
-    sheets: task(({ document }, _, signal) => document.sheets(signal)),
+    sheets: task(({ document }, _, signal) => sheetsOf(document, signal)),
     describe: task(async ({ document }, _, signal) => ({
       outline: await document.outline(),
       metadata: await document.metadata(),
@@ -115,6 +116,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       return painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);
     }),
     sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
+    outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>
+      Promise.all(sheets.map(async (sheet) => outlineLines(recognised.get(sheet) ?? (await document.words(sheet))))),
+    ),
     rehearse: task(({ index }, search: TextSearch, signal) => index.rehearse(search, signal)),
     findHits: task(({ index }, search: TextSearch, signal) => index.findHits(search, signal)),
   };

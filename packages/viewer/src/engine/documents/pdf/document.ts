@@ -3,7 +3,7 @@ import { joinWords, type Size, type Word } from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { FileMetadata } from '../../../protocol/index.ts';
-import { type BookDocument, wholeSheet, withLostSheets } from '../document.ts';
+import { type BookDocument, POINTS_PER_INCH, wholeSheet } from '../document.ts';
 import { fileMetadata } from '../metadata.ts';
 import { drawPage, imagesOf } from './draw.ts';
 import type { PdfPlatform } from './platform.ts';
@@ -76,15 +76,17 @@ export async function openPdfDocument(
 
   return {
     sheetCount,
-    async sheets(signal) {
+    async sizes(signal) {
       const sizes = await sizesOf(signal);
+      // With nothing to show, the first page's own failure says why.
       if (!sizes.some(Boolean)) await use(({ pdf }) => pdf.getPage(1));
-      const labels = await unlessDamaged(
+      return sizes.map((size) => size && { width: size.width, height: size.height, dpi: POINTS_PER_INCH });
+    },
+    labels: async () =>
+      (await unlessDamaged(
         use(({ pdf }) => pdf.getPageLabels()),
         null,
-      );
-      return withLostSheets(sizes, labels ?? []);
-    },
+      )) ?? [],
     outline: () =>
       unlessDamaged(
         use(({ pdf }) => outlineOf(pdf)),

@@ -98,12 +98,17 @@ function start({ source, password, platform, chunkBytes }: SessionOptions): Runn
 async function failureOf(error: unknown, source: ByteSource): Promise<unknown> {
   if (error instanceof ViewerFailure || !(error instanceof Error)) return error;
   if (error.name === 'PasswordException' && 'code' in error) {
-    return new ViewerFailure(error.code === PasswordResponses.NEED_PASSWORD ? 'password-needed' : 'password-wrong');
+    return new ViewerFailure(
+      error.code === PasswordResponses.NEED_PASSWORD ? 'password-needed' : 'password-wrong',
+      error.message,
+    );
   }
   if (error.name === 'RenderingCancelledException') return new ViewerFailure('cancelled');
   const length = Math.min(TRAILER_BYTES, source.size);
   const trailer = new TextDecoder().decode(await source.read(source.size - length, length));
-  return new ViewerFailure(trailer.includes('%%EOF') ? 'damaged' : 'incomplete', error.message);
+  return trailer.includes('%%EOF')
+    ? new ViewerFailure('damaged', error.message)
+    : new ViewerFailure('incomplete', `The PDF is cut short: ${error.message}`);
 }
 
 /** One open PDF, which is opened afresh whenever it has grown too large or a read has failed. */
