@@ -8,6 +8,7 @@ import {
   printSize,
   type Size,
   surveySpread,
+  withWords,
 } from '@reader/pages';
 import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
@@ -111,9 +112,10 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     surveySpread: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       surveySpread(await document.draw(wholeSheet(sheet, size), signal)),
     ),
-    findPrint: task(({ painter }, { frame }: { frame: PageFrame }, signal) => {
+    findPrint: task(async ({ document, painter }, { frame }: { frame: PageFrame }, signal) => {
       const size = printSize(frame.size);
-      return painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);
+      const print = await painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);
+      return withWords(print, frame, await document.words(frame.sheet));
     }),
     sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
     outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>
