@@ -3,6 +3,7 @@ import { messageOf } from '@reader/core';
 import { configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { shelfSlice } from '@/features/library/shelf-slice';
+import { languagesSlice } from '@/features/online/languages-slice';
 import { syncSlice } from '@/features/sync/sync-slice';
 import { deviceSlice, type Medium, writeFinished } from './device';
 import { createPersistence } from './persistence';
@@ -26,6 +27,7 @@ export const store = configureStore({
     device: deviceSlice.reducer,
     shelf: persistence.settings(shelfSlice),
     sync: persistence.settings(syncSlice),
+    languages: persistence.settings(languagesSlice),
   },
   // These development checks walk the whole catalogue on every action.
   middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),

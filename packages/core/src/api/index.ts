@@ -6,3 +6,4 @@ export * from './language.ts';
 export * from './online.ts';
 export * from './recognition.ts';
 export * from './sync.ts';
+export * from './web-addresses.ts';

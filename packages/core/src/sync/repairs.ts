@@ -1,3 +1,4 @@
+import { nameKey } from '../library/names.ts';
 import type { BookTag, CatalogueType, Folder, RecordOf, Tag } from '../records/index.ts';
 import { revised } from '../records/stamp.ts';
 import type { Replacement } from './ports.ts';
@@ -10,16 +11,11 @@ import type { Synced } from './synced.ts';
 export function catalogueRepairs(items: Synced[]): Replacement[] {
   const byId = <Type extends CatalogueType>(type: Type) =>
     new Map(items.flatMap((item) => (item.type === type ? [[item.record.id, item.record as RecordOf<Type>]] : [])));
-  const [books, metadata, folders] = [byId('book'), byId('metadata'), byId('folder')];
+  const folders = byId('folder');
   const repairs = [...mergeTagsOfOneName(byId('tag'), byId('bookTag')), ...rootStrayFolders(folders)];
-  for (const book of books.values()) {
-    if (book.deleted) continue;
-    if (book.folderId !== null && folders.get(book.folderId)?.deleted) {
-      repairs.push(mend('book', book, { folderId: null }));
-    }
-    // Deleted on one device, then read on another: the book outlives the deletion, and needs its title.
-    const details = metadata.get(book.id);
-    if (details?.deleted) repairs.push(mend('metadata', details, { deleted: false }));
+  for (const book of byId('book').values()) {
+    const stranded = !book.deleted && book.folderId !== null && folders.get(book.folderId)?.deleted;
+    if (stranded) repairs.push(mend('book', book, { folderId: null }));
   }
   return repairs;
 }
@@ -36,13 +32,13 @@ function mergeTagsOfOneName(tags: Map<string, Tag>, links: Map<string, BookTag>)
   const keepers = new Map<string, Tag>();
   for (const tag of [...tags.values()].sort((a, b) => (a.id < b.id ? -1 : 1))) {
     if (tag.deleted) continue;
-    if (keepers.has(tag.name.toLowerCase())) repairs.push(mend('tag', tag, { deleted: true }));
-    else keepers.set(tag.name.toLowerCase(), tag);
+    if (keepers.has(nameKey(tag.name))) repairs.push(mend('tag', tag, { deleted: true }));
+    else keepers.set(nameKey(tag.name), tag);
   }
   const moved = new Set<string>();
   for (const link of links.values()) {
     const tag = tags.get(link.tagId);
-    const keeper = tag && keepers.get(tag.name.toLowerCase());
+    const keeper = tag && keepers.get(nameKey(tag.name));
     if (link.deleted || !keeper || keeper === tag) continue;
     repairs.push(mend('bookTag', link, { deleted: true }));
     const id = `${link.bookId}:${keeper.id}`;

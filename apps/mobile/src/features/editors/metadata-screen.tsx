@@ -4,6 +4,7 @@ import {
   formatSize,
   formOf,
   type FormReading,
+  type FoundMetadata,
   live,
   type Metadata,
   metadataOf,
@@ -16,6 +17,7 @@ import { causeText } from '@/features/import/cause-text';
 import { saveTags } from '@/features/library/book-actions';
 import { LETTERED_COVER, localCoverPath, removeCover } from '@/features/library/covers';
 import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/features/library/tag-editor';
+import { LookUpButton } from '@/features/online/look-up-button';
 import { files } from '@/platform/files';
 import { saveRecords, store } from '@/store';
 import { Button, Field, goBack, Screen, Section, Text, toast, useDiscardGuard } from '@/ui';
@@ -61,6 +63,12 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
     setProblems((before) => Object.fromEntries(Object.entries(before).filter(([name]) => !(name in fields))));
   }
 
+  /** What the catalogue doesn't know stays as it is. */
+  function fillIn(found: FoundMetadata): void {
+    const fields = Object.entries(formOf(found));
+    edit(Object.fromEntries(fields.filter(([, text]) => text !== '')), 'online');
+  }
+
   async function save(): Promise<void> {
     const reading = readDetailsForm(edited);
     setProblems(reading.problems);
@@ -99,6 +107,7 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
       actions={<Button kind="plain" label={strings.common.save} disabled={saving} onPress={() => void save()} />}
     >
       <CoverField book={book} metadata={metadata} cover={cover} onChange={setCover} />
+      <LookUpButton isbn={form.isbn} title={form.title} onFound={fillIn} />
       <View style={styles.fields}>
         {field('title')}
         {field('authors', { autoCapitalize: 'words', autoCorrect: false })}

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { translateAction } from '@/features/online/translate-sheet';
 import { toast } from '@/ui';
 import * as strings from '@/ui/strings';
 import type { SelectionAction } from './action';
@@ -14,4 +15,4 @@ const copy: SelectionAction = {
 };
 
 /** The selection bar, five to a row. */
-export const selectionActions: SelectionAction[] = [copy];
+export const selectionActions: SelectionAction[] = [copy, translateAction];

@@ -39,13 +39,6 @@ async function load(type: SyncedType, ids: string[]): Promise<Stamped[]> {
   return ids.flatMap((id) => table[id] ?? []);
 }
 
-/** A cover is a file on one device, so its path neither leaves nor arrives. */
-const withCover = (item: Synced, coverPath: string | null): Synced =>
-  item.type === 'metadata' ? { ...item, record: { ...item.record, coverPath } } : item;
-
-const keepingOwnCover = (item: Synced): Synced =>
-  withCover(item, store.getState().catalogue.metadata[item.record.id]?.coverPath ?? null);
-
 function unedited(replacements: Replacement[], held: Stamped[]): Synced[] {
   const versions = new Map(held.map(({ id, updatedAt }) => [id, updatedAt]));
   return replacements
@@ -68,7 +61,7 @@ async function replaceOfType(type: SyncedType, replacements: Replacement[]): Pro
       replacements.map(({ item }) => item.record.id),
     ),
   );
-  saveRecords(items.map(keepingOwnCover) as Typed[]);
+  saveRecords(items as Typed[]);
   return items;
 }
 
@@ -95,7 +88,7 @@ export const deviceRecords: Pick<SyncStore, 'versions' | 'read' | 'replace'> = {
         type,
         group.map(({ id }) => id),
       );
-      for (const record of records) items.push(withCover({ type, record } as Synced, null));
+      for (const record of records) items.push({ type, record } as Synced);
     }
     return items;
   },

@@ -6,3 +6,5 @@ export { importing } from './importing';
 export { sync } from './sync';
 export { reader } from './reader';
 export { editors } from './editors';
+export { online } from './online';
+export { recognition } from './recognition';

@@ -1,5 +1,6 @@
 import { isSpreadShaped } from '@reader/pages';
 import type { ReactElement } from 'react';
+import { RecogniseRow } from '@/features/recognition/recognise-sheet';
 import { ListRow, Section, SwitchRow } from '@/ui';
 import * as strings from '@/ui/strings';
 import { useReading } from '../reading';
@@ -31,6 +32,7 @@ export function ScanSection(): ReactElement {
           <ListRow icon="cut-outline" label={text.adjust} onPress={() => open(<SplitEditor />)} />
         </>
       )}
+      <RecogniseRow />
     </Section>
   );
 }

@@ -1,0 +1,1 @@
+export { NotFoundScreen as BrowserScreen } from '@/features/shell/fallback-screens';

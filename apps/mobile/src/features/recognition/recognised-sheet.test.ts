@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+import { doneResult, type PageResult, resultOf, withResult, wordsOf } from './recognised-sheet';
+
+const read = (text: string) => doneResult('eng', [{ text, rect: { x: 0.123456, y: 0, w: 1, h: 1 }, endsLine: true }]);
+const failure: PageResult = { status: 'failed', cause: 'slow' };
+
+it('joins the halves of a sheet from the left, and counts it done once both are', () => {
+  const half = withResult(undefined, 'right', read('second'));
+  expect([resultOf(half, 'left'), resultOf(half, 'whole')]).toEqual([undefined, undefined]);
+  const both = withResult(half, 'left', read('first'));
+  expect(resultOf(both, 'whole')?.status).toBe('done');
+  expect(wordsOf(both)).toMatchObject([{ text: 'first', rect: { x: 0.1235 }, endsLine: true }, { text: 'second' }]);
+});
+
+it('never holds the same print twice', () => {
+  const whole = withResult(undefined, 'whole', read('spread'));
+  expect(resultOf(whole, 'left')?.status).toBe('done');
+  const half = withResult(whole, 'left', read('half'));
+  expect(wordsOf(half)).toMatchObject([{ text: 'half' }]);
+  expect(wordsOf(withResult(half, 'whole', read('again')))).toMatchObject([{ text: 'again' }]);
+});
+
+it('marks a failure, but keeps words that were read before', () => {
+  expect(resultOf(withResult(undefined, 'left', failure), 'left')).toEqual(failure);
+  expect(wordsOf(withResult({ whole: read('kept') }, 'whole', failure))).toMatchObject([{ text: 'kept' }]);
+});

@@ -1,0 +1,12 @@
+import { useReading } from '@/features/reader/reading';
+import { createRecognition, type Recognition } from './recognition';
+
+const byOpening = new WeakMap<object, Recognition>();
+
+/** One for each opening of a book, shared by the parts of the reader that ask for it. */
+export function useRecognition(): Recognition {
+  const { book, file, position } = useReading();
+  const recognition = byOpening.get(position) ?? createRecognition(book.id, file);
+  byOpening.set(position, recognition);
+  return recognition;
+}

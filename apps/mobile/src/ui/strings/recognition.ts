@@ -1,0 +1,22 @@
+const pages = (count: number): string => `${count} ${count === 1 ? 'page' : 'pages'}`;
+
+export const recognition = {
+  title: 'Recognise text',
+  explanation: 'Your server reads the picture of each page, so that its text can be selected, searched and spoken.',
+  language: 'Language',
+  status: (page: number, status: string) => `Page ${page}: ${status}`,
+  statuses: {
+    layer: 'has its own text',
+    none: 'not recognised',
+    pending: 'pending',
+    done: (words: number) => `done, ${words} ${words === 1 ? 'word' : 'words'}`,
+    failed: (cause: string) => `failed. ${cause}`,
+  },
+  thisPage: 'Recognise this page',
+  thisPageAgain: 'Recognise this page again',
+  allPages: (count: number) => `Recognise all ${pages(count)} without text`,
+  retry: (count: number) => `Retry ${pages(count)} that failed`,
+  nothingLeft: 'Every page has text.',
+  progress: (finished: number, total: number) => `Recognising ${finished + 1} of ${total}`,
+  finished: (done: number, failed: number) => `Recognised ${pages(done)}${failed > 0 ? `; ${failed} failed` : ''}`,
+} as const;

@@ -1,0 +1,119 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, type Locator, type Page, test } from '@playwright/test';
+import { recognitionApi } from '@reader/core';
+import { centreOf, type Word } from '@reader/pages';
+import { CORPUS, SAMPLES } from '../tools/paths.ts';
+import {
+  button,
+  closeSheet,
+  expectReading,
+  goToPage,
+  readBook,
+  searchFor,
+  selectAt,
+  setDisplay,
+  useTool,
+} from './support/reader.ts';
+
+const SLOW = { timeout: 100_000 };
+const RECOGNISE = `**${recognitionApi.recognise.path}`;
+
+const status = (page: Page): Locator => page.getByRole('dialog').getByRole('status');
+
+async function openRecognition(page: Page): Promise<void> {
+  await useTool(page, 'Display settings');
+  await button(page, 'Recognise text').click();
+}
+
+/** Gives the words as the backend found them, in fractions of the page. */
+async function recogniseThisPage(page: Page): Promise<Word[]> {
+  const [answer] = await Promise.all([
+    page.waitForResponse(RECOGNISE, SLOW),
+    button(page, 'Recognise this page').click(),
+  ]);
+  return recognitionApi.recognise.output.parse(await answer.json()).words;
+}
+
+async function readSplitScan(page: Page): Promise<void> {
+  await readBook(page, SAMPLES.scan);
+  await setDisplay(page, 'Split spreads');
+  await goToPage(page, 3);
+  await openRecognition(page);
+}
+
+test('acceptance 4: a recognised page is done, selectable and searchable', async ({ page }) => {
+  test.slow();
+  await readSplitScan(page);
+  await expect(status(page)).toHaveText('Page 3: not recognised');
+  const words = await recogniseThisPage(page);
+  await expect(status(page)).toContainText('Page 3: done');
+  await closeSheet(page);
+
+  const word = words.find(({ text }) => text === 'Calculus')!;
+  const bar = await selectAt(page, 3, centreOf(word.rect));
+  await expect(page.getByTestId('selected-text')).toHaveText('Calculus');
+  await bar.getByRole('button').first().click();
+
+  await page.reload();
+  await expectReading(page, 3);
+  await searchFor(page, 'Calculus');
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Page 3.*Calculus/ })
+      .first(),
+  ).toBeVisible();
+});
+
+test('a run goes one page at a time, can be cancelled, and retries what failed', async ({ page }) => {
+  await readSplitScan(page);
+  const words = [{ text: 'word', rect: { x: 0.2, y: 0.2, w: 0.1, h: 0.02 }, endsLine: true }];
+  const answers = [
+    { status: 400, json: { error: 'invalid', message: 'The image could not be read.' } },
+    { json: { words } },
+  ];
+  let requests = 0;
+  // The third page gets no answer.
+  await page.route(RECOGNISE, (route) =>
+    ++requests <= answers.length ? route.fulfill(answers[requests - 1]) : undefined,
+  );
+
+  await button(page, 'Recognise all 16 pages without text').click();
+  await expect(page.getByRole('dialog').getByText('Recognising 3 of 16')).toBeVisible(SLOW);
+  await expect.poll(() => requests, SLOW).toBe(3);
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expect(button(page, 'Recognise all 15 pages without text')).toBeVisible();
+  await expect(status(page)).toHaveText('Page 3: failed. The image could not be read.');
+
+  await page.route(RECOGNISE, (route) => route.fulfill({ json: { words } }));
+  await button(page, 'Retry 1 page that failed').click();
+  await expect(status(page)).toHaveText('Page 3: done, 1 word', SLOW);
+});
+
+test('a page with a text layer is not offered', async ({ page }) => {
+  await readBook(page, SAMPLES.djvu);
+  await openRecognition(page);
+  await expect(status(page)).toHaveText('Page 1: has its own text');
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^Recognise/ })).toHaveCount(0);
+});
+
+test('recognition agrees with a real text layer on 95% of its words', async ({ page }) => {
+  const original = join(CORPUS, 'djvu', 'manual-palette-outline.djvu');
+  test.skip(!existsSync(original), 'The corpus is absent');
+  test.slow();
+  const wordsIn = (text: string): string[] => text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const layer = wordsIn(execFileSync('djvutxt', ['--page=3', original], { encoding: 'utf8' }));
+  const stripped = test.info().outputPath('no-text.djvu');
+  writeFileSync(stripped, readFileSync(original));
+  execFileSync('djvused', ['-s', '-e', 'remove-txt', stripped]);
+
+  await readBook(page, stripped);
+  await goToPage(page, 3);
+  await openRecognition(page);
+  const found = (await recogniseThisPage(page)).flatMap(({ text }) => wordsIn(text));
+  const agreed = layer.filter((word) => found.includes(word) && found.splice(found.indexOf(word), 1));
+  console.log(`Recognition agrees on ${agreed.length} of ${layer.length} words.`);
+  expect(agreed.length / layer.length).toBeGreaterThanOrEqual(0.95);
+});

@@ -1,0 +1,38 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { button, closeSheet } from './reader.ts';
+
+export const syncSwitch = (page: Page): Locator => page.getByRole('switch', { name: 'Cloud sync' });
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  if (page.url() === 'about:blank') await page.goto('/');
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Presses `opener`, and answers the backend's sign-in page. With no secret, it creates a library. */
+export async function answerSignIn(page: Page, opener: Locator, secret?: string): Promise<void> {
+  const [popup] = await Promise.all([page.waitForEvent('popup'), opener.click()]);
+  const closed = popup.waitForEvent('close', { timeout: 90_000 });
+  if (secret) await popup.getByLabel('Library secret').fill(secret);
+  // Pressed from inside, since the popup may be gone before a click is seen to finish.
+  await button(popup, secret ? 'Join' : 'Create a synced library').evaluate((submit: HTMLElement) => {
+    setTimeout(() => submit.click());
+  });
+  await closed;
+}
+
+/** Turns sync on through the real sign-in, waits for the first sync, and gives the library's secret. */
+export async function signIn(page: Page, secret?: string): Promise<string> {
+  await openTab(page, 'Settings');
+  await answerSignIn(page, syncSwitch(page), secret);
+  const shown = await page.getByText(/^(\w{4}-){6}\w{4}$/).innerText();
+  await closeSheet(page);
+  await expect(syncSwitch(page)).toContainText('Last synced');
+  return shown;
+}
+
+/** Ends on the Settings tab. */
+export async function syncNow(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await Promise.all([page.waitForRequest('**/sync/pull*'), button(page, 'Sync now').click()]);
+  await expect(syncSwitch(page)).toContainText('Last synced');
+}

@@ -1,0 +1,79 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { SAMPLES } from '../tools/paths.ts';
+import { bookMenu, chooseFiles, expectShelf, importBooks, importRow, shelfBook } from './support/library.ts';
+import { button } from './support/reader.ts';
+import { answerSignIn, openTab, signIn, syncNow, syncSwitch } from './support/sync.ts';
+
+const TITLE = 'Sums, Slopes and Areas';
+
+/** `other` is a second device: a browser profile of its own. */
+const test = base.extend<{ other: Page }>({
+  async other({ browser }, use) {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
+});
+
+async function tagBook(page: Page, tag: string): Promise<void> {
+  await openTab(page, 'Library');
+  await bookMenu(page, TITLE, 'Tags');
+  await page.getByRole('textbox', { name: 'New tag' }).fill(tag);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Save|Done)$/ })
+    .click();
+}
+
+test('a book syncs without its file, takes the same file, and goes when it is deleted', async ({ page, other }) => {
+  await importBooks(page, [SAMPLES.pdf]);
+  await signIn(other, await signIn(page));
+  await openTab(other, 'Library');
+  await expect(shelfBook(other, TITLE)).toContainText('Not downloaded');
+
+  await tagBook(page, 'physics');
+  await tagBook(other, 'Physics');
+  for (const device of [page, other, page]) await syncNow(device);
+  await openTab(other, 'Library');
+  await other.getByRole('button', { name: 'Groups and folders' }).click();
+  await button(other.getByRole('dialog'), 'Tags').click();
+  await expect(other.getByRole('dialog').getByRole('button', { name: /^physics$/i })).toHaveCount(1);
+
+  await other.goto('/');
+  await chooseFiles(other, [SAMPLES.pdf]);
+  await expect(importRow(other, 'sample-typeset.pdf')).toContainText('Done');
+  await other.goto('/');
+  await expectShelf(other, [TITLE]);
+  await expect(shelfBook(other, TITLE)).not.toContainText('Not downloaded');
+
+  await bookMenu(other, TITLE, 'Delete');
+  await button(other.getByRole('dialog'), 'Delete').click();
+  await syncNow(other);
+  await page.goto('/');
+  await expect(page.getByText('No books yet')).toBeVisible();
+});
+
+test('a slow or refused sync says so, and its records go with the next', async ({ page, other }) => {
+  await page.clock.install();
+  const secret = await signIn(page);
+  await openTab(page, 'Library');
+  await importBooks(page, [SAMPLES.pdf]);
+  await openTab(page, 'Settings');
+
+  await page.route('**/sync/push', () => {});
+  await Promise.all([page.waitForRequest('**/sync/push'), button(page, 'Sync now').click()]);
+  await page.clock.fastForward(15_000);
+  await expect(syncSwitch(page)).toContainText('Last sync failed. The server took too long to answer.');
+
+  await page.route('**/sync/push', (route) => route.fulfill({ status: 401 }));
+  await page.route('**/auth/token', (route) => route.fulfill({ status: 400, json: { error: 'invalid_grant' } }));
+  await button(page, 'Sync now').click();
+  await expect(syncSwitch(page)).toContainText('Last sync failed. Sign in again to sync.');
+  await page.unrouteAll();
+  await answerSignIn(page, button(page, 'Sign in again'), secret);
+  await expect(syncSwitch(page)).toContainText('Last synced');
+
+  await signIn(other, secret);
+  await openTab(other, 'Library');
+  await expectShelf(other, [TITLE]);
+});
