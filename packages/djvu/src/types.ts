@@ -28,6 +28,7 @@ export interface Picture extends Size {
 
 /** Rectangles on a sheet are in fractions of it, after its stored rotation, from the top left. */
 export interface Word {
+  /** Empty for a word that the file fills with a line break alone, as some OCR programs do. */
   text: string;
   rect: Rect;
   endsLine: boolean;

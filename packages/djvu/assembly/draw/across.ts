@@ -2,6 +2,7 @@
 //
 // A step loads 16 source bytes, picks two of them for each of four pixels, and adds their weighted sums.
 import { create, roundUp, takeZeroed } from '../arena';
+import { stored } from '../vectors';
 import { Axis } from './axis';
 
 const WEIGHT_BITS = 14;
@@ -76,7 +77,7 @@ function whole(low: v128, high: v128): v128 {
 }
 
 export function scaleAcross(plan: Plan, source: usize, target: usize): void {
-  const half = i32x4.splat(1 << (WEIGHT_BITS - 1));
+  const half = stored(i32x4.splat(1 << (WEIGHT_BITS - 1)));
   const span = plan.depth * 4 * STEP_BYTES;
   let step = plan.steps;
   for (const end = target + plan.pixels; target < end; target += 16) {

@@ -1,7 +1,7 @@
 // Lays the print over the background, a row at a time, and writes RGBA.
 import { rewind, take, used } from '../arena';
-import { zipHigh, zipLow } from '../iw44/lifting';
-import { over255, Print, printRow } from './coverage';
+import { over255, zipHigh, zipLow } from '../vectors';
+import { Print, printRow } from './coverage';
 import { Layer, layerRow, prepareBand } from './layer';
 import { View } from './view';
 

@@ -1,12 +1,14 @@
 // How much of each drawn pixel the print covers, from 0 to 255, by exact area averaging.
 import { create, roundUp, take, takeZeroed } from '../arena';
 import { maskStride, Run, RUN_BYTES, runIndexBytes } from '../print';
+import { over255, stored } from '../vectors';
 import { Plan, planAcross, scaleAcross } from './across';
 import { Axis, axisOf } from './axis';
 import { View } from './view';
 
 const FULL = 255;
 const VECTOR_PIXELS = 128;
+const BITS = stored(i8x16(1, 2, 4, 8, 16, 32, 64, -128, 1, 2, 4, 8, 16, 32, 64, -128));
 
 @unmanaged
 export class Print {
@@ -39,8 +41,7 @@ export function createPrint(view: View, data: usize, palette: usize): Print {
 
 /** Adds `weight` to those of 16 sums whose bit is set, given each of two bytes repeated eight times. */
 function addWhereSet(sums: v128, repeated: v128, weight: v128): v128 {
-  const bits = i8x16(1, 2, 4, 8, 16, 32, 64, -128, 1, 2, 4, 8, 16, 32, 64, -128);
-  return i8x16.add(sums, v128.and(i8x16.eq(v128.and(repeated, bits), bits), weight));
+  return i8x16.add(sums, v128.and(i8x16.eq(v128.and(repeated, BITS), BITS), weight));
 }
 
 /** Averages 64 columns of the mask. */
@@ -107,12 +108,6 @@ function addRuns(print: Print, row: i32, weight: u64): bool {
     store<u64>(to, load<u64>(to) - colour);
   }
   return start < end;
-}
-
-/** Each 16-bit lane over 255, rounded. */
-export function over255(products: v128): v128 {
-  const raised = i16x8.add(products, i16x8.splat(128));
-  return i16x8.shr_u(i16x8.add(raised, i16x8.shr_u(raised, 8)), 8);
 }
 
 function averageRuns(print: Print, y: i32): bool {

@@ -2,6 +2,7 @@
 import { create, rewind, roundUp, take, used } from '../arena';
 import { toGrey, toRgb } from '../iw44/colour';
 import { COARSEST_LEVEL, doubled, Patch, Plane, rebuild, samplesAlong } from '../iw44/patch';
+import { stored } from '../vectors';
 import { Plan, planAcross, scaleAcross } from './across';
 import { Axis, axisOf } from './axis';
 import { View } from './view';
@@ -129,7 +130,7 @@ export function layerRow(layer: Layer, y: i32, spare: usize): usize {
   for (let tap = 0; tap < taps; tap++) {
     v128.store(weights + tap * 16, i16x8.splat(<i16>layer.down.weight(y, first + tap, WHOLE)));
   }
-  const half = i16x8.splat(<i16>(WHOLE >> 1));
+  const half = stored(i16x8.splat(<i16>(WHOLE >> 1)));
   const end = weights + taps * 16;
   for (let i = 0; i < bytes; i += 16) {
     let low = half;

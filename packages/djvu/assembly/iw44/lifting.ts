@@ -1,34 +1,29 @@
 // One level of the inverse wavelet transform (section 10.6.4 of the DjVu reference), on 16-bit samples.
+import { stored, zipHigh, zipLow } from '../vectors';
 
+const TAPS = stored(i16x8(-1, 9, -1, 9, -1, 9, -1, 9));
 const LIFT = 5;
 const PREDICT = 4;
+const HALF_LIFT = stored(i32x4.splat(1 << (LIFT - 1)));
+const HALF_PREDICT = stored(i32x4.splat(1 << (PREDICT - 1)));
 
-/** (9 (b + c) − (a + d)) / 2^shift, rounded. The sum needs more than 16 bits. */
-function filter(a: v128, b: v128, c: v128, d: v128, shift: i32): v128 {
-  const taps = i16x8(-1, 9, -1, 9, -1, 9, -1, 9);
-  const half = i32x4.splat(1 << (shift - 1));
+/** (9 (b + c) − (a + d) + half) / 2^shift. The sum needs more than 16 bits. */
+function filter(a: v128, b: v128, c: v128, d: v128, half: v128, shift: i32): v128 {
+  const taps = TAPS;
   const low = i32x4.add(i32x4.dot_i16x8_s(zipLow(a, b), taps), i32x4.dot_i16x8_s(zipLow(d, c), taps));
   const high = i32x4.add(i32x4.dot_i16x8_s(zipHigh(a, b), taps), i32x4.dot_i16x8_s(zipHigh(d, c), taps));
   return i16x8.narrow_i32x4_s(i32x4.shr_s(i32x4.add(low, half), shift), i32x4.shr_s(i32x4.add(high, half), shift));
 }
 
-export function zipLow(a: v128, b: v128): v128 {
-  return v128.shuffle<i16>(a, b, 0, 8, 1, 9, 2, 10, 3, 11);
-}
-
-export function zipHigh(a: v128, b: v128): v128 {
-  return v128.shuffle<i16>(a, b, 4, 12, 5, 13, 6, 14, 7, 15);
-}
-
 function lift(target: usize, a: usize, b: usize, c: usize, d: usize, bytes: usize): void {
   for (let i: usize = 0; i < bytes; i += 16) {
-    const update = filter(v128.load(a + i), v128.load(b + i), v128.load(c + i), v128.load(d + i), LIFT);
+    const update = filter(v128.load(a + i), v128.load(b + i), v128.load(c + i), v128.load(d + i), HALF_LIFT, LIFT);
     v128.store(target + i, i16x8.sub(v128.load(target + i), update));
   }
 }
 
 function predicted(detail: usize, a: usize, b: usize, c: usize, d: usize): v128 {
-  const guess = filter(v128.load(a), v128.load(b), v128.load(c), v128.load(d), PREDICT);
+  const guess = filter(v128.load(a), v128.load(b), v128.load(c), v128.load(d), HALF_PREDICT, PREDICT);
   return i16x8.add(v128.load(detail), guess);
 }
 

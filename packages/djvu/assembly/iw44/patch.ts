@@ -1,8 +1,9 @@
 // Rebuilds only the wanted part of a colour plane, and only down to the wanted level of detail.
 // Level n has every 2ⁿth sample of the plane, counted from its bottom left.
 import { create, roundUp, take, takeZeroed } from '../arena';
+import { zipHigh, zipLow } from '../vectors';
 import { BLOCK_SIDE, blocksAlong, bucketLink, directoryOffset } from './coefficients';
-import { liftAcross, liftDown, predictAcross, predictDown, zipHigh, zipLow } from './lifting';
+import { liftAcross, liftDown, predictAcross, predictDown } from './lifting';
 
 export const COARSEST_LEVEL = 5;
 /** How far one level's two filters carry the error of a false edge. */

@@ -96,6 +96,9 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo): Word[] {
   const add = (word: Word): void => {
     if (words.push(word) > LIMITS.words) throw overLimit('a page has too many words');
   };
+  const endLine = (): void => {
+    if (words.length > 0) words.at(-1)!.endsLine = true;
+  };
 
   let isInWord = false;
   const visit = (zone: Zone): void => {
@@ -108,13 +111,15 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo): Word[] {
         last.rect = union(last.rect, boxOf(zone));
       } else if (letters) add({ text: letters, rect: boxOf(zone), endsLine: false });
       isInWord = zone.kind === Kind.character && letters === raw;
-      if (LINE_BREAKS.test(raw) && words.length > 0) words.at(-1)!.endsLine = true;
+      if (!LINE_BREAKS.test(raw)) return;
+      endLine();
+      if (!letters && zone.kind === Kind.word) add({ text: '', rect: boxOf(zone), endsLine: true });
       return;
     }
     if (zone.children.length === 0) for (const word of spreadOver(boxOf(zone), takeText(zone))) add(word);
     zone.children.forEach(visit);
     isInWord = false;
-    if (words.length > 0) words.at(-1)!.endsLine = true;
+    endLine();
   };
 
   const wholePage = { kind: Kind.page, x: 0, y: 0, w: info.width, h: info.height, start: 0, end: text.length };
