@@ -5,7 +5,8 @@ import { SAMPLES } from '../tools/paths.ts';
 import { startBackend } from './support/backend.ts';
 import { findProgram } from './support/browser.ts';
 import { bookMenu, expectShelf, importBooks, importRow } from './support/library.ts';
-import { button, counter, goToPage, radio, readBook, selectAt } from './support/reader.ts';
+import { button, goToPage, radio, readBook, selectAt } from './support/reader.ts';
+import { expectSharp } from './support/surface.ts';
 import { openTab } from './support/sync.ts';
 
 /** `connected` is the address of a backend whose catalogues are local stand-ins. */
@@ -44,7 +45,7 @@ test('acceptance 9: offline, Translate says "Offline" and changes nothing', asyn
   await expect(page.getByRole('alert')).toContainText('Offline');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByTestId('selected-text')).toHaveText('Sums');
-  await expect(counter(page)).toHaveText('3 / 16');
+  await expectSharp(page, 3);
   expect(calls).toEqual([]);
 });
 
