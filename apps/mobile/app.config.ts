@@ -1,22 +1,33 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APP_ID = 'org.djvupdfreader.app';
+
 const config: ExpoConfig = {
   name: 'DjVu PDF Reader',
   slug: 'djvu-pdf-reader',
   version: '0.1.0',
-  scheme: 'djvupdfreader',
+  // Google ends a sign-in only at a scheme that is the app's id.
+  scheme: ['djvupdfreader', APP_ID],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: 'org.djvupdfreader.app',
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
   },
   android: {
-    package: 'org.djvupdfreader.app',
+    package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#A85A3A' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  extra: { backendUrl: process.env['BACKEND_URL'] },
+  extra: {
+    backendUrl: process.env['BACKEND_URL'],
+    googleClientIds: {
+      ios: process.env['GOOGLE_IOS_CLIENT_ID'],
+      android: process.env['GOOGLE_ANDROID_CLIENT_ID'],
+      web: process.env['GOOGLE_WEB_CLIENT_ID'],
+    },
+    yandexClientId: process.env['YANDEX_CLIENT_ID'],
+  },
   plugins: [
     'expo-router',
     'expo-font',

@@ -1,3 +1,5 @@
+import { isOutOfSpace, messageOf } from '@reader/core';
+
 export type StorageFailure =
   /** No connection could be made. */
   | 'unreachable'
@@ -34,12 +36,9 @@ export class StorageError extends Error {
 export const failedWith = (error: unknown, reason: StorageFailure): boolean =>
   error instanceof StorageError && error.reason === reason;
 
-/** How Node and Android, iOS, and browsers each say that a write found no room. */
-const NO_ROOM = /ENOSPC|No space left|enough space|out of space|QuotaExceeded/i;
-
 /** Names the cause of an error that a socket, a transfer or a file write threw. */
 export function transferError(error: unknown, otherwise: StorageFailure, signal?: AbortSignal): StorageError {
   if (signal?.aborted) return new StorageError('cancelled');
   if (error instanceof StorageError) return error;
-  return new StorageError(NO_ROOM.test(String(error)) ? 'device-full' : otherwise, String(error));
+  return new StorageError(isOutOfSpace(error) ? 'device-full' : otherwise, messageOf(error));
 }

@@ -39,7 +39,7 @@ export const nodeNetwork: Network = {
   connect: (host, port, connected) => connect({ host, port, noDelay: true }, connected),
   async listen(port, accept) {
     const server = createServer({ noDelay: true }, accept);
-    return { port: await listenOnLoopback(server, port), close: () => void server.close() };
+    return { host: LOOPBACK, port: await listenOnLoopback(server, port), close: () => void server.close() };
   },
   randomBytes: (length) => randomBytes(length),
   sha256: async (bytes) => createHash('sha256').update(bytes).digest(),

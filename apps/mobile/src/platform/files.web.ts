@@ -37,7 +37,7 @@ async function handleAt(path: string, create = false): Promise<Movable> {
   return (await folder.getFileHandle(name, { create })) as Movable;
 }
 
-async function snapshotOf(path: string): Promise<Blob> {
+export async function snapshotOf(path: string): Promise<Blob> {
   const snapshot = snapshots.get(path) ?? (await (await handleAt(path)).getFile());
   snapshots.set(path, snapshot);
   return snapshot;

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { shelfSlice } from '@/features/library/shelf-slice';
 import { languagesSlice } from '@/features/online/languages-slice';
 import { syncSlice } from '@/features/sync/sync-slice';
+import { storageSlice } from '@/features/storage/storage-slice';
 import { deviceSlice, type Medium, writeFinished } from './device';
 import { createPersistence } from './persistence';
 import { createRows } from './rows';
@@ -25,6 +26,7 @@ export const store = configureStore({
   reducer: {
     catalogue: persistence.catalogue,
     device: deviceSlice.reducer,
+    storage: persistence.settings(storageSlice),
     shelf: persistence.settings(shelfSlice),
     sync: persistence.settings(syncSlice),
     languages: persistence.settings(languagesSlice),

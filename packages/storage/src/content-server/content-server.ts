@@ -14,6 +14,7 @@ const LINGER_MS = 5_000;
 const REFUSED_UPLOAD = [422, 507];
 
 export interface ContentServer {
+  host: string;
   port: number;
   pin: string;
   /** Also ends every transfer. */
@@ -68,6 +69,7 @@ export async function startContentServer(options: ContentServerOptions): Promise
     });
   });
   return {
+    host: listener.host,
     port: listener.port,
     pin: gate.pin,
     stop() {

@@ -9,6 +9,7 @@ export interface RawSocket {
 }
 
 export interface Listener {
+  host: string;
   port: number;
   close(): void;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { RemoteSourceRows } from '@/features/storage/source-rows';
 import { ListRow, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
 import { importFromDevice } from './device-import';
@@ -21,6 +22,7 @@ export function ImportSources({ onChosen }: Props): ReactElement {
           importFromDevice();
         }}
       />
+      <RemoteSourceRows onChosen={onChosen} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ShelfBook } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { BookStorageRow, BookStorageSheet } from '@/features/storage/books/book-storage-sheet';
 import { updateBook, useIsOnDevice } from '@/store';
 import { Choices, ListRow, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose }: Props): ReactElement {
-  const [page, setPage] = useState<'menu' | 'tags' | 'move'>('menu');
+  const [page, setPage] = useState<'menu' | 'tags' | 'move' | 'storage'>('menu');
   const onDevice = useIsOnDevice(book.id);
   function leaveFor(action: (bookId: string) => unknown): void {
     onClose();
@@ -28,6 +29,7 @@ export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose 
   }
 
   if (page === 'tags') return <TagSheet bookId={book.id} onClose={onClose} />;
+  if (page === 'storage') return <BookStorageSheet bookId={book.id} onClose={onClose} />;
   if (page === 'move')
     return <FolderPicker current={folderId} onPick={(to) => moveBook(book.id, to)} onClose={onClose} />;
   return (
@@ -43,6 +45,7 @@ export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose 
         <ListRow icon="list-outline" label={menu.contents} onPress={() => leaveFor(editContents)} />
         <ListRow icon="pricetags-outline" label={menu.tags} onPress={() => setPage('tags')} />
         <ListRow icon="folder-open-outline" label={menu.move} onPress={() => setPage('move')} />
+        <BookStorageRow book={book} onPress={() => setPage('storage')} />
         {onStep && <ListRow icon="arrow-up" label={menu.earlier} onPress={() => leaveFor(() => onStep(-1))} />}
         {onStep && <ListRow icon="arrow-down" label={menu.later} onPress={() => leaveFor(() => onStep(1))} />}
         <ListRow

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { BookDownload } from '@/features/storage/books/book-download';
 import { PlainPdf } from '@/platform/plain-pdf';
 import { useBook, useIsOnDevice } from '@/store';
 import { ColoursOverride, EmptyState } from '@/ui';
@@ -41,7 +42,7 @@ export function Reader({ bookId, focused }: { bookId: string; focused: boolean }
     if (!onDevice) {
       return (
         <Cover bookId={bookId}>
-          <EmptyState icon="cloud-offline-outline" {...strings.reader.notDownloaded} />
+          <BookDownload book={book} wanted={focused} />
         </Cover>
       );
     }

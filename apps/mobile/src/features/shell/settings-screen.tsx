@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StorageSections } from '@/features/storage/storage-sections';
 import { SyncSection } from '@/features/sync/sync-section';
 import { Screen } from '@/ui';
 import * as strings from '@/ui/strings';
@@ -7,6 +8,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={strings.common.tabs.settings} scroll>
       <SyncSection />
+      <StorageSections />
     </Screen>
   );
 }

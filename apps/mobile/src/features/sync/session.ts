@@ -86,7 +86,7 @@ export async function accessToken({ fresh = false } = {}): Promise<string> {
 }
 
 /** expo-auth-session's requests have no time-out. */
-function tokenAnswer(request: Promise<TokenResponse>): Promise<TokenResponse> {
+export function tokenAnswer(request: Promise<TokenResponse>): Promise<TokenResponse> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new BackendFailure('timeout')), REQUEST_TIMEOUT_MS);
     request

@@ -8,3 +8,4 @@ export { reader } from './reader';
 export { editors } from './editors';
 export { online } from './online';
 export { recognition } from './recognition';
+export { storage } from './storage';

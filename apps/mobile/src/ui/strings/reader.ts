@@ -15,7 +15,6 @@ export const reader = {
   backToPage: (page: string) => `Back to page ${page}`,
   dismiss: 'Dismiss',
   missing: { title: 'No such book', text: 'It may have been deleted.' },
-  notDownloaded: { title: 'Not downloaded', text: 'This book’s file is not on this device.' },
   failed: { title: 'This book can’t be shown', tooSlow: 'It took too long to open.' },
   password: { title: 'Password needed', label: 'Password', action: 'Open' },
   plain: {

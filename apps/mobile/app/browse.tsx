@@ -1,0 +1,1 @@
+export { BrowserScreen as default } from '@/features/storage/browser/browser-screen';

@@ -1,0 +1,1 @@
+export { ContentServerScreen as default } from '@/features/storage/content-server/server-section';

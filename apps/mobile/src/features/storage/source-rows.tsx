@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { network } from '@/platform/sockets';
+import { useAppSelector } from '@/store';
+import { type IconName, ListRow } from '@/ui';
+import * as strings from '@/ui/strings';
+import { PLACE_ICONS } from './drives/drives';
+import { useDrives } from './drives/use-drives';
+import { browse, editShare, showContentServer, showSettings } from './routes';
+import { shareDetail } from './shares/shares-section';
+
+const { sources: words, server, phoneOnly } = strings.storage;
+
+/** Import's rows for drives, shares and the content server. A kind with none set up leads to where it can be. */
+export function RemoteSourceRows({ onChosen }: { onChosen?(): void }): ReactElement {
+  const drives = useDrives().filter(({ status }) => status === 'connected');
+  const shares = useAppSelector((state) => state.storage.shares);
+
+  const row = (key: string, icon: IconName, label: string, detail: string, go: (() => void) | null): ReactElement => (
+    <ListRow
+      key={key}
+      {...{ icon, label, detail }}
+      disabled={!go}
+      onPress={() => {
+        onChosen?.();
+        go?.();
+      }}
+    />
+  );
+
+  return (
+    <>
+      {drives.length === 0 && row('drive', 'cloud-outline', words.drive, words.connectDrive, showSettings)}
+      {drives.map(({ id, name }) => row(id, PLACE_ICONS[id], name, words.drive, () => browse(id)))}
+      {shares.length === 0 && row('share', 'git-network-outline', words.share, words.addShare, editShare)}
+      {shares.map((share) => row(share.id, 'git-network-outline', share.name, shareDetail(share), () => browse(share.id)))}
+      {row('server', 'wifi-outline', server.title, network ? words.server : phoneOnly, network && showContentServer)}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Network } from '@reader/storage';
+
+export const network: Network | null = null;
