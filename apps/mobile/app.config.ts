@@ -13,6 +13,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Imports books from shared folders on your network, and lets a computer there send and fetch books.',
+      // Plain HTTP only to IP addresses and local names.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -33,6 +39,8 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-asset',
     'expo-sqlite',
+    // Home servers speak plain HTTP, and Android can't allow that for the local network alone.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     './plugins/with-library',
     ['expo-secure-store', { faceIDPermission: false }],
     [

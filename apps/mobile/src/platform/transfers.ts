@@ -1,12 +1,5 @@
 import { messageOf } from '@reader/core';
-import {
-  fetchSend,
-  type HashAlgorithm,
-  type Http,
-  type HttpReply,
-  StorageError,
-  transferError,
-} from '@reader/storage';
+import { fetchSend, type HashAlgorithm, type Http, type HttpReply, StorageError, transferError } from '@reader/storage';
 import { DownloadTask, File, UploadTask } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import { files } from './files';

@@ -19,10 +19,7 @@ import { shelveBook } from './shelve-book';
 
 const words = strings.importing;
 
-export interface ImportSource extends IncomingFile {
-  /** For a file that a cloud drive keeps. */
-  origin?: Pick<Book, 'storage' | 'remotePath'>;
-}
+export type ImportSource = IncomingFile;
 
 export type ImportOutcome =
   { status: 'done'; bookId: string; attached?: boolean } | { status: 'skipped' } | { status: 'failed'; cause: string };
@@ -82,9 +79,12 @@ export async function importFile(
 
   const probe = await probeFile({ path, size, format }, source.name, signal);
   const fileName = named ? source.name : `${source.name}.${format}`;
-  const origin = source.origin ?? { storage: 'local', remotePath: null };
   return {
     status: 'done',
-    bookId: await shelveBook(path, { fileName, format, sizeBytes: size, sha256, ...origin }, probe),
+    bookId: await shelveBook(
+      path,
+      { fileName, format, sizeBytes: size, sha256, storage: 'local', remotePath: null },
+      probe,
+    ),
   };
 }

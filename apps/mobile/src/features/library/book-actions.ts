@@ -1,4 +1,5 @@
 import { type Book, BOOK_MIME_TYPES, live, messageOf, tagBook } from '@reader/core';
+import { removeFromDrive } from '@/features/storage/books/book-moves';
 import { newId } from '@/platform/ids';
 import { bookPath } from '@/platform/paths';
 import { shareFile } from '@/platform/share';
@@ -24,5 +25,8 @@ export const exportBook = (book: Book): Promise<void> =>
 /** The store clears up after the tombstone. */
 export async function deleteBook(bookId: string, title: string): Promise<void> {
   const question = { title: menu.deleteTitle(title), text: menu.deleteText, action: strings.common.delete };
-  if (await confirmLoss(question)) updateBook(bookId, { deleted: true });
+  if (!(await confirmLoss(question))) return;
+  const book = store.getState().catalogue.book[bookId];
+  updateBook(bookId, { deleted: true });
+  if (book) await removeFromDrive(book);
 }

@@ -32,7 +32,9 @@ export function RemoteSourceRows({ onChosen }: { onChosen?(): void }): ReactElem
       {drives.length === 0 && row('drive', 'cloud-outline', words.drive, words.connectDrive, showSettings)}
       {drives.map(({ id, name }) => row(id, PLACE_ICONS[id], name, words.drive, () => browse(id)))}
       {shares.length === 0 && row('share', 'git-network-outline', words.share, words.addShare, editShare)}
-      {shares.map((share) => row(share.id, 'git-network-outline', share.name, shareDetail(share), () => browse(share.id)))}
+      {shares.map((share) =>
+        row(share.id, 'git-network-outline', share.name, shareDetail(share), () => browse(share.id)),
+      )}
       {row('server', 'wifi-outline', server.title, network ? words.server : phoneOnly, network && showContentServer)}
     </>
   );

@@ -30,7 +30,10 @@ export async function runBookJob(book: Book, work: (begin: BeginStep) => Promise
   try {
     await work((label) => {
       showProgress(label, 0);
-      return { signal: control.signal, onProgress: paced((done) => control.signal.aborted || showProgress(label, done)) };
+      return {
+        signal: control.signal,
+        onProgress: paced((done) => control.signal.aborted || showProgress(label, done)),
+      };
     });
     show();
     return null;

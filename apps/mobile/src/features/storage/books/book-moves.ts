@@ -67,7 +67,8 @@ export const moveBookFile = (book: Book, storage: Book['storage']): Promise<void
     updateBook(book.id, { storage, remotePath, sha256 });
     await flushStore();
     if (storage !== 'local') await removeBookFile(book);
-    if (await removeFromDrive(book)) toast(storage === 'local' ? words.movedHere : words.moved(place), { tone: 'success' });
+    if (await removeFromDrive(book))
+      toast(storage === 'local' ? words.movedHere : words.moved(place), { tone: 'success' });
   }).then(showFailure);
 
 export const copyToShare = (book: Book, share: NetworkShare): Promise<void> =>

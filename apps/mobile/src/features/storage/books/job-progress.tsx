@@ -12,7 +12,11 @@ export function JobProgress({ job: { label, done, total, cancel } }: { job: Runn
       <Text role="status">{label}</Text>
       <View style={styles.gauge}>
         {/* A browser reports nothing while it uploads. */}
-        {done > 0 ? <ProgressBar label={label} value={done / total} /> : <ActivityIndicator aria-hidden color={accent} />}
+        {done > 0 ? (
+          <ProgressBar label={label} value={done / total} />
+        ) : (
+          <ActivityIndicator aria-hidden color={accent} />
+        )}
       </View>
       <Text variant="caption" tone="muted">
         {done > 0 ? strings.storage.book.progress(done, total) : formatSize(total)}

@@ -36,7 +36,8 @@ const incoming = (source: RemoteSource, placeName: string, entry: RemoteEntry): 
 function Folder({ place, path, onEnter }: { place: Place; path: string; onEnter(folder: RemoteEntry): void }) {
   const [listing, reload] = useFolder(place, path);
   const { accent } = useColours();
-  if (listing.kind === 'loading') return <ActivityIndicator aria-label={words.loading} color={accent} style={styles.fill} />;
+  if (listing.kind === 'loading')
+    return <ActivityIndicator aria-label={words.loading} color={accent} style={styles.fill} />;
   if (listing.kind === 'failed') {
     const needsSettings = failedWith(listing.error, 'signed-out') || failedWith(listing.error, 'wrong-password');
     return (

@@ -35,7 +35,11 @@ export function ContentServerSection(): ReactElement {
       {state.kind === 'on' && (
         <View aria-live="polite" style={styles.facts}>
           <Fact label={words.address} value={`http://${state.server.host}:${state.server.port}`} />
-          {state.locked ? <Text tone="error">{words.locked}</Text> : <Fact label={words.pin} value={state.server.pin} />}
+          {state.locked ? (
+            <Text tone="error">{words.locked}</Text>
+          ) : (
+            <Fact label={words.pin} value={state.server.pin} />
+          )}
         </View>
       )}
     </Section>

@@ -83,7 +83,10 @@ export async function requestGrant(drive: OAuthDrive): Promise<void> {
   if (result.type !== 'success') return;
   if (result.authentication) return keepGrant(drive, result.authentication);
   const extraParams = { code_verifier: request.codeVerifier ?? '' };
-  const exchange = exchangeCodeAsync({ clientId, redirectUri, code: result.params['code'] ?? '', extraParams }, service);
+  const exchange = exchangeCodeAsync(
+    { clientId, redirectUri, code: result.params['code'] ?? '', extraParams },
+    service,
+  );
   const grant = await tokenAnswer(exchange).catch((error: unknown) => {
     throw new StorageError(isRefusal(error) ? 'denied' : 'unreachable');
   });

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { optionsOf } from '@/features/library/options-of';
 import { network } from '@/platform/sockets';
 import { store } from '@/store';
-import { Button, Choices, confirmLoss, Field, goBack, Screen, Text, toast } from '@/ui';
+import { Button, Choices, confirmLoss, Field, goBack, Screen, Text, toast, useDiscardGuard } from '@/ui';
 import * as strings from '@/ui/strings';
 import { removeShare } from './shares';
 import { useShareForm } from './use-share-form';
@@ -16,7 +16,7 @@ export function ShareScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const [existing] = useState(() => store.getState().storage.shares.find((share) => share.id === id));
   const { draft, changed, busy, errors, change, save } = useShareForm(existing);
-  const leave = useLeaveGuard(changed);
+  const leave = useDiscardGuard(changed);
   const usable = draft.protocol === 'webdav' || network !== null;
   const submit = (): void => void save().then((saved) => saved && leave());
 

@@ -22,8 +22,8 @@ export interface ShareForm {
   busy: boolean;
   errors: { address?: string; password?: string };
   change(changes: Partial<ShareDraft>): void;
-  /** Gives the share's id once it has been reached and saved, and otherwise fills `errors`. */
-  save(): Promise<string | null>;
+  /** True once the share has been reached and saved. Otherwise it fills `errors`. */
+  save(): Promise<boolean>;
 }
 
 const draftOf = (share?: NetworkShare): ShareDraft => ({
@@ -48,11 +48,11 @@ export function useShareForm(existing?: NetworkShare): ShareForm {
   // Leaving the form ends a check that is under way.
   useEffect(() => () => check?.abort(), [check]);
 
-  async function save(): Promise<string | null> {
+  async function save(): Promise<boolean> {
     const place = parseShareAddress(draft.protocol, draft.address);
     if (typeof place === 'string') {
       setErrors({ address: words.problems[place](words.examples[draft.protocol]) });
-      return null;
+      return false;
     }
     const host = place.host.replace(/^\w+:\/\//, '');
     const name = draft.name.trim() || place.path.split('/').pop() || host;
@@ -60,13 +60,17 @@ export function useShareForm(existing?: NetworkShare): ShareForm {
     setErrors({});
     setCheck(control);
     try {
-      await checkAndSaveShare({ ...place, id, name, username: draft.username.trim() || null }, draft.password, control.signal);
-      return id;
+      await checkAndSaveShare(
+        { ...place, id, name, username: draft.username.trim() || null },
+        draft.password,
+        control.signal,
+      );
+      return true;
     } catch (error) {
       const hint = !network && failedWith(error, 'unreachable') ? ` ${strings.storage.corsHint}` : '';
       const field = failedWith(error, 'wrong-password') ? 'password' : 'address';
       setErrors({ [field]: storageFailureText(error, host) + hint });
-      return null;
+      return false;
     } finally {
       setCheck(null);
     }
@@ -77,5 +81,12 @@ export function useShareForm(existing?: NetworkShare): ShareForm {
     setErrors({});
   }
 
-  return { draft, changed: JSON.stringify(draft) !== JSON.stringify(initial), busy: check !== null, errors, change, save };
+  return {
+    draft,
+    changed: JSON.stringify(draft) !== JSON.stringify(initial),
+    busy: check !== null,
+    errors,
+    change,
+    save,
+  };
 }
