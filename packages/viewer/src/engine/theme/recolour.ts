@@ -12,6 +12,8 @@ export interface Palette {
 const ONE = 0x10000;
 /** Out of 256: how much of a picture's light is left on a dark theme, where it would glare. */
 const DIMMED = 205;
+/** Light strokes on a dark ground look thinner than they are, so their soft edges are brightened by this power. */
+const NIGHT_WEIGHT = 1.3;
 /** On a scan, less colour than this is a stain or a fringe. */
 const FAINTEST_SCANNED_COLOUR = 24;
 
@@ -28,9 +30,13 @@ function keeper(palette: Palette): (pixel: number) => number {
 }
 
 /** A pixel's lightness against its own paper picks a tone between the theme's ink and paper; its hue is added back. */
-function printer({ paper, ink }: Palette, { white, black }: Ground): (pixel: number, ownPaper: number) => number {
+function printer(palette: Palette, { white, black }: Ground): (pixel: number, ownPaper: number) => number {
+  const { paper, ink } = palette;
+  const weight = isDark(palette) ? NIGHT_WEIGHT : 1;
   const levels = Uint8ClampedArray.from({ length: 256 }, (_, value) => (value - 255 * black) / (white - black));
-  const tones = Int32Array.from({ length: 256 }, (_, value) => blend(ink, paper, Math.round((value * 256) / 255)));
+  const tones = Int32Array.from({ length: 256 }, (_, value) =>
+    blend(ink, paper, Math.round(256 * (value / 255) ** weight)),
+  );
   const strength = Math.max(160, Math.abs(luma(paper) - luma(ink)));
   const faintest = white < 1 ? FAINTEST_SCANNED_COLOUR : 0;
   return (pixel, ownPaper) => {

@@ -3,11 +3,13 @@ import type { Overview } from '../documents/document.ts';
 import { pixelsOf } from '../paint/pixels.ts';
 import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf, percentile } from './cells.ts';
 import { luma } from './colour.ts';
+import { traceFold } from './fold.ts';
 import { BINDING_SHADOW, couldBePaper, EVEN_LIGHT, findPaper, followPaper, paperField, plainPaper } from './paper.ts';
 import {
-  isContinuousTone,
+  fillHoles,
   isPhoto,
   isPlacedPhoto,
+  isShadow,
   markPhoto,
   markRims,
   markSurround,
@@ -29,6 +31,7 @@ export type Survey = { kind: 'picture' } | { kind: 'clean' | 'scan'; ground: Gro
 
 const SCAN_COVERAGE = 0.6;
 const LEAST_PAPER = 0.12;
+const STEADY_LIGHT = 10;
 const PURE_WHITE = 252;
 const MOST_IMAGES = 500;
 
@@ -51,23 +54,32 @@ function levelsOf(cells: Cells, isPaper: Uint8Array): { grain: number; white: nu
   return {
     grain,
     white: 1 - clamp(0.06 + 2 * grain, 0, 0.14),
-    black: clamp(1 - 1.5 * percentile(depths, 0.95), 0.08, 0.3),
+    black: clamp(1 - 1.5 * percentile(depths, 0.95), 0.08, 0.38),
   };
 }
 
-/** A photograph's sky can pass for paper, but there is no print on it. */
-function isAllPhoto(cells: Cells, isPaper: Uint8Array, surround: Patch[]): boolean {
-  const members = surround.flatMap((patch) => patch.members);
-  if (members.length < 0.3 * isPaper.length || !isContinuousTone(members.map((cell) => cells.lightest[cell]!)))
-    return false;
-  const { width } = cells;
-  const printed = isPaper.filter(
-    (_, cell) =>
-      [cell, cell - 1, cell + 1, cell - width, cell + width].every((near) => isPaper[near]) &&
-      cells.darkest[cell]! < 0.8 * luma(cells.lightest[cell]!),
-  );
-  return printed.length < 0.25 * count(isPaper);
+/**
+ * A photograph's sky can pass for paper, and so can the white letters of a dark page. But print is thin marks on a
+ * steady ground, and there the ground itself keeps changing. A plate is like that too, but has margins.
+ */
+function isAllPicture(cells: Cells, paper: number): boolean {
+  const { width, height, darkest } = cells;
+  const lights = Uint8Array.from(cells.lightest, luma);
+  let [changing, printed] = [0, 0];
+  lights.forEach((light, cell) => {
+    const differs = (near: number): boolean => Math.abs((lights[near] ?? light) - light) > STEADY_LIGHT;
+    if (differs(cell - 1) || differs(cell + 1) || differs(cell - width) || differs(cell + width)) changing++;
+    else if (darkest[cell]! < 0.85 * light) printed++;
+  });
+  if (changing < 0.2 * lights.length || printed > 0.12 * changing) return false;
+  const inner = new Set(cellsIn(cells, { x: 1, y: 1, w: width - 2, h: height - 2 }));
+  const border = lights.filter((_, cell) => !inner.has(cell));
+  return border.filter((light) => Math.abs(light - luma(paper)) <= 2 * STEADY_LIGHT).length < 0.85 * border.length;
 }
+
+/** At the sheet's edge, only a large filled rectangle is a figure. The rest is the scanner's bed or the book's edges. */
+const standsApart = ({ width, height }: Grid, { members, box, touchesEdge }: Patch): boolean =>
+  !touchesEdge || (members.length > 0.75 * area(box) && Math.min(box.w / width, box.h / height) > 0.2);
 
 function groundOf(
   picture: Picture,
@@ -78,6 +90,7 @@ function groundOf(
   const zones = new Uint8Array(paper.length);
   markSurround(zones, picture, paper, surround);
   for (const photo of photos) markPhoto(zones, picture, photo);
+  fillHoles(zones, picture);
   markRims(zones, picture);
   for (let at = 0; at < paper.length; at++) paper[at] = (paper[at]! & 0xffffff) | (zones[at]! << 24);
   return { width: picture.width, height: picture.height, map: paper };
@@ -95,39 +108,26 @@ function surveyScan(picture: Picture, cells: Cells, paper: number): Survey {
   const isPaper = plainPaper(cells, paper);
   followPaper(cells, isPaper, paper, EVEN_LIGHT);
   const patches = patchesOf(cells, (cell) => !isPaper[cell]);
-  if (
-    isAllPhoto(
-      cells,
-      isPaper,
-      patches.filter(({ touchesEdge }) => touchesEdge),
-    )
-  )
-    return { kind: 'picture' };
 
-  const isFramed = ({ members, box, touchesEdge }: Patch): boolean =>
-    !touchesEdge || (members.length > 0.75 * area(box) && Math.min(box.w / cells.width, box.h / cells.height) > 0.2);
+  const figures = patches.filter((patch) => standsApart(cells, patch) && !isShadow(cells, isPaper, patch));
   const boxes = merged(
-    patches.filter((patch) => isFramed(patch) && isPhoto(cells, patch)).map(({ box }) => box),
+    figures.filter((patch) => isPhoto(cells, patch)).map(({ box }) => box),
     0,
   );
-  const inPhoto = flagsOf(
-    cells,
-    boxes.flatMap((box) => cellsIn(cells, box)),
-  );
-  const inside = patches.flatMap(({ members, touchesEdge }) => (touchesEdge ? [] : members));
-  inPhoto.forEach((flag, cell) => flag && (isPaper[cell] = 0));
-  followPaper(
-    cells,
-    isPaper,
-    paper,
-    BINDING_SHADOW,
-    flagsOf(cells, [...inside, ...boxes.flatMap((box) => cellsIn(cells, box))]),
-  );
+  const photoCells = boxes.flatMap((box) => cellsIn(cells, box));
+  const inPhoto = flagsOf(cells, photoCells);
+  for (const cell of photoCells) isPaper[cell] = 0;
+  const barred = flagsOf(cells, [
+    ...photoCells,
+    ...figures.flatMap(({ members, touchesEdge }) => (touchesEdge ? [] : members)),
+  ]);
+  followPaper(cells, isPaper, paper, BINDING_SHADOW, barred);
   if (count(isPaper) === 0) return { kind: 'picture' };
 
   const { grain, white, black } = levelsOf(cells, isPaper);
   const isClean = grain === 0 && luma(paper) >= PURE_WHITE;
   const field = isClean ? new Int32Array(pixelsOf(picture).length).fill(paper) : paperField(cells, isPaper, picture);
+  if (!isClean) traceFold(field, picture, cells, isPaper);
   const photos = boxes.map((box) => photoEdges(picture, field, box));
   const surround = patchesOf(cells, (cell) => !isPaper[cell] && !inPhoto[cell]).filter(
     ({ touchesEdge }) => touchesEdge,
@@ -149,7 +149,7 @@ function surveyScan(picture: Picture, cells: Cells, paper: number): Survey {
 export function surveySheet({ picture, images }: Overview): Survey {
   const cells = cellsOf(picture);
   const { colour, share } = findPaper(cells);
-  if (share < LEAST_PAPER || !couldBePaper(colour)) return { kind: 'picture' };
+  if (share < LEAST_PAPER || !couldBePaper(colour) || isAllPicture(cells, colour)) return { kind: 'picture' };
   const { width, height } = picture;
   const inPixels = images
     .slice(0, MOST_IMAGES)

@@ -1,7 +1,7 @@
 import { type Picture, type Rect, unionOf } from '@reader/pages';
 import { pixelsOf } from '../paint/pixels.ts';
-import { CELL, type Cells, cellsIn, type Patch, patchesOf, spread } from './cells.ts';
-import { blue, green, luma, red } from './colour.ts';
+import { CELL, type Cells, cellsIn, type Patch, patchesOf, percentile, spread } from './cells.ts';
+import { blue, green, luma, red, tintDistance } from './colour.ts';
 
 /** Paper and ink, which take the theme's colours. */
 export const PRINT = 0;
@@ -13,9 +13,11 @@ export const RIM = 2;
 const SMALLEST_PHOTO_CELLS = 4;
 /** Of the paper's light. Text, blurred by the overview, stays above it. */
 const SOLID_INK = 0.55;
+/** Of the sheet. */
+const LARGEST_HOLE = 0.06;
 
 /** A photograph needs many shades to cover most of it. A chart's bars, a tinted box or a big letter need few. */
-export function isContinuousTone(colours: readonly number[]): boolean {
+function isContinuousTone(colours: readonly number[]): boolean {
   const counts = new Map<number, number>();
   for (const colour of colours) {
     const shade =
@@ -34,6 +36,23 @@ export const isPhoto = (cells: Cells, { members, box }: Patch): boolean =>
   Math.min(box.w, box.h) >= SMALLEST_PHOTO_CELLS &&
   members.length >= 0.4 * box.w * box.h &&
   isContinuousTone(coloursOf(cells, members));
+
+/** A shadow deepens gradually from the paper, on one side at least, and adds no colour. A figure starts abruptly. */
+export function isShadow(cells: Cells, isPaper: Uint8Array, { members, box }: Patch): boolean {
+  const { lightest, width } = cells;
+  const steps = members.flatMap((cell) =>
+    [cell - 1, cell + 1, cell - width, cell + width]
+      .filter((near) => isPaper[near])
+      .map((near) => [lightest[cell]!, lightest[near]!] as const),
+  );
+  const gradual = steps.filter(
+    ([inside, outside]) => luma(inside) > 0.85 * luma(outside) && tintDistance(inside, outside) < 0.08,
+  );
+  const lights = members.map((cell) => luma(lightest[cell]!));
+  const isFlatTint = percentile(lights, 0.9) - percentile(lights, 0.1) < 6 && Math.min(box.w, box.h) >= 3;
+  const isAlongFold = box.h > 3 * box.w;
+  return !isFlatTint && gradual.length >= (isAlongFold ? 0.3 : 0.7) * steps.length;
+}
 
 const overlap = (a: Rect, b: Rect, gap: number): boolean =>
   a.x - gap <= b.x + b.w && b.x - gap <= a.x + a.w && a.y - gap <= b.y + b.h && b.y - gap <= a.y + a.h;
@@ -80,7 +99,7 @@ export function photoEdges(picture: Picture, paper: Int32Array, box: Rect): Rect
   return rect;
 }
 
-/** Keeps what is dark, long and joined to the sheet's edge: the scanner's bed, the book's edges, the fold. */
+/** Keeps what is dark, solid and joined to the sheet's edge: the scanner's bed, the book's edges, the fold. */
 export function markSurround(zones: Uint8Array, picture: Picture, paper: Int32Array, solidCells: Uint8Array): void {
   const { width, height } = picture;
   const pixels = pixelsOf(picture);
@@ -97,7 +116,9 @@ export function markSurround(zones: Uint8Array, picture: Picture, paper: Int32Ar
     dark[at] === 1 && dark[at - 1] !== 0 && dark[at + 1] !== 0 && dark[at - width] !== 0 && dark[at + width] !== 0;
   const isOnSide = (at: number): boolean => dark[at] === 1 && (at % width === 0 || at % width === width - 1);
   for (const { members, box, touchesEdge } of patchesOf(picture, (at) => isSolid(at) || isOnSide(at))) {
-    if (!touchesEdge || Math.max(box.w / width, box.h / height) < 0.12) continue;
+    const isLong = Math.max(box.w / width, box.h / height) > 0.12;
+    const isBlock = members.length > Math.max(CELL * CELL, 0.5 * box.w * box.h);
+    if (!touchesEdge || !(isLong || isBlock)) continue;
     for (const at of members) zones[at] = KEPT;
   }
 }
@@ -106,6 +127,14 @@ export function markPhoto(zones: Uint8Array, picture: Picture, { x, y, w, h }: R
   const [left, top] = [Math.ceil(x) + 1, Math.ceil(y) + 1];
   const inner = { x: left, y: top, w: Math.floor(x + w) - 1 - left, h: Math.floor(y + h) - 1 - top };
   for (const at of cellsIn(picture, inner)) zones[at] = KEPT;
+}
+
+/** Light letters on a dark band belong to the band. */
+export function fillHoles(zones: Uint8Array, picture: Picture): void {
+  if (!zones.includes(KEPT)) return;
+  for (const { members } of patchesOf(picture, (at) => zones[at] === PRINT)) {
+    if (members.length < LARGEST_HOLE * zones.length) for (const at of members) zones[at] = KEPT;
+  }
 }
 
 /** The overview is too coarse to say exactly where a kept area ends. */
