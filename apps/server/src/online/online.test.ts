@@ -1,8 +1,12 @@
 import { backendCaller, type OnlineHelpers, onlineHelpersOver } from '@reader/core';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { findProgram } from '../../../../e2e/support/browser.ts';
+import { readConfig } from '../config.ts';
+import { answerError } from '../http/refusal.ts';
 import { startBackend } from '../test/backend.ts';
-import { startUpstreams } from '../test/upstreams.ts';
+import { fixedHelpers } from '../test/fixed-helpers.ts';
+import { serveOnLoopback, startUpstreams } from '../test/upstreams.ts';
+import { onlineRoutes } from './routes.ts';
 
 const upstreams = await startUpstreams();
 afterAll(upstreams.close);
@@ -97,8 +101,13 @@ it('says what is not set up', async () => {
   await expect(online.searchBooks('books', 'a')).rejects.toMatchObject({ code: 'not-set-up' });
 });
 
-it('limits the calls of a minute', async () => {
-  const online = await helpersWith(upstreams.env);
-  await Promise.all(Array.from({ length: 60 }, () => online.searchBooks('books', '?')));
-  await expect(online.searchBooks('books', '?')).rejects.toMatchObject({ code: 'too-many-requests' });
+it('carries each helper over its route, and limits the calls of a minute', async () => {
+  const routes = onlineRoutes(readConfig({}), fixedHelpers).onError(answerError);
+  const { address, close } = await serveOnLoopback(routes);
+  onTestFinished(close);
+  const callEach = ({ languagePairs, translate, lookupMetadata, searchBooks }: OnlineHelpers) =>
+    Promise.all([languagePairs(), translate('a', 'en', 'es'), lookupMetadata({ isbn: '1' }), searchBooks('web', 'a')]);
+  const online = onlineHelpersOver(backendCaller(address));
+  for (let round = 0; round < 15; round++) expect(await callEach(online)).toEqual(await callEach(fixedHelpers));
+  await expect(online.languagePairs()).rejects.toMatchObject({ code: 'too-many-requests' });
 });

@@ -95,12 +95,12 @@ export async function startUpstreams(pdf = new Uint8Array()) {
       return c.json({ translatedText: `${q} from ${source} to ${target}` });
     });
 
-  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
+  const { address, close } = await serveOnLoopback(app);
+  return { address, close, env: { CROSSREF_URL: address, ARXIV_URL: address, OPEN_LIBRARY_URL: address } };
+}
+
+export async function serveOnLoopback({ fetch }: Pick<Hono, 'fetch'>) {
+  const server = serve({ fetch, hostname: '127.0.0.1', port: 0 });
   await once(server, 'listening');
-  const address = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return {
-    address,
-    env: { CROSSREF_URL: address, ARXIV_URL: address, OPEN_LIBRARY_URL: address },
-    close: () => void server.close(),
-  };
+  return { address: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close: () => void server.close() };
 }

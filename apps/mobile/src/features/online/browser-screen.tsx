@@ -1,4 +1,4 @@
-import { isWebAddress, mayBeBookFile } from '@reader/core';
+import { fileNameInUrl, isWebAddress, mayBeBookFile } from '@reader/core';
 import { openURL } from 'expo-linking';
 import { Redirect, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
@@ -6,7 +6,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 import { requestedPage } from '@/platform/web-page';
-import { Button, EmptyState, goBack, IconButton, ProgressBar, Screen, useColours } from '@/ui';
+import { ask, Button, EmptyState, goBack, IconButton, ProgressBar, Screen, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
 import { importFromWeb } from './import-from-web';
 
@@ -20,6 +20,15 @@ async function isPage(url: string): Promise<boolean> {
   const answer = await fetch(url, { method: 'HEAD', signal: controller.signal }).catch(() => null);
   clearTimeout(timer);
   return Boolean(answer?.ok && answer.headers.get('Content-Type')?.startsWith('text/html'));
+}
+
+/** A page can start a download by itself, so the reader is asked. */
+async function offerImport(url: string): Promise<void> {
+  const answers = [
+    { value: false, label: strings.common.cancel },
+    { value: true, label: words.importAnswer, kind: 'primary' as const },
+  ];
+  if (await ask({ title: words.importQuestion, text: fileNameInUrl(url), answers })) importFromWeb(url);
 }
 
 export function BrowserScreen(): ReactElement {
@@ -41,7 +50,7 @@ export function BrowserScreen(): ReactElement {
   );
 
   async function importOrShow(url: string): Promise<void> {
-    if (!(await isPage(url))) return importFromWeb(url);
+    if (!(await isPage(url))) return offerImport(url);
     knownPages.current.add(url);
     webView.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
   }
@@ -91,7 +100,7 @@ export function BrowserScreen(): ReactElement {
         sharedCookiesEnabled
         allowsBackForwardNavigationGestures
         onShouldStartLoadWithRequest={mayLoad}
-        onFileDownload={({ nativeEvent }) => importFromWeb(nativeEvent.downloadUrl)}
+        onFileDownload={({ nativeEvent }) => void offerImport(nativeEvent.downloadUrl)}
         onNavigationStateChange={({ url, canGoBack }) => setShown({ url, canGoBack })}
         onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
         onRenderProcessGone={restart}

@@ -87,5 +87,5 @@ function Result({ book: { title, authors, year, url, fileUrl } }: { book: FoundB
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingBottom: 32 },
+  list: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: 4, paddingBottom: 32 },
 });

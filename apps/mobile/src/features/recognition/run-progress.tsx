@@ -23,10 +23,9 @@ const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1, gap: 4 },
   floating: {
-    width: '92%',
+    width: '100%',
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
-    marginBottom: 8,
     paddingLeft: 14,
     paddingVertical: 4,
     borderWidth: 1,

@@ -52,7 +52,7 @@ async function attempt(): Promise<SyncStatus> {
     const known = new Set(recoveredTexts.get().map(({ id }) => id));
     const { failed } = await synchronise(syncStore, backendTransport(call, device));
     store.dispatch(syncSettingsChanged({ lastSyncedAt: new Date().toISOString() }));
-    if (recoveredTexts.get().some(({ id }) => !known.has(id))) toast(strings.sync.textKept, { action: toSettings });
+    if (recoveredTexts.get().some(({ id }) => !known.has(id))) toast(strings.sync.textKept);
     return { kind: 'idle', refused: failed };
   } catch (error) {
     const cause = backendFailureText(error);

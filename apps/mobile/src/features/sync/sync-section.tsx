@@ -11,6 +11,7 @@ import { SecretSheet } from './secret-sheet';
 import { askServerAddress, ServerRow } from './server-row';
 import { forgetSession } from './session';
 import { syncSettingsChanged } from './sync-slice';
+import { forgetSyncProgress } from './sync-store';
 import { useSignIn } from './use-sign-in';
 
 const words = strings.sync;
@@ -49,7 +50,7 @@ export function SyncSection(): ReactElement {
     close();
     if (!(await confirmLoss(words.leave))) return;
     dispatch(syncSettingsChanged({ enabled: false, lastSyncedAt: null }));
-    await forgetSession().catch(showBackendFailure);
+    await forgetSession().then(forgetSyncProgress).catch(showBackendFailure);
   }
 
   return (

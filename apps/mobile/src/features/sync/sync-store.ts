@@ -20,6 +20,11 @@ const progressWith = (library: string): Promise<Progress> =>
     return { library, device, cursor: null };
   });
 
+/** The next sync then offers every record again, which also refills a server restored from an old backup. */
+export async function forgetSyncProgress(): Promise<void> {
+  await withDatabase((db) => db.execAsync('DELETE FROM sync_progress'));
+}
+
 /** The store for one run of the sync engine, and the name that this device has in the library. */
 export async function openSyncStore(libraryId: string): Promise<{ device: string; syncStore: SyncStore }> {
   const { device, cursor } = await progressWith(libraryId);

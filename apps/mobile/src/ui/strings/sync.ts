@@ -8,7 +8,7 @@ export const sync = {
   footer: 'Syncs your catalogue, notes, summaries and reading places. Book files stay where they are.',
   syncNow: 'Sync now',
   signInAgain: 'Sign in again',
-  textKept: 'Two devices changed the same text. The earlier version is kept.',
+  textKept: 'A replaced text was kept in Settings.',
   status: {
     off: 'Off',
     syncing: 'Syncing…',
