@@ -1,5 +1,6 @@
 import { chain, type Matrix, type Picture } from '@reader/pages';
 import { blend, pack, pixelsOf, WHITE } from '../paint/pixels.ts';
+import { walkRows } from '../paint/walk.ts';
 import { blue, green, luma, lumaOf, red } from './colour.ts';
 import type { Ground } from './survey.ts';
 import { KEPT, PRINT } from './zones.ts';
@@ -9,82 +10,112 @@ export interface Palette {
   ink: number;
 }
 
-const ONE = 0x10000;
 /** Out of 256: how much of a picture's light is left on a dark theme, where it would glare. */
 const DIMMED = 205;
 /** Light strokes on a dark ground look thinner than they are, so their soft edges are brightened by this power. */
 const NIGHT_WEIGHT = 1.3;
 /** On a scan, less colour than this is a stain or a fringe. */
-const FAINTEST_SCANNED_COLOUR = 24;
+const FAINTEST_SCANNED_COLOUR = 32;
 
-const RECIPROCALS = Int32Array.from({ length: 256 }, (_, value) => Math.ceil((255 * ONE) / Math.max(value, 16) / 256));
-const limited = (value: number): number => (value < 0 ? 0 : value > 255 ? 255 : value);
+const RECIPROCALS = Int32Array.from({ length: 256 }, (_, value) => Math.ceil((255 * 256) / Math.max(value, 16)));
+const within = (value: number, count: number): number => (value < 0 ? 0 : value < count ? value : count - 1);
+const limited = (value: number): number => within(value, 256);
 
 const isDark = ({ paper, ink }: Palette): boolean => luma(paper) < luma(ink);
 
 /** A picture keeps its colours, as if printed on the theme's paper or seen in its dimmer light. */
-function keeper(palette: Palette): (pixel: number) => number {
-  const light = isDark(palette) ? pack(DIMMED, DIMMED, DIMMED) : palette.paper;
-  const [r, g, b] = [red(light) + 1, green(light) + 1, blue(light) + 1];
-  return (pixel) => pack((red(pixel) * r) >> 8, (green(pixel) * g) >> 8, (blue(pixel) * b) >> 8);
+const lightOf = (palette: Palette): number => (isDark(palette) ? pack(DIMMED, DIMMED, DIMMED) : palette.paper);
+
+const lit = (pixel: number, light: number): number =>
+  pack(
+    (red(pixel) * (red(light) + 1)) >> 8,
+    (green(pixel) * (green(light) + 1)) >> 8,
+    (blue(pixel) * (blue(light) + 1)) >> 8,
+  );
+
+interface Tables {
+  /** By a channel's share of its own paper, out of 255: the share after wiping grain and deepening ink. */
+  levels: Uint8ClampedArray;
+  /** By lightness: the colour between the theme's ink and paper. */
+  tones: Int32Array;
+  /** By chroma: how much of the pixel's own colour is added back, out of 256. */
+  strengths: Uint8ClampedArray;
 }
 
-/** A pixel's lightness against its own paper picks a tone between the theme's ink and paper; its hue is added back. */
-function printer(palette: Palette, { white, black }: Ground): (pixel: number, ownPaper: number) => number {
+function tablesFor(palette: Palette, { white, black }: Ground): Tables {
   const { paper, ink } = palette;
   const weight = isDark(palette) ? NIGHT_WEIGHT : 1;
-  const levels = Uint8ClampedArray.from({ length: 256 }, (_, value) => (value - 255 * black) / (white - black));
-  const tones = Int32Array.from({ length: 256 }, (_, value) =>
-    blend(ink, paper, Math.round(256 * (value / 255) ** weight)),
-  );
   const strength = Math.max(160, Math.abs(luma(paper) - luma(ink)));
-  const faintest = white < 1 ? FAINTEST_SCANNED_COLOUR : 0;
-  return (pixel, ownPaper) => {
-    const r = levels[Math.min(255, (red(pixel) * RECIPROCALS[red(ownPaper)]!) >> 8)]!;
-    const g = levels[Math.min(255, (green(pixel) * RECIPROCALS[green(ownPaper)]!) >> 8)]!;
-    const b = levels[Math.min(255, (blue(pixel) * RECIPROCALS[blue(ownPaper)]!) >> 8)]!;
-    const light = lumaOf(r, g, b);
-    const tone = tones[light]!;
-    const chroma = Math.max(r, g, b) - Math.min(r, g, b);
-    if (chroma <= faintest) return tone;
-    const share = chroma >= 2 * faintest ? strength : ((strength * (chroma - faintest)) / faintest) | 0;
-    return pack(
-      limited(red(tone) + (((r - light) * share) >> 8)),
-      limited(green(tone) + (((g - light) * share) >> 8)),
-      limited(blue(tone) + (((b - light) * share) >> 8)),
-    );
+  const faintest = white < 1 ? FAINTEST_SCANNED_COLOUR : 1;
+  const bytes = { length: 256 };
+  return {
+    levels: Uint8ClampedArray.from(bytes, (_, value) => (value - 255 * black) / (white - black)),
+    tones: Int32Array.from(bytes, (_, value) => blend(ink, paper, Math.round(256 * (value / 255) ** weight))),
+    strengths: Uint8ClampedArray.from(bytes, (_, chroma) => strength * Math.min(1, chroma / faintest - 1)),
   };
+}
+
+const against = (value: number, paper: number): number => Math.min(255, Math.imul(value, RECIPROCALS[paper]!) >> 8);
+
+/** A pixel's lightness against its own paper picks a tone between the theme's ink and paper; its hue is added back. */
+function printed(pixel: number, ownPaper: number, { levels, tones, strengths }: Tables): number {
+  const r = levels[against(red(pixel), red(ownPaper))]!;
+  const g = levels[against(green(pixel), green(ownPaper))]!;
+  const b = levels[against(blue(pixel), blue(ownPaper))]!;
+  if (r === g && g === b) return tones[r]!;
+  const light = lumaOf(r, g, b);
+  const tone = tones[light]!;
+  const share = strengths[Math.max(r, g, b) - Math.min(r, g, b)]!;
+  if (share === 0) return tone;
+  return pack(
+    limited(red(tone) + (((r - light) * share) >> 8)),
+    limited(green(tone) + (((g - light) * share) >> 8)),
+    limited(blue(tone) + (((b - light) * share) >> 8)),
+  );
 }
 
 export function recolourPicture(picture: Picture, palette: Palette): void {
   if (palette.paper === WHITE) return;
   const pixels = pixelsOf(picture);
-  const keep = keeper(palette);
-  for (let at = 0; at < pixels.length; at++) pixels[at] = keep(pixels[at]!);
+  const light = lightOf(palette);
+  for (let at = 0; at < pixels.length; at++) pixels[at] = lit(pixels[at]!, light);
 }
 
 /** `toSheet` maps the picture's pixels to fractions of the sheet, so tiles of one page agree along their seams. */
 export function recolourPrint(picture: Picture, toSheet: Matrix, ground: Ground, palette: Palette): void {
-  const pixels = pixelsOf(picture);
-  const { map, width, height } = ground;
-  const [keep, print, dark] = [keeper(palette), printer(palette, ground), isDark(palette)];
-  const [a, b, c, d, e, f] = chain(toSheet, [width * ONE, 0, 0, height * ONE, 0, 0]);
-  const [stepX, stepY] = [Math.round(a), Math.round(b)];
-  let [lastPixel, lastGround, result] = [0, 0, 0];
-  for (let row = 0, at = 0; row < picture.height; row++) {
-    let x = Math.round(a * 0.5 + c * (row + 0.5) + e) | 0;
-    let y = Math.round(b * 0.5 + d * (row + 0.5) + f) | 0;
-    for (const end = at + picture.width; at < end; at++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
-      const pixel = pixels[at]!;
-      const here = map[Math.max(0, Math.min(height - 1, y >> 16)) * width + Math.max(0, Math.min(width - 1, x >> 16))]!;
-      if (pixel !== lastPixel || here !== lastGround) {
-        lastPixel = pixel;
-        lastGround = here;
-        const zone = here >> 24;
-        result = zone === KEPT ? keep(pixel) : print(pixel, here);
-        if (zone !== PRINT && zone !== KEPT && luma(keep(pixel)) < luma(result) === dark) result = keep(pixel);
-      }
-      pixels[at] = result;
-    }
+  const all = pixelsOf(picture);
+  const [tables, light, dark] = [tablesFor(palette, ground), lightOf(palette), isDark(palette)];
+
+  function offPrint(pixel: number, here: number): number {
+    const kept = lit(pixel, light);
+    if (here >> 24 === KEPT) return kept;
+    const asPrint = printed(pixel, here, tables);
+    return luma(kept) < luma(asPrint) === dark ? kept : asPrint;
   }
+
+  walkRows(
+    picture,
+    chain(toSheet, [ground.width, 0, 0, ground.height, 0, 0]),
+    (start, end, startX, startY, stepX, stepY) => {
+      const pixels = all;
+      const map = ground.map;
+      const width = ground.width | 0;
+      const height = ground.height | 0;
+      let x = startX | 0;
+      let y = startY | 0;
+      let lastPixel = 0;
+      let lastGround = 0;
+      let result = 0;
+      for (let at = start | 0; at < end; at++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+        const pixel = pixels[at]!;
+        const here = map[Math.imul(within(y >> 16, height), width) + within(x >> 16, width)]!;
+        if (pixel !== lastPixel || here !== lastGround) {
+          lastPixel = pixel;
+          lastGround = here;
+          result = here >> 24 === PRINT ? printed(pixel, here, tables) : offPrint(pixel, here);
+        }
+        pixels[at] = result;
+      }
+    },
+  );
 }
