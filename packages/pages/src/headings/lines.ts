@@ -45,7 +45,7 @@ const sharesRow = (a: Rect, b: Rect): boolean => Math.abs(a.y + a.h / 2 - b.y - 
 function linesOf(words: readonly Word[]): Word[][] {
   const lines: Word[][] = [];
   let isOpen = false;
-  for (const word of words) {
+  for (const word of words.filter(({ text }) => text !== '')) {
     const [only, second] = lines.at(-1) ?? [];
     const followsNumber = only && !second && SECTION_NUMBER_ALONE.test(only.text) && sharesRow(only.rect, word.rect);
     if (isOpen || (followsNumber && word.rect.x > only.rect.x)) lines.at(-1)!.push(word);

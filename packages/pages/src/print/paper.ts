@@ -9,6 +9,8 @@ const DARK = 0.6;
 /** A fall to this share of the tone, within a few cells, may be where the page ends and the scanner's bed begins. */
 const FALL = 0.9;
 const FALL_CELLS = 4;
+/** In cells. */
+const THINNEST_MARGIN = 6;
 
 export interface Paper {
   /** What is left when the bed, dark borders and deep shadow are peeled off. */
@@ -49,8 +51,11 @@ function borderDepth(lines: Line[], darkBelow: number): number {
     if (tones[depth - 1]! >= limit) continue;
     // A figure has paper beyond it and at its ends. A border has paper at one of those at most.
     const band = lines.slice(Math.max(0, depth - 2 * FALL_CELLS), depth);
-    const spansPage = depth < tones.length / 2 && band.filter((line) => line.bright < limit).length >= 2;
-    if (spansPage || quantile(tones.slice(0, depth), 0.6) < limit) return depth;
+    const spansPage = band.filter((line) => line.bright < limit).length >= 2;
+    const paperBeyond = tones.slice(0, depth).filter((tone) => tone >= limit).length;
+    const isMostlyDark = paperBeyond < 0.4 * depth;
+    if (spansPage ? isMostlyDark || depth < tones.length / 2 : isMostlyDark && paperBeyond < THINNEST_MARGIN)
+      return depth;
   }
   return 0;
 }

@@ -10,7 +10,7 @@ const OVERLOOK = 0.08;
 const CLEARANCE = 0.04;
 /** In degrees. */
 const MAX_LEAN = 5;
-const LEAN_STEP = 0.25;
+const LEAN_STEP = 0.5;
 
 /** A line's score is its likeness to a fold, with these added or taken away. */
 const WEIGHT = { ink: 2, clearance: 0.05, perDegree: 0.01, offCentre: 0.3 };
@@ -31,6 +31,7 @@ export interface Gutter {
 interface Line {
   score: number;
   x: number;
+  lean: number;
   slope: number;
   fold: number;
   ink: number;
@@ -41,9 +42,8 @@ interface Line {
 function bestLine(strip: Strip, sheetWidth: number): Line {
   const first = Math.ceil(WINDOW.from * sheetWidth) - strip.left;
   const end = Math.floor(WINDOW.to * sheetWidth) - strip.left;
-  let best: Line = { score: -Infinity, x: 0, slope: 0, fold: 0, ink: 1, from: 0, to: 0 };
-  // Upright lines come first, so that most later ones are ruled out cheaply.
-  for (let lean = 0; lean <= MAX_LEAN; lean = lean < 0 ? -lean : -lean - LEAN_STEP) {
+  let best: Line = { score: -Infinity, x: 0, lean: 0, slope: 0, fold: 0, ink: 1, from: 0, to: 0 };
+  const attempt = (lean: number): void => {
     const slope = Math.tan((lean * Math.PI) / 180);
     const { ink, valley, step } = alongLines(strip, slope);
     for (let x = first; x < end; x++) {
@@ -55,9 +55,13 @@ function bestLine(strip: Strip, sheetWidth: number): Line {
       while (to < strip.width - 1 && ink[to + 1]! < CLEAR_INK) to++;
       const fold = valley[x]! + lastingStep(strip, x, slope);
       const score = fold + WEIGHT.clearance * Math.min(1, Math.min(x - from, to - x) / (CLEARANCE * sheetWidth)) - cost;
-      if (score > best.score) best = { score, x, slope, fold, ink: ink[x]!, from, to };
+      if (score > best.score) best = { score, x, lean, slope, fold, ink: ink[x]!, from, to };
     }
-  }
+  };
+  // Upright lines come first, so that most later ones are ruled out cheaply.
+  attempt(0);
+  for (let lean = LEAN_STEP; lean <= MAX_LEAN; lean += LEAN_STEP) [-lean, lean].forEach(attempt);
+  [best.lean - LEAN_STEP / 2, best.lean + LEAN_STEP / 2].forEach(attempt);
   return best;
 }
 
@@ -67,8 +71,8 @@ export function findGutter(picture: Picture): Gutter {
   const line = bestLine(strip, picture.width);
   const inWindow = (x: number): number => clamp((strip.left + x + 0.5) / picture.width, WINDOW.from, WINDOW.to);
   const cutThrough = (x: number): Cut => {
-    const lean = (line.slope * picture.height) / picture.width / 2;
-    return { top: inWindow(x) - lean, bottom: inWindow(x) + lean };
+    const shift = (line.slope * picture.height) / picture.width / 2;
+    return { top: inWindow(x) - shift, bottom: inWindow(x) + shift };
   };
   if (line.ink > CROSSING_INK) return { cut: cutThrough(line.x), evidence: 'none', clear: WINDOW };
 

@@ -6,7 +6,7 @@ import { evenlySpaced, median } from '../statistics.ts';
 import { findGutter, type Gutter } from './gutter.ts';
 import { findTilt } from './tilt.ts';
 
-const SURVEY_PIXELS = 450_000;
+const SURVEY_PIXELS = 360_000;
 const USUAL_GUTTER_SAMPLES = 5;
 
 /** What one sheet's own picture says. Plain data, so it can come from a worker. */
@@ -15,7 +15,7 @@ export interface SpreadSurvey {
   tilt: SheetSplit['tilt'];
 }
 
-/** The size in pixels at which `surveySpread` wants a sheet: about 800 wide for a usual spread. */
+/** The size in pixels at which `surveySpread` wants a sheet: about 720 wide for a usual spread. */
 export const surveySize = (sheet: Size): Size => withArea(sheet, SURVEY_PIXELS);
 
 export function surveySpread(picture: Picture): SpreadSurvey {

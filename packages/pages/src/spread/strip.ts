@@ -6,15 +6,16 @@ const END_MARGIN = 0.06;
 /** How much darker than the paper above and below it a pixel must be to count as print, in 256ths. */
 const INK_CONTRAST = 30;
 
-/** Reaches, in pixels of a sheet about 800 wide. */
+/** Reaches, in pixels of a sheet about 720 wide. */
 const HALF_A_LETTER = 3;
 const HALF_A_WORD = 9;
 const NARROW_SHADOW = 4;
 const BROAD_SHADOW = 7;
 
-/** A thin line may be a printed rule, and a thin strip of marks a dithered fold, so each counts for little. */
+/** A thin line may be a printed rule, so it says little for a fold. */
 const THIN_LINE_WEIGHT = 0.15;
-const THIN_MARKS_WEIGHT = 0.1;
+/** How surely marks are print, by their width: a thin strip of them may be a dithered fold. */
+const PRINT_WEIGHT = { thin: 0.03, letter: 0.25, word: 1 };
 
 /** The middle of a sheet, cut into bands. Each array holds one value for each column of each band, from 0 to about 1. */
 export interface Strip {
@@ -30,31 +31,32 @@ export interface Strip {
   step: Float32Array;
 }
 
-/** The greatest (`sign` 1) or least (-1) value within `reach` of each. */
-function extremes(values: Float32Array, reach: number, sign: 1 | -1): Float32Array {
-  const result = new Float32Array(values.length);
-  for (let x = 0; x < values.length; x++) {
-    let most = -Infinity;
-    for (let i = Math.max(0, x - reach), end = Math.min(values.length - 1, x + reach); i <= end; i++) {
-      if (sign * values[i]! > most) most = sign * values[i]!;
-    }
-    result[x] = sign * most;
+/** Replaces each value with the greatest within `reach` of it, negated. Each pass doubles the reach so far. */
+function spreadAndNegate(values: Float32Array, reach: number): void {
+  const last = values.length - 1;
+  for (let done = 0, step = 1; done < reach; done += step, step = Math.min(done + 1, reach - done)) {
+    for (let x = 0; x <= last - step; x++) if (values[x + step]! > values[x]!) values[x] = values[x + step]!;
+    for (let x = last; x >= step; x--) if (values[x - step]! > values[x]!) values[x] = values[x - step]!;
   }
-  return result;
+  for (let x = 0; x <= last; x++) values[x] = -values[x]!;
 }
 
-const withoutDips = (values: Float32Array, reach: number): Float32Array =>
-  extremes(extremes(values, reach, 1), reach, -1);
-const withoutPeaks = (values: Float32Array, reach: number): Float32Array =>
-  extremes(extremes(values, reach, -1), reach, 1);
+/** Spreads the greatest values by the first reach, the least by the second, and so on in turn. */
+function smoothed(values: Float32Array, ...reaches: number[]): Float32Array {
+  const result = values.slice();
+  for (const reach of reaches) spreadAndNegate(result, reach);
+  return result;
+}
 
 /** Rises from 0 towards 1, and is half way at `half`. */
 const saturate = (value: number, half: number): number => (value > 0 ? value / (value + half) : 0);
 
 /** `tone` is logarithmic, so that dim and bright scans give the same depths. */
 function markBand(strip: Strip, band: number, tone: Float32Array, strokes: Float32Array): void {
-  const paper = withoutDips(tone, HALF_A_LETTER);
-  const words = withoutPeaks(withoutDips(strokes, 1), HALF_A_WORD);
+  // The tone without dips narrower than a letter, and the strokes without runs narrower than a letter or a word.
+  const paper = smoothed(tone, HALF_A_LETTER, HALF_A_LETTER);
+  const letters = smoothed(strokes, 1, 1 + HALF_A_LETTER, HALF_A_LETTER, 0);
+  const words = smoothed(strokes, 1, 1 + HALF_A_WORD, HALF_A_WORD, 0);
   // A fold runs on through the top and bottom margins, where rules and figures stop.
   const weight = 0.75 * (1 + ((2 * band) / (BANDS - 1) - 1) ** 2);
   const last = strip.width - 1;
@@ -64,9 +66,15 @@ function markBand(strip: Strip, band: number, tone: Float32Array, strokes: Float
     const after = paper[Math.min(last, x + NARROW_SHADOW)]! - own;
     const broad = paper[Math.max(0, x - BROAD_SHADOW)]! + paper[Math.min(last, x + BROAD_SHADOW)]! - 2 * own;
     const line = THIN_LINE_WEIGHT * saturate(own - tone[x]!, 0.03);
-    strip.valley[at] = weight * (saturate(Math.min(before, after), 0.1) / 3 + line);
-    strip.step[at] = (weight * (saturate(before + after, 0.3) + saturate(broad, 0.2))) / 2;
-    strip.ink[at] = words[x]! + THIN_MARKS_WEIGHT * (strokes[x]! - words[x]!);
+    // A rule printed in the shadow is no place to cut.
+    const bare = 1 - saturate(own - tone[x]! - 0.15, 0.3);
+    strip.valley[at] = weight * ((bare * saturate(Math.min(before, after), 0.1)) / 3 + line);
+    strip.step[at] = (weight * bare * (saturate(before + after, 0.3) + saturate(broad, 0.2))) / 2;
+    strip.ink[at] = Math.max(
+      PRINT_WEIGHT.thin * strokes[x]!,
+      PRINT_WEIGHT.letter * letters[x]!,
+      PRINT_WEIGHT.word * words[x]!,
+    );
   }
 }
 
@@ -89,12 +97,16 @@ export function readStrip({ data, width: pictureWidth, height }: Picture, from: 
       let ink = 0;
       for (let at = start + 4 * x, end = at + bandHeight * row; at < end; at += row) {
         const grey = data[at]!;
-        const around = Math.min(data[at - reach]!, data[at + reach]!);
+        const below = data[at + reach]!;
+        const difference = data[at - reach]! - below;
+        const around = below + (difference & (difference >> 31));
         const excess = around - grey - 4 - ((around * INK_CONTRAST) >> 8);
-        if (excess > 0) ink += excess / around;
-        paper += excess > 0 ? around : grey;
+        // All ones for print and zero for paper: a branch here would be mispredicted half the time.
+        const isPrint = -excess >> 31;
+        ink += excess & isPrint;
+        paper += grey + ((around - grey) & isPrint);
       }
-      strokes[x] = saturate(ink, 0.2);
+      strokes[x] = saturate((ink * bandHeight) / paper, 0.2);
       tone[x] = Math.log(paper / bandHeight + 16);
     }
     markBand(strip, band, tone, strokes);

@@ -16,11 +16,18 @@ export interface JoinedText {
   ends: number[];
 }
 
+/** Some recognition programs store each line break as an empty word. */
+function textAfter(words: readonly Word[], index: number): string {
+  let next = index + 1;
+  while (words[next]?.text === '') next++;
+  return words[next]?.text ?? '';
+}
+
 function join(words: readonly Word[], spell: (text: string) => string): JoinedText {
   const joined: JoinedText = { text: '', starts: [], ends: [] };
   let last = '';
   words.forEach((word, i) => {
-    const broken = word.endsLine && ENDS_IN_HYPHEN.test(word.text) && STARTS_WITH_LETTER.test(words[i + 1]?.text ?? '');
+    const broken = word.endsLine && ENDS_IN_HYPHEN.test(word.text) && STARTS_WITH_LETTER.test(textAfter(words, i));
     const spelt = broken ? spell(word.text.trimEnd().slice(0, -1)).trim() + BREAK : spell(word.text).trim();
     if (spelt && last && last !== BREAK && !(isUnspaced(last) && isUnspaced(spelt[0]!))) joined.text += ' ';
     joined.starts.push(joined.text.length);
@@ -44,7 +51,7 @@ export const copyText = (words: readonly Word[]): string =>
 export function lineRects(words: readonly Word[]): Rect[] {
   const rects: Rect[] = [];
   let largest: Rect | null = null;
-  for (const { rect, endsLine } of words) {
+  for (const { rect, endsLine } of words.filter((word) => word.text !== '')) {
     const line = largest && unionOf([rects.at(-1)!, rect]);
     largest = largest ? { ...rect, w: Math.max(largest.w, rect.w), h: Math.max(largest.h, rect.h) } : rect;
     if (line && (line.h <= LINE_SLACK * largest.h || line.w <= LINE_SLACK * largest.w)) {

@@ -1,0 +1,59 @@
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import {
+  autoInsets,
+  cropSamples,
+  frameOf,
+  type Insets,
+  MAX_CROP_INSET,
+  type Page,
+  type Rect,
+  WHOLE,
+} from '../index.ts';
+
+const frame = frameOf({ sheet: 0, side: 'whole' }, { width: 600, height: 840 });
+const measured = (box: Rect | null, paper = WHOLE) => ({ frame, print: { box, paper } });
+const USUAL = { x: 0.2, y: 0.1, w: 0.6, h: 0.8 };
+const samples = [USUAL, USUAL, null, USUAL, WHOLE].map((box) => measured(box));
+const percent = ({ top, right, bottom, left }: Insets) =>
+  [top, right, bottom, left].map((inset) => Math.round(100 * inset));
+
+it.each<[string, Rect | null, number[]]>([
+  ['adds 2% to the usual box, whatever a cover or a blank among the samples says', USUAL, [8, 18, 8, 18]],
+  ['keeps a sparse page at the same scale', { x: 0.4, y: 0.3, w: 0.2, h: 0.05 }, [8, 18, 8, 18]],
+  ['keeps a blank page at the same scale', null, [8, 18, 8, 18]],
+  ['follows print that has wandered', { ...USUAL, x: 0.25 }, [8, 13, 8, 23]],
+  ['widens for a wide formula', { ...USUAL, w: 0.7 }, [8, 8, 8, 18]],
+])('%s', (_, box, expected) => {
+  expect(percent(autoInsets(measured(box), samples))).toEqual(expected);
+});
+
+it('stops the margin at a dark border', () => {
+  expect(autoInsets(measured(USUAL, { ...WHOLE, x: 0.19, w: 0.81 }), samples).left).toBeCloseTo(0.19);
+});
+
+it('never clips print or passes the cap', () => {
+  const share = fc.integer({ min: 0, max: 100 }).map((n) => n / 100);
+  const rect = fc.tuple(share, share, share, share).map(([x, y, w, h]) => ({ x, y, w: w * (1 - x), h: h * (1 - y) }));
+  fc.assert(
+    fc.property(rect, rect, fc.array(fc.option(rect), { maxLength: 5 }), (box, paper, others) => {
+      const { top, right, bottom, left } = autoInsets(
+        measured(box, paper),
+        others.map((other) => measured(other)),
+      );
+      expect(
+        Math.min(box.x - left, box.y - top, 1 - right - box.x - box.w, 1 - bottom - box.y - box.h),
+      ).toBeGreaterThan(-1e-9);
+      expect([top, right, bottom, left].every((inset) => inset >= 0 && inset <= MAX_CROP_INSET)).toBe(true);
+    }),
+  );
+});
+
+it('samples the same five pages for every page on one side', () => {
+  const pages = Array.from({ length: 100 }, (_, page): Page => ({
+    sheet: page >> 1,
+    side: page % 2 ? 'right' : 'left',
+  }));
+  expect(cropSamples(pages, 3)).toEqual([11, 31, 51, 71, 91]);
+  expect(cropSamples(pages, 77)).toEqual(cropSamples(pages, 3));
+});

@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+import { fill, type Layer, pictureOf, shadow, text } from '../../test/pictures.ts';
+import { typeset } from '../../test/words.ts';
+import { columnAt, findPrint, frameOf, type Rect, unionOf, WHOLE, withWords } from '../index.ts';
+
+const PAGE = { width: 600, height: 840 };
+const BODY = { x: 100, y: 120, w: 400, h: 572 };
+const layoutOf = (...layers: Layer[]) => findPrint(pictureOf(PAGE, ...layers));
+
+function expectAt(found: Rect | null, pixels: Rect): void {
+  const { x, y, w, h } = found!;
+  const errors = [
+    x * 600 - pixels.x,
+    y * 840 - pixels.y,
+    (x + w) * 600 - pixels.x - pixels.w,
+    (y + h) * 840 - pixels.y - pixels.h,
+  ];
+  expect(Math.max(...errors.map(Math.abs))).toBeLessThan(8);
+}
+
+describe('the print box', () => {
+  it.each<[string, Layer[]]>([
+    ['specks', [fill({ x: 30, y: 40, w: 2, h: 2 }, 0), fill({ x: 560, y: 790, w: 3, h: 2 }, 0)]],
+    ['a black border', [fill({ x: 0, y: 0, w: 600, h: 30 }, 0.05), fill({ x: 0, y: 0, w: 40, h: 840 }, 0.05)]],
+    ['the binding shadow on tan paper', [shadow(600, 30, 0.8), () => 0.75]],
+    [
+      'the lines of page edges',
+      [fill({ x: 30, y: 20, w: 2, h: 800 }, 0.2), fill({ x: 30, y: 818, w: 570, h: 2 }, 0.2)],
+    ],
+    [
+      'a ruler on the bed',
+      [
+        fill({ x: 0, y: 0, w: 600, h: 50 }, 0.6),
+        fill({ x: 0, y: 760, w: 600, h: 80 }, 0.6),
+        text({ x: 20, y: 800, w: 560, h: 24 }),
+      ],
+    ],
+  ])('ignores %s', (_, layers) => {
+    expectAt(layoutOf(text(BODY), ...layers).box, BODY);
+  });
+
+  it.each<[string, Rect, (rect: Rect) => Layer]>([
+    ['a page number', { x: 295, y: 780, w: 10, h: 8 }, text],
+    ['a page number at the very edge', { x: 295, y: 828, w: 10, h: 8 }, text],
+    ['an equation number', { x: 540, y: 400, w: 15, h: 8 }, text],
+    ['a margin note', { x: 15, y: 300, w: 60, h: 44 }, text],
+    ['a photograph', { x: 150, y: 705, w: 300, h: 95 }, (rect) => fill(rect, 0.3)],
+  ])('keeps %s', (_, rect, draw) => {
+    expectAt(layoutOf(text(BODY), draw(rect)).box, unionOf([BODY, rect]));
+  });
+
+  it('is null on a blank page', () => {
+    expect(layoutOf(shadow(0, 20, 0.5))).toMatchObject({ box: null, columns: [] });
+  });
+
+  it('takes in words that the text layer knows', () => {
+    const words = typeset('a faint heading');
+    const print = withWords(
+      { box: null, paper: WHOLE, columns: [] },
+      frameOf({ sheet: 0, side: 'whole' }, PAGE),
+      words,
+    );
+    expectAt(print.box, { x: 72, y: 42, w: 78, h: 13 });
+  });
+});
+
+describe('columns', () => {
+  it('finds the one under a point, and the title across both', () => {
+    const title = { x: 150, y: 60, w: 300, h: 15 };
+    const [left, right] = [
+      { ...BODY, w: 190 },
+      { ...BODY, x: 310, w: 190 },
+    ];
+    const { columns } = layoutOf(text(title, 10), text(left), text(right));
+    expectAt(columnAt(columns, { x: 0.3, y: 0.5 }), left);
+    expectAt(columnAt(columns, { x: 0.95, y: 0.5 }), right);
+    expectAt(columnAt(columns, { x: 0.5, y: 0.08 }), title);
+  });
+
+  it('takes one column of text as one', () => {
+    expect(layoutOf(text(BODY)).columns).toHaveLength(1);
+  });
+});
