@@ -9,6 +9,7 @@ type Movable = FileSystemFileHandle & { move(folder: Folder, name: string): Prom
 /** Snapshots of files, since opening one costs more than a small read. Every change drops its own. */
 const snapshots = new Map<string, Blob>();
 const objectUrls = new Map<string, string>();
+let keeping: Promise<boolean> | undefined;
 
 function forget(path: string): void {
   for (const known of snapshots.keys()) {
@@ -88,6 +89,8 @@ export const files: FileStore = {
   },
 
   async move(from, to) {
+    // Only files worth keeping are moved. Unless it is asked, a browser may evict them when space runs short.
+    keeping ??= navigator.storage.persist().catch(() => false);
     await (await handleAt(from)).move(...(await locate(to, true)));
     forget(from);
     forget(to);

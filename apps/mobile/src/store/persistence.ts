@@ -3,7 +3,7 @@ import type { Catalogue } from '@reader/core';
 import { persistReducer } from 'redux-persist';
 import { z } from 'zod';
 import { catalogueReducer } from './catalogue';
-import { catalogueStorage, type SliceStorage } from './catalogue-rows';
+import { catalogueStorage, type SliceStorage } from './catalogue-storage';
 import type { Rows } from './rows';
 
 interface SettingsSlice {

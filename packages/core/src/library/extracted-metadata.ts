@@ -15,8 +15,8 @@ const PLACEHOLDER =
   /^(untitled|unknown|none|null|n\/a|no title|title|(new |untitled )?document|unbenannt|ohne titel|sans titre|sin t[ií]tulo|без названия|без имени|документ|slide|powerpoint presentation|презентация powerpoint|scan(ned (document|image))?|layout|print)[\s\d_-]*$/i;
 const FILE_LIKE =
   /\.(pdf|djvu?|docx?|rtf|odt|txt|tex|dvi|e?ps|indd|qx[dp]|p65|pmd?|fm|cdr|pptx?|xlsx?|tiff?|jpe?g|png|tmp|html?)$|^(microsoft (word|powerpoint|excel) - |[a-z]:\\|\/\w+\/|file:)/i;
-/** Replacement characters, control codes, and UTF-8 read as Latin-1. */
-const GARBLED = /[\uFFFD\p{Cc}]|ï»¿|([ÃÐÑ][\u00a1-\u00bf].{0,3}){2}/u;
+/** Replacement characters, control codes, and UTF-8 or Windows Cyrillic that was read as Latin-1. */
+const GARBLED = /[\uFFFD\p{Cc}]|ï»¿|([ÃÐÑ][\u00a1-\u00bf].{0,3}){2}|[\u00c0-\u00ff]{5}/u;
 const ACCOUNT_NAME = /^(admin(istrator)?|user|owner|author|anonymous|пользователь|администратор)\d*$/i;
 
 const cleaned = (value: string): string => tidyName(value.replace(/\0+$/, '')).slice(0, MAX_DETAIL_LENGTH);

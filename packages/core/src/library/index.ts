@@ -1,3 +1,4 @@
+export * from './catalogue-rows.ts';
 export * from './catalogue.ts';
 export * from './contents.ts';
 export * from './deletion.ts';

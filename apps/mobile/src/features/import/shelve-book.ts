@@ -20,7 +20,7 @@ const UNFINISHED_FOLDER = 'unfinished';
 
 type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256' | 'storage' | 'remotePath'>;
 
-function saveToCatalogue(id: string, facts: FileFacts, probe: Probe, coverPath: string | null): void {
+function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
   const stamp = newStamp(id);
   const book: Book = {
     ...stamp,
@@ -39,7 +39,7 @@ function saveToCatalogue(id: string, facts: FileFacts, probe: Probe, coverPath: 
   const details = extractedDetails(probe.metadata, facts.fileName);
   saveRecords([
     { type: 'book', record: book },
-    { type: 'metadata', record: { ...stamp, ...details, coverPath, source: 'extracted' } },
+    { type: 'metadata', record: { ...stamp, ...details, coverPath: null, source: 'extracted' } },
   ]);
 }
 
@@ -49,15 +49,14 @@ export async function shelveBook(temporaryPath: string, facts: FileFacts, probe:
   const marker = `${UNFINISHED_FOLDER}/${id}`;
   try {
     await writeFile(marker, new Uint8Array());
-    const coverPath = sheetCoverPath(id, 0);
-    if (probe.cover) await writeImage(coverPath, probe.cover);
+    if (probe.cover) await writeImage(sheetCoverPath(id, 0), probe.cover);
     if (probe.password !== undefined) await keepBookPassword(id, probe.password);
     await saveSheets(id, probe.sheets);
     await attachBookFile({ id, format: facts.format }, temporaryPath);
     const contents = contentsChanges(id, [], rowsFromOutline(probe.outline, 'file', newId));
     saveRecords(contents.map((record) => ({ type: 'tocEntry', record })));
     await flushStore();
-    saveToCatalogue(id, facts, probe, probe.cover && coverPath);
+    saveToCatalogue(id, facts, probe);
     await flushStore();
   } catch (error) {
     updateBook(id, { deleted: true });

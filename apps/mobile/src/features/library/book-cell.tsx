@@ -108,7 +108,7 @@ export function BookTile({ entry, coverWidth, handle, onOpen, onMenu, onHold }: 
       <Touchable aria-label={words.menu(metadata.title)} onPress={onMenu} style={[styles.corner, styles.right]}>
         <CoverDot icon="ellipsis-horizontal" />
       </Touchable>
-      {handle && <View style={styles.corner}>{handle}</View>}
+      {handle && <View style={[styles.corner, styles.left]}>{handle}</View>}
     </View>
   );
 }
@@ -155,8 +155,9 @@ const useStyles = themedStyles((colours) => ({
   tileBadge: { position: 'absolute', left: 4, right: 4, bottom: 6, flexDirection: 'row' },
   tileWords: { minHeight: 54 },
   tileTitle: { fontFamily: fonts.serifBold, fontSize: 13, lineHeight: 18 },
-  corner: { position: 'absolute', top: 0, width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-  right: { right: 0 },
+  corner: { position: 'absolute', top: -5, width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  left: { left: -5 },
+  right: { right: -5 },
   dot: {
     width: 24,
     height: 24,

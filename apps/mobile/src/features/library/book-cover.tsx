@@ -22,7 +22,10 @@ export function BookCover({ metadata, width, previewUri }: Props): ReactElement 
   const { paper, ink } = coverColours(metadata.title);
   const fontSize = Math.max(11, Math.round(width / 9));
   return (
-    <View aria-hidden style={[styles.cover, { width, height: width * 1.5 }, !uri && { backgroundColor: paper }]}>
+    <View
+      aria-hidden
+      style={[styles.cover, { width, height: width * 1.5 }, uri === null && { backgroundColor: paper }]}
+    >
       {uri ? (
         <Image
           source={{ uri }}
@@ -36,6 +39,7 @@ export function BookCover({ metadata, width, previewUri }: Props): ReactElement 
           style={StyleSheet.absoluteFill}
         />
       ) : (
+        uri === null &&
         width >= SMALLEST_LETTERED && (
           <View style={[styles.lettering, { padding: width / 14 }]}>
             <Text

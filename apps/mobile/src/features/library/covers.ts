@@ -51,17 +51,22 @@ async function findCover(bookId: string, path: string, onDevice: boolean): Promi
   if (await files.size(path)) knownUris.set(path, await files.uri(path));
 }
 
-/** Undefined while it is being found, and where the book has no cover. */
-export function useCoverUri(metadata: Covered): string | undefined {
+/** Undefined while it is being looked for, and null where the book has no picture. */
+export function useCoverUri(metadata: Covered): string | null | undefined {
   const bookId = metadata.id;
   const onDevice = useIsOnDevice(bookId);
   const path = localCoverPath(metadata);
-  const [, setFound] = useState('');
-  const uri = path ? knownUris.get(path) : undefined;
+  const [searched, setSearched] = useState<{ path: string }>();
+  const uri = path && knownUris.get(path);
   useEffect(() => {
-    if (path && !uri) findCover(bookId, path, onDevice).then(() => setFound(`${path}:${onDevice}`), console.warn);
+    if (!path || uri) return;
+    let active = true;
+    void findCover(bookId, path, onDevice)
+      .catch(console.warn)
+      .then(() => active && setSearched({ path }));
+    return () => void (active = false);
   }, [bookId, path, uri, onDevice]);
-  return uri;
+  return uri ?? (path === null || searched?.path === path ? null : undefined);
 }
 
 export async function removeCover(metadata: Covered): Promise<void> {

@@ -132,6 +132,8 @@ const useStyles = themedStyles((colours) => ({
   pickers: { flexDirection: 'row', gap: 10 },
   tabs: { marginTop: -4, flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colours.border },
   tab: {
+    flexGrow: 1,
+    maxWidth: 160,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     marginBottom: -1,

@@ -77,6 +77,7 @@ export function ShelfList({ books, width, contentKey, header, empty, onReorder, 
       {drag && dragged && (
         <Animated.View
           aria-hidden
+          testID="lifted-book"
           style={[
             styles.lifted,
             !isGrid && styles.raised,
