@@ -118,7 +118,8 @@ test('a dropped file is imported', async ({ page }) => {
   for (const type of ['dragEnter', 'dragOver'] as const)
     await session.send('Input.dispatchDragEvent', { type, ...drag });
   await expect(page.getByText('Drop PDF or DjVu files')).toBeVisible();
-  await session.send('Input.dispatchDragEvent', { type: 'drop', ...drag });
+  for (const type of ['dragOver', 'dragOver', 'drop'] as const)
+    await session.send('Input.dispatchDragEvent', { type, ...drag });
   await expect(importRow(page, 'sample-typeset.pdf')).toContainText('Done');
 });
 

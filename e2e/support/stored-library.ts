@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
-import {
-  CATALOGUE_ROW_PREFIX,
-  type CatalogueRow,
-  emptyRow,
-  packRow,
-  rowKeyOf,
-  type Stamped,
-  unpackRow,
-} from '@reader/core';
+import type { CatalogueRow, Stamped } from '@reader/core';
+import { CATALOGUE_ROW_PREFIX, emptyRow, packRow, rowKeyOf, unpackRow } from '@reader/core';
 import type { CatalogueRecord } from '../../packages/core/src/library/test/library.ts';
 
 export * from '../../packages/core/src/library/test/library.ts';
 
 /** Goes to a page of the app's origin where the app doesn't run, to reach its storage from outside. */
-export async function besideTheApp(page: Page): Promise<void> {
+async function besideTheApp(page: Page): Promise<void> {
   await page.route('**/beside', (route) => route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }));
   await page.goto('/beside');
   await page.unroute('**/beside');

@@ -61,8 +61,9 @@ export const files: FileStore = {
     const stream = await (await handleAt(path, true)).createWritable();
     let failed = false;
     return {
+      // Given bare bytes, Chromium reports a full disk as a broken pipe.
       write: (chunk) =>
-        stream.write(chunk as Uint8Array<ArrayBuffer>).catch((error: unknown) => {
+        stream.write(new Blob([chunk as Uint8Array<ArrayBuffer>])).catch((error: unknown) => {
           failed = true;
           throw error;
         }),

@@ -2,7 +2,7 @@ import type { Point, Rect } from '@reader/pages';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated } from 'react-native';
-import { holdScrolling } from '@/platform/hold-scrolling';
+import { claimTouch } from '@/platform/claim-touch';
 
 /** Within this many points of the top or bottom, the list scrolls under the dragged book. */
 const EDGE = 90;
@@ -90,7 +90,7 @@ export function useShelfDrag<Item>(
         const timer = setInterval(scrollAtEdges, FRAME_MS);
         motion = { from, to: from, box, origin, shift: { x: 0, y: 0 }, moved: false, timer };
         shift.setValue(motion.shift);
-        holdScrolling(true);
+        claimTouch();
         setDrag({ ...motion });
       },
       move(finger) {
@@ -105,7 +105,6 @@ export function useShelfDrag<Item>(
         const { from, to, moved, timer } = motion;
         motion = null;
         clearInterval(timer);
-        holdScrolling(false);
         if (drop) dropRef.current(from, to);
         setDrag(null);
         return !moved;
