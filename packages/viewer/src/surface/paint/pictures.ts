@@ -63,9 +63,9 @@ export class Pictures {
       if (!isDoomed(picture)) continue;
       this.held.delete(key);
       picture.canvas.remove();
-      // Frees the pixels now. WebKit would otherwise hold them until it next collects garbage.
+      // Frees the pixels now, not at the next garbage collection. Null brings a blank bitmap of the canvas's size.
+      picture.canvas.width = picture.canvas.height = 1;
       picture.canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
-      picture.canvas.width = picture.canvas.height = 0;
     }
   }
 }
