@@ -10,8 +10,14 @@ export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactE
     const receive = ({ source, data }: MessageEvent): void => {
       if (source === frame.current?.contentWindow) link.receive(data);
     };
+    // A frame that loads a second time has been sent elsewhere. One that crashes is found out by its silence.
+    const element = frame.current;
+    let loads = 0;
+    const loaded = (): void => (++loads > 1 ? link.lost() : undefined);
+    element?.addEventListener('load', loaded);
     window.addEventListener('message', receive);
     return () => {
+      element?.removeEventListener('load', loaded);
       window.removeEventListener('message', receive);
       link.lost();
     };

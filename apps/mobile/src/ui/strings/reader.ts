@@ -26,8 +26,6 @@ export const reader = {
   selection: {
     title: 'Selection',
     copy: 'Copy',
-    copied: 'Copied',
-    notCopied: 'The text could not be copied',
     noText: 'No text here',
     clear: 'Clear selection',
   },

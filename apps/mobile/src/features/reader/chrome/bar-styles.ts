@@ -11,7 +11,7 @@ export const useBarStyles = themedStyles((colours) => ({
   bottom: { borderTopWidth: 1, borderColor: colours.border, backgroundColor: colours.background },
   floating: {
     borderWidth: 1,
-    borderColor: colours.border,
+    borderColor: colours.outline,
     borderRadius: radii.card,
     backgroundColor: colours.card,
     boxShadow: shadows.toast,

@@ -1,21 +1,25 @@
-/** A heading this far below the top of the screen, in sheet heights, is the one being read. */
-const READING_DEPTH = 0.25;
+/** Headings from just above the top of the screen to this far below it, in sheet heights, are being read. */
+const [ABOVE, BELOW] = [0.02, 0.25];
 
 export interface Spot {
   page: number;
   y: number;
 }
 
-const isAfter = (one: Spot, other: Spot): boolean => (one.page - other.page || one.y - other.y) > 0;
+const compare = (one: Spot, other: Spot): number => one.page - other.page || one.y - other.y;
 
-/** The index of the last heading at or before the reader, or -1. Entries may be out of order, or lead nowhere. */
-export function currentEntry(spots: readonly (Spot | null)[], reader: Spot): number {
-  const limit = { page: reader.page, y: reader.y + READING_DEPTH };
-  let best: Spot | undefined;
-  let bestIndex = -1;
-  spots.forEach((spot, index) => {
-    if (!spot || isAfter(spot, limit) || (best && isAfter(best, spot))) return;
-    [best, bestIndex] = [spot, index];
-  });
-  return bestIndex;
+/**
+ * The index of the first heading at the top of the screen, or else of the last one that the reader has passed, or -1.
+ * Entries may be out of order, or lead nowhere.
+ */
+export function currentEntry(spots: readonly (Spot | null)[], { page, y }: Spot): number {
+  let passed: [spot: Spot, index: number] | undefined;
+  let atTop: typeof passed;
+  for (const [index, spot] of spots.entries()) {
+    if (!spot || compare(spot, { page, y: y + BELOW }) > 0) continue;
+    if (compare(spot, { page, y: y - ABOVE }) < 0) {
+      if (!passed || compare(spot, passed[0]) >= 0) passed = [spot, index];
+    } else if (!atTop || compare(spot, atTop[0]) < 0) atTop = [spot, index];
+  }
+  return (atTop ?? passed)?.[1] ?? -1;
 }

@@ -9,7 +9,7 @@ export interface Position {
 }
 
 function statusAt(book: Book, { page, pageCount }: Position): Book['status'] {
-  const wasOnLastPage = book.status !== 'new' && book.currentPage === book.pageCount;
+  const wasOnLastPage = book.pageCount > 1 && book.currentPage === book.pageCount;
   // Only arriving counts, so that a status set by hand outlasts opening the book on its last page.
   if (page === pageCount - 1 && !wasOnLastPage) return 'read';
   return book.status === 'new' && page > 0 ? 'reading' : book.status;

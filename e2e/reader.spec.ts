@@ -1,0 +1,189 @@
+import { existsSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+import { CORPUS, SAMPLES } from '../tools/paths.ts';
+import { chooseFiles, expectShelf, openBook, showGroup } from './support/library.ts';
+import {
+  button,
+  closeSheet,
+  counter,
+  expectReading,
+  goToPage,
+  leaveReader,
+  readBook,
+  selectAt,
+  showBars,
+  typePage,
+  useTool,
+} from './support/reader.ts';
+import { bookPage, boxOf, drag, expectSharp, Fingers, pinch, stage, tap } from './support/surface.ts';
+
+const TITLE = 'Sums, Slopes and Areas';
+const MIDDLE = { x: 195, y: 420 };
+const needsCorpus = (): void => test.skip(!existsSync(CORPUS), 'The corpus is not beside the project');
+
+test('the bars leave by themselves, come at a centre tap, and go when the page moves', async ({ page }) => {
+  await readBook(page, SAMPLES.pdf);
+  await expect(counter(page)).toBeHidden();
+  await tap(page, MIDDLE);
+  await expect(counter(page)).toBeVisible();
+  await expect(counter(page)).toHaveText('1 / 16');
+  await drag(page, { x: 195, y: 680 }, { x: 195, y: 100 });
+  await expect(counter(page)).toBeHidden();
+  await expect(counter(page)).toHaveText('2 / 16');
+});
+
+test('the place and the zoom survive a restart, and an address can name another place', async ({ page }) => {
+  await readBook(page, SAMPLES.djvu);
+  await goToPage(page, 6);
+  await pinch(page, { x: 195, y: 200 }, 2);
+  await expectSharp(page, 6);
+  const zoom = await stage(page).getAttribute('data-zoom');
+  expect(Number(zoom)).toBeGreaterThan(1.5);
+  const { y } = await boxOf(bookPage(page, 6));
+  const address = page.url();
+  await leaveReader(page);
+  await openBook(page);
+  await expectReading(page, 6);
+
+  await page.reload();
+  await expectReading(page, 6);
+  await expect(stage(page)).toHaveAttribute('data-zoom', zoom!);
+  expect(Math.abs((await boxOf(bookPage(page, 6))).y - y)).toBeLessThan(3);
+
+  await page.goto(`${address}?sheet=11&x=0.5&y=0`);
+  await expectReading(page, 12);
+  await expect(page).toHaveURL(address);
+  await button(page, 'Back to page 6').click();
+  await expectSharp(page, 6);
+
+  await page.goto('/read/no-such-book');
+  await expect(page.getByText('No such book')).toBeVisible();
+});
+
+test('a place reached just before the app is closed is kept', async ({ page }) => {
+  await readBook(page, SAMPLES.pdf);
+  await typePage(page, '9');
+  await expect(counter(page)).toHaveText('9 / 16');
+  await page.reload();
+  await expectReading(page, 9);
+});
+
+test('a book is being read once past page 1, and is read on its last page', async ({ page }) => {
+  await readBook(page, SAMPLES.pdf);
+  await leaveReader(page);
+  await showGroup(page, 'Reading now');
+  await expectShelf(page, []);
+  await showGroup(page, 'Popular');
+  for (const [number, group] of [
+    [2, 'Reading now'],
+    [16, 'Read'],
+  ] as const) {
+    await openBook(page);
+    await expectReading(page);
+    await goToPage(page, number);
+    await leaveReader(page);
+    await showGroup(page, group);
+    await expectShelf(page, [TITLE]);
+  }
+});
+
+test('the scrubber shows a thumbnail while it is dragged, and jumps on release', async ({ page }) => {
+  await readBook(page, SAMPLES.pdf);
+  await showBars(page);
+  const track = await boxOf(page.getByRole('slider', { name: 'Position in the book' }));
+  const along = (number: number) => ({ x: track.x + 12 + ((track.w - 24) * (number - 1)) / 15, y: track.y + 22 });
+  const finger = new Fingers(page);
+  await finger.down(along(1));
+  await finger.moveTo([along(9)]);
+  await expect(page.getByTestId('thumbnail')).toContainText('Page 9');
+  await expect(page.getByTestId('thumbnail').locator('img')).toHaveAttribute('src', /^data:image/);
+  await expect(stage(page)).toHaveAttribute('data-current-page', '1');
+  await finger.up();
+  await expectSharp(page, 9);
+  await button(page, 'Back to page 1').click();
+  await expectSharp(page, 1);
+});
+
+test('go to page refuses a page that is not there, and follows a scan’s printed numbers', async ({ page }) => {
+  await readBook(page, SAMPLES.djvu);
+  await goToPage(page, 5);
+  await typePage(page, '17');
+  await expect(page.getByText('There is no such page. This book has 16.')).toBeVisible();
+  await button(page, 'Set this page’s printed number').click();
+  await page.getByRole('textbox', { name: 'Printed number' }).fill('101');
+  await button(page, 'Save').click();
+  await typePage(page, '104');
+  await expectSharp(page, 8);
+  await expect(page.getByTestId('page-label')).toHaveText('p. 104');
+  await expect(counter(page)).toHaveText('8 / 16');
+});
+
+for (const format of ['pdf', 'djvu'] as const) {
+  test(`${format}: contents mark the current section, links lead back, and a word is copied`, async ({ page }) => {
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await readBook(page, SAMPLES[format]);
+    await useTool(page, 'Contents');
+    await button(page, '3.2 Peaks and valleys, page 10').click();
+    await expectSharp(page, 10);
+    await useTool(page, 'Contents');
+    await expect(page.locator('[aria-current="location"]')).toContainText('3.2 Peaks and valleys');
+    await closeSheet(page);
+
+    if (format === 'pdf') {
+      await goToPage(page, 2);
+      const link = await boxOf(bookPage(page, 2).getByRole('link').nth(3));
+      await tap(page, { x: link.x + link.w / 2, y: link.y + link.h / 2 });
+      await expectSharp(page, 6);
+      await button(page, 'Back to page 2').click();
+      await expectSharp(page, 2);
+    }
+
+    await goToPage(page, 3);
+    await button(await selectAt(page, 3, { x: 0.18, y: 0.235 }), 'Copy').click();
+    await expect(page.getByRole('toolbar', { name: 'Selection' })).toBeHidden();
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Calculus');
+  });
+}
+
+async function expectAccessible(page: Page): Promise<void> {
+  const audit = new AxeBuilder({ page }).exclude('iframe').withTags(['wcag2a', 'wcag2aa']);
+  // Contrast is judged wrongly while a sheet is still fading in.
+  await expect(async () => expect((await audit.analyze()).violations).toEqual([])).toPass({ timeout: 20_000 });
+}
+
+test('every sheet closes on Back and passes the access audit, and keys then turn pages', async ({ page }) => {
+  await readBook(page, SAMPLES.pdf);
+  await showBars(page);
+  await expectAccessible(page);
+  for (const tool of ['Contents', 'Search', 'Display settings', 'Theme', 'Crop', 'More', 'Go to page, 1 / 16']) {
+    await useTool(page, tool);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await expect(page.locator('iframe[title="Book pages"]')).toBeFocused();
+  await page.keyboard.press('End');
+  await expect(counter(page)).toHaveText('16 / 16');
+});
+
+test('a browser asks for a PDF’s password again after a restart', async ({ page }) => {
+  needsCorpus();
+  await page.goto('/');
+  await chooseFiles(page, [`${CORPUS}/pdf/password.pdf`]);
+  const password = page.getByLabel('Password', { exact: true });
+  await password.fill('openpassword');
+  await password.press('Enter');
+  await button(page, 'Show in library').click();
+  await openBook(page);
+  await expectReading(page, 1);
+
+  await page.reload();
+  await password.fill('guess');
+  await button(page, 'Open').click();
+  await expect(page.getByText('Wrong password.')).toBeVisible();
+  await password.fill('openpassword');
+  await button(page, 'Open').click();
+  await expectReading(page, 1);
+});
