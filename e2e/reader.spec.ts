@@ -172,7 +172,7 @@ test('a browser asks for a PDF’s password again after a restart', async ({ pag
   needsCorpus();
   await page.goto('/');
   await chooseFiles(page, [`${CORPUS}/pdf/password.pdf`]);
-  const password = page.getByLabel('Password', { exact: true });
+  const password = page.getByRole('textbox', { name: 'Password' });
   await password.fill('openpassword');
   await password.press('Enter');
   await button(page, 'Show in library').click();

@@ -42,7 +42,6 @@ test('WebKit shows PDF, DjVu and split DjVu, zoomed and at night, over the phone
         .poll(() => run(CURRENT_PAGE), { timeout: 60_000 })
         .toMatchObject({ currentPage: '3', zoom: '2.00', side, sharp: 'true' });
       await expect(async () => {
-        (await import('node:fs')).writeFileSync(`/tmp/team/shots/reader/wk-${format}${sheet}.png`, await screenshot());
         const { dark, light } = await sharesOf(await screenshot());
         expect(dark).toBeGreaterThan(0.7);
         expect(light).toBeGreaterThan(0.02);

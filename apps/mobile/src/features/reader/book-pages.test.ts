@@ -25,11 +25,11 @@ test('one printed number on a split scan numbers the rest, in halves', () => {
   expect(['1', '5', '7'].map(pages.find)).toEqual([2, 6, 6]);
 });
 
-test('the top of a page lies on that page, wherever the gutter is', () => {
+test('the top of a page lies on that page, wherever the gutter is', async () => {
   const edge = fc.double({ min: 0.3, max: 0.7, noNaN: true });
   const books = fc.array(fc.constantFrom(PORTRAIT, SPREAD), { minLength: 1 });
   const direction = fc.constantFrom('ltr' as const, 'rtl' as const);
-  fc.assert(
+  await fc.assert(
     fc.property(books, fc.record({ top: edge, bottom: edge }), direction, (sheets, cut, direction) => {
       const splits = new Map(sheets.map((_, sheet) => [sheet, { cut, tilt: { left: 2, right: -2 } }]));
       const pages = bookPagesOf(sheets, splits, { ...choicesOf(undefined), splitSpreads: true, direction });

@@ -2,11 +2,10 @@ import type { ReadingChoices } from '@reader/core';
 import {
   appliedSplit,
   centreOf,
-  frameOf,
+  clamp,
   paginate,
   type Pagination,
   type Place,
-  placeOnSheet,
   type Rect,
   type Sheet,
   type SheetSplit,
@@ -49,11 +48,9 @@ export function bookPagesOf(
   }
 
   function placeOf(page: number): Place {
-    const shown = pages[page];
-    const size = shown && sheets[shown.sheet];
-    if (!shown || !size) return { sheet: Math.max(0, sheets.length - 1), x: 0.5, y: 0 };
-    const { cut } = appliedSplit(shown.sheet, settings, splits.get(shown.sheet));
-    return placeOnSheet(frameOf(shown, size, { cut, tilt: { left: 0, right: 0 } }), { x: 0.5, y: 0 });
+    const { sheet = 0, side = 'whole' } = pages[clamp(page, 0, pages.length - 1)] ?? {};
+    const { top } = appliedSplit(sheet, settings, splits.get(sheet)).cut;
+    return { sheet, x: { whole: 0.5, left: top / 2, right: (top + 1) / 2 }[side], y: 0 };
   }
 
   function find(typed: string): number | null {

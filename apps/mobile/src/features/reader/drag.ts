@@ -1,6 +1,6 @@
 import type { Point } from '@reader/pages';
-import { useLayoutEffect, useRef, useState } from 'react';
-import { type GestureResponderHandlers, PanResponder, type ViewProps } from 'react-native';
+import { useRef } from 'react';
+import type { GestureResponderHandlers, ViewProps } from 'react-native';
 
 export interface Drag {
   /** How far the finger is from where it came down. */
@@ -10,24 +10,19 @@ export interface Drag {
 
 /** `begin` gets the point touched within the view, and says what this drag does. */
 export function useDrag(begin: (at: Point) => Drag): GestureResponderHandlers {
-  const latest = useRef(begin);
-  useLayoutEffect(() => {
-    latest.current = begin;
-  });
-  const [responder] = useState(() => {
-    let drag: Drag | undefined;
-    return PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderGrant: ({ nativeEvent }) => {
-        drag = latest.current({ x: nativeEvent.locationX, y: nativeEvent.locationY });
-      },
-      onPanResponderMove: (_, { dx, dy }) => drag?.move({ x: dx, y: dy }),
-      onPanResponderRelease: () => drag?.end?.(true),
-      onPanResponderTerminate: () => drag?.end?.(false),
-    });
-  });
-  return responder.panHandlers;
+  const held = useRef<{ from: Point; drag: Drag }>(null);
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant({ nativeEvent: { pageX, pageY, locationX, locationY } }) {
+      held.current = { from: { x: pageX, y: pageY }, drag: begin({ x: locationX, y: locationY }) };
+    },
+    onResponderMove({ nativeEvent: { pageX, pageY } }) {
+      held.current?.drag.move({ x: pageX - held.current.from.x, y: pageY - held.current.from.y });
+    },
+    onResponderRelease: () => held.current?.drag.end?.(true),
+    onResponderTerminate: () => held.current?.drag.end?.(false),
+  };
 }
 
 const KEY_STEPS: Record<string, 1 | -1> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };

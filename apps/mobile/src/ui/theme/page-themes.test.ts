@@ -4,8 +4,8 @@ import { contrastOf, pageThemes, paletteOnPage } from './page-themes';
 
 const colour = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
 
-test('the bars stay readable in any page colours', () => {
-  fc.assert(
+test('the bars stay readable in any page colours', async () => {
+  await fc.assert(
     fc.property(fc.record({ paper: colour, ink: colour }), (colours) => {
       const { text, muted, accentText, error, background, card, accentTint } = paletteOnPage(colours);
       for (const words of [text, muted, accentText, error]) {
