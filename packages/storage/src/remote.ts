@@ -19,7 +19,7 @@ export const MAX_FOLDER_PAGES = 2_000;
 /** Adds one page to a listing, up to a limit, since a faulty server could page for ever. */
 export function addEntries(listing: RemoteEntry[], page: RemoteEntry[]): void {
   if (listing.length + page.length > MAX_FOLDER_ENTRIES) throw new StorageError('too-many-files');
-  listing.push(...page);
+  for (const entry of page) listing.push(entry);
 }
 
 /** A place that books can be fetched from. Every failure is a `StorageError`, and a failed download leaves no file. */
@@ -44,10 +44,11 @@ export interface Drive extends RemoteSource {
 
 /** `name`, or `name (2)` and so on, such that no entry of the folder has it in any letter case. */
 export function freeName(name: string, folder: RemoteEntry[]): string {
-  const taken = new Set(folder.map((entry) => entry.name.toLowerCase()));
+  const folded = (text: string): string => text.normalize().toLowerCase();
+  const taken = new Set(folder.map((entry) => folded(entry.name)));
   const plain = name.replace(/[/\\]/g, ' ');
   const stem = plain.slice(0, plain.length - extensionOf(plain).length);
   let candidate = plain;
-  for (let copy = 2; taken.has(candidate.toLowerCase()); copy++) candidate = `${stem} (${copy})${extensionOf(plain)}`;
+  for (let copy = 2; taken.has(folded(candidate)); copy++) candidate = `${stem} (${copy})${extensionOf(plain)}`;
   return candidate;
 }

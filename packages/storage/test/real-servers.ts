@@ -117,8 +117,8 @@ export async function startWebDav(): Promise<RealServer> {
     }
     setenv.set-response-header = (
       "Access-Control-Allow-Origin" => "*",
-      "Access-Control-Allow-Methods" => "GET, PROPFIND, PUT, DELETE",
-      "Access-Control-Allow-Headers" => "Authorization, Content-Type, Depth, If-None-Match"
+      "Access-Control-Allow-Methods" => "GET, PROPFIND, PUT, MOVE, DELETE",
+      "Access-Control-Allow-Headers" => "Authorization, Content-Type, Depth, Destination, Overwrite"
     )\n`,
   );
   return { port, root, username, password: PASSWORD, stop: await run(LIGHTTPD, ['-D', '-f', config], port, workspace) };

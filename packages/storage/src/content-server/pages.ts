@@ -8,6 +8,7 @@ body { font: 16px/1.5 system-ui, sans-serif; max-width: 44rem; margin: 3rem auto
 h1, h2 { font-family: Georgia, serif; }
 a, [role=alert] { color: var(--accent); overflow-wrap: anywhere; }
 input, button { font: inherit; padding: .5rem; }
+[type=file] { padding-left: 0; }
 ul { list-style: none; padding: 0; }
 li { display: flex; justify-content: space-between; gap: 1rem; padding: .6rem 0; border-top: 1px solid var(--border); }
 small { color: var(--muted); white-space: nowrap; }`;

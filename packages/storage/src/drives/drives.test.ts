@@ -1,6 +1,7 @@
 import { existsSync, mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { signIn, startBackend, type TestBackend } from '../../../../apps/server/src/test/backend.ts';
 import {
   AWKWARD_NAME,
   folderDrive,
@@ -13,7 +14,15 @@ import {
   withRoomFor,
 } from '../../test/index.ts';
 import type { StandIn } from '../../test/stand-in.ts';
-import { downloadVerified, type Drive, googleDrive, type RemoteEntry, uploadVerified, yandexDisk } from '../index.ts';
+import {
+  downloadVerified,
+  type Drive,
+  googleDrive,
+  platformDrive,
+  type RemoteEntry,
+  uploadVerified,
+  yandexDisk,
+} from '../index.ts';
 
 const workspace = makeWorkspace();
 afterAll(workspace.remove);
@@ -55,6 +64,29 @@ function behavesAsADrive(open: () => Drive): void {
 }
 
 describe('a local folder', () => behavesAsADrive(() => folderDrive(mkdtempSync(join(workspace.folder, 'drive-')))));
+
+describe('the platform drive, against the backend', () => {
+  let backend: TestBackend;
+  let token: string;
+  beforeAll(async () => void (backend = await startBackend({ DRIVE_QUOTA_MB: '5' })));
+  beforeEach(async () => void ({ token } = await signIn(backend.address)));
+  afterAll(() => backend.close());
+  const open = (held = token) =>
+    platformDrive({
+      http: nodeHttp,
+      origin: backend.address,
+      tokens: { current: async () => held, renewed: async () => token },
+    });
+
+  behavesAsADrive(open);
+
+  it('renews a refused token for an upload, and says when the drive is full', async () => {
+    await uploadVerified(open('stale'), book, 'a.pdf');
+    const large = workspace.newBook(20 * MB);
+    await expect(open().upload(large, 'b.pdf')).rejects.toMatchObject({ reason: 'remote-full' });
+    expect(await filesOn(open())).toMatchObject([{ name: 'a.pdf' }]);
+  });
+});
 
 describe.each([
   ['Google Drive', startGoogleStandIn, googleDrive],

@@ -161,10 +161,11 @@ describe.skipIf(lacksWebDav())('WebDAV, against lighttpd', () => {
   });
 
   it('leaves nothing on the server when an upload is cut', async () => {
+    const before = readdirSync(server().root);
     const proxy = await startCuttingProxy(server().port, MB);
     const upload = webDav({ ...server(), port: proxy.port }).upload(workspace.newBook(3 * MB), 'cut.pdf');
     await expect(upload).rejects.toMatchObject({ reason: 'dropped' });
     proxy.stop();
-    expect(readdirSync(server().root)).not.toContain('cut.pdf');
+    expect(readdirSync(server().root)).toEqual(before);
   });
 });

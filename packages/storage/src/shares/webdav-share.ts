@@ -49,20 +49,25 @@ export function webDavShare(http: Http, origin: string, top: string[], account: 
       expectSuccess(await http.download({ url: urlOf(path), headers }, to, transfer), failureOf);
     },
 
+    // Some servers keep what they got of a broken upload, so the book gets its name only once it is whole.
     async upload(from, wantedName, transfer = {}) {
+      const draft = `upload-${Date.now()}-${Math.random().toString(36).slice(2)}.tmp`;
+      const url = urlOf(draft);
+      // Also tries the password before a large file is sent.
       const name = freeName(wantedName, await listFiles(TOP_FOLDER, transfer.signal));
-      const url = urlOf(name);
-      // Some servers keep what they got of a broken upload.
-      const discard = async (error: unknown): Promise<never> => {
+      try {
+        const reply = await http.upload({ method: 'PUT', url, headers }, from, transfer);
+        // To a PUT, 405 means that the share is read-only.
+        expectSuccess(reply, ({ status }) => (status === 405 ? 'denied' : failureOf(reply)));
+        const copy = (await listFiles(TOP_FOLDER, transfer.signal)).find((entry) => entry.name === draft);
+        if (copy?.size !== (await from.size())) throw new StorageError('mismatch');
+        const rename = { method: 'MOVE', url, headers: { ...headers, Destination: urlOf(name), Overwrite: 'F' } };
+        expectSuccess(await http.send(rename), failureOf);
+        return name;
+      } catch (error) {
         await http.send({ method: 'DELETE', url, headers }).catch(() => undefined);
         throw error;
-      };
-      const target = { method: 'PUT', url, headers: { ...headers, 'If-None-Match': '*' } } as const;
-      const reply = await http.upload(target, from, transfer).catch(discard);
-      // To a PUT, 405 means that the share is read-only.
-      expectSuccess(reply, ({ status }) => (status === 405 ? 'denied' : failureOf(reply)));
-      const copy = (await listFiles(TOP_FOLDER)).find((entry) => entry.name.normalize() === name.normalize());
-      return copy?.size === (await from.size()) ? name : discard(new StorageError('mismatch'));
+      }
     },
   };
 }

@@ -102,7 +102,8 @@ export const storage = {
     'device-full': () => 'There isn’t enough free space on this device.',
     'remote-full': (name) => `There isn’t enough free space on ${name}.`,
     busy: (name) => `${name} is busy or out of order. Try again later.`,
-    unsupported: (name) => `${name} offers neither SMB 2 nor WebDAV with Basic sign-in at this address.`,
+    unsupported: (name) =>
+      `${name} uses a protocol that the app lacks. It speaks SMB 2, and WebDAV with Basic sign-in.`,
     'bad-reply': (name) => `The answer from ${name} could not be read.`,
     mismatch: () => 'The copy differs from the original, so it was discarded. Try again.',
     cancelled: () => 'Cancelled.',
