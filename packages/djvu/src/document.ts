@@ -109,7 +109,11 @@ class Document implements DjvuDocument {
     signal?.throwIfAborted();
     const form = await this.#reader.formOf(this.#sheet(sheet));
     signal?.throwIfAborted();
-    return decodeSheet(form);
+    try {
+      return decodeSheet(form);
+    } catch (error) {
+      throw form.loss ?? error;
+    }
   }
 }
 

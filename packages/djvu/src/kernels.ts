@@ -15,7 +15,7 @@ export interface Kernels {
   startBzz(input: Address, length: number): void;
   expandBzzBlock(): number;
   startLibrary(): void;
-  decodeJb2(input: Address, length: number, width: number, height: number): Address;
+  decodeJb2(input: Address, length: number, width: number, height: number, version: number): Address;
   stampMask(image: Address, width: number, height: number): Address;
   stampRuns(image: Address, width: number, height: number, colours: Address, count: number): Address;
   maskStride(width: number): number;

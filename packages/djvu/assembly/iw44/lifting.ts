@@ -59,8 +59,13 @@ export function predictDown(rows: usize, stride: usize, height: i32, y: i32, byt
 }
 
 /** A row holds its even samples apart from its odd ones, which follow two zeros. */
-export function liftAcross(evens: usize, odds: usize, width: i32): void {
-  store<u32>(odds + (width >> 1) * 2, 0);
+export function liftAcross(evens: usize, odds: usize, width: i32, startsRow: bool): void {
+  const count = width >> 1;
+  store<u32>(odds + count * 2, 0);
+  // Unlike the reference, DjVuLibre's output shows rows of four to seven samples padded with their last odd one.
+  if (startsRow && count >= 2) {
+    for (let i = count; i < 4; i++) store<u16>(odds + i * 2, load<u16>(odds + i * 2 - 2));
+  }
   lift(evens, odds - 4, odds - 2, odds, odds + 2, width);
 }
 

@@ -98,7 +98,7 @@ function transform(patch: Patch, rows: usize, odds: i32, hasDetail: bool): void 
     if (y >= 4 && y - 3 < height) predictDown(rows, stride, height, y - 3, hasDetail ? stride : odds - GAP);
     for (let done = max(y - MARGIN - 1, 0); done < min(y - MARGIN + 1, height); done++) {
       const row = rows + done * stride;
-      if (hasDetail) liftAcross(row, row + odds, patch.width);
+      if (hasDetail) liftAcross(row, row + odds, patch.width, patch.x === 0);
       predictAcross(patch.samples + done * stride, row, row + odds, patch.width);
     }
   }

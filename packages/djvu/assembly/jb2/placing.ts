@@ -47,11 +47,11 @@ function readFrom(origin: i32, field: Field): i32 {
   return max(-FARTHEST, min(FARTHEST, origin + readNumber(field, SMALLEST, LARGEST)));
 }
 
-export function placeInText(shape: Shape): Placed {
+export function placeInText(shape: Shape, width: i32, height: i32): Placed {
   let left: i32;
   if (readBit(STARTS_LINE)) {
     left = readFrom(lineLeft, Field.NewLineColumn);
-    startLine(left, readFrom(lineBottom, Field.NewLineRow) - shape.height + 1);
+    startLine(left, readFrom(lineBottom, Field.NewLineRow) - height + 1);
   } else {
     left = readFrom(lastRight, Field.SameLineColumn);
     const baseline = max(min(newest, middle), min(max(newest, middle), oldest));
@@ -59,7 +59,7 @@ export function placeInText(shape: Shape): Placed {
     middle = newest;
     newest = readFrom(baseline, Field.SameLineRow);
   }
-  lastRight = left + shape.width - 1;
+  lastRight = left + width - 1;
   return place(shape, left, newest);
 }
 

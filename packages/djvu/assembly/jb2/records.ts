@@ -26,11 +26,14 @@ enum Record {
   End,
 }
 
+/** Before this version of the format, a copy took up the room of its untrimmed shape. */
+const FIRST_TRIMMING_VERSION = 19;
 const LONGEST_SIDE: u32 = 0xffff;
 /** What starting a row, or reading a comment's byte, costs in pixels. */
 const OVERHEAD = 16;
 
 let pixelsLeft: f64 = 0;
+let copiesKeepBlankEdges = false;
 
 export function startLibrary(): void {
   create<List<Shape>>();
@@ -75,6 +78,12 @@ function readRefinedShape(): Shape {
   return shape;
 }
 
+function readCopy(): Placed {
+  const shape = readMatch();
+  if (copiesKeepBlankEdges) return placeInText(shape, shape.codedWidth, shape.codedHeight);
+  return placeInText(shape, shape.width, shape.height);
+}
+
 function skipComment(): void {
   const length = readNumber(Field.CommentLength, 0, LARGEST);
   spend(length * OVERHEAD);
@@ -98,25 +107,27 @@ function readHeader(width: i32, height: i32): void {
 }
 
 function readRecord(type: Record, image: List<Placed>, width: i32, height: i32): void {
-  if (type === Record.Copy) image.push(placeInText(readMatch()));
+  if (type === Record.Copy) image.push(readCopy());
   else if (type === Record.InheritOrReset) forgetNumbers();
   else if (type === Record.Comment) skipComment();
   else if (type === Record.Picture && width > 0) image.push(placeOnSheet(readNewShape(), width, height));
   else if (type === Record.Start || type === Record.Picture) badMask();
   else {
     const shape = type < Record.Refined ? readNewShape() : readRefinedShape();
-    if (type !== Record.NewForLibrary && type !== Record.RefinedForLibrary) image.push(placeInText(shape));
+    if (type !== Record.NewForLibrary && type !== Record.RefinedForLibrary)
+      image.push(placeInText(shape, shape.width, shape.height));
     if (type !== Record.NewForImage && type !== Record.RefinedForImage) library().push(trimmed(shape));
   }
 }
 
 /** Adds to the library and returns the shapes placed on the sheet. A dictionary's sheet is 0 by 0. */
-export function decodeJb2(input: usize, length: usize, width: i32, height: i32): List<Placed> {
+export function decodeJb2(input: usize, length: usize, width: i32, height: i32, version: i32): List<Placed> {
   startDecoding(input, length);
   forgetNumbers();
   forgetPixels();
   startPlacing(height);
   pixelsLeft = shapePixels;
+  copiesKeepBlankEdges = version < FIRST_TRIMMING_VERSION;
   readHeader(width, height);
   const image = create<List<Placed>>();
   for (let type = readRecordType(), count = 0; type !== Record.End; type = readRecordType()) {

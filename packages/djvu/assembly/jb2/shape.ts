@@ -16,6 +16,9 @@ export class Shape {
   indent: i32;
   width: i32;
   height: i32;
+  /** The size before blank edges were trimmed. */
+  codedWidth: i32;
+  codedHeight: i32;
 
   /** The pixels from column `x` rightwards. All that lies outside the shape is white. */
   @inline
@@ -60,6 +63,8 @@ export function trimmed(shape: Shape): Shape {
   const tight = create<Shape>();
   tight.rows = shape.rows + top * shape.stride;
   tight.stride = shape.stride;
+  tight.codedWidth = shape.width;
+  tight.codedHeight = shape.height;
   tight.indent = left;
   tight.width = max(right - left, 0);
   tight.height = max(bottom - top, 0);

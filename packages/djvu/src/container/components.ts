@@ -1,5 +1,5 @@
 import QuickLRU from 'quick-lru';
-import { damaged, overLimit } from '../errors.ts';
+import { damaged, DjvuError, overLimit } from '../errors.ts';
 import { LIMITS } from '../limits.ts';
 import type { ByteSource } from '../types.ts';
 import { textOf } from './byte-reader.ts';
@@ -11,6 +11,13 @@ import { readWhole } from './ranges.ts';
 export interface Form {
   chunks: Chunk[];
   included: Form[];
+  /** Why an included file, here or further down, could not be read. The sheet may not need it. */
+  loss?: DjvuError;
+}
+
+function lostForm(error: unknown): Form {
+  if (error instanceof DjvuError) return { chunks: [], included: [], loss: error };
+  throw error;
 }
 
 /** Reads a book's components, keeping the last few: a sheet's picture, words and links are asked for together. */
@@ -60,7 +67,8 @@ export class ComponentReader {
         .filter(({ id }) => id === 'INCL')
         .flatMap(({ data }) => this.#byId.get(textOf(data).replace(/^\n+|[\n\0]+$/g, '')) ?? [])
         .filter((other) => other.length > 0 && !path.includes(other));
-      return { chunks, included: await Promise.all(included.map((other) => visit(other, path))) };
+      const forms = await Promise.all(included.map((other) => visit(other, path).catch(lostForm)));
+      return { chunks, included: forms, loss: forms.find(({ loss }) => loss)?.loss };
     };
     return visit(root, []);
   }

@@ -10,9 +10,11 @@ export interface SheetInfo extends Size {
   gamma: number;
   /** Quarter turns anticlockwise. */
   turns: number;
+  version: number;
 }
 
 export const STANDARD_GAMMA = 2.2;
+const LATEST_VERSION = 26;
 const STANDARD_DPI = 300;
 const LONE_PICTURE_DPI = 100;
 /** The rotation flags, by quarter turns. */
@@ -23,19 +25,20 @@ export function sheetInfo(chunks: readonly Chunk[]): SheetInfo {
   if (!chunk) throw damaged('the page does not give its size');
   if (chunk.id !== 'INFO') {
     const { width, height } = waveletHeader(chunk.data);
-    return { width, height, dpi: LONE_PICTURE_DPI, gamma: STANDARD_GAMMA, turns: 0 };
+    return { width, height, dpi: LONE_PICTURE_DPI, gamma: STANDARD_GAMMA, turns: 0, version: LATEST_VERSION };
   }
   const reader = new ByteReader(chunk.data, "the page's size");
   const [width, height] = [reader.number(2), reader.number(2)];
   if (width === 0 || height === 0) throw damaged('the page has no area');
   // Old files stop after any of these.
-  const [, , dpiLow = 0, dpiHigh = 0xff, tenfoldGamma, flags = 0] = reader.bytes();
+  const [version = LATEST_VERSION, , dpiLow = 0, dpiHigh = 0xff, tenfoldGamma, flags = 0] = reader.bytes();
   const dpi = dpiHigh * 256 + dpiLow;
   return {
     width,
     height,
     dpi: dpi >= 25 && dpi <= 6000 ? dpi : STANDARD_DPI,
     gamma: tenfoldGamma === undefined ? STANDARD_GAMMA : Math.min(5, Math.max(0.3, tenfoldGamma / 10)),
+    version,
     turns: Math.max(0, ROTATIONS.indexOf(flags & 7)),
   };
 }

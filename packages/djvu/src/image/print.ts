@@ -4,8 +4,8 @@ import { type Chunk, findChunk } from '../container/chunks.ts';
 import type { Form } from '../container/components.ts';
 import { damaged } from '../errors.ts';
 import { type Address, copyIn, copyInStream, copyOut, type Kernels, runJob } from '../kernels.ts';
-import type { Size } from '../types.ts';
 import { decodeFax } from './fax.ts';
+import type { SheetInfo } from './info.ts';
 
 /** A mask, or runs with their palette, as assembly/print.ts describes them. */
 export interface Print {
@@ -21,15 +21,22 @@ interface ShapeColours {
 }
 
 const HAS_INDICES = 0x80;
-const DICTIONARY_SIZE: Size = { width: 0, height: 0 };
+/** A dictionary places nothing. */
+const NO_SHEET = { width: 0, height: 0, version: 0 };
 
 /** Decoded dictionaries last as long as their component stays among those recently read. */
 const dictionaries = new WeakMap<Chunk, Uint8Array>();
 
-function decodeShapes(kernels: Kernels, chunk: Chunk, inherited: Uint8Array | undefined, size: Size): Address {
+function decodeShapes(
+  kernels: Kernels,
+  chunk: Chunk,
+  inherited: Uint8Array | undefined,
+  sheet: typeof NO_SHEET,
+): Address {
   if (inherited) copyIn(kernels, inherited);
   else kernels.startLibrary();
-  return kernels.decodeJb2(copyInStream(kernels, chunk.data), chunk.data.length, size.width, size.height);
+  const input = copyInStream(kernels, chunk.data);
+  return kernels.decodeJb2(input, chunk.data.length, sheet.width, sheet.height, sheet.version);
 }
 
 function includedDictionary({ included }: Form): Uint8Array | undefined {
@@ -46,7 +53,7 @@ function dictionaryOf(form: Form): Uint8Array | undefined {
   if (!dictionaries.has(chunk)) {
     const inherited = includedDictionary(form);
     const dictionary = runJob((kernels) => {
-      decodeShapes(kernels, chunk, inherited, DICTIONARY_SIZE);
+      decodeShapes(kernels, chunk, inherited, NO_SHEET);
       return copyOut(kernels, kernels.ARENA_START.value);
     });
     dictionaries.set(chunk, dictionary);
@@ -70,7 +77,7 @@ function shapeColours(chunk: Chunk): ShapeColours | null {
   return { palette, indices };
 }
 
-export function decodePrint(form: Form, chunks: readonly Chunk[], size: Size): Print | null {
+export function decodePrint(form: Form, chunks: readonly Chunk[], size: SheetInfo): Print | null {
   const chunk = findChunk(chunks, 'Sjbz', 'Smmr');
   if (!chunk) return null;
   if (chunk.id === 'Smmr') return { data: decodeFax(chunk.data, size), palette: null };
