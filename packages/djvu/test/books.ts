@@ -36,7 +36,7 @@ export function dictionaryBook({ chained = false, version = 26 } = {}): Buffer {
 
   // DjVuLibre loses its place after this one anywhere but in a dictionary.
   const types = Object.values(RECORD).filter((type) => type !== RECORD.refinedForLibrary);
-  const page = new Jb2Writer(SIZE, library).picture(blob(9, 130, 30, 3), 100, 20);
+  const page = new Jb2Writer(SIZE, library).picture(blob(9, 130, 30, 3), 100, 40);
   for (let i = 0; i < 24; i++) {
     page.copy(i % page.library.length);
     page.shape(types[i % types.length]!, blob(i % 5, 12 + ((i * 13) % 50), 15 + (i % 7), i % 4), i % 7);
