@@ -1,18 +1,24 @@
-import { fileNameInUrl, formatByName } from '@reader/core';
+import { fileNameInUrl, formatByName, isWebAddress } from '@reader/core';
 import { importAndShow } from '@/features/import/device-import';
-import { files } from '@/platform/files';
+import type { ImportSource } from '@/features/import/import-files';
+import { explainAs } from '@/features/storage/failure-text';
+import { paced } from '@/features/storage/paced';
+import { localFile } from '@/platform/local-file';
+import { http } from '@/platform/transfers';
+import { toast } from '@/ui';
 import * as strings from '@/ui/strings';
+
+const words = strings.online.download;
 
 /** Downloads a book through Import, which checks it like any other file. */
 export function importFromWeb(url: string): void {
-  const name = fileNameInUrl(url) || strings.importing.unnamed;
-  importAndShow([
-    {
-      name,
-      size: null,
-      unnamed: 'unsupported' in formatByName(name),
-      copyTo: async (path, { signal, onProgress }) =>
-        files.copyIn(await (await fetch(url, { signal })).blob(), path, onProgress),
-    },
-  ]);
+  if (!isWebAddress(url)) return toast(words.noAddress, { tone: 'error' });
+  const site = new URL(url).hostname;
+  const name = fileNameInUrl(url) || site;
+  const copyTo: ImportSource['copyTo'] = async (path, { signal, onProgress }) => {
+    const transfer = { signal, onProgress: paced(onProgress) };
+    const { status } = await http.download({ url }, localFile(path), transfer).catch(explainAs(site));
+    if (status >= 300) throw new Error(words.refused(site, status));
+  };
+  importAndShow([{ name, size: null, unnamed: 'unsupported' in formatByName(name), copyTo }]);
 }

@@ -38,6 +38,10 @@ export const online = {
     tryAgain: 'Try fewer words, or another tab.',
     download: (title: string) => `Download ${title}`,
   },
+  download: {
+    noAddress: 'This file has no address to download from. Try it in your own browser.',
+    refused: (site: string, status: number) => `${site} refused the download (${status}).`,
+  },
   browser: {
     previous: 'Previous page',
     import: 'Import this file',
