@@ -28,7 +28,7 @@ export async function importBooks(page: Page, paths: string[]): Promise<void> {
   await expect(page.getByTestId('shelf-book').first()).toBeVisible();
 }
 
-/** The first book on the shelf whose title is or matches `title`. Without one, the first book. */
+/** A book on the shelf whose title is or matches `title`, which a shelf of one book can do without. */
 export const shelfBook = (page: Page, title?: string | RegExp): Locator =>
   page
     .getByTestId('shelf-book')

@@ -1,6 +1,5 @@
 import { bareIsbn } from './details-form.ts';
 import { namesIn } from './groups.ts';
-import { tidyName } from './names.ts';
 import type { ShelfBook } from './shelf.ts';
 
 export const SEARCH_FIELDS = ['any', 'title', 'author', 'subject', 'publisher', 'tag', 'isbn'] as const;
@@ -13,16 +12,22 @@ export interface LibraryQuery {
 }
 
 /** Letters whose mark is not a separate character, and the quotes that phone keyboards curl. */
-const PLAIN: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ' };
+// prettier-ignore
+const PLAIN: Record<string, string> = {
+  ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ', '‘': "'", '’': "'", '“': '"', '”': '"',
+};
 
-const fold = (text: string): string =>
-  tidyName(text)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßøłđıæœς]/g, (letter) => PLAIN[letter]!)
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"');
+const SPECIAL = /[\u0300-\u036fßøłđıæœς‘’“”]/g;
+
+function fold(text: string): string {
+  const lower = /^[ -~]*$/.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(SPECIAL, (special) => PLAIN[special] ?? '');
+  return lower.replace(/\s\s+|[^\S ]/g, ' ').trim();
+}
 
 type Field = Exclude<LibraryQuery['field'], 'any'> | 'sequence';
 
@@ -45,14 +50,19 @@ const MATCHES: Record<LibraryQuery['mode'], (value: string, wanted: string) => b
 /** Makes a search of these books, which ignores case and accents and keeps their order. Each text is folded once. */
 export function librarySearch(books: readonly ShelfBook[]): (query: LibraryQuery) => readonly ShelfBook[] {
   const columns: Partial<Record<Field, string[][]>> = {};
-  const plainFor = (field: Field): ((text: string) => string) => (field === 'isbn' ? bareIsbn : fold);
+  const folded = new Map<string, string>();
+  function foldOnce(text: string): string {
+    const plain = folded.get(text) ?? fold(text);
+    folded.set(text, plain);
+    return plain;
+  }
 
   return ({ text, field: chosen, mode }) => {
     if (text.trim() === '') return books;
     const fields = chosen === 'any' ? (Object.keys(valuesIn) as Field[]) : [chosen];
     const found = new Uint8Array(books.length);
     for (const field of fields) {
-      const plain = plainFor(field);
+      const plain = field === 'isbn' ? bareIsbn : foldOnce;
       const wanted = plain(text);
       if (wanted === '') continue;
       (columns[field] ??= books.map((entry) => valuesIn[field](entry).map(plain))).forEach((values, index) => {

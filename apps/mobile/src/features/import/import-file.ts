@@ -79,12 +79,5 @@ export async function importFile(
 
   const probe = await probeFile({ path, size, format }, source.name, signal);
   const fileName = named ? source.name : `${source.name}.${format}`;
-  return {
-    status: 'done',
-    bookId: await shelveBook(
-      path,
-      { fileName, format, sizeBytes: size, sha256, storage: 'local', remotePath: null },
-      probe,
-    ),
-  };
+  return { status: 'done', bookId: await shelveBook(path, { fileName, format, sizeBytes: size, sha256 }, probe) };
 }

@@ -18,13 +18,15 @@ import type { Probe } from './probe-file';
 /** Holds an empty file, named by the book's id, for as long as a book is being put together. */
 const UNFINISHED_FOLDER = 'unfinished';
 
-type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256' | 'storage' | 'remotePath'>;
+type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256'>;
 
 function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
   const stamp = newStamp(id);
   const book: Book = {
     ...stamp,
     ...facts,
+    storage: 'local',
+    remotePath: null,
     hasTextLayer: probe.hasTextLayer,
     addedAt: stamp.updatedAt,
     lastOpenedAt: null,

@@ -1,13 +1,13 @@
 import type { ShelfBook } from '@reader/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ComponentType, memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/store';
 import { GUTTER, shadows } from '@/ui';
-import { BookRow, BookTile, GRID_GAP } from './book-cell';
+import { BookRow, BookTile, type CellProps, GRID_GAP } from './book-cell';
 import { openBook } from './book-routes';
 import { DraggableCell } from './draggable-cell';
-import { useShelfDrag } from './use-shelf-drag';
+import { type DragControls, useShelfDrag } from './use-shelf-drag';
 
 const ROW_COVER_WIDTHS = { small: 44, medium: 70, large: 96 };
 /** The least width of a column of the grid. */
@@ -47,16 +47,17 @@ export function ShelfList({ books, width, contentKey, header, empty, onReorder, 
     return preview;
   }, [books, drag, dragged]);
 
-  function renderBook({ item: entry, index }: { item: ShelfBook; index: number }): ReactElement {
-    const { id } = entry.book;
-    const cell = { entry, coverWidth, onOpen: () => openBook(id), onMenu: () => onMenu(id) };
-    if (!onReorder) return <Cell {...cell} onHold={cell.onMenu} />;
-    return (
-      <View style={entry === dragged && styles.vacated}>
-        <DraggableCell {...cell} Cell={Cell} index={index} controls={controls} />
-      </View>
-    );
-  }
+  const renderBook = ({ item, index }: { item: ShelfBook; index: number }): ReactElement => (
+    <ShelfCell
+      Cell={Cell}
+      entry={item}
+      index={onReorder ? index : undefined}
+      coverWidth={coverWidth}
+      isLifted={item === dragged}
+      controls={controls}
+      onMenu={onMenu}
+    />
+  );
 
   return (
     <View style={styles.shelf}>
@@ -91,6 +92,25 @@ export function ShelfList({ books, width, contentKey, header, empty, onReorder, 
     </View>
   );
 }
+
+interface ShelfCellProps extends Pick<CellProps, 'entry' | 'coverWidth'>, Pick<Props, 'onMenu'> {
+  Cell: ComponentType<CellProps>;
+  /** Given where the book can be dragged. */
+  index: number | undefined;
+  isLifted: boolean;
+  controls: DragControls;
+}
+
+const ShelfCell = memo(function ShelfCell({ Cell, index, isLifted, controls, onMenu, ...shown }: ShelfCellProps) {
+  const { id } = shown.entry.book;
+  const cell = { ...shown, onOpen: () => openBook(id), onMenu: () => onMenu(id) };
+  if (index === undefined) return <Cell {...cell} onHold={cell.onMenu} />;
+  return (
+    <View style={isLifted && styles.vacated}>
+      <DraggableCell {...cell} Cell={Cell} index={index} controls={controls} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   shelf: { flex: 1, overflow: 'hidden' },
