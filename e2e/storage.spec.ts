@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, type Page, test } from '@playwright/test';
 import {
@@ -79,7 +79,7 @@ test.describe('a WebDAV share', () => {
 
     await openStorageSheet(page);
     await button(page, 'Copy to Attic').click();
-    await expect(page.getByText('Copied to Attic')).toBeVisible();
+    await expect.poll(() => readdirSync(server.root)).toContain(AWKWARD_NAME);
     expect(readFileSync(join(server.root, AWKWARD_NAME)).equals(readFileSync(SAMPLES.pdf))).toBe(true);
   });
 
@@ -150,7 +150,7 @@ test('a book moves to the platform drive, downloads before opening, and moves ba
 
   await openStorageSheet(page);
   await radio(page, 'This device').click();
-  await expect(page.getByText('Moved to this device')).toBeVisible();
+  await expect(radio(page, 'This device')).toBeChecked();
   await closeSheet(page);
   await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^Platform drive/ }).click();
