@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { PNPM } from './pnpm.mjs';
 
 const root = new URL('..', import.meta.url);
 const stamp = new URL('node_modules/.installed-lockfile', root);
@@ -11,6 +12,9 @@ const lockfile = createHash('sha256')
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile) {
   // Standard output is kept for the command that asked for the set-up.
-  execSync('npx -y pnpm@12.31.0 install --frozen-lockfile', { cwd: root, stdio: ['ignore', 2, 2] });
+  execSync(`${PNPM} install --frozen-lockfile --config.confirm-modules-purge=false`, {
+    cwd: root,
+    stdio: ['ignore', 2, 2],
+  });
   writeFileSync(stamp, lockfile);
 }

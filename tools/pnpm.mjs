@@ -1,0 +1,1 @@
+export const PNPM = 'npx -y pnpm@12.31.0';
