@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
 import { CORPUS, SAMPLES } from '../tools/paths.ts';
 import { chooseFiles, expectShelf, openBook, showGroup } from './support/library.ts';
 import {
@@ -10,6 +11,7 @@ import {
   expectReading,
   goToPage,
   leaveReader,
+  pointOnScreen,
   readBook,
   selectAt,
   showBars,
@@ -145,6 +147,56 @@ for (const format of ['pdf', 'djvu'] as const) {
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Calculus');
   });
 }
+
+/** Two pages of front matter and three of text. The first page's upper half links to the web, its lower to mail. */
+async function labelledBookWithLinks(url: string): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create();
+  const [first] = Array.from({ length: 5 }, () => pdf.addPage([400, 600]));
+  const link = (address: string, Rect: number[]) =>
+    pdf.context.register(pdf.context.obj({ Subtype: 'Link', Rect, A: { S: 'URI', URI: PDFString.of(address) } }));
+  first!.node.addAnnot(link(url, [0, 300, 400, 600]));
+  first!.node.addAnnot(link('mailto:someone@example.invalid', [0, 0, 400, 300]));
+  pdf.catalog.set(PDFName.of('PageLabels'), pdf.context.obj({ Nums: [0, { S: 'r' }, 2, { S: 'D' }] }));
+  return pdf.save();
+}
+
+test('only web links open, after a question, and printed labels can be typed', async ({ page, baseURL }, info) => {
+  const [path, url] = [info.outputPath('links.pdf'), new URL('/favicon.ico', baseURL).href];
+  writeFileSync(path, await labelledBookWithLinks(url));
+  await readBook(page, path);
+  await expect(bookPage(page, 1).getByRole('link').first()).toBeAttached();
+  await tap(page, await pointOnScreen(page, 1, { x: 0.5, y: 0.75 }));
+  await tap(page, await pointOnScreen(page, 1, { x: 0.5, y: 0.25 }));
+  await expect(page.getByRole('dialog')).toContainText(url);
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open').click();
+  await expect(await opened).toHaveURL(url);
+  await (await opened).close();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await typePage(page, 'ii');
+  await expect(counter(page)).toHaveText('2 / 5');
+  await typePage(page, '1');
+  await expect(counter(page)).toHaveText('3 / 5');
+  await expect(page.getByTestId('page-label')).toHaveText('p. 1');
+});
+
+test('a book whose file has gone bad says so, and offers Retry', async ({ page }) => {
+  await readBook(page, SAMPLES.djvu);
+  await page.evaluate(async () => {
+    const books = await (await navigator.storage.getDirectory()).getDirectoryHandle('books');
+    const file = await books.getFileHandle(`${location.pathname.split('/').pop()}.djvu`);
+    const writer = await file.createWritable({ keepExistingData: true });
+    await writer.write(new Uint8Array(64));
+    await writer.close();
+  });
+  await page.reload();
+  await expect(page.getByText('The file is damaged.')).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('The file is damaged.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expectShelf(page, [`${TITLE} (DjVu)`]);
+});
 
 async function expectAccessible(page: Page): Promise<void> {
   const audit = new AxeBuilder({ page }).exclude('iframe').withTags(['wcag2a', 'wcag2aa']);

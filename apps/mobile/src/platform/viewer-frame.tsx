@@ -15,9 +15,12 @@ export interface ViewerFrameProps {
 const BASE_URL = 'https://reader.invalid/';
 const source = { html: viewerHtml, baseUrl: BASE_URL };
 
-/** In ES5, since it must run where the viewer's own script can't even be parsed. */
+/**
+ * In ES5, since it must run where the viewer's own script can't even be parsed. OffscreenCanvas came with iOS 16.4
+ * and subgrid with Chrome 117, the oldest engines that the viewer is built for.
+ */
 const REPORT_IF_TOO_OLD = `
-  if (!window.viewerStarted || !window.OffscreenCanvas || !window.structuredClone) {
+  if (!window.viewerStarted || !window.OffscreenCanvas || !CSS.supports('grid-template-rows', 'subgrid')) {
     window.ReactNativeWebView.postMessage('{"kind":"too-old"}');
   }
   true;`;

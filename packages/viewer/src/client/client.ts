@@ -87,7 +87,7 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
         from.encoding = message.encoding;
         return pending.forEach((call, id) => sendCall(id, call));
       case 'too-old':
-        return from.encoding ? undefined : stop('viewer-too-old');
+        return stop('viewer-too-old');
       case 'result': {
         const call = pending.get(message.id);
         return call && settle(call, message.result);

@@ -8,6 +8,9 @@ export interface Drag {
   end?(released: boolean): void;
 }
 
+/** For a view that is dragged: a browser would otherwise take the finger for scrolling or selecting. */
+export const DRAGGABLE = { touchAction: 'none', userSelect: 'none' } as const;
+
 /** `begin` gets the point touched within the view, and says what this drag does. */
 export function useDrag(begin: (at: Point) => Drag): GestureResponderHandlers {
   const held = useRef<{ from: Point; drag: Drag }>(null);

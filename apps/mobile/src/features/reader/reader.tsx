@@ -1,11 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { BookDownload } from '@/features/storage/books/book-download';
 import { PlainPdf } from '@/platform/plain-pdf';
 import { useBook, useIsOnDevice } from '@/store';
 import { ColoursOverride, EmptyState } from '@/ui';
 import * as strings from '@/ui/strings';
-import { pageColoursOf, paletteOnPage } from '@/ui/theme/page-themes';
+import { pageColoursOf, paletteOnPage, wantsLightText } from '@/ui/theme/page-themes';
 import { Cover, Opening } from './covers';
 import { OpenBook } from './open-book';
 import { PlainView } from './plain-view';
@@ -52,5 +53,10 @@ export function Reader({ bookId, focused }: { bookId: string; focused: boolean }
     return <OpenBook book={book} choices={choices} choose={choose} focused={focused} showPlain={showPlain} />;
   }
 
-  return <ColoursOverride value={palette}>{body()}</ColoursOverride>;
+  return (
+    <ColoursOverride value={palette}>
+      {focused && paper ? <StatusBar style={wantsLightText(paper) ? 'light' : 'dark'} /> : null}
+      {body()}
+    </ColoursOverride>
+  );
 }

@@ -64,7 +64,7 @@ export const reader = {
     found: matches,
     stopped: `Stopped at ${matches(MAX_HITS)}`,
     none: 'No matches',
-    partlyText: (sheets: number, of: number) => `Only ${count(sheets)} of ${count(of)} scanned pages have text.`,
+    partlyText: (sheets: number, of: number) => `Only ${count(sheets)} of ${count(of)} sheets have text.`,
     noText: 'This book has no text',
     noTextHint: { djvu: 'Use Recognise text, in Display settings.', pdf: 'Its pages are pictures.' },
     results: 'Search results',

@@ -1,9 +1,7 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
-import { useColours, useTransition } from '@/ui';
+import { Animated, Pressable, StatusBar, StyleSheet, View } from 'react-native';
+import { useTransition } from '@/ui';
 import * as strings from '@/ui/strings';
-import { wantsLightText } from '@/ui/theme/page-themes';
 import { companions } from '../companions';
 import { useReading } from '../reading';
 import { useSteadyInsets } from '../session/use-view';
@@ -45,7 +43,6 @@ function Fading({ shown, onUse, children }: FadingProps): ReactElement {
 export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: boolean }): ReactElement {
   const { selection } = useReading();
   const insets = useSteadyInsets();
-  const { background } = useColours();
   const [bars, setBars] = useState<'greeting' | 'shown' | 'hidden'>('greeting');
   if (bars !== 'hidden' && (panelOpen || selection)) setBars('hidden');
   const shown = bars !== 'hidden';
@@ -63,7 +60,7 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[StyleSheet.absoluteFill, styles.overPages]}>
-      {focused && <StatusBar hidden={!shown && !panelOpen} style={wantsLightText(background) ? 'light' : 'dark'} />}
+      {focused && <StatusBar hidden={!shown && !panelOpen} />}
       <Pressable
         role="button"
         aria-label={strings.reader.showControls}

@@ -5,7 +5,7 @@ import { PixelRatio, View } from 'react-native';
 import { tellViewer, viewer } from '@/features/viewer/viewer';
 import { radii, Text, themedStyles, TOUCH_TARGET } from '@/ui';
 import * as strings from '@/ui/strings';
-import { sliderProps, useDrag } from '../drag';
+import { DRAGGABLE, sliderProps, useDrag } from '../drag';
 import { useReading } from '../reading';
 import { imageSource, useViewerAnswer } from '../use-viewer-answer';
 import { useBarStyles } from './bar-styles';
@@ -100,7 +100,7 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  scrubber: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
+  scrubber: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', ...DRAGGABLE },
   track: {
     marginHorizontal: END_ROOM,
     borderRadius: radii.round,

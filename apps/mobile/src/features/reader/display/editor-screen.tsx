@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, PixelRatio, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, CONTENT_WIDTH, GUTTER, Overlay, Screen, Text, themedStyles, TOUCH_TARGET, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
+import { DRAGGABLE } from '../drag';
 import { useReading } from '../reading';
 import { imageSource } from '../use-viewer-answer';
 
@@ -73,7 +74,7 @@ export function EditorScreen({ title, caption, picture, failure, handles, onSave
 const useStyles = themedStyles((colours) => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  stage: { flex: 1, backgroundColor: colours.border, userSelect: 'none' },
+  stage: { flex: 1, backgroundColor: colours.border, ...DRAGGABLE },
   centre: { alignItems: 'center', justifyContent: 'center' },
   box: { padding: HANDLE_ROOM },
   below: { flexGrow: 0, maxHeight: '45%' },

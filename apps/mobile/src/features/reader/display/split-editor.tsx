@@ -58,7 +58,10 @@ export function SplitEditor(): ReactElement {
   const { file, pages, page, choices, choose, close } = useReading();
   const [sheet] = useState(pages.pages[page]?.sheet ?? 0);
   const override = choices.sheetOverrides[sheet];
-  const [whole, setWhole] = useState(override?.kind === 'whole');
+  const size = pages.sheets[sheet];
+  // A near-square sheet starts with its line, since splitting it is what the reader has come for.
+  const upright = size !== undefined && size.width < size.height;
+  const [whole, setWhole] = useState(override ? override.kind === 'whole' : upright);
   const [scope, setScope] = useState<keyof typeof text.scopes>('sheet');
   const [cut, setCut] = useState(chosenCut(sheet, splitSettingsOf(choices)));
   const width = usePictureWidth();
@@ -82,7 +85,6 @@ export function SplitEditor(): ReactElement {
   }
 
   function automatic(): void {
-    const size = pages.sheets[sheet];
     if (forAll) choose(AUTOMATIC_ALL);
     else if (size && found) choose(automaticOne(choices, size, sheet, found.cut));
     close();

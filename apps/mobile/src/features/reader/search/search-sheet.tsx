@@ -1,6 +1,6 @@
 import type { SearchQuery } from '@reader/pages';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import {
   Choices,
@@ -84,6 +84,10 @@ export function SearchSheet(): ReactElement {
   const { search, pages, close } = useReading();
   const { results, ...state } = useResults();
   const { query, outcome, current } = state;
+  // Pages may have been recognised since a search came up empty.
+  useEffect(() => {
+    if (search.state.get().hits.length === 0) search.run();
+  }, [search]);
   const currentIndex = results.findIndex(({ hit }) => hit === current);
   return (
     <Sheet tall title={text.title} onClose={close}>

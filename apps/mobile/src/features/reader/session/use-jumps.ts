@@ -8,7 +8,7 @@ import { useViewerEvent } from './use-viewer-event';
 
 const MAX_RETURNS = 20;
 /** A reader who has gone on this far has settled, and no longer wants the way back. */
-const PAGES_UNTIL_SETTLED = 4;
+const PAGES_UNTIL_SETTLED = 2;
 
 export type Target = { place: Place } | { page: number };
 
