@@ -109,11 +109,7 @@ class Document implements DjvuDocument {
     signal?.throwIfAborted();
     const form = await this.#reader.formOf(this.#sheet(sheet));
     signal?.throwIfAborted();
-    try {
-      return decodeSheet(form);
-    } catch (error) {
-      throw form.loss ?? error;
-    }
+    return decodeSheet(form).catch((error: unknown) => Promise.reject(form.loss ?? error));
   }
 }
 

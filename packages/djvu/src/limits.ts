@@ -12,6 +12,8 @@ export const LIMITS = {
   includedFiles: 64,
   /** A directory, outline or text layer, once expanded. */
   expandedBytes: 12 * MEGABYTE,
+  /** Of one sheet, without its boxes. */
+  textBytes: MEGABYTE,
   annotationBytes: 4 * MEGABYTE,
   compressedBlockBytes: 4 * MEGABYTE,
   nesting: 64,

@@ -1,31 +1,40 @@
-import jpeg from 'jpeg-js';
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- no import can bring in an ambient module
+/// <reference path="./jpeg-library.d.ts" />
 import { damaged, overLimit } from '../errors.ts';
 import { LIMITS } from '../limits.ts';
 import type { Size } from '../types.ts';
 import { type Layer, LayerCoding, reductionOf } from './layer.ts';
 
-function decodeRgb(chunk: Uint8Array, sheet: Size): Size & { data: Uint8Array } {
-  const sheetPixels = sheet.width * sheet.height;
-  const maxResolutionInMP = (Math.min(sheetPixels, LIMITS.jpegPixels) + 1) / 1e6;
+function valid<T>(read: () => T | null): T {
   try {
-    return jpeg.decode(chunk, { useTArray: true, formatAsRGBA: false, maxResolutionInMP });
-  } catch (error) {
-    const isLarge = String(error).includes('limit exceeded') && sheetPixels > LIMITS.jpegPixels / 2;
-    throw isLarge ? overLimit('a JPEG layer') : damaged('a JPEG layer is not valid');
+    const result = read();
+    if (result) return result;
+  } catch {
+    // The library fails in many ways, which all mean the same here.
   }
+  throw damaged('a JPEG layer is not valid');
 }
 
-export function decodeJpeg(chunk: Uint8Array, sheet: Size): Layer {
-  const { width, height, data: rgb } = decodeRgb(chunk, sheet);
+export async function decodeJpeg(chunk: Uint8Array, sheet: Size): Promise<Layer> {
+  // Few books have JPEG layers, so the library starts only when one does.
+  const library = await import('pdfjs-dist/legacy/image_decoders/pdf.image_decoders.mjs');
+  library.setVerbosityLevel(library.VerbosityLevel.ERRORS);
+  const { width, height } = valid(() => library.JpegImage.canUseImageDecoder(chunk));
   const reduction = reductionOf({ width, height }, sheet);
-  const data = new Uint8Array(width * height * 3);
-  for (let y = 0, from = 0; y < height; y++) {
-    const row = (height - 1 - y) * width * 3;
-    for (let to = row; to < row + width; to++) {
-      data[to] = rgb[from++]!;
-      data[to + width] = rgb[from++]!;
-      data[to + 2 * width] = rgb[from++]!;
+  if (width * height > LIMITS.jpegPixels) throw overLimit(`a JPEG layer of ${width} × ${height} pixels`);
+  const samples = valid(() => {
+    const image = new library.JpegImage();
+    image.parse(chunk);
+    return image.getData({ width, height });
+  });
+
+  const planes = samples.length === width * height ? 1 : 3;
+  const data = new Uint8Array(width * height * planes);
+  for (let y = 0, to = 0; y < height; y++) {
+    const row = (height - 1 - y) * width * planes;
+    for (let plane = 0; plane < planes; plane++) {
+      for (let x = 0; x < width; x++) data[to++] = samples[row + x * planes + plane]!;
     }
   }
-  return { data, coding: LayerCoding.rows, width, height, planes: 3, reduction };
+  return { data, coding: LayerCoding.rows, width, height, planes, reduction };
 }

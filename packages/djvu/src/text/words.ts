@@ -77,7 +77,9 @@ function* spreadOver(box: Rect, text: string): Generator<Word> {
 
 function splitLayer(layer: Uint8Array): { text: Uint8Array; zones: ByteReader } {
   const zones = new ByteReader(layer, 'the text');
-  return { text: zones.bytes(zones.number(3)), zones };
+  const text = zones.bytes(zones.number(3));
+  if (text.length > LIMITS.textBytes) throw overLimit('a page has too much text');
+  return { text, zones };
 }
 
 export const plainText = (layer: Uint8Array): string => textOf(splitLayer(layer).text);
