@@ -20,6 +20,8 @@ async function transact<T>(db: SQLiteDatabase, task: (db: SQLiteDatabase) => Pro
 
 async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync('library.db');
+  // Up to 32 MB. A browser reads pages slowly, and the default 2 MB is less than a large library's indexes.
+  await db.execAsync('PRAGMA cache_size = -32768');
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerFormat();
   if (version < MIGRATIONS.length) {

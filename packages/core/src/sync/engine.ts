@@ -94,7 +94,9 @@ export async function synchronise(store: SyncStore, transport: SyncTransport): P
   }
 
   const versions = await store.versions();
-  await push(versions.filter((version) => version.updatedAt !== states.get(recordKey(version))?.syncedVersion));
+  const dirty = versions.filter((version) => version.updatedAt !== states.get(recordKey(version))?.syncedVersion);
+  // In the order of their ids, a batch touches a few pages of each index, here and on every device that pulls it.
+  await push(dirty.sort((a, b) => (a.id < b.id ? -1 : 1)));
   await pull(new Set(versions.map(recordKey)));
   await repair();
   return report;
