@@ -6,7 +6,7 @@ import { heard, showBook } from './support/viewer-host/index.ts';
 
 const canvases = (page: Page, kind: 'whole' | 'tile') =>
   viewerFrame(page)
-    .locator(`.leaf:not([hidden]) canvas.${kind}`)
+    .locator(`.leaf:not([hidden]) .${kind} canvas`)
     .evaluateAll((all: HTMLCanvasElement[]) =>
       all.map((canvas) => ({
         pixels: canvas.width * canvas.height,

@@ -68,6 +68,7 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     text,
     run,
     paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
+    paintParts: (request, signal) => run('paintParts', request.frame.sheet, request, signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
     findSplit: createSplitFinder(sheets, (sheet, signal) =>
       run('surveySpread', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),

@@ -27,6 +27,8 @@ export interface OpenBook {
   readonly sheets: readonly Sheet[];
   /** The caller owns the bitmap, and closes it. */
   paint(request: PaintRequest, signal: AbortSignal): Promise<ImageBitmap>;
+  /** One painting, cut into a bitmap for each of `parts`, which are in pixels of the tile. */
+  paintParts(request: PaintRequest & { parts: Rect[] }, signal: AbortSignal): Promise<ImageBitmap[]>;
   /** The same picture, encoded in the worker. */
   image(request: PaintRequest, signal: AbortSignal): Promise<EncodedImage>;
   /** The same sheet always gives the same answer. */

@@ -18,6 +18,8 @@ export class PageView {
   readonly failed = new Set<string>();
   private readonly layers = new Map<LayerName, { node: HTMLElement; inputs: unknown[] }>();
   private readonly notice = element('p', 'notice');
+  private transform = '';
+  private offset = 0;
   private laid = { width: 0, height: 0 };
 
   constructor(page: number, source: Page, name: string, pictures = new Pictures()) {
@@ -41,8 +43,14 @@ export class PageView {
     if (differs && (!isZooming || this.laid.width === 0)) resize(this.face, (this.laid = size));
     const snap = (length: number): number => Math.round(length * devicePixelRatio) / devicePixelRatio;
     const scale = isZooming ? ` scale(${box.w / this.laid.width},${box.h / this.laid.height})` : '';
-    this.face.style.transform = `translate(${snap(box.x)}px,${snap(box.y)}px)${scale}`;
+    const transform = `translate(${snap(box.x)}px,${snap(box.y)}px)${scale}`;
+    if (transform !== this.transform) this.face.style.transform = this.transform = transform;
     this.pictures.alignTo(frame);
+  }
+
+  slide(offset: number): void {
+    if (offset !== this.offset) this.leaf.style.transform = offset === 0 ? '' : `translateX(${offset}px)`;
+    this.offset = offset;
   }
 
   /** Draws a layer over the pictures, unless it was last drawn from the same inputs. */

@@ -33,6 +33,7 @@ export class Session {
   private readonly reporter: Reporter;
   private destination: Destination | null;
   private frameRequest = 0;
+  private isAtRest = true;
 
   constructor(
     root: HTMLElement,
@@ -162,7 +163,12 @@ export class Session {
   }
 
   requestRender(): void {
-    if (!this.lifetime.signal.aborted) this.frameRequest ||= requestAnimationFrame((now) => this.render(now));
+    if (this.lifetime.signal.aborted) return;
+    this.frameRequest ||= requestAnimationFrame((now) => {
+      this.frameRequest = 0;
+      this.painter.showNextStrip();
+      this.render(now);
+    });
   }
 
   close(): void {
@@ -187,7 +193,8 @@ export class Session {
   private progress(): void {
     const { steering, destination } = this;
     steering.correct(destination ? cameraFor(this.scene, this.frames, destination, steering.camera) : steering.camera);
-    if (!steering.isAnimating) this.render();
+    if (this.isAtRest && !steering.isAnimating) this.render();
+    else this.requestRender();
   }
 
   private sceneFor(fallback: Size): Scene {
@@ -204,8 +211,6 @@ export class Session {
   }
 
   private render(now = performance.now()): void {
-    cancelAnimationFrame(this.frameRequest);
-    this.frameRequest = 0;
     const { scene, frames, stage, steering } = this;
     const shot = steering.shoot(now);
     stage.show(scene, shot);
@@ -218,7 +223,7 @@ export class Session {
       planWork({ ...outlook, pixelRatio: devicePixelRatio }),
       frames,
       this.view.originalColours ? null : this.view.colours,
-      shot.motion === 'zooming',
+      shot.motion,
     );
     this.reporter.update(
       { ...position, pageCount: scene.pageCount },
@@ -228,7 +233,8 @@ export class Session {
     );
     setData(stage.node, 'currentPage', position.page + 1);
     if (shot.motion !== 'zooming') setData(stage.node, 'zoom', steering.camera.zoom.toFixed(2));
-    if (steering.isAnimating) this.requestRender();
+    this.isAtRest = shot.motion === 'none';
+    if (steering.isAnimating || this.painter.hasStripsWaiting) this.requestRender();
   }
 
   /** Measures the column from a page that has appeared, so that pages which settle later grow away from it. */

@@ -7,6 +7,8 @@ import { CurlView } from './motion/curl-view.ts';
 import type { Shot, Turn } from './motion/shot.ts';
 import { PageView } from './page-view.ts';
 
+const THUMB_LENGTH = 40;
+
 /** Keeps the elements of the pages near the reader, and puts them where a shot says. */
 export class Stage {
   readonly node = element('div', 'stage', { role: 'document' });
@@ -23,6 +25,7 @@ export class Stage {
   constructor(frames: Frames, text: SurfaceText) {
     this.frames = frames;
     this.text = text;
+    this.thumb.style.height = `${THUMB_LENGTH}px`;
     this.node.append(this.leaves, this.curl.node, this.thumb);
   }
 
@@ -72,8 +75,10 @@ export class Stage {
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
       if (view.leaf.hidden !== hidden) view.leaf.hidden = hidden;
-      view.leaf.style.transform =
-        turn && !curling && !hidden ? `translateX(${slideOffset(scene, turn, view.page)}px)` : '';
+      if (hidden && motion !== 'zooming') {
+        view.place(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
+      }
+      view.slide(turn && !curling && !hidden ? slideOffset(scene, turn, view.page) : 0);
     }
     if (turn && curling)
       this.curl.show(curling, this.visible.find(({ page }) => page === curling.page)!.box, turn, scene);
@@ -98,8 +103,8 @@ export class Stage {
   private moveThumb({ pageCount, viewport, safeArea }: Scene): void {
     const { page, box } = this.visible[0]!;
     const share = Math.min(1, Math.max(0, page - box.y / box.h) / Math.max(1, pageCount - viewport.height / box.h));
-    const track = viewport.height - safeArea.top - safeArea.bottom;
-    this.thumb.style.transform = `translate(${-safeArea.right}px,calc(${safeArea.top + share * track}px - ${share * 100}%))`;
+    const track = viewport.height - safeArea.top - safeArea.bottom - THUMB_LENGTH;
+    this.thumb.style.transform = `translate(${-safeArea.right}px,${Math.round(safeArea.top + share * track)}px)`;
   }
 
   private create(page: number, donor?: PageView): PageView {

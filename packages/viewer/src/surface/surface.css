@@ -62,6 +62,17 @@
 .stage:not([data-mode='scroll']) .leaf {
   overflow: clip;
   background: var(--paper);
+}
+/* A page in waiting lies just off the screen, so that the compositor has its pixels before it is needed. */
+.stage .leaf[hidden] {
+  display: block;
+  visibility: hidden;
+  translate: 200% 0;
+}
+.picture {
+  visibility: visible;
+}
+.leaf {
   will-change: transform;
 }
 .leaf.turning {
@@ -77,7 +88,8 @@
   transform-origin: 0 0;
   will-change: transform;
 }
-.pictures canvas,
+.picture,
+.picture canvas,
 .box,
 .passage,
 .link,
@@ -151,7 +163,7 @@
   z-index: 3;
 }
 .badge.beside {
-  margin: -29px 0 0 -15px;
+  margin: -24px 0 0 -16px;
 }
 .badge::before {
   content: '';
@@ -165,7 +177,7 @@
     var(--colour);
 }
 .badge.beside::before {
-  inset: 14px;
+  inset: 15px;
 }
 .badge.note::before {
   border-radius: 50% 50% 50% 2px;
@@ -203,6 +215,15 @@
   background: color-mix(in srgb, var(--selection) 25%, transparent);
 }
 
+.ring {
+  position: absolute;
+  z-index: 1;
+  margin: -12px;
+  padding: 10px;
+  border: 2px solid var(--selection);
+  border-radius: 50%;
+  background: color-mix(in srgb, var(--selection) 25%, transparent);
+}
 .handle {
   position: absolute;
   left: -1px;
@@ -282,16 +303,13 @@
   top: 0;
   right: 3px;
   width: 3px;
-  height: 40px;
   border-radius: 2px;
   background: var(--faint);
   opacity: 0;
-  transition: opacity 0.3s 0.4s;
-  will-change: transform, opacity;
+  will-change: transform;
 }
 .stage[data-mode='scroll'][data-motion='moving'] .thumb {
   opacity: 0.7;
-  transition: none;
 }
 .stage .turner {
   position: absolute;

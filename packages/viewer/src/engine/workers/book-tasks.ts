@@ -6,6 +6,7 @@ import {
   type PageFrame,
   type Picture,
   printSize,
+  type Rect,
   type Size,
   surveySpread,
   withWords,
@@ -31,6 +32,12 @@ const JPEG_QUALITY = 0.86;
 
 const imageDataOf = ({ data, width, height }: Picture): ImageData =>
   new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
+
+async function cutUp(whole: ImageBitmap | ImageData, parts: Rect[]): Promise<ImageBitmap[]> {
+  const bitmaps = await Promise.all(parts.map(({ x, y, w, h }) => createImageBitmap(whole, x, y, w, h)));
+  if (whole instanceof ImageBitmap) whole.close();
+  return bitmaps;
+}
 
 async function encode(picture: Picture): Promise<EncodedImage> {
   const { width, height } = picture;
@@ -104,6 +111,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     links: task(({ document }, { sheet }: { sheet: number }) => document.links(sheet)),
     paint: task(({ painter }, request: PaintRequest, signal) =>
       painter.paint(request, signal, (picture) => picture.takeBitmap?.() ?? createImageBitmap(imageDataOf(picture))),
+    ),
+    paintParts: task(({ painter }, request: PaintRequest & { parts: Rect[] }, signal) =>
+      painter.paint(request, signal, (picture) => cutUp(picture.takeBitmap?.() ?? imageDataOf(picture), request.parts)),
     ),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>

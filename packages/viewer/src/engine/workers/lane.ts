@@ -1,6 +1,6 @@
 import { expose, type Remote, wrap } from 'comlink';
 import { ViewerFailure } from '../../protocol/failure.ts';
-import type { Outcome, PageSide, Tasks, WorkerSide } from './wire.ts';
+import { bitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
 
 /** How long a busy worker may stay silent before it counts as hung. */
 export interface Patience {
@@ -62,7 +62,7 @@ export class Lane<Work extends Tasks> {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
-        else if (signal.aborted && outcome.result instanceof ImageBitmap) outcome.result.close();
+        else if (signal.aborted) for (const bitmap of bitmapsIn(outcome.result)) bitmap.close();
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
       };
       signal.addEventListener('abort', cancel);

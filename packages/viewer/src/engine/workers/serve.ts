@@ -1,7 +1,7 @@
 import { DjvuError } from '@reader/djvu';
 import { type Endpoint, expose, transfer, wrap } from 'comlink';
 import { ViewerFailure } from '../../protocol/failure.ts';
-import type { Outcome, PageSide, Tasks, WorkerSide } from './wire.ts';
+import { bitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
 
 const remote = wrap<PageSide>(self as Endpoint);
 
@@ -30,7 +30,7 @@ export function serve(tasks: Tasks): void {
       running.set(id, controller);
       try {
         const result = await tasks[task]!(params as never, controller.signal);
-        return transfer({ result }, result instanceof ImageBitmap ? [result] : []);
+        return transfer({ result }, bitmapsIn(result));
       } catch (error) {
         return outcomeOf(error);
       } finally {

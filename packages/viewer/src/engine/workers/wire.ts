@@ -17,3 +17,7 @@ export interface PageSide {
   read: ReadRange;
   readPacked(name: string): Promise<Uint8Array>;
 }
+
+/** The bitmaps in a task's result: they are moved between threads, not copied, and closed if no one wants them. */
+export const bitmapsIn = (result: unknown): ImageBitmap[] =>
+  [result].flat().filter((item) => item instanceof ImageBitmap);

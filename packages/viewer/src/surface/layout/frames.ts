@@ -26,9 +26,14 @@ export interface PrintedPage extends MeasuredPage {
   print: PrintLayout;
 }
 
-/** Equal for frames that show the same thing. */
-export const frameKey = ({ sheet, toSheet, outline }: PageFrame): string =>
-  `${sheet}:${toSheet.join()}:${outline.map(({ x }) => x).join()}`;
+const keys = new WeakMap<PageFrame, string>();
+
+/** Equal for frames that show the same thing. It is asked for on every animation frame, so it is remembered. */
+export function frameKey(frame: PageFrame): string {
+  const key = keys.get(frame) ?? `${frame.sheet}:${frame.toSheet.join()}:${frame.outline.map(({ x }) => x).join()}`;
+  keys.set(frame, key);
+  return key;
+}
 
 /** What the pixels of one book have told so far. It outlives any change of view. */
 export class Findings {

@@ -2,6 +2,7 @@ import { chain, type Matrix, outOf, type Point, type Rect, transform } from '@re
 import { cssMatrix, cssPolygon, element, resize } from '../dom.ts';
 import { rectIn, type Scene } from '../layout/camera.ts';
 import type { PageView } from '../page-view.ts';
+import { scaled } from '../paint/tiles.ts';
 import { curlLeaf } from './curl.ts';
 import type { Turn } from './shot.ts';
 
@@ -73,13 +74,14 @@ export class CurlView {
     this.view = view;
     this.node.hidden = false;
     view.leaf.classList.add('turning');
-    const picture = view.pictures.whole?.canvas;
+    const picture = view.pictures.whole;
     this.ghost.hidden = !picture;
     if (!picture) return;
-    const scale = Math.min(1, GHOST_SIDE / Math.max(picture.width, picture.height));
-    this.ghost.width = Math.ceil(picture.width * scale);
-    this.ghost.height = Math.ceil(picture.height * scale);
+    const scale = Math.min(1, GHOST_SIDE / Math.max(picture.size.width, picture.size.height));
+    Object.assign(this.ghost, scaled(picture.size, scale));
     resize(this.ghost, this.ghost);
-    this.ghost.getContext('2d')?.drawImage(picture, 0, 0, this.ghost.width, this.ghost.height);
+    const context = this.ghost.getContext('2d');
+    context?.scale(scale, scale);
+    for (const { canvas, rect } of picture.shown) context?.drawImage(canvas, rect.x, rect.y);
   }
 }

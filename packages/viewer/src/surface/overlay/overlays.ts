@@ -1,7 +1,7 @@
 import { type Word, wordsOnSide } from '@reader/pages';
 import type { OpenBook } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, surfaceEvents } from '../../protocol/index.ts';
-import { setData } from '../dom.ts';
+import { cover, element, setData } from '../dom.ts';
 import type { Frames } from '../layout/frames.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
@@ -40,7 +40,11 @@ export class Overlays {
       const onTap = (id: string): void => this.emit('markTapped', { id });
       view.draw('marks', [marks, colours.paper, colours.ink], () => drawMarks(ground, marks ?? [], colours, onTap));
       view.draw('spotlight', [lit], () => wash('lit', rectsOn(ground, lit ?? [])));
-      view.draw('selection', [selected], () => wash('chosen', rectsOn({ ...ground, side: 'whole' }, selected ?? [])));
+      view.draw('selection', [selected], () =>
+        selected && selection.bareSpot
+          ? [cover(element('div', 'ring'), { ...selection.bareSpot, w: 0, h: 0 })]
+          : wash('chosen', rectsOn({ ...ground, side: 'whole' }, selected ?? [])),
+      );
     }
     selection.follow((!isTurning && stage.visible.find(({ page }) => page === selection.page)?.box) || null);
   }

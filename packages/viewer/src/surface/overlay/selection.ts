@@ -51,6 +51,11 @@ export class Selection {
     return this.range?.page ?? null;
   }
 
+  /** Where a long press found no word, in fractions of the page. */
+  get bareSpot(): Point | null {
+    return this.range && !this.range.ends ? this.range.spot : null;
+  }
+
   static wordUnder(on: Selectable, point: Point, reach: number): number | null {
     return wordAt(boxesOf(on), point, reach);
   }

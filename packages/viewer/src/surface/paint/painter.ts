@@ -1,13 +1,15 @@
-import type { PageFrame } from '@reader/pages';
-import type { OpenBook } from '../../engine/open-book.ts';
+import type { OpenBook, PaintRequest } from '../../engine/open-book.ts';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import type { FailureCode, PageColours } from '../../protocol/index.ts';
+import { setData } from '../dom.ts';
 import { frameKey, type Frames } from '../layout/frames.ts';
+import type { Shot } from '../motion/shot.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
-import { setData } from '../dom.ts';
+import type { Picture } from './pictures.ts';
 import { isPicture, type PictureTask, type Task, taskKey } from './plan.ts';
 import { type Job, Runner } from './runner.ts';
+import { stripsOf } from './tiles.ts';
 
 /** The tiles of an earlier zoom that a page may keep showing while its new ones are made. */
 const SPARE_TILES = 16;
@@ -26,6 +28,7 @@ export class Painter {
   private readonly stage: Stage;
   private readonly listener: PainterListener;
   private readonly runner: Runner;
+  private nextToShow: { view: PageView; picture: Picture } | null = null;
 
   constructor(book: OpenBook, parallelism: number, stage: Stage, listener: PainterListener) {
     this.book = book;
@@ -34,22 +37,30 @@ export class Painter {
     this.runner = new Runner(parallelism, listener.progress);
   }
 
-  follow(plan: readonly Task[], frames: Frames, colours: PageColours | null, isZooming: boolean): void {
+  follow(plan: readonly Task[], frames: Frames, colours: PageColours | null, motion: Shot['motion']): void {
     const jobs: Job[] = [];
     const wanted = new Map(plan.map(({ page }) => [page, new Set<string>()]));
     const unfinished = new Set<number>();
     this.stage.keepOnly(new Set(wanted.keys()));
+    this.nextToShow = null;
 
     for (const task of plan) {
       const view = this.stage.viewOf(task.page);
       if (isPicture(task)) {
         const frame = frames.at(task.page);
         const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink}`;
+        const picture = view.pictures.get(key);
+        const isAwaited = task.need === 'now' && motion === 'none';
         wanted.get(task.page)?.add(key);
-        if (view.pictures.has(key)) continue;
-        if (task.inView) unfinished.add(task.page);
-        if (!view.failed.has(key))
-          jobs.push({ key, run: (signal) => this.paint(view, key, task, frame, colours, signal) });
+        if (picture?.waiting[0] && isAwaited) view.pictures.showStrips(picture, Infinity);
+        if (picture && picture.waiting.length === 0) continue;
+        if (task.need === 'now' || task.kind === 'whole') unfinished.add(task.page);
+        if (picture) {
+          if (task.need !== 'later' || motion === 'none') this.nextToShow ??= { view, picture };
+        } else if (!view.failed.has(key)) {
+          const request = { frame, size: task.size, tile: task.tile, colours };
+          jobs.push({ key, run: (signal) => this.paint(view, key, task, request, isAwaited, signal) });
+        }
       } else if (task.kind === 'frame') {
         unfinished.add(task.page);
         if (frames.isSettled(task.page)) continue;
@@ -61,30 +72,48 @@ export class Painter {
 
     for (const [page, keys] of wanted) {
       const view = this.stage.viewOf(page);
-      const isWaiting = isZooming || unfinished.has(page);
+      const isWaiting = motion === 'zooming' || unfinished.has(page);
       view.pictures.keep(keys, isWaiting && !view.leaf.hidden ? SPARE_TILES : 0);
       setData(view.face, 'sharp', !isWaiting && view.pictures.whole !== undefined);
     }
     this.runner.want(jobs);
   }
 
+  get hasStripsWaiting(): boolean {
+    return this.nextToShow !== null;
+  }
+
+  /** To be called once a frame, so that no frame pays for a whole page. */
+  showNextStrip(): void {
+    this.nextToShow?.view.pictures.showStrips(this.nextToShow.picture, 1);
+  }
+
   /** Cancels all work. */
   stop(): void {
     this.runner.want([]);
+    this.nextToShow = null;
   }
 
   private async paint(
     view: PageView,
     key: string,
     task: PictureTask,
-    frame: PageFrame,
-    colours: PageColours | null,
+    request: PaintRequest,
+    inOnePiece: boolean,
     signal: AbortSignal,
   ): Promise<void> {
     try {
-      const bitmap = await this.book.paint({ frame, size: task.size, tile: task.tile, colours }, signal);
-      if (signal.aborted) return bitmap.close();
-      view.pictures.add(key, task, frame, bitmap);
+      const parts = inOnePiece ? [{ ...task.tile, x: 0, y: 0 }] : stripsOf(task.tile);
+      const bitmaps = inOnePiece
+        ? [await this.book.paint(request, signal)]
+        : await this.book.paintParts({ ...request, parts }, signal);
+      if (signal.aborted) return bitmaps.forEach((bitmap) => bitmap.close());
+      view.pictures.add(
+        key,
+        task,
+        request.frame,
+        bitmaps.map((bitmap, at) => ({ bitmap, rect: parts[at]! })),
+      );
       if (task.kind === 'whole') view.showFailure(null);
     } catch (error) {
       if (signal.aborted) return;

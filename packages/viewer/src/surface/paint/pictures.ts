@@ -1,14 +1,30 @@
-import { type PageFrame, type Rect, rectOnPage, rectOnSheet } from '@reader/pages';
+import { type PageFrame, type Rect, rectOnPage, rectOnSheet, type Size } from '@reader/pages';
 import { cover, element } from '../dom.ts';
 import type { PictureTask } from './plan.ts';
 
-interface Picture {
-  canvas: HTMLCanvasElement;
+export interface Strip {
+  bitmap: ImageBitmap;
+  /** In pixels of its picture. */
+  rect: Rect;
+}
+
+export interface Picture {
+  node: HTMLElement;
   kind: PictureTask['kind'];
   frame: PageFrame;
   /** In fractions of `frame`. */
   area: Rect;
+  size: Size;
+  shown: { canvas: HTMLCanvasElement; rect: Rect }[];
+  waiting: Strip[];
 }
+
+const fractionsOf = ({ x, y, w, h }: Rect, { width, height }: Size): Rect => ({
+  x: x / width,
+  y: y / height,
+  w: w / width,
+  h: h / height,
+});
 
 /** One page's pictures: the whole page, and the tiles over it. An old picture stays until its successor is there. */
 export class Pictures {
@@ -16,38 +32,53 @@ export class Pictures {
   private readonly held = new Map<string, Picture>();
   private frame: PageFrame | null = null;
 
-  has(key: string): boolean {
-    return this.held.has(key);
+  get(key: string): Picture | undefined {
+    return this.held.get(key);
   }
 
+  /** The oldest picture of the whole page, which is the one most surely complete. */
   get whole(): Picture | undefined {
-    return [...this.held.values()].find(({ kind }) => kind === 'whole');
+    for (const picture of this.held.values()) if (picture.kind === 'whole') return picture;
+    return undefined;
   }
 
-  add(key: string, { kind, size, tile }: PictureTask, frame: PageFrame, bitmap: ImageBitmap): void {
-    const canvas = element('canvas', kind);
-    canvas.width = bitmap.width;
-    canvas.height = bitmap.height;
-    canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
-    const area = { x: tile.x / size.width, y: tile.y / size.height, w: tile.w / size.width, h: tile.h / size.height };
-    if (kind === 'whole') this.drop((picture) => picture.kind === 'whole');
-    this.held.set(key, { canvas, kind, frame, area });
-    this.layer[kind === 'whole' ? 'prepend' : 'append'](cover(canvas, area));
+  /** Nothing of it shows until `showStrips`. */
+  add(key: string, { kind, size, tile }: PictureTask, frame: PageFrame, strips: Strip[]): void {
+    const area = fractionsOf(tile, size);
+    const node = cover(element('div', `picture ${kind}`), area);
+    this.held.set(key, {
+      node,
+      kind,
+      frame,
+      area,
+      size: { width: tile.w, height: tile.h },
+      shown: [],
+      waiting: strips,
+    });
+    this.layer.insertBefore(node, kind === 'whole' ? this.layer.querySelector('.tile') : null);
+  }
+
+  showStrips(picture: Picture, count: number): void {
+    for (const { bitmap, rect } of picture.waiting.splice(0, count)) {
+      const canvas = Object.assign(document.createElement('canvas'), { width: rect.w, height: rect.h });
+      canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+      picture.shown.push({ canvas, rect });
+      picture.node.append(cover(canvas, fractionsOf(rect, picture.size)));
+    }
+    if (picture.kind === 'whole' && picture.waiting.length === 0)
+      this.drop((old) => old.kind === 'whole' && old !== picture);
   }
 
   /** Moves pictures that were made for another crop or split to where their print now lies. */
   alignTo(frame: PageFrame): void {
     if (frame === this.frame) return;
     this.frame = frame;
-    for (const picture of this.held.values()) {
-      cover(
-        picture.canvas,
-        picture.frame === frame ? picture.area : rectOnPage(frame, rectOnSheet(picture.frame, picture.area)),
-      );
+    for (const { node, area, frame: own } of this.held.values()) {
+      cover(node, own === frame ? area : rectOnPage(frame, rectOnSheet(own, area)));
     }
   }
 
-  /** Drops what is not wanted. Up to `spare` of the newest such pictures stay, and so then does the whole page's. */
+  /** Drops what is not wanted. Up to `spare` of the newest such tiles stay, and so then does the whole page. */
   keep(wanted: ReadonlySet<string>, spare: number): void {
     const unwanted = [...this.held].filter(([key, { kind }]) => !wanted.has(key) && (spare === 0 || kind === 'tile'));
     const doomed = new Set(unwanted.slice(0, Math.max(0, unwanted.length - spare)).map(([, picture]) => picture));
@@ -62,10 +93,13 @@ export class Pictures {
     for (const [key, picture] of this.held) {
       if (!isDoomed(picture)) continue;
       this.held.delete(key);
-      picture.canvas.remove();
-      // Frees the pixels now, not at the next garbage collection. Null brings a blank bitmap of the canvas's size.
-      picture.canvas.width = picture.canvas.height = 1;
-      picture.canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+      picture.node.remove();
+      for (const { bitmap } of picture.waiting) bitmap.close();
+      for (const { canvas } of picture.shown) {
+        // Frees the pixels now, not at the next garbage collection. Null brings a blank bitmap of the canvas's size.
+        canvas.width = canvas.height = 1;
+        canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+      }
     }
   }
 }

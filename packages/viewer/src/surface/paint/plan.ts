@@ -5,10 +5,13 @@ import { cappedSize, scaled, tilesInView } from './tiles.ts';
 
 /** Pictures out of sight are planned only while all the pictures together stay under this. */
 export const PICTURE_BUDGET_BYTES = 96 * 2 ** 20;
-const PAGES_AHEAD = 3;
-const PAGES_BEHIND = 2;
+/** How many pages are made ahead of those in view. A column has part of its next page in view already. */
+const PAGES_AHEAD = { inColumn: 2, oneAtATime: 3 };
 /** In a zoomed column, tiles are made this many screens ahead. */
 const SCREENS_AHEAD = 0.4;
+
+/** In view, the next to come into view, or further off. */
+type Need = 'now' | 'next' | 'later';
 
 export interface PictureTask {
   /** A whole page at its fitted size, or a tile of it at the zoom. */
@@ -16,7 +19,7 @@ export interface PictureTask {
   page: number;
   size: Size;
   tile: Rect;
-  inView: boolean;
+  need: Need;
 }
 
 export type Task = PictureTask | { kind: 'frame' | 'text'; page: number };
@@ -49,25 +52,25 @@ export function planWork({ scene, camera, focus, visible, travel, motion, pixelR
     return isSettled(scene.continuous ? focus : page);
   }
 
-  function whole(page: number, inView: boolean): Task[] {
+  function whole(page: number, need: Need): Task[] {
     if (page < 0 || page >= scene.pageCount) return [];
     if (!isFixed(page)) return [{ kind: 'frame', page }];
     const size = wholeSize(page);
-    return [{ kind: 'whole', page, size, tile: { x: 0, y: 0, w: size.width, h: size.height }, inView }];
+    return [{ kind: 'whole', page, size, tile: { x: 0, y: 0, w: size.width, h: size.height }, need }];
   }
 
-  function tiles({ page, box }: Placed, inView: boolean): Task[] {
+  function tiles({ page, box }: Placed, need: Need): Task[] {
     if (motion === 'zooming' || !isFixed(page)) return [];
     const size = scaled(scaled({ width: box.w, height: box.h }, 1), pixelRatio);
     if (size.width <= wholeSize(page).width) return [];
-    return tilesInView(size, box, screen).map((tile) => ({ kind: 'tile', page, size, tile, inView }));
+    return tilesInView(size, box, screen).map((tile) => ({ kind: 'tile', page, size, tile, need }));
   }
 
   const pages = visible.map(({ page }) => page);
   const [first, last] = [Math.min(...pages), Math.max(...pages)];
   const beyond = (way: number, count: number): number[] =>
     Array.from({ length: count }, (_, step) => (way > 0 ? last : first) + way * (step + 1));
-  const [ahead, behind] = [beyond(travel, PAGES_AHEAD), beyond(-travel, PAGES_BEHIND)];
+  const ahead = beyond(travel, scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime);
   const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));
 
   function nextView(): Placed[] {
@@ -78,12 +81,12 @@ export function planWork({ scene, camera, focus, visible, travel, motion, pixelR
   }
 
   const wishes: Task[] = [
-    ...inView.flatMap(({ page }) => whole(page, true)),
-    ...inView.flatMap((placed) => tiles(placed, true)),
-    ...whole(ahead[0]!, false),
+    ...inView.flatMap(({ page }) => whole(page, 'now')),
+    ...inView.flatMap((placed) => tiles(placed, 'now')),
+    ...whole(ahead[0]!, 'next'),
     ...inView.flatMap(({ page }) => (motion === 'none' && isFixed(page) ? [{ kind: 'text' as const, page }] : [])),
-    ...nextView().flatMap((placed) => tiles(placed, false)),
-    ...[ahead[1]!, behind[0]!, ...ahead.slice(2), ...behind.slice(1)].flatMap((page) => whole(page, false)),
+    ...nextView().flatMap((placed) => tiles(placed, 'next')),
+    ...[ahead[1]!, ...beyond(-travel, 1), ...ahead.slice(2)].flatMap((page) => whole(page, 'later')),
   ];
   return withinBudget(wishes);
 }
@@ -99,10 +102,11 @@ function withinBudget(wishes: Task[]): Task[] {
   const seen = new Set<string>();
   let bytes = 0;
   return wishes.filter((task) => {
-    if (seen.has(taskKey(task))) return false;
-    seen.add(taskKey(task));
+    const key = taskKey(task);
+    if (seen.has(key)) return false;
+    seen.add(key);
     if (!isPicture(task)) return true;
     bytes += bytesOf(task);
-    return task.inView || bytes <= PICTURE_BUDGET_BYTES;
+    return task.need === 'now' || bytes <= PICTURE_BUDGET_BYTES;
   });
 }
