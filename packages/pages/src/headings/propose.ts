@@ -10,13 +10,14 @@ const SAME_SIZE = 1.1;
 const SPACE = { sameRow: -2, slight: 0.25, wide: 0.8 };
 const SHORT_TITLE = 65;
 const MAX_TITLE_LINES = 3;
+const TITLE_PAGE_LINES = 15;
 const MAX_LEVELS_BY_SIZE = 3;
 /** On how many sheets a line must recur at the same height to be a running head. */
 const RUNNING = 3;
 
 const NUMBERED = /^(?:§ ?)?((?:\d{1,2}|[A-Z](?=\.\d))(?:\.\d{1,2})*)\.? +["“„«]?[\p{Lu}\p{Lo}]/u;
 const DIVISION =
-  /^(?:(?:chapter|part|appendix|lecture|kapitel|teil|anhang|chapitre|partie|cap[ií]tulo|capitolo|kapitola|глава|часть|лекция|приложение) +(?:\d+|[ivxl]+|[a-z](?=\W|$)|\p{L}+$)(?!\p{L})|第.{1,3}[章部編])/iu;
+  /^(?:(?:chapter|part|appendix|lecture|kapitel|teil|anhang|chapitre|partie|cap[ií]tulo|capitolo|kapitola|глава|часть|лекция|приложение) +(?:\d+|[ivxl]+|[a-z](?=\W|$)|\p{L}+(?=[:.]|$))(?!\p{L})|第.{1,3}[章部編])/iu;
 /** Captions and theorems are set like headings, but a book has too many to list. */
 const LABEL = /^\p{L}+\.? ?\d+(?:[.-]\d+)*\b/u;
 
@@ -163,8 +164,10 @@ export function proposeHeadings(sheets: readonly SheetLines[]): Heading[] {
       const found = titlesOf(lines, sheet, body).filter(
         (title) => isHeading(title) && !(isRunningHead(title) && title.size < LARGE ** 2),
       );
-      // Of a contents page or an index, only its own title is a heading.
-      return isList ? found.slice(0, 1).filter((title) => title.size * body.size >= LARGE * own!.size) : found;
+      // Of a contents page, an index or a title page, only its own title is a heading.
+      if (isList) return found.slice(0, 1).filter((title) => title.size * body.size >= LARGE * own!.size);
+      const isTitlePage = lines.length < TITLE_PAGE_LINES && own !== null && own.size >= SAME_SIZE * body.size;
+      return isTitlePage ? found.sort((a, b) => b.size - a.size).slice(0, 1) : found;
     }),
   );
 

@@ -49,6 +49,10 @@ describe('the print box', () => {
     expectAt(layoutOf(text(BODY), draw(rect)).box, unionOf([BODY, rect]));
   });
 
+  it('is the whole of a dark plate', () => {
+    expect(layoutOf(text(BODY), () => 0.15).box).toEqual(WHOLE);
+  });
+
   it('is null on a blank page', () => {
     expect(layoutOf(shadow(0, 20, 0.5))).toMatchObject({ box: null, columns: [] });
   });

@@ -1,5 +1,5 @@
 import { type PageFrame, rectOnPage } from '../frame.ts';
-import { type Rect, type Size, unionOf, withArea } from '../geometry.ts';
+import { type Rect, type Size, unionOf, WHOLE, withArea } from '../geometry.ts';
 import type { Picture, Word } from '../sheet.ts';
 import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 import { findColumns } from './columns.ts';
@@ -31,6 +31,7 @@ export function findPrint(picture: Picture): PrintLayout {
   });
   const greys = greysOf(picture);
   const paper = findPaper(greys);
+  if (!paper) return { box: WHOLE, paper: WHOLE, columns: [WHOLE] };
   const { sure, slight } = findMarks(greys, paper);
   const marks = [...sure, ...slight];
   return {

@@ -6,6 +6,7 @@ import type { Greys } from './strokes.ts';
 const CELL = 4;
 /** Below this share of the paper's tone, an area is border or picture. */
 const DARK = 0.6;
+const DARKEST_PAPER = 70;
 /** A fall to this share of the tone, within a few cells, may be where the page ends and the scanner's bed begins. */
 const FALL = 0.9;
 const FALL_CELLS = 4;
@@ -72,9 +73,12 @@ function peel({ data, width, height }: Greys, axis: 'rows' | 'columns', darkBelo
   return [depthFrom(lines), count - depthFrom(lines.reverse())];
 }
 
-export function findPaper(greys: Greys): Paper {
+/** Null for a page that is dark all over, such as a plate or a cover: it has no margins to find. */
+export function findPaper(greys: Greys): Paper | null {
   const cells = brightestInCells(greys);
-  const darkBelow = DARK * quantile(cells.data, 0.7);
+  const tone = quantile(cells.data, 0.7);
+  if (tone < DARKEST_PAPER) return null;
+  const darkBelow = DARK * tone;
   const [left, right] = peel(cells, 'columns', darkBelow);
   const [top, bottom] = peel(cells, 'rows', darkBelow);
   const inPixels = (box: Box): Box => ({
@@ -84,7 +88,7 @@ export function findPaper(greys: Greys): Paper {
     bottom: Math.min(greys.height, box.bottom * CELL),
   });
   const solids = blobsOf(
-    cells.data.map((tone) => Number(tone < darkBelow)),
+    cells.data.map((cell) => Number(cell < darkBelow)),
     cells,
   ).filter((blob) => {
     // A straightened page has blank wedges round it, so a border need not quite reach the edge.

@@ -1,6 +1,15 @@
 import { type Blob, type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 import { type Greys, isCrossing } from './strokes.ts';
 
+/** Lengths in pixels of a page about 600 wide. */
+export const WORD_SPACE = 5;
+export const SMALLEST_LETTER = 4;
+export const SHORT_WORD = 24;
+export const NEAR = 10;
+
+/** The texture below which a mark is a line, above which it is lettering, and which proves it so beside an edge. */
+export const TEXTURE = { line: 0.5, lettering: 0.6, wideByEdge: 1.1, tallByEdge: 2.5 };
+
 /** Marks that stand together: a word, a paragraph, a figure, or a patch of dirt. */
 export interface Patch extends Box {
   blobs: Blob[];

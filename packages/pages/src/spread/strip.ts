@@ -4,7 +4,7 @@ const BANDS = 16;
 /** The share of the height left out at top and bottom, where clamps, rulers and the scanner's bed lie. */
 const END_MARGIN = 0.06;
 /** How much darker than the paper above and below it a pixel must be to count as print, in 256ths. */
-const INK_CONTRAST = 30;
+const INK_CONTRAST = 22;
 
 /** Reaches, in pixels of a sheet about 720 wide. */
 const HALF_A_LETTER = 3;

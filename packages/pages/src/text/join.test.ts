@@ -10,7 +10,7 @@ it.each([
   [['x -', 'y'], 'x - y'],
   [['ends in a dash-'], 'ends in a dash-'],
   [['e\uFB03cient \uFB02ow'], 'efficient flow'],
-  [['H¨older, Poincare\u0301 and don´t'], 'Hölder, Poincaré and don´t'],
+  [['Poincare\u0301 and don´t'], 'Poincaré and don´t'],
   [['x² in ℝ'], 'x² in ℝ'],
   [['微分 と', '積分'], '微分と積分'],
 ])('copies %j as %j', (lines, expected) => {

@@ -10,17 +10,7 @@ const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const LIGATURES = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g;
 const STYLED_LETTERS = /[\p{L}\p{Nd}\u2F00-\u2FD5]+/gu;
 
-/** TeX prints an accent as a glyph of its own, just before its letter. */
-const LOOSE_ACCENT = /([´¨ˆ˜¸˘ˇ˚˝¯˙]|(?<=\p{L})`)(\p{L})/gu;
-const LOOSE = '`´ˆ˜¯˘˙¨˚˝ˇ¸';
-const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327';
-
 export const isUnspaced = (text: string): boolean => unspaced.test(text);
-
-function attachAccent(both: string, accent: string, letter: string): string {
-  const composed = ((letter === 'ı' ? 'i' : letter) + COMBINING[LOOSE.indexOf(accent)]).normalize('NFC');
-  return composed.length === 1 ? composed : both;
-}
 
 /** As a person would type it: ligatures spelt out, accents on their letters, nothing invisible. */
 export function typedSpelling(text: string): string {
@@ -29,7 +19,6 @@ export function typedSpelling(text: string): string {
     .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
-    .replace(LOOSE_ACCENT, attachAccent)
     .normalize('NFC');
 }
 

@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { findProgram } from '../../e2e/support/browser.ts';
+import { CORPUS, SAMPLES } from '../paths.ts';
+import { hasCorpus } from './books.ts';
+import { scoreCrop } from './crop.ts';
+import { scoreGutters } from './gutters.ts';
+import { scoreHeadings } from './headings.ts';
+import { scoreSearch } from './search.ts';
+
+if (!hasCorpus) console.warn('The corpus is absent, so only the sample books are checked.');
+const lacksPeers = !(findProgram('djvutxt') && findProgram('pdftotext')) && !process.env['CI'];
+if (lacksPeers) console.warn('Skipping the test that needs djvutxt and pdftotext.');
+const withCorpus = (sample: string, ...names: string[]): string[] => [
+  sample,
+  ...(hasCorpus ? names.map((name) => join(CORPUS, name)) : []),
+];
+
+describe('on a sample of real pages', () => {
+  it.skipIf(!hasCorpus)('cuts miss all print and lie at the fold', async () => {
+    const { spreads, clean, folds, atFold } = await scoreGutters({}, 4);
+    expect(clean / spreads).toBeGreaterThanOrEqual(0.98);
+    expect(atFold / folds).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it.each(withCorpus(SAMPLES.pdf, 'djvu/archive-scan-300dpi.djvu', 'djvu/maths-bitonal-600dpi.djvu'))(
+    'auto-crop clips no word and lies within 4%% of the print: %s',
+    async (path) => {
+      const { pages, clipped, clippedByPixels, slack } = await scoreCrop(path, path.includes('maths') ? 25 : 4);
+      expect(pages).toBeGreaterThan(2);
+      expect({ clipped, clippedByPixels }).toEqual({ clipped: [], clippedByPixels: 0 });
+      expect(slack).toBeLessThan(0.04);
+    },
+  );
+
+  it.each(withCorpus(SAMPLES.pdf, 'djvu/manual-palette-outline.djvu', 'djvu/manual-russian.djvu'))(
+    'Auto-build agrees with the outline: %s',
+    async (path) => {
+      const score = (await scoreHeadings(path))!;
+      expect(score.topLevelFound / score.topLevel).toBeGreaterThanOrEqual(0.7);
+      expect(score.listed / score.proposed).toBeGreaterThanOrEqual(0.7);
+    },
+  );
+
+  it
+    .skipIf(lacksPeers)
+    .each([SAMPLES.djvu, ...withCorpus(SAMPLES.pdf, 'djvu/manual-russian.djvu', 'pdf/paper-two-columns.pdf')])(
+    'plain search finds what djvutxt and pdftotext show: %s',
+    async (path) => {
+      const { occurrences, missed } = await scoreSearch(path, 50);
+      expect(occurrences).toBeGreaterThan(50);
+      expect(missed).toEqual([]);
+    },
+  );
+});

@@ -1,0 +1,37 @@
+import { type Heading, outlineLines, proposeHeadings, type SheetLines } from '@reader/pages';
+import type { OutlineEntry } from '@reader/viewer/protocol';
+import { open } from './books.ts';
+
+export interface HeadingScore {
+  topLevel: number;
+  topLevelFound: number;
+  proposed: number;
+  /** Proposals that the book's outline lists on the same page. A real heading that it omits counts as a miss. */
+  listed: number;
+}
+
+const lettersOf = (title: string): string => title.toLowerCase().replace(/\P{L}+/gu, '');
+
+function isSame(heading: Heading, entry: OutlineEntry): boolean {
+  const [proposed, listed] = [lettersOf(heading.title), lettersOf(entry.title)];
+  return heading.place.sheet === entry.place?.sheet && (proposed.includes(listed) || listed.includes(proposed));
+}
+
+/** Holds Auto-build against a book's own outline. Null for a book that lacks an outline or running text. */
+export async function scoreHeadings(path: string): Promise<HeadingScore | null> {
+  const book = await open(path);
+  const outline = await book.outline();
+  const sheets: SheetLines[] = [];
+  for (let sheet = 0; outline.length > 0 && sheet < book.sheetCount; sheet++)
+    sheets.push(outlineLines(await book.words(sheet)));
+  book.close();
+  if (!sheets.some(({ lines }) => lines.length > 10)) return null;
+  const headings = proposeHeadings(sheets);
+  const topLevel = outline.filter(({ depth, place }) => depth === 0 && place);
+  return {
+    topLevel: topLevel.length,
+    topLevelFound: topLevel.filter((entry) => headings.some((heading) => isSame(heading, entry))).length,
+    proposed: headings.length,
+    listed: headings.filter((heading) => outline.some((entry) => isSame(heading, entry))).length,
+  };
+}
