@@ -15,4 +15,5 @@ export * from './search/query.ts';
 export * from './sheet.ts';
 export * from './split-settings.ts';
 export * from './spread/split-finder.ts';
+export * from './statistics.ts';
 export * from './text/join.ts';

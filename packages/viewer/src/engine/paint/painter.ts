@@ -65,7 +65,7 @@ function planOf({ frame, size, tile }: PaintRequest): { drawing: Drawing; toDraw
 }
 
 /** Turns sheets into pages: cut, straightened, cropped and in the reader's colours. */
-export function createPainter(document: BookDocument): Painter {
+export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' | 'isClean'>): Painter {
   const [forDrawing, forWarping] = [createScratch(), createScratch()];
   const themeOf = createThemes(document);
 

@@ -90,6 +90,3 @@ export function cellsIn({ width, height }: Grid, { x, y, w, h }: Rect): number[]
   }
   return cells;
 }
-
-export const percentile = (values: ArrayLike<number>, share: number): number =>
-  Float32Array.from(values).sort()[Math.floor(share * (values.length - 1))] ?? 0;

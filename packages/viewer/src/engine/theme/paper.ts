@@ -1,5 +1,6 @@
+import { quantile } from '@reader/pages';
 import { blend } from '../paint/pixels.ts';
-import { CELL, type Cells, type Grid, percentile, spread } from './cells.ts';
+import { CELL, type Cells, type Grid, spread } from './cells.ts';
 import { blue, green, luma, meanColour, red, tintDistance } from './colour.ts';
 
 /** How paper may change from one cell to the next, and how dark it may get, as shares of its light. */
@@ -24,7 +25,7 @@ export function findPaper({ lightest }: Cells): { colour: number; share: number 
   const sample = [...lightest.filter((_, cell) => cell % 3 === 0)];
   const lights = sample.map(luma);
   const candidates = [0.3, 0.5, 0.7, 0.85, 0.95].map((rank) => {
-    const light = percentile(lights, rank);
+    const light = quantile(lights, rank);
     const pick = sample[lights.indexOf(light)]!;
     const alike = sample.filter((colour) => isAlike(colour, pick));
     return { colour: meanColour(alike), share: alike.length / sample.length, light };

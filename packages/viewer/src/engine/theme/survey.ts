@@ -1,7 +1,7 @@
-import { clamp, type Picture, type Rect } from '@reader/pages';
+import { clamp, type Picture, type Rect, quantile } from '@reader/pages';
 import type { Overview } from '../documents/document.ts';
 import { pixelsOf } from '../paint/pixels.ts';
-import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf, percentile } from './cells.ts';
+import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf } from './cells.ts';
 import { luma } from './colour.ts';
 import { traceFold } from './fold.ts';
 import { BINDING_SHADOW, couldBePaper, EVEN_LIGHT, findPaper, followPaper, paperField, plainPaper } from './paper.ts';
@@ -49,12 +49,12 @@ function levelsOf(cells: Cells, isPaper: Uint8Array): { grain: number; white: nu
   const depths = [...isPaper.keys()]
     .filter((cell) => isPaper[cell])
     .map((cell) => 1 - cells.darkest[cell]! / Math.max(1, luma(cells.lightest[cell]!)));
-  const grain = percentile(depths, 0.15);
+  const grain = quantile(depths, 0.15);
   // The overview blurs strokes to about two thirds of their depth.
   return {
     grain,
     white: 1 - clamp(0.06 + 2 * grain, 0, 0.14),
-    black: clamp(1 - 1.5 * percentile(depths, 0.95), 0.08, 0.38),
+    black: clamp(1 - 1.5 * quantile(depths, 0.95), 0.08, 0.38),
   };
 }
 
@@ -71,7 +71,8 @@ function isAllPicture(cells: Cells, paper: number): boolean {
     if (differs(cell - 1) || differs(cell + 1) || differs(cell - width) || differs(cell + width)) changing++;
     else if (darkest[cell]! < 0.85 * light) printed++;
   });
-  if (changing < 0.2 * lights.length || printed > 0.12 * changing) return false;
+  const unrest = changing / lights.length;
+  if (unrest < 0.2 || printed > 0.55 * unrest * changing) return false;
   const inner = new Set(cellsIn(cells, { x: 1, y: 1, w: width - 2, h: height - 2 }));
   const border = lights.filter((_, cell) => !inner.has(cell));
   return border.filter((light) => Math.abs(light - luma(paper)) <= 2 * STEADY_LIGHT).length < 0.85 * border.length;

@@ -25,7 +25,7 @@ export const overviewSize = (sheet: Size): Size => withArea(sheet, OVERVIEW_PIXE
 const isDay = ({ paper, ink }: Palette): boolean =>
   paper === WHITE && Math.max(red(ink), green(ink), blue(ink)) <= NEARLY_BLACK;
 
-export function createThemes(document: BookDocument): ThemeOf {
+export function createThemes(document: Pick<BookDocument, 'overview' | 'isClean'>): ThemeOf {
   const surveys = createRecent<Survey>({
     maxBytes: SURVEYED_BYTES,
     bytesOf: (survey) => ('ground' in survey ? survey.ground.map.byteLength : 1024),

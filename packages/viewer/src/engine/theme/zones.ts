@@ -1,6 +1,6 @@
-import { type Picture, type Rect, unionOf } from '@reader/pages';
+import { type Picture, type Rect, unionOf, quantile } from '@reader/pages';
 import { pixelsOf } from '../paint/pixels.ts';
-import { CELL, type Cells, cellsIn, type Patch, patchesOf, percentile, spread } from './cells.ts';
+import { CELL, type Cells, cellsIn, type Patch, patchesOf, spread } from './cells.ts';
 import { blue, green, luma, red, tintDistance } from './colour.ts';
 
 /** Paper and ink, which take the theme's colours. */
@@ -49,7 +49,7 @@ export function isShadow(cells: Cells, isPaper: Uint8Array, { members, box }: Pa
     ([inside, outside]) => luma(inside) > 0.85 * luma(outside) && tintDistance(inside, outside) < 0.08,
   );
   const lights = members.map((cell) => luma(lightest[cell]!));
-  const isFlatTint = percentile(lights, 0.9) - percentile(lights, 0.1) < 6 && Math.min(box.w, box.h) >= 3;
+  const isFlatTint = quantile(lights, 0.9) - quantile(lights, 0.1) < 6 && Math.min(box.w, box.h) >= 3;
   const isAlongFold = box.h > 3 * box.w;
   return !isFlatTint && gradual.length >= (isAlongFold ? 0.3 : 0.7) * steps.length;
 }

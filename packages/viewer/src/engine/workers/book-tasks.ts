@@ -1,5 +1,6 @@
 import type { ByteSource } from '@reader/djvu';
 import {
+  evenlySpaced,
   findPrint,
   isUsableText,
   outlineLines,
@@ -49,9 +50,8 @@ async function encode(picture: Picture): Promise<EncodedImage> {
 
 /** Looks at sheets spread through the book: a scan often has text on its title page alone, or on all but that. */
 async function hasTextLayer(document: BookDocument, signal: AbortSignal): Promise<boolean> {
-  const count = Math.min(SHEETS_SAMPLED_FOR_TEXT, document.sheetCount);
-  for (let sample = 0; sample < count; sample++) {
-    const [text = ''] = await document.texts([Math.floor(((sample + 0.5) * document.sheetCount) / count)], signal);
+  for (const sheet of evenlySpaced([...Array(document.sheetCount).keys()], SHEETS_SAMPLED_FOR_TEXT)) {
+    const [text = ''] = await document.texts([sheet], signal);
     if (isUsableText(text)) return true;
   }
   return false;

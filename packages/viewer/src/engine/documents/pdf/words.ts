@@ -10,9 +10,8 @@ type Run = TextItem & { wordEdges?: number[] };
 const TOUCHING = 0.2;
 /** An accent is drawn over the letter before or after it, so the pen steps back by about one letter. */
 const OVERLAPPING = 1;
-const SPACING_ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
-const COMBINING_ACCENTS = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327\u0328';
-const ACCENTED = new RegExp(`([${SPACING_ACCENTS}])(\\p{L})`, 'uy');
+/** In ems. A smaller step off the line is a subscript or a superscript. */
+const NEW_LINE = 0.7;
 
 interface Piece {
   text: string;
@@ -63,14 +62,6 @@ function stepBetween(last: Piece, next: Piece, backwards: boolean): { along: num
   return { along: ((backwards ? -1 : 1) * (x * a + y * b)) / em, off: Math.abs(y * a - x * b) / em };
 }
 
-/** TeX's older fonts draw an accent, step back, and draw the letter under it. */
-function joined(text: string, next: string): string {
-  ACCENTED.lastIndex = text.length - 1;
-  return (text + next).replace(ACCENTED, (_, accent: string, letter: string) =>
-    (letter.replace('ı', 'i') + COMBINING_ACCENTS[SPACING_ACCENTS.indexOf(accent)]!).normalize(),
-  );
-}
-
 /** In the file's order, each in a box as wide as its own glyphs. */
 export async function wordsOf(page: PDFPageProxy): Promise<Word[]> {
   const { items, styles } = await page.getTextContent();
@@ -84,11 +75,11 @@ export async function wordsOf(page: PDFPageProxy): Promise<Word[]> {
       const word = words.at(-1);
       const rect = boxOf(piece, toSheet);
       const step = last && stepBetween(last, piece, run.dir === 'rtl');
-      if (word && step && !spaced && step.off < 0.7 && step.along < TOUCHING && step.along > -OVERLAPPING) {
-        word.text = joined(word.text, piece.text);
+      if (word && step && !spaced && step.off < NEW_LINE && step.along < TOUCHING && step.along > -OVERLAPPING) {
+        word.text += piece.text;
         word.rect = unionOf([word.rect, rect]);
       } else {
-        if (word && step) word.endsLine = step.off >= 0.7;
+        if (word && step) word.endsLine = step.off >= NEW_LINE;
         words.push({ text: piece.text, rect, endsLine: true });
       }
       last = piece;

@@ -1,0 +1,68 @@
+import { expose } from 'comlink';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { ViewerFailure } from '../../protocol/index.ts';
+import { Lane } from './lane.ts';
+import type { WorkerSide } from './wire.ts';
+
+type Work = Record<'echo' | 'hang', (params: string) => Promise<string>>;
+
+const { signal } = new AbortController();
+const PATIENCE = { seconds: 3, failure: new ViewerFailure('search-too-slow') };
+
+/** Once it has been asked to hang, a worker answers nothing more. */
+function laneOfPorts() {
+  const workers: MessagePort[] = [];
+  const cancel = vi.fn();
+  const start = vi.fn(async () => {
+    const { port1, port2 } = new MessageChannel();
+    let isHung = false;
+    const run: WorkerSide['run'] = (_, task, result) =>
+      new Promise((resolve) => (isHung ||= task === 'hang') || resolve({ result }));
+    expose({ run, cancel }, port2);
+    workers.push(port1);
+    return Object.assign(port1, { terminate: () => port1.close() }) as unknown as Worker;
+  });
+  return { lane: new Lane<Work>(start, { read: vi.fn(), readPacked: vi.fn() }), start, workers, cancel };
+}
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
+afterEach(() => void vi.useRealTimers());
+vi.stubGlobal('ImageBitmap', Blob);
+
+it('replaces a hung worker, failing the job that hung it and finishing the rest', async () => {
+  const { lane, workers } = laneOfPorts();
+  await lane.run('echo', '', signal);
+  const jobs = Promise.allSettled([lane.run('hang', '', signal, PATIENCE), lane.run('echo', 'innocent', signal)]);
+  vi.advanceTimersByTime(PATIENCE.seconds * 1000);
+  expect(await jobs).toMatchObject([{ reason: { code: 'search-too-slow' } }, { value: 'innocent' }]);
+  expect(workers).toHaveLength(2);
+  lane.stop();
+});
+
+it('replaces a worker that dies', async () => {
+  const { lane, workers } = laneOfPorts();
+  await lane.run('echo', '', signal);
+  const job = lane.run('hang', '', signal);
+  workers[0]!.dispatchEvent(new Event('error'));
+  await expect(job).rejects.toMatchObject({ code: 'internal' });
+  await expect(lane.run('echo', 'again', signal)).resolves.toBe('again');
+  lane.stop();
+});
+
+it('answers a cancellation at once, and passes it on', async () => {
+  const { lane, cancel } = laneOfPorts();
+  const controller = new AbortController();
+  const job = lane.run('hang', '', controller.signal);
+  controller.abort();
+  await expect(job).rejects.toMatchObject({ code: 'cancelled' });
+  await expect.poll(() => cancel.mock.calls, { timeout: 20_000 }).toEqual([[0]]);
+  lane.stop();
+});
+
+it('starts again after its code could not be read', async () => {
+  const { lane, start } = laneOfPorts();
+  start.mockRejectedValueOnce(new ViewerFailure('unreadable'));
+  await expect(lane.run('echo', '', signal)).rejects.toMatchObject({ code: 'unreadable' });
+  await expect(lane.run('echo', 'again', signal)).resolves.toBe('again');
+  lane.stop();
+});
