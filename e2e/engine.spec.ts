@@ -1,0 +1,121 @@
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import { MAX_HITS, type SearchQuery } from '@reader/pages';
+import { SAMPLES } from '../tools/paths.ts';
+import { openEngineRig } from './support/engine-rig.ts';
+import { inkAgreement } from './support/ink-agreement.ts';
+import { NIGHT } from './support/viewer-host/index.ts';
+
+const query = (text: string, mode: SearchQuery['mode'] = 'plain'): SearchQuery => ({ text, mode, matchCase: false });
+
+for (const format of ['pdf', 'djvu'] as const) {
+  test(`search in a ${format} book runs in sheet order, and stops at its limit`, async ({ page }) => {
+    const file = await (await openEngineRig(page)).add(SAMPLES[format]);
+    const found = await page.evaluate(([book, all]) => window.rig.search(book, all), [
+      file,
+      query('\\w', 'regex'),
+    ] as const);
+    expect(found.stoppedAtLimit).toBe(true);
+    expect(found.hits).toHaveLength(MAX_HITS);
+    const { hits, ...summary } = await page.evaluate(([book, the]) => window.rig.search(book, the), [
+      file,
+      query('the'),
+    ] as const);
+    const sheets = hits.map(({ sheet }) => sheet);
+    expect(sheets).toEqual(sheets.toSorted((a, b) => a - b));
+    expect(sheets).toContain(14);
+    expect(summary).toEqual({ stoppedAtLimit: false, sheetsWithText: 16 });
+  });
+
+  test(`a new theme reads nothing more of a ${format} book`, async ({ page }) => {
+    const rig = await openEngineRig(page);
+    const view = { file: await rig.add(SAMPLES[format]), sheet: 12, width: 300 };
+    await rig.paint(view);
+    const before = await page.evaluate(() => window.rig.reads.bytes);
+    const night = await rig.paint({ ...view, colours: NIGHT });
+    expect([...night.data.subarray(0, 3)]).toEqual([26, 26, 26]);
+    expect(await page.evaluate(() => window.rig.reads.bytes)).toBe(before);
+  });
+}
+
+test('a runaway pattern is stopped while pages are still painted, and search works afterwards', async ({ page }) => {
+  const file = await (await openEngineRig(page)).add(SAMPLES.djvu);
+  const outcome = await page.evaluate(
+    async ([book, runaway, plain]) => {
+      const { rig } = window;
+      let failure = '';
+      let paints = 0;
+      rig.search(book, runaway).catch(({ code }) => (failure = code));
+      while (!failure) await rig.paint({ file: book, sheet: paints++ % 16, width: 100 });
+      return { failure, paints, hits: (await rig.search(book, plain)).hits.length };
+    },
+    [file, query('(.*.*)*#', 'regex'), query('pebbles')] as const,
+  );
+  expect(outcome.failure).toBe('search-too-slow');
+  expect(outcome.paints).toBeGreaterThan(3);
+  expect(outcome.hits).toBeGreaterThan(0);
+});
+
+test('recognised words count as a sheet’s own', async ({ page }) => {
+  const file = await (await openEngineRig(page)).add(SAMPLES.scan);
+  const words = [{ text: 'pebbles', rect: { x: 0.1, y: 0.2, w: 0.1, h: 0.02 }, endsLine: true }];
+  const seen = await page.evaluate(
+    async ([book, supplied, plain]) => {
+      const { jobs, search, signal } = window.rig;
+      const before = await search(book, plain);
+      await jobs.supplyWords({ file: book, sheets: [{ sheet: 2, words: supplied }] }, signal);
+      return {
+        before,
+        after: await search(book, plain),
+        without: await jobs.sheetsWithoutText({ file: book }, signal),
+      };
+    },
+    [file, words, query('pebbles')] as const,
+  );
+  expect(seen).toMatchObject({
+    before: { hits: [], sheetsWithText: 0 },
+    after: { hits: [{ sheet: 2, rects: [words[0]!.rect] }], sheetsWithText: 1 },
+    without: [0, 1, 3, 4, 5, 6, 7],
+  });
+});
+
+test('the hash is SHA-256, over a file of several blocks', async ({ page }, info) => {
+  const bytes = Buffer.concat(Array.from({ length: 9 }, () => readFileSync(SAMPLES.pdf).subarray(3)));
+  writeFileSync(info.outputPath('long.pdf'), bytes);
+  const file = await (await openEngineRig(page)).add(info.outputPath('long.pdf'));
+  const { sha256 } = await page.evaluate(async (book) => window.rig.jobs.hash({ file: book }, window.rig.signal), file);
+  expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
+});
+
+test('the workers need nothing that iOS 16.4 lacks', async ({ page, context }) => {
+  const removal = `
+    const iterators = Iterator.prototype;
+    for (const name of Object.getOwnPropertyNames(iterators)) delete iterators[name];
+    const lacking = [
+      [self, 'Iterator Float16Array ImageDecoder VideoFrame'],
+      [Promise, 'withResolvers try'], [Object, 'groupBy'], [Map, 'groupBy'], [Array, 'fromAsync'], [URL, 'parse canParse'],
+      [Math, 'sumPrecise f16round'], [RegExp, 'escape'], [AbortSignal, 'any'], [Uint8Array, 'fromBase64 fromHex'],
+      [Uint8Array.prototype, 'toBase64 toHex'], [ArrayBuffer.prototype, 'transfer transferToFixedLength'],
+      [Map.prototype, 'getOrInsert getOrInsertComputed'], [WeakMap.prototype, 'getOrInsert getOrInsertComputed'],
+      [Set.prototype, 'union intersection difference isSubsetOf isDisjointFrom'], [Response.prototype, 'bytes'],
+      [Blob.prototype, 'bytes'], [ReadableStream.prototype, 'values'], [OffscreenCanvasRenderingContext2D.prototype, 'filter'],
+    ];
+    for (const [owner, names] of lacking) for (const name of names.split(' ')) delete owner[name];
+    delete ReadableStream.prototype[Symbol.asyncIterator];`;
+  await page.addInitScript((code) => {
+    const addressOf = URL.createObjectURL;
+    URL.createObjectURL = (worker: Blob) => addressOf(new Blob([`{${code}}`, worker], { type: worker.type }));
+  }, removal);
+  const [old, current] = [await openEngineRig(page), await openEngineRig(await context.newPage())];
+  for (const path of [SAMPLES.pdf, SAMPLES.djvu]) {
+    const view = { file: await old.add(path), sheet: 12, width: 400 };
+    await current.add(path);
+    expect(inkAgreement(await old.paint(view), await current.paint(view))).toBeGreaterThan(0.98);
+    const { hits } = await page.evaluate(([book, plain]) => window.rig.search(book, plain), [
+      view.file,
+      query('pebbles'),
+    ] as const);
+    expect(hits.length).toBeGreaterThan(0);
+  }
+});
