@@ -31,8 +31,11 @@ test('every field of the metadata can be edited, and a wrong one is refused', as
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a year, like 1987.').first()).toBeVisible();
 
+  const question = page.getByRole('dialog', { name: 'Discard your changes?' });
   await button(page, 'Back').click();
-  await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();
+  await button(question, 'Cancel').click();
+  await page.evaluate(() => history.back());
+  await button(question, 'Cancel').click();
   await field(page, 'Year').fill('2004');
   await button(page, 'Save').click();
   await expectShelf(page, [typed.Title]);
@@ -151,4 +154,9 @@ test('Auto-build shows what it found before it replaces anything', async ({ page
   await button(page, 'Replace contents').click();
   await expect(entry(page, /^Mine/)).toBeHidden();
   await expect(entry(page, /^1 Sums, page 3/)).toBeVisible();
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(shelfBook(page)).toBeVisible();
+  await expect(page).toHaveURL('/');
 });

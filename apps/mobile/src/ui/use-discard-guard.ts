@@ -1,7 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { guardLeaving } from '@/platform/guard-leaving';
 import { confirmLoss } from './dialog';
 import { goBack } from './go-back';
 import * as strings from './strings';
@@ -9,18 +9,17 @@ import * as strings from './strings';
 /** Asks before a screen with unsaved changes is left. Gives the function that leaves it after saving. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
+  const isGuarding = useIsFocused() && hasChanges;
   const isSaved = useRef(false);
+  const lift = useRef<() => void>(undefined);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmLoss(strings.editors.discard))) navigation.dispatch(data.action);
+    if (!isSaved.current && !(await confirmLoss(strings.editors.discard))) return;
+    lift.current?.();
+    navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (!hasChanges || Platform.OS !== 'web') return;
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [hasChanges]);
+  useEffect(() => (lift.current = isGuarding ? guardLeaving(goBack) : undefined), [isGuarding]);
 
   return () => {
     isSaved.current = true;

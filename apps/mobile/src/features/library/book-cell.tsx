@@ -20,6 +20,9 @@ export interface CellProps {
   onHold?(): void;
 }
 
+const authorLine = (authors: string[]): string =>
+  authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
+
 function BookProgress({ book }: { book: Book }): ReactElement {
   const styles = useStyles();
   return (
@@ -42,8 +45,8 @@ function StatusBadge({ book }: { book: Book }): ReactElement | null {
   const tone = !onDevice ? 'warning' : book.status === 'read' ? 'success' : 'accentText';
   return (
     <View style={[styles.badge, tone === 'accentText' && styles.newBadge]}>
-      {tone !== 'accentText' && <Icon name={onDevice ? 'checkmark-circle' : 'cloud-outline'} size={12} tone={tone} />}
-      <Text variant="small" tone={tone} numberOfLines={1}>
+      {tone === 'success' && <Icon name="checkmark-circle" size={12} tone={tone} />}
+      <Text variant="small" tone={tone} style={styles.badgeText}>
         {onDevice ? words.statuses[book.status] : words.notDownloaded}
       </Text>
     </View>
@@ -64,7 +67,7 @@ export function BookRow({ entry, coverWidth, handle, onOpen, onMenu, onHold }: C
           </Text>
           {metadata.authors.length > 0 && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
-              {metadata.authors.join(', ')}
+              {authorLine(metadata.authors)}
             </Text>
           )}
           {isReading && <BookProgress book={book} />}
@@ -101,7 +104,7 @@ export function BookTile({ entry, coverWidth, handle, onOpen, onMenu, onHold }: 
             {metadata.title}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {metadata.authors.join(', ')}
+            {authorLine(metadata.authors)}
           </Text>
         </View>
       </Touchable>
@@ -127,16 +130,18 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   facts: { flexWrap: 'wrap', marginTop: 3 },
   badge: {
-    paddingHorizontal: 7,
+    flexShrink: 1,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
     borderWidth: 1,
     borderColor: colours.border,
-    borderRadius: radii.round,
+    borderRadius: radii.button,
     backgroundColor: colours.card,
   },
+  badgeText: { flexShrink: 1, textAlign: 'center' },
   newBadge: { borderColor: colours.accentTint, backgroundColor: colours.accentTint },
   row: {
     paddingRight: 4,
@@ -150,9 +155,9 @@ const useStyles = themedStyles((colours) => ({
   rowMain: { flex: 1, paddingLeft: GUTTER, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14 },
   rowWords: { flex: 1, gap: 3 },
   rowTitle: { fontFamily: fonts.serifBold, fontSize: 15, lineHeight: 21 },
-  tile: { alignSelf: 'center', marginBottom: GRID_GAP, backgroundColor: colours.background, userSelect: 'none' },
+  tile: { alignSelf: 'center', marginBottom: GRID_GAP, userSelect: 'none' },
   tileMain: { gap: 6 },
-  tileBadge: { position: 'absolute', left: 4, right: 4, bottom: 6, flexDirection: 'row' },
+  tileBadge: { position: 'absolute', left: 3, right: 3, bottom: 4, flexDirection: 'row' },
   tileWords: { minHeight: 54 },
   tileTitle: { fontFamily: fonts.serifBold, fontSize: 13, lineHeight: 18 },
   corner: { position: 'absolute', top: -5, width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },

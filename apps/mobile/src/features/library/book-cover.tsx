@@ -20,7 +20,7 @@ export function BookCover({ metadata, width, previewUri }: Props): ReactElement 
   const uri = previewUri ?? storedUri;
   const [wideUri, setWideUri] = useState<string>();
   const { paper, ink } = coverColours(metadata.title);
-  const fontSize = Math.max(11, Math.round(width / 9));
+  const fontSize = Math.max(11, Math.round(width / 10));
   return (
     <View
       aria-hidden

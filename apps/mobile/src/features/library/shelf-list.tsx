@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ComponentType, memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/store';
-import { GUTTER, shadows } from '@/ui';
+import { GUTTER, shadows, TOUCH_TARGET } from '@/ui';
 import { BookRow, BookTile, type CellProps, GRID_GAP } from './book-cell';
 import { openBook } from './book-routes';
 import { DraggableCell } from './draggable-cell';
@@ -86,7 +86,7 @@ export function ShelfList({ books, width, contentKey, header, empty, onReorder, 
             { transform: isGrid ? [...shift.getTranslateTransform(), { scale: 1.05 }] : [{ translateY: shift.y }] },
           ]}
         >
-          <Cell entry={dragged} coverWidth={coverWidth} />
+          <Cell entry={dragged} coverWidth={coverWidth} handle={<View style={styles.handleRoom} />} />
         </Animated.View>
       )}
     </View>
@@ -114,6 +114,7 @@ const ShelfCell = memo(function ShelfCell({ Cell, index, isLifted, controls, onM
 
 const styles = StyleSheet.create({
   shelf: { flex: 1, overflow: 'hidden' },
+  handleRoom: { width: TOUCH_TARGET },
   vacated: { opacity: 0.25 },
   lifted: { position: 'absolute', pointerEvents: 'none' },
   raised: { boxShadow: shadows.toast },

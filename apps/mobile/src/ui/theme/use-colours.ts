@@ -1,11 +1,16 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { observable, useObservable } from '../observable';
 import { type Colours, palettes, type Scheme } from './colours';
 
 /** Gives a subtree its own palette, as the reader does to match the page. */
 export const ColoursOverride = createContext<Colours | null>(null);
 
-export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+/** One subscription for the whole app, so that no two parts of a screen can disagree. */
+const systemScheme = observable(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => systemScheme.set(colorScheme));
+
+export const useScheme = (): Scheme => (useObservable(systemScheme) === 'dark' ? 'dark' : 'light');
 
 export function useColours(): Colours {
   const scheme = useScheme();
