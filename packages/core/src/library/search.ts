@@ -2,13 +2,10 @@ import { bareIsbn } from './details-form.ts';
 import { namesIn } from './groups.ts';
 import type { ShelfBook } from './shelf.ts';
 
-export const SEARCH_FIELDS = ['any', 'title', 'author', 'subject', 'publisher', 'tag', 'isbn'] as const;
-export const SEARCH_MODES = ['contains', 'startsWith', 'exact'] as const;
-
 export interface LibraryQuery {
   text: string;
-  field: (typeof SEARCH_FIELDS)[number];
-  mode: (typeof SEARCH_MODES)[number];
+  field: 'any' | 'title' | 'author' | 'subject' | 'publisher' | 'tag' | 'isbn';
+  mode: 'contains' | 'startsWith' | 'exact';
 }
 
 /** Letters whose mark is not a separate character, and the quotes that phone keyboards curl. */

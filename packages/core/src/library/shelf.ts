@@ -12,8 +12,7 @@ export interface ShelfBook {
   folderId: string | null;
 }
 
-export const SHELF_SORTS = ['title', 'author', 'added', 'lastOpened', 'manual'] as const;
-export type ShelfSort = (typeof SHELF_SORTS)[number];
+export type ShelfSort = 'title' | 'author' | 'added' | 'lastOpened' | 'manual';
 
 const NO_TAGS: readonly string[] = [];
 
