@@ -39,8 +39,8 @@ function expectClose(actual: object, expected: object): void {
 }
 
 describe('the mapping', () => {
-  it('takes any place to its page and back', () => {
-    fc.assert(
+  it('takes any place to its page and back', async () => {
+    await fc.assert(
       fc.property(book, point, point, ({ size, found, insets, settings }, at, extent) => {
         const pagination = pages.paginate([size], settings);
         const place = { sheet: 0, ...at };
@@ -53,8 +53,8 @@ describe('the mapping', () => {
     );
   });
 
-  it('puts every word on exactly one page, and inside that page when it is uncropped', () => {
-    fc.assert(
+  it('puts every word on exactly one page, and inside that page when it is uncropped', async () => {
+    await fc.assert(
       fc.property(book, fc.array(point), ({ size, found, settings }, centres) => {
         const words = centres.map(({ x, y }, i) => ({
           text: `${i}`,

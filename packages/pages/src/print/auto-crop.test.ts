@@ -32,10 +32,10 @@ it('stops the margin at a dark border', () => {
   expect(autoInsets(measured(USUAL, { ...WHOLE, x: 0.19, w: 0.81 }), samples).left).toBeCloseTo(0.19);
 });
 
-it('never clips print or passes the cap', () => {
+it('never clips print or passes the cap', async () => {
   const share = fc.integer({ min: 0, max: 100 }).map((n) => n / 100);
   const rect = fc.tuple(share, share, share, share).map(([x, y, w, h]) => ({ x, y, w: w * (1 - x), h: h * (1 - y) }));
-  fc.assert(
+  await fc.assert(
     fc.property(rect, rect, fc.array(fc.option(rect), { maxLength: 5 }), (box, paper, others) => {
       const { top, right, bottom, left } = autoInsets(
         measured(box, paper),

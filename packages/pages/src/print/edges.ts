@@ -21,6 +21,8 @@ const holds =
 export function isEdge(blob: Blob, page: Box, greys: Greys, strokes: Uint8Array): boolean {
   if (lengthOf(blob) < SHORT_WORD) return false;
   const inner = withoutRim(page);
+  const isStrip = heightOf(blob) > Math.max(greys.height / 5, 10 * widthOf(blob));
+  if (isStrip && clearanceIn({ ...withoutRim(inner), top: 0, bottom: greys.height }, blob) < 0) return true;
   const innerShare = blob.pixels.filter(holds(inner, greys.width)).length / blob.pixels.length;
   if (innerShare > 0.4) return false;
   const isHuge = lengthOf(blob) > greys.height / 2;

@@ -36,10 +36,11 @@ interface Surroundings {
 
 const isInRim = (box: Box, page: Box): boolean => distanceBetween(withoutRim(page), box) >= 0;
 
+const isStrip = (box: Box): boolean => heightOf(box) > 2 * Math.max(SHORT_WORD, widthOf(box));
+
 function isSure(patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean {
   if (lengthOf(patch) < SHORT_WORD || patch.contrast < contrast / 4) return false;
-  const isStrip = heightOf(patch) > 2 * Math.max(SHORT_WORD, widthOf(patch));
-  if (isStrip && (patch.levelShare < STREAKS || (isInRim(patch, page) && widthOf(patch) < NEAR))) return false;
+  if (isStrip(patch) && (patch.levelShare < STREAKS || (isInRim(patch, page) && widthOf(patch) < NEAR))) return false;
   if (isByAnEdge(patch))
     return patch.texture >= (heightOf(patch) > widthOf(patch) ? TEXTURE.tallByEdge : TEXTURE.wideByEdge);
   return patch.texture >= TEXTURE.lettering;
@@ -49,7 +50,7 @@ const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthO
 
 /** On a typeset or cleanly trimmed page, nearly any mark is print. */
 function belongsOnCleanPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
-  if (patch.contrast < contrast / 3) return false;
+  if (patch.contrast < contrast / 3 || (isStrip(patch) && widthOf(patch) < SHORT_WORD)) return false;
   if (isByAnEdge(patch)) return clearanceIn(page, patch) > 1 && patch.texture >= TEXTURE.line;
   return distanceBetween(body, patch) < NEAR || patch.texture >= TEXTURE.line || !isInRim(patch, page);
 }
@@ -94,7 +95,7 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
   const coreBox = core.length > 0 ? enclosing(core) : withoutRim(page);
   const showsEdges =
     paper.liesOnBed || edges.some((edge) => heightOf(edge) > 2 * SHORT_WORD && clearanceIn(coreBox, edge) < -NEAR);
-  // A frayed corner or the glint on a clamp can pass for lettering, but it stands far from the rest.
+  // A frayed corner can pass for lettering, but it stands far from the rest.
   const sure = lettered.filter((patch) => !showsEdges || distanceBetween(coreBox, patch) < 1.5 * SHORT_WORD);
   const body = enclosing([coreBox, ...sure]);
   const belongs = showsEdges ? belongsOnRoughPage : belongsOnCleanPage;

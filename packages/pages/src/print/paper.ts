@@ -7,6 +7,8 @@ const CELL = 4;
 /** Below this share of the paper's tone, an area is border or picture. */
 const DARK = 0.6;
 const DARKEST_PAPER = 70;
+/** A light area narrower than this share of the picture is a label on a dark cover. */
+const NARROWEST_PAGE = 0.4;
 /** A fall to this share of the tone, within a few cells, may be where the page ends and the scanner's bed begins. */
 const FALL = 0.9;
 const FALL_CELLS = 4;
@@ -73,7 +75,7 @@ function peel({ data, width, height }: Greys, axis: 'rows' | 'columns', darkBelo
   return [depthFrom(lines), count - depthFrom(lines.reverse())];
 }
 
-/** Null for a page that is dark all over, such as a plate or a cover: it has no margins to find. */
+/** Null for a page that is mostly dark, such as a plate or a cover: it has no margins to find. */
 export function findPaper(greys: Greys): Paper | null {
   const cells = brightestInCells(greys);
   const tone = quantile(cells.data, 0.7);
@@ -81,6 +83,7 @@ export function findPaper(greys: Greys): Paper | null {
   const darkBelow = DARK * tone;
   const [left, right] = peel(cells, 'columns', darkBelow);
   const [top, bottom] = peel(cells, 'rows', darkBelow);
+  if (right - left < NARROWEST_PAGE * cells.width) return null;
   const inPixels = (box: Box): Box => ({
     left: box.left * CELL,
     top: box.top * CELL,

@@ -39,9 +39,9 @@ describe.each(['plain', 'fuzzy', 'regex'] as const)('%s search', (mode) => {
 });
 
 describe('plain search', () => {
-  it('finds every word of any text, with a box on it', () => {
+  it('finds every word of any text, with a box on it', async () => {
     const line = fc.string({ unit: fc.constantFrom(...'ab Ж(.*\\[-é語\uFB01𝑥/|'), minLength: 1 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(line), (lines) => {
         for (const word of typeset(...lines)) {
           const hits = search('plain', word.text, lines);

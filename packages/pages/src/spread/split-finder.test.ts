@@ -43,9 +43,9 @@ describe('the gutter', () => {
     expect(survey(...layers).gutter.evidence).toBe('none');
   });
 
-  it('stays within the sheet for a picture of any size', () => {
+  it('stays within the sheet for a picture of any size', async () => {
     const side = fc.integer({ min: 1, max: 60 });
-    fc.assert(
+    await fc.assert(
       fc.property(side, side, (width, height) => {
         const { gutter, tilt } = surveySpread(pictureOf({ width, height }, text({ x: 0, y: 0, w: 60, h: 60 }, 2)));
         expect([gutter.cut.top, gutter.cut.bottom].every((x) => x > 0 && x < 1)).toBe(true);
@@ -56,9 +56,9 @@ describe('the gutter', () => {
 });
 
 describe('the tilt', () => {
-  it('is right to 0.2 degrees for each half', () => {
+  it('is right to 0.2 degrees for each half', async () => {
     const degrees = fc.integer({ min: -500, max: 500 }).map((hundredths) => hundredths / 100);
-    fc.assert(
+    await fc.assert(
       fc.property(degrees, degrees, (first, second) => {
         const { tilt } = survey(turned(left, first, 170, 250), turned(right, second, 510, 250), shadow(FOLD, 10, 0.5));
         expect(Math.abs(tilt.left - first)).toBeLessThan(0.2);

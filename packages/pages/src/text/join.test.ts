@@ -5,6 +5,7 @@ import { copyText, isUsableText, lineRects } from './join.ts';
 it.each([
   [['a compu-', 'tation'], 'a computation'],
   [['вычис\u00AD', 'ление'], 'вычисление'],
+  [['deriva\u00AD\u2010', 'tive'], 'derivative'],
   [['the Cauchy-', 'Schwarz rule'], 'the Cauchy-Schwarz rule'],
   [['a 3-', 'sphere'], 'a 3-sphere'],
   [['x -', 'y'], 'x - y'],

@@ -3,10 +3,12 @@ import type { Word } from '../sheet.ts';
 import { BREAK, isUnspaced, searchSpelling, typedSpelling } from './spelling.ts';
 
 /** OCR engines write a line-end hyphen as ¬. */
-const ENDS_IN_HYPHEN = /[\p{L}\p{M}\p{N}][-\u2010\u00AD¬]\s*$/u;
+const ENDS_IN_HYPHEN = /[\p{L}\p{M}\p{N}]\u00AD?[-\u2010\u00AD¬]\s*$/u;
 const STARTS_WITH_LETTER = /^\s*[\p{L}\p{N}]/u;
 /** A line's box may be this many times its tallest word. A slanted line that outgrows it gets several boxes. */
 const LINE_SLACK = 1.5;
+/** This many characters from the middle of a sheet tell whether its text is readable. */
+const JUDGED_LENGTH = 400;
 
 export interface JoinedText {
   /** One line of plain text, with a soft hyphen wherever a printed line ended in a hyphen. */
@@ -67,7 +69,8 @@ export function lineRects(words: readonly Word[]): Rect[] {
 
 /** False for no text, and for the replacement, private-use and punctuation marks that a font with no map yields. */
 export function isUsableText(text: string): boolean {
-  const marks = text.replace(/\s|\.(?: ?\.)+/g, '');
+  const from = Math.max(0, (text.length - JUDGED_LENGTH) >> 1);
+  const marks = text.slice(from, from + JUDGED_LENGTH).replace(/\s|\.(?: ?\.)+/g, '');
   const unreadable = marks.replace(/[\p{L}\p{M}\p{N}]+/gu, '');
   return marks.length > 0 && unreadable.length <= (2 / 3) * marks.length;
 }
