@@ -13,3 +13,8 @@ test.each([
 ])('marks %s', (_, page, y, index) => {
   expect(currentEntry(spots, { page, y })).toBe(index);
 });
+
+test('of entries that name the same whole page, marks the first at its top and the last further down', () => {
+  const top = { page: 3, y: 0 };
+  expect([0.1, 0.5].map((y) => currentEntry([top, top], { page: 3, y }))).toEqual([0, 1]);
+});

@@ -17,7 +17,9 @@ export function currentEntry(spots: readonly (Spot | null)[], { page, y }: Spot)
   let atTop: typeof passed;
   for (const [index, spot] of spots.entries()) {
     if (!spot || compare(spot, { page, y: y + BELOW }) > 0) continue;
-    if (compare(spot, { page, y: y - ABOVE }) < 0) {
+    // An entry that names a whole page lies at its very top, which a crop may have cut off.
+    const from = spot.y === 0 ? y - BELOW : y - ABOVE;
+    if (compare(spot, { page, y: from }) < 0) {
       if (!passed || compare(spot, passed[0]) >= 0) passed = [spot, index];
     } else if (!atTop || compare(spot, atTop[0]) < 0) atTop = [spot, index];
   }
