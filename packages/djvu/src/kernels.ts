@@ -31,7 +31,7 @@ export interface Kernels {
   ): Address;
   createPrint(view: Address, data: Address, palette: Address): Address;
   createLayer(data: Address, coding: number, width: number, height: number, planes: number, gamma: Address): Address;
-  fitLayer(layer: Address, view: Address, reduction: number, smooth: boolean): void;
+  fitLayer(layer: Address, view: Address, reduction: number, smooth: boolean, density: number): void;
   drawBand(
     view: Address,
     background: Address,

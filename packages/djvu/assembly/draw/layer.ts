@@ -47,9 +47,9 @@ export function createLayer(data: usize, coding: Coding, width: i32, height: i32
   return layer;
 }
 
-/** Chooses the coarsest level that still has a sample for every drawn pixel. */
-export function fitLayer(layer: Layer, view: View, reduction: f64, smooth: bool): void {
-  const ratio = min(view.ratioX, view.ratioY) / reduction;
+/** Chooses the coarsest level that still has `density` samples for every drawn pixel, each way. */
+export function fitLayer(layer: Layer, view: View, reduction: f64, smooth: bool, density: f64): void {
+  const ratio = min(view.ratioX, view.ratioY) / reduction / density;
   let level = 0;
   while (layer.coding !== Coding.Rows && level < COARSEST_LEVEL && ratio >= <f64>(2 << level)) level++;
   const spacing = <f64>(1 << level);

@@ -19,6 +19,8 @@ const BAND_PIXELS = 256 * 1024;
 const FEWEST_BAND_ROWS = 64;
 /** What `drawBand` may write past a band's end. */
 const BAND_SPARE_BYTES = 64;
+/** On a photograph the letters are in the wavelets, and one sample to a pixel would leave them soft. */
+const PHOTO_DENSITY = 1.25;
 
 function checkRequest({ width, height }: Size, { x, y, w, h }: Rect): void {
   const isWhole = [width, height, x, y, w, h].every((value) => value === (value | 0));
@@ -55,7 +57,7 @@ function loadLayers(kernels: Kernels, sheet: SheetLayers, view: Address): [Addre
     const { data, coding, width, height, planes, reduction } = layer;
     const table = gamma ? copyIn(kernels, gamma) : 0;
     const loaded = kernels.createLayer(copyIn(kernels, data), coding, width, height, planes, table);
-    kernels.fitLayer(loaded, view, reduction, smooth);
+    kernels.fitLayer(loaded, view, reduction, smooth, sheet.print ? 1 : PHOTO_DENSITY);
     return loaded;
   };
   const { print } = sheet;
