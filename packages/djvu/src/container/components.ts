@@ -5,7 +5,7 @@ import type { ByteSource } from '../types.ts';
 import { textOf } from './byte-reader.ts';
 import { CHUNK_HEADER_BYTES, type Chunk, chunkHeader, chunksAtStart } from './chunks.ts';
 import type { Component } from './directory.ts';
-import { readWhole } from './ranges.ts';
+import { readAvailable, readWhole } from './ranges.ts';
 
 /** A component's chunks, and the components that it includes. */
 export interface Form {
@@ -34,8 +34,11 @@ export class ComponentReader {
 
   async #read({ offset, length, role }: Component): Promise<Chunk[]> {
     const subject = role === 'sheet' ? 'this page' : 'data that this page shares';
-    let bytes = await readWhole(this.#source, { offset, length: Math.max(length, CHUNK_HEADER_BYTES) }, subject);
-    // The directory has only 24 bits for a length, so the form's own has the last word.
+    let bytes = await readAvailable(this.#source, { offset, length: Math.min(length, LIMITS.componentBytes) });
+    if (bytes.length < CHUNK_HEADER_BYTES) {
+      bytes = await readWhole(this.#source, { offset, length: CHUNK_HEADER_BYTES }, subject);
+    }
+    // The directory has only 24 bits for a length, and may count a padding byte, so the form's own has the last word.
     const form = chunkHeader(bytes, 0);
     if (form.id === 'FORM' && CHUNK_HEADER_BYTES + form.length > bytes.length) {
       bytes = await readWhole(this.#source, { offset, length: CHUNK_HEADER_BYTES + form.length }, subject);

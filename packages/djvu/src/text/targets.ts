@@ -29,7 +29,7 @@ export function resolverFor(sheets: readonly Component[]): Resolve {
 
   return (href, from) => {
     if (href === '' || href === '#') return null;
-    if (!href.startsWith('#')) return { url: href };
+    if (!href.startsWith('#')) return byId.has(href) ? { sheet: byId.get(href)! } : { url: href };
     const sheet = sheetCalled(href.slice(1), from) ?? sheetCalled(percentDecoded(href.slice(1)), from);
     return sheet === undefined ? null : { sheet };
   };

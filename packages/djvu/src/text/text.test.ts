@@ -126,6 +126,11 @@ describe.skipIf(lacksDjvuLibre)('annotations', () => {
     ]);
   });
 
+  it("take a page's bare id for a link to it", async () => {
+    const book = await open(djvused(annotatedBook(), 'set-outline\n(bookmarks ("Last" "c"))\n.'));
+    expect((await book.outline())[0]!.target).toEqual({ sheet: 2 });
+  });
+
   it('resolve a target as an id, a step, a title and then a number', async () => {
     const names = ['3', 'x y', 'x%20y', '+1', '-1', '1', '2', '0', '99', '-5', 'nowhere'];
     const links = names.map((name, i) => `(maparea "#${name}" "" (rect ${i} 0 1 1))`).join('');
