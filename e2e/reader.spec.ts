@@ -6,7 +6,6 @@ import { CORPUS, SAMPLES } from '../tools/paths.ts';
 import { chooseFiles, expectShelf, openBook, showGroup } from './support/library.ts';
 import {
   button,
-  closeSheet,
   counter,
   expectReading,
   goToPage,
@@ -130,7 +129,11 @@ for (const format of ['pdf', 'djvu'] as const) {
     await expectSharp(page, 10);
     await useTool(page, 'Contents');
     await expect(page.locator('[aria-current="location"]')).toContainText('3.2 Peaks and valleys');
-    await closeSheet(page);
+    await button(page, 'Edit').click();
+    await expect(page).toHaveURL(/contents$/);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(page, 'Back').click();
+    await expectReading(page, 10);
 
     if (format === 'pdf') {
       await goToPage(page, 2);
