@@ -17,6 +17,8 @@ catalog:
   zod: ^4.7.3
 
 overrides:
+  # The summary's preview and its exports share one parser.
+  markdown-it: ^15.3.0
   '@react-native/metro-config': 0.86.3
 
 minimumReleaseAgeExclude:
