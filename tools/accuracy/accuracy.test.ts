@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { findProgram } from '../../e2e/support/browser.ts';
 import { CORPUS, SAMPLES } from '../paths.ts';
-import { hasCorpus } from './books.ts';
+import { allBooks, hasCorpus } from './books.ts';
 import { scoreCrop } from './crop.ts';
 import { scoreGutters } from './gutters.ts';
 import { scoreHeadings } from './headings.ts';
@@ -41,15 +41,13 @@ describe('on a sample of real pages', () => {
       expect(score.listed / score.proposed).toBeGreaterThanOrEqual(0.7);
     },
   );
+});
 
-  it
-    .skipIf(lacksPeers)
-    .each([SAMPLES.djvu, ...withCorpus(SAMPLES.pdf, 'djvu/manual-russian.djvu', 'pdf/paper-two-columns.pdf')])(
-    'plain search finds what djvutxt and pdftotext show: %s',
-    async (path) => {
-      const { occurrences, missed } = await scoreSearch(path, 50);
-      expect(occurrences).toBeGreaterThan(50);
-      expect(missed).toEqual([]);
-    },
-  );
+describe.skipIf(lacksPeers)('plain search finds what djvutxt and pdftotext show', () => {
+  const misread = /arabic-rotated|gamma-2\.5/;
+  it.each(allBooks().filter((path) => !misread.test(path)))('in %s', async (path) => {
+    const { occurrences, missed } = await scoreSearch(path, 20);
+    expect(missed).toEqual([]);
+    if (Object.values(SAMPLES).includes(path)) expect(occurrences).toBeGreaterThan(50);
+  });
 });

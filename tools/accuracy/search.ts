@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { createMatcher } from '@reader/pages';
+import { createTextIndex } from '@reader/viewer/engine/search/text-index.ts';
 import { NEVER_CANCELLED } from '../inspect/open.ts';
 import { open } from './books.ts';
 
@@ -24,19 +24,21 @@ function pagesByPeer(path: string, format: 'pdf' | 'djvu', count: number): strin
 /** Searches for `wordCount` words from all through the book, and counts them in djvutxt's or pdftotext's text too. */
 export async function scoreSearch(path: string, wordCount: number): Promise<SearchScore> {
   const book = await open(path);
-  const ours = await book.texts([...Array(book.sheetCount).keys()], NEVER_CANCELLED);
+  const index = createTextIndex(book);
+  const everything = { sheets: [...Array(book.sheetCount).keys()], recognised: new Map(), limit: Infinity };
   const theirs = pagesByPeer(path, book.format, book.sheetCount).map((text) => text.toLowerCase());
-  book.close();
   const words = theirs.join(' ').match(/\p{L}{3,}/gu) ?? [];
   const step = Math.ceil(words.length / wordCount);
   const score: SearchScore = { occurrences: 0, missed: [] };
   for (const word of new Set(words.filter((_, i) => i % step === 0))) {
-    const matcher = createMatcher({ text: word, mode: 'plain', matchCase: false })!;
-    ours.forEach((text, sheet) => {
-      const shown = (theirs[sheet] ?? '').split(word).length - 1;
+    const query = { text: word, mode: 'plain', matchCase: false } as const;
+    const { hits } = await index.findHits({ ...everything, query }, NEVER_CANCELLED);
+    theirs.forEach((text, sheet) => {
+      const shown = text.split(word).length - 1;
       score.occurrences += shown;
-      if (shown > 0 && matcher(text).length < shown) score.missed.push(`${word} on page ${sheet + 1}`);
+      if (hits.filter((hit) => hit.sheet === sheet).length < shown) score.missed.push(`${word} on page ${sheet + 1}`);
     });
   }
+  book.close();
   return score;
 }

@@ -1,10 +1,11 @@
 import { createViewerClient, type Events, type ViewerClient } from '@reader/viewer/client';
-import { viewerEvents } from '@reader/viewer/protocol';
+import { PACK_PATH, viewerEvents } from '@reader/viewer/protocol';
 import { viewerHtml } from '../../../apps/mobile/generated/viewer-html.ts';
 
 declare global {
   interface Window {
     viewer: ViewerClient;
+    bookBytesRead: number;
     /** Every event so far, oldest first. */
     heard: { name: keyof Events; payload: unknown }[];
   }
@@ -13,10 +14,12 @@ declare global {
 const files = new Map<string, Promise<Blob>>();
 
 window.heard = [];
+window.bookBytesRead = 0;
 window.viewer = createViewerClient({
   async read({ path, offset, length }) {
     const file = files.get(path) ?? fetch(`/file?${new URLSearchParams({ path })}`).then((answer) => answer.blob());
     files.set(path, file);
+    if (path !== PACK_PATH) window.bookBytesRead += length;
     return new Uint8Array(await (await file).slice(offset, offset + length).arrayBuffer());
   },
   remount: () => location.reload(),

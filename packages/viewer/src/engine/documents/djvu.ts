@@ -1,7 +1,9 @@
 import { type Bookmark, type ByteSource, type DecodedSheet, openDjvu, type Target } from '@reader/djvu';
-import { joinWords, WHOLE } from '@reader/pages';
+import { isSpreadShaped, joinWords, WHOLE } from '@reader/pages';
+import pLimit from 'p-limit';
 import type { LinkTarget, OutlineEntry } from '../../protocol/index.ts';
 import { type BookDocument, wholeSheet } from './document.ts';
+import { findHeading } from './heading-place.ts';
 import { fileMetadata } from './metadata.ts';
 import { createRecent } from './recent.ts';
 
@@ -40,11 +42,23 @@ export async function openDjvuDocument(source: ByteSource): Promise<BookDocument
       },
     );
 
+  let sizes: Awaited<ReturnType<BookDocument['sizes']>> | undefined;
+  const readSizes = async (signal?: AbortSignal): ReturnType<BookDocument['sizes']> =>
+    (sizes ??= await djvu.sheetSizes(signal));
+
+  /** A bookmark names only a sheet. On a spread, its title says which half is meant. */
+  async function onItsHalf(entry: OutlineEntry): Promise<OutlineEntry> {
+    const { title, place } = entry;
+    const size = place && (await readSizes())[place.sheet];
+    if (!size || !isSpreadShaped(size)) return entry;
+    return { ...entry, place: { ...place, ...findHeading(title, await djvu.words(place.sheet)) } };
+  }
+
   return {
     sheetCount: djvu.sheetCount,
-    sizes: (signal) => djvu.sheetSizes(signal),
+    sizes: readSizes,
     labels: async () => djvu.labels,
-    outline: async () => entriesOf(await djvu.outline(), 0),
+    outline: async () => pLimit(1).map(entriesOf(await djvu.outline(), 0), onItsHalf),
     async metadata() {
       const { fields, xmp } = await djvu.metadata();
       return fileMetadata(fields, xmp);
