@@ -4,3 +4,4 @@ export * from './library/index.ts';
 export * from './api/index.ts';
 export * from './sync/index.ts';
 export * from './text.ts';
+export * from './annotations/index.ts';

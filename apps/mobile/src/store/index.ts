@@ -1,3 +1,4 @@
+export * from './annotation-index';
 export { type BookCache, bookCache, loadSheets, saveSheets } from './book-cache';
 export { attachBookFile, bookFileOf, keepBookPassword, removeBookFile } from './book-files';
 export { loadBookRecords } from './book-records';

@@ -26,4 +26,23 @@ export const MIGRATIONS: readonly string[] = [
    );
    CREATE TABLE sync_progress (library TEXT NOT NULL, device TEXT NOT NULL, cursor TEXT);
    CREATE TABLE recovered_texts (id TEXT PRIMARY KEY, json TEXT NOT NULL);`,
+  // Finds, counts and orders live annotations without reading them. The last statement fills it from those held.
+  `CREATE TABLE annotation_index (
+     id TEXT PRIMARY KEY,
+     book_id TEXT NOT NULL,
+     sheet INTEGER NOT NULL,
+     y REAL NOT NULL,
+     kind TEXT NOT NULL,
+     colour TEXT NOT NULL,
+     created_at TEXT NOT NULL
+   ) WITHOUT ROWID;
+   CREATE INDEX annotation_index_by_place ON annotation_index (book_id, sheet, y, kind, colour, created_at);
+   CREATE TRIGGER index_annotation AFTER INSERT ON book_records WHEN new.type = 'annotation' BEGIN
+     DELETE FROM annotation_index WHERE id = new.id;
+     INSERT INTO annotation_index
+       SELECT new.id, new.book_id, new.json ->> '$.sheet', new.json ->> '$.rect.y', new.json ->> '$.type',
+         upper(new.json ->> '$.color'), new.json ->> '$.createdAt'
+       WHERE NOT new.deleted;
+   END;
+   INSERT OR REPLACE INTO book_records SELECT * FROM book_records WHERE type = 'annotation';`,
 ];

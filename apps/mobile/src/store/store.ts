@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { messageOf } from '@reader/core';
 import { configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { markingSlice } from '@/features/annotations/marking-slice';
 import { shelfSlice } from '@/features/library/shelf-slice';
 import { languagesSlice } from '@/features/online/languages-slice';
 import { syncSlice } from '@/features/sync/sync-slice';
@@ -27,6 +28,7 @@ export const store = configureStore({
     catalogue: persistence.catalogue,
     device: deviceSlice.reducer,
     storage: persistence.settings(storageSlice),
+    marking: persistence.settings(markingSlice),
     shelf: persistence.settings(shelfSlice),
     sync: persistence.settings(syncSlice),
     languages: persistence.settings(languagesSlice),

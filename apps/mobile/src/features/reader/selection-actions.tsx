@@ -1,3 +1,4 @@
+import { noteAction, scrapAction, stickerAction } from '@/features/annotations/selection-actions';
 import { translateAction } from '@/features/online/translate-sheet';
 import { copyText } from '@/platform/clipboard';
 import * as strings from '@/ui/strings';
@@ -13,4 +14,4 @@ const copy: SelectionAction = {
 };
 
 /** The selection bar, five to a row. */
-export const selectionActions: SelectionAction[] = [copy, translateAction];
+export const selectionActions: SelectionAction[] = [noteAction, scrapAction, stickerAction, copy, translateAction];

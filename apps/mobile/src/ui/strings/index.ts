@@ -9,3 +9,4 @@ export { editors } from './editors';
 export { online } from './online';
 export { recognition } from './recognition';
 export { storage } from './storage';
+export { annotations } from './annotations';

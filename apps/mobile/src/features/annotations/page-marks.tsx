@@ -1,0 +1,61 @@
+import type { Annotation } from '@reader/core';
+import type { Mark } from '@reader/viewer/protocol';
+import { useEffect, useRef } from 'react';
+import { useReading } from '@/features/reader/reading';
+import { useViewerEvent } from '@/features/reader/session/use-viewer-event';
+import { tellViewer } from '@/features/viewer/viewer';
+import { annotationsOnSheets, onRecordsSaved } from '@/store';
+import * as strings from '@/ui/strings';
+import { AnnotationEditor } from './annotation-editor';
+import { annotationsAmong, reportLoadFailure, withAnnotation } from './records';
+
+/** The viewer gets the marks of this many sheets on either side of the current one. */
+const REACH = 4;
+const MAX_LABEL_LENGTH = 200;
+
+function markOf({ id, sheet, color, type, rect, lineRects, strokes, text }: Annotation): Mark {
+  const mark = { id, sheet, colour: color };
+  if (type === 'drawing') return { ...mark, kind: 'ink', strokes };
+  const rects = lineRects.length > 0 ? lineRects : [rect];
+  if (type === 'scrap') return { ...mark, kind: 'highlight', rects };
+  const label = [strings.annotations.types[type], text?.slice(0, MAX_LABEL_LENGTH)].filter(Boolean).join(': ');
+  return { ...mark, kind: type, rects, label };
+}
+
+/** Keeps the viewer supplied with the marks near the reader, and opens the one that is tapped. */
+export function PageMarks(): null {
+  const { book, pages, page, showing, open, close } = useReading();
+  const sheet = pages.pages[page]?.sheet ?? 0;
+  const supply = useRef<(sheets: number[]) => void>(null);
+
+  useEffect(() => {
+    const sent = new Set<number>();
+    let active = true;
+    function send(sheets: number[]): void {
+      if (sheets.length === 0) return;
+      for (const each of sheets) sent.add(each);
+      annotationsOnSheets(book.id, sheets).then(
+        (found) => active && tellViewer('setMarks', { sheets, marks: found.map(markOf) }),
+        reportLoadFailure,
+      );
+    }
+    supply.current = (sheets) => send(sheets.filter((each) => !sent.has(each)));
+    const stop = onRecordsSaved((saved) => {
+      const changed = annotationsAmong(saved).filter((each) => each.bookId === book.id && sent.has(each.sheet));
+      send([...new Set(changed.map((each) => each.sheet))]);
+    });
+    return () => {
+      active = false;
+      stop();
+    };
+  }, [book.id, showing]);
+
+  useEffect(() => {
+    supply.current?.(Array.from({ length: 2 * REACH + 1 }, (_, at) => Math.max(0, sheet - REACH) + at));
+  }, [book.id, showing, sheet]);
+
+  useViewerEvent('markTapped', ({ id }) =>
+    withAnnotation(id, (found) => open(<AnnotationEditor key={id} opened={found} onClose={close} />)),
+  );
+  return null;
+}

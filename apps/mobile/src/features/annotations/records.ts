@@ -1,0 +1,30 @@
+import { type Annotation, messageOf, tombstoneOf, type Typed } from '@reader/core';
+import { loadBookRecords, saveRecords } from '@/store';
+import { confirmLoss, toast } from '@/ui';
+import * as strings from '@/ui/strings';
+
+export const saveAnnotations = (records: readonly Annotation[]): void =>
+  saveRecords(records.map((record) => ({ type: 'annotation', record })));
+
+export const annotationsAmong = (saved: readonly Typed[]): Annotation[] =>
+  saved.flatMap(({ type, record }) => (type === 'annotation' ? [record] : []));
+
+export const reportLoadFailure = (error: unknown): void =>
+  toast(strings.annotations.notLoaded(messageOf(error)), { tone: 'error' });
+
+/** Gives the whole record to `use`, unless it has been deleted meanwhile. */
+export function withAnnotation(id: string, use: (annotation: Annotation) => void): void {
+  loadBookRecords('annotation', { ids: [id] }).then(([found]) => found && use(found), reportLoadFailure);
+}
+
+/** Asks first, and tells whether they were deleted. */
+export async function deleteAnnotations(ids: readonly string[]): Promise<boolean> {
+  if (!(await confirmLoss(strings.annotations.remove(ids.length)))) return false;
+  try {
+    saveRecords((await loadBookRecords('annotation', { ids })).map((record) => tombstoneOf('annotation', record)));
+    return true;
+  } catch (error) {
+    reportLoadFailure(error);
+    return false;
+  }
+}
