@@ -120,6 +120,9 @@ test('the mouse selects by dragging over words, and a long press on bare paper t
   await page.mouse.move(centreOf(to.box).x, centreOf(to.box).y);
   await page.mouse.up();
   await expect.poll(() => lastSelected(page)).toMatchObject({ text: 'Calculus begins with a plain' });
+  await page.context().grantPermissions(['clipboard-read']);
+  await page.keyboard.press('ControlOrMeta+C');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Calculus begins with a plain');
   await longPress(page, { x: 19.5, y: 40 });
   await expect
     .poll(() => lastSelected(page))

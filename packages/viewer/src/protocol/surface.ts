@@ -71,7 +71,7 @@ export const surfaceCalls = {
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
   /** The gutter that is found on a sheet, whether or not it is split. */
   findSplit: call<{ sheet: number }>()(sheetSplit),
-  /** Where the visible pages lie in the viewer, in CSS pixels: for drawing over them. */
+  /** Ends any motion, and says where the visible pages lie, in CSS pixels: for drawing over them. */
   pagesOnScreen: call<null>()(z.array(z.object({ page: index, box: rect, frame }))),
 };
 

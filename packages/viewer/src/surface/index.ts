@@ -34,7 +34,7 @@ export function createSurface(
     <Params>(act: (session: Session, params: Params) => void) =>
     (params: Params): null => {
       if (session) act(session, params);
-      session?.requestRender();
+      session?.render();
       return null;
     };
 

@@ -101,7 +101,6 @@ export class Session {
         this.frames,
         placePages(this.scene, this.steering.camera).map(({ page }) => page),
       );
-    this.render();
   }
 
   /** The viewer may have changed size. */
@@ -210,7 +209,7 @@ export class Session {
     };
   }
 
-  private render(now = performance.now()): void {
+  render(now = performance.now()): void {
     const { scene, frames, stage, steering } = this;
     const shot = steering.shoot(now);
     stage.show(scene, shot);

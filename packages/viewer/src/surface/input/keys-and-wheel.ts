@@ -59,7 +59,16 @@ export function listenToKeys(session: Session): void {
     action(event);
   }
 
-  addEventListener('keydown', press, { signal: session.lifetime.signal });
+  function copy(event: ClipboardEvent): void {
+    const { text } = session.overlays.selection;
+    if (!text) return;
+    event.clipboardData?.setData('text/plain', text);
+    event.preventDefault();
+  }
+
+  const { signal } = session.lifetime;
+  addEventListener('keydown', press, { signal });
+  document.addEventListener('copy', copy, { signal });
 }
 
 export function listenToWheel(session: Session): void {

@@ -27,6 +27,7 @@ export function listenToPointers(session: Session): void {
     if (event.button !== 0 || target.closest('.turner')) return;
     // The element under the finger may be gone before the finger is.
     if (event.isTrusted) node.setPointerCapture(event.pointerId);
+    if (event.isPrimary) recogniser.cancelAll();
     const { handle } = target.dataset;
     if (handle === 'start' || handle === 'end') {
       handlePointer = event.pointerId;

@@ -79,3 +79,11 @@ test('two fingers pinch about their middle, until the last has gone', () => {
     ['release', { x: 0, y: 0 }],
   ]);
 });
+
+test('a finger that never lifted does not turn the next tap into a pinch', () => {
+  const { finger, tap, names, recogniser } = setUp();
+  finger('down', 300, 10, 7);
+  recogniser.cancelAll();
+  tap(100);
+  expect(names()).toEqual(['release', 'tap']);
+});

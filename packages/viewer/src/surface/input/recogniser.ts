@@ -106,6 +106,11 @@ export class Recogniser {
     this.lift(id, STILL);
   }
 
+  /** Ends any gesture whose fingers were never heard to lift, as when the app covered the viewer in mid-touch. */
+  cancelAll(): void {
+    for (const id of this.fingers.keys()) this.cancel(id);
+  }
+
   /** Forgets a tap or a hold that is still to come. */
   stop(): void {
     this.become('idle');

@@ -5,7 +5,7 @@ export const PAGE_GAP = 8;
 /** In a wide window a scrolled page stops growing here. */
 const MAX_COLUMN_WIDTH = 1000;
 /** Lets the last page's foot scroll clear of the app's bottom bar. */
-const END_ROOM = 72;
+const END_ROOM = 104;
 /** However odd a sheet's shape, a screen holds few pages and a page is no longer than a browser can lay out. */
 const MIN_PAGE_HEIGHT = 48;
 const MAX_PAGE_HEIGHT = 50_000;

@@ -38,6 +38,7 @@ export class Steering {
   private drag: Drag | null = null;
   private pinchCentre: Point | null = null;
   private animation: { play: Animation; start: number | null; flingSpeed?: number } | null = null;
+  private now = 0;
   private lastShot: Shot | null = null;
 
   constructor(camera: Camera, around: Surroundings) {
@@ -54,10 +55,12 @@ export class Steering {
   }
 
   /** Advances any animation to this time. */
-  shoot(now: number): Shot {
+  shoot(time: number): Shot {
+    // An animation frame's time can be earlier than that of a shot taken just before it.
+    const now = (this.now = Math.max(this.now, time));
     const { animation } = this;
     // Starting a frame early makes the first frame already move.
-    const played = animation?.play(Math.max(0, now - (animation.start ??= now - 16)));
+    const played = animation?.play(now - (animation.start ??= now - 16));
     if (!played) this.animation = null;
     return (this.lastShot = played ?? this.heldShot());
   }

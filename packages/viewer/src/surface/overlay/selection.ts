@@ -1,5 +1,6 @@
 import {
   centreOf,
+  clamp,
   copyText,
   lineRects,
   type PageFrame,
@@ -51,6 +52,10 @@ export class Selection {
     return this.range?.page ?? null;
   }
 
+  get text(): string {
+    return this.range ? copyText(chosen(this.range)) : '';
+  }
+
   /** Where a long press found no word, in fractions of the page. */
   get bareSpot(): Point | null {
     return this.range && !this.range.ends ? this.range.spot : null;
@@ -61,8 +66,13 @@ export class Selection {
   }
 
   begin(on: Selectable, point: Point, word: number | null): void {
+    const { x, y } = fractionIn(on.box, point);
     this.offset = { x: 0, y: 0 };
-    this.update({ ...on, ends: word === null ? null : { fixed: word, moving: word }, spot: fractionIn(on.box, point) });
+    this.update({
+      ...on,
+      ends: word === null ? null : { fixed: word, moving: word },
+      spot: { x: clamp(x, 0, 1), y: clamp(y, 0, 1) },
+    });
   }
 
   grab(handle: 'start' | 'end', finger: Point): void {
@@ -89,7 +99,7 @@ export class Selection {
     this.reported = rects;
     const words = chosen(range);
     const point = words[0] ? centreOf(rectOnPage(range.frame, words[0].rect)) : range.spot;
-    this.emit('selected', { text: copyText(words), place: placeWithin(range.frame, point), rects });
+    this.emit('selected', { text: this.text, place: placeWithin(range.frame, point), rects });
   }
 
   clear(): void {
