@@ -49,6 +49,15 @@ describe('the print box', () => {
     expectAt(layoutOf(text(BODY), draw(rect)).box, unionOf([BODY, rect]));
   });
 
+  it('keeps a ruled running head above a printed box', () => {
+    const head = { x: 440, y: 20, w: 60, h: 8 };
+    const frame = [fill({ x: 100, y: 60, w: 400, h: 1 }, 0), fill({ x: 100, y: 60, w: 1, h: 55 }, 0)];
+    expectAt(
+      layoutOf(text(BODY), text(head), fill({ x: 100, y: 32, w: 400, h: 1 }, 0), ...frame).box,
+      unionOf([BODY, head]),
+    );
+  });
+
   it('is the whole of a dark plate', () => {
     expect(layoutOf(text(BODY), () => 0.15).box).toEqual(WHOLE);
   });

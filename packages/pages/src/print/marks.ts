@@ -93,10 +93,13 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
   const isOutlying = (box: Box): boolean => isInRim(box, page) && around.isByAnEdge(box);
   const core = lettered.filter((patch) => !isOutlying(patch));
   const coreBox = core.length > 0 ? enclosing(core) : withoutRim(page);
-  const showsEdges =
-    paper.liesOnBed || edges.some((edge) => heightOf(edge) > 2 * SHORT_WORD && clearanceIn(coreBox, edge) < -NEAR);
-  // A frayed corner can pass for lettering, but it stands far from the rest.
-  const sure = lettered.filter((patch) => !showsEdges || distanceBetween(coreBox, patch) < 1.5 * SHORT_WORD);
+  // A printed box or rule can look like an edge too, but the book's own edges run down much of the page.
+  const outerEdges = edges.filter((edge) => clearanceIn(coreBox, edge) < -NEAR);
+  const showsEdges = paper.liesOnBed || outerEdges.reduce((sum, edge) => sum + heightOf(edge), 0) > greys.height / 2;
+  // A frayed corner can pass for lettering, but it is small and stands far from the rest.
+  const isFraying = (patch: Patch): boolean =>
+    showsEdges && widthOf(patch) < 4 * SHORT_WORD && distanceBetween(coreBox, patch) > 1.5 * SHORT_WORD;
+  const sure = lettered.filter((patch) => !isFraying(patch));
   const body = enclosing([coreBox, ...sure]);
   const belongs = showsEdges ? belongsOnRoughPage : belongsOnCleanPage;
   const solids = paper.solids.filter((solid) => isOnPaper(solid) && !isOutlying(solid));
