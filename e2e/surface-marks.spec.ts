@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { centreOf, type Point, type Rect } from '@reader/pages';
+import { centreOf, type Picture, type Point, type Rect } from '@reader/pages';
 import { SAMPLES } from '../tools/paths.ts';
 import {
   bookPage,
@@ -19,6 +19,10 @@ import { callViewer, heard } from './support/viewer-host/index.ts';
 const inViewer = (page: Page, selector: string): Locator => viewerFrame(page).locator(selector);
 const lastSelected = async (page: Page) => (await heard(page, 'selected')).at(-1);
 const apart = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** The mean lead of red over blue. */
+const yellownessOf = ({ data }: Picture): number =>
+  data.reduce((sum, value, at) => sum + value * [1, 0, -1, 0][at % 4]!, 0) / (data.length / 4);
 
 /** Judged by the pixels alone: print inside the box at both ends, and a word space just outside each. */
 async function expectOnPrintedWord(page: Page, { x, y, w, h }: Rect): Promise<void> {
@@ -80,7 +84,9 @@ for (const edition of EDITIONS) {
     });
     expect(apart(centreOf(await boxOf(inViewer(page, '[data-mark=ink]'))), between)).toBeLessThan(2);
     expect(apart(centreOf(await boxOf(inViewer(page, '[data-mark=scrap]'))), centreOf(pebbles.box))).toBeLessThan(1);
-    expect(contrastOf(await screenPixels(page, { ...pebbles.box, w: pebbles.box.w / 3 }))).toBeGreaterThan(110);
+    const highlighted = await screenPixels(page, { ...pebbles.box, w: pebbles.box.w / 3 });
+    expect(contrastOf(highlighted)).toBeGreaterThan(110);
+    expect(yellownessOf(highlighted)).toBeGreaterThan(12);
 
     await tap(page, centreOf(await boxOf(viewerFrame(page).getByRole('button', { name: 'Note: <b>why</b>' }))));
     await tap(page, centreOf(pebbles.box));

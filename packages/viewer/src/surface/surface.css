@@ -59,6 +59,9 @@
 [data-tappable] {
   pointer-events: auto;
 }
+.leaf {
+  will-change: transform;
+}
 .stage:not([data-mode='scroll']) .leaf {
   overflow: clip;
   background: var(--paper);
@@ -71,9 +74,6 @@
 }
 .picture {
   visibility: visible;
-}
-.leaf {
-  will-change: transform;
 }
 .leaf.turning {
   z-index: 2;
@@ -128,11 +128,7 @@
   mix-blend-mode: multiply;
   opacity: 0.6;
 }
-.stage[data-dark='true'] .wash,
-.ink {
-  z-index: 1;
-}
-.wash {
+.stage[data-dark='true'] .wash {
   mix-blend-mode: screen;
   opacity: 0.27;
 }

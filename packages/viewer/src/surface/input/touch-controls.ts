@@ -4,6 +4,7 @@ import { fitColumn } from '../layout/aim.ts';
 import { anchoredOn, constrain, fractionIn, type Placed, zoomedAbout } from '../layout/camera.ts';
 import { Selection } from '../overlay/selection.ts';
 import { distanceTo } from '../overlay/word-picking.ts';
+import type { PageView } from '../page-view.ts';
 import type { Session } from '../session.ts';
 import type { GestureListener } from './recogniser.ts';
 
@@ -104,11 +105,14 @@ export class TouchControls implements GestureListener {
   }
 
   async hold(at: Point): Promise<void> {
-    const { stage, overlays, frames, lifetime } = this.session;
-    const view = stage.viewOf(this.pageNear(at).page);
+    const { stage, overlays, lifetime } = this.session;
+    const under = (): PageView => stage.viewOf(this.pageNear(at).page);
     this.selecting = at;
-    if (!view.words) await overlays.readText(view, frames, lifetime.signal).catch(() => null);
-    if (lifetime.signal.aborted) return;
+    // Another page may have come under the finger while the words of the first were being read.
+    while (!under().words) {
+      await overlays.readText(under(), this.session.frames, lifetime.signal).catch(() => null);
+      if (lifetime.signal.aborted) return;
+    }
     this.select(at, FINGER_REACH, true);
     if (this.selecting && this.selecting !== at) overlays.selection.extendTo(this.selecting);
     overlays.selection.report();

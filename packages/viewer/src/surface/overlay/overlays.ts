@@ -1,4 +1,4 @@
-import { type Word, wordsOnSide } from '@reader/pages';
+import { wordsOnSide } from '@reader/pages';
 import type { OpenBook } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, surfaceEvents } from '../../protocol/index.ts';
 import { cover, element, setData } from '../dom.ts';
@@ -50,7 +50,7 @@ export class Overlays {
   }
 
   /** Bad text never hides the picture: a page whose words or links can't be read simply has none. */
-  async readText(view: PageView, frames: Frames, signal: AbortSignal): Promise<Word[]> {
+  async readText(view: PageView, frames: Frames, signal: AbortSignal): Promise<void> {
     const { sheet, side } = view.source;
     const [all, links] = await Promise.all([
       this.book.words(sheet, signal).catch(() => []),
@@ -63,7 +63,6 @@ export class Overlays {
     view.words = words;
     view.draw('text', [words], () => drawText(ground, words, links, (target) => this.emit('linkTapped', target)));
     setData(view.face, 'words', words.length);
-    return words;
   }
 
   private groundOf({ page, source }: PageView, frames: Frames): Ground {

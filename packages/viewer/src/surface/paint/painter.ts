@@ -19,7 +19,7 @@ export interface PainterListener {
   progress(): void;
   failed(view: PageView, code: FailureCode): void;
   /** Reads a page's words and links, and puts them on it. */
-  readText(view: PageView, signal: AbortSignal): Promise<unknown>;
+  readText(view: PageView, signal: AbortSignal): Promise<void>;
 }
 
 /** Carries out a plan: starts what is missing, and lets go of what is no longer in it. */
@@ -66,7 +66,7 @@ export class Painter {
         if (frames.isSettled(task.page)) continue;
         jobs.push({ key: taskKey(task), run: async (signal) => void (await frames.settle(task.page, signal)) });
       } else if (!view.words) {
-        jobs.push({ key: taskKey(task), run: async (signal) => void (await this.listener.readText(view, signal)) });
+        jobs.push({ key: taskKey(task), run: (signal) => this.listener.readText(view, signal) });
       }
     }
 
