@@ -55,8 +55,8 @@ describe('the column', () => {
   });
 });
 
-test('a constrained view is stable, and shows a page', () => {
-  fc.assert(
+test('a constrained view is stable, and shows a page', async () => {
+  await fc.assert(
     fc.property(anyView, ({ scene, camera }) => {
       const once = constrain(scene, camera);
       const twice = constrain(scene, once);
@@ -67,8 +67,8 @@ test('a constrained view is stable, and shows a page', () => {
   );
 });
 
-test('aiming at the spot that a view reports gives that view again', () => {
-  fc.assert(
+test('aiming at the spot that a view reports gives that view again', async () => {
+  await fc.assert(
     fc.property(anyView, ({ scene, camera: wild }) => {
       const camera = anchoredAt(scene, constrain(scene, wild), readingPoint(scene).y);
       const spot = spotOn(scene, camera, camera.page);
@@ -80,8 +80,8 @@ test('aiming at the spot that a view reports gives that view again', () => {
   );
 });
 
-test('zooming keeps the print under the fingers', () => {
-  fc.assert(
+test('zooming keeps the print under the fingers', async () => {
+  await fc.assert(
     fc.property(anyView, between(1, 8), ({ scene, camera }, zoom) => {
       const finger = { x: 120, y: 250 };
       const other = scene.continuous ? scene.pageCount - 1 : camera.page;

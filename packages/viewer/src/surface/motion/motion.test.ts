@@ -29,8 +29,8 @@ describe('the curl', () => {
     expect(back).toContainEqual(atFinger);
   });
 
-  test('never tears from the spine, and never shows more paper than there is', () => {
-    fc.assert(
+  test('never tears from the spine, and never shows more paper than there is', async () => {
+    await fc.assert(
       fc.property(between(0, 800), between(-400, 400), between(-500, 1300), (gripY, x, y) => {
         const { front, back } = curlLeaf(LEAF, gripY, { x, y });
         expect(areaOf(front) + areaOf(back)).toBeLessThanOrEqual(400 * 800 + 1);

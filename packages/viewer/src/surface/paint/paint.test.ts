@@ -54,8 +54,8 @@ describe('the plan', () => {
     expect(brief({ ...BOOK, continuous: false }, { ...MIDDLE, zoom: 3 })).toContain('tile 51');
   });
 
-  test('keeps every picture, and all that is out of sight, within its limit', () => {
-    fc.assert(
+  test('keeps every picture, and all that is out of sight, within its limit', async () => {
+    await fc.assert(
       fc.property(anyView, between(1, 4), ({ scene, camera }, pixelRatio) => {
         const pictures = plan(scene, constrain(scene, camera), { pixelRatio }).filter(isPicture);
         for (const { tile } of pictures) {
@@ -69,9 +69,9 @@ describe('the plan', () => {
   });
 });
 
-test('tiles cover every visible point of a page once, and none lies out of sight', () => {
+test('tiles cover every visible point of a page once, and none lies out of sight', async () => {
   const screen = { x: 0, y: 0, w: 400, h: 800 };
-  fc.assert(
+  await fc.assert(
     fc.property(
       between(-3000, 300),
       between(-4000, 700),
@@ -93,9 +93,9 @@ test('tiles cover every visible point of a page once, and none lies out of sight
   );
 });
 
-test('strips overlap, and reach from the top of a picture to its foot', () => {
+test('strips overlap, and reach from the top of a picture to its foot', async () => {
   const side = fc.integer({ min: 1, max: MAX_PICTURE_SIDE });
-  fc.assert(
+  await fc.assert(
     fc.property(side, side, (w, h) => {
       const strips = stripsOf({ x: 768, y: 768, w, h });
       expect([strips[0]!.y, strips.at(-1)!.y + strips.at(-1)!.h]).toEqual([0, h]);
