@@ -34,8 +34,23 @@ export default defineConfig(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await it, or the test passes whatever the property finds.',
+        },
+      ],
+    },
+  },
   // Pixel loops index typed arrays within known bounds.
-  { files: [...tests, 'packages/**', 'tools/**', 'e2e/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  {
+    files: [...tests, 'packages/**', 'tools/**', 'e2e/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
   // AssemblyScript has no `import type`.
   { files: ['packages/djvu/assembly/**'], rules: { '@typescript-eslint/consistent-type-imports': 'off' } },
   {

@@ -10,9 +10,11 @@ export type Line = PrintedWord[];
 
 const ENTITIES: Record<string, string> = { lt: '<', gt: '>', amp: '&', quot: '"', apos: "'" };
 
+const INVISIBLE = /[\u00AD\u200B]/g;
+
 function wordsIn(line: string): Line {
   return [...line.matchAll(/<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g)].map((match) => ({
-    text: match[5]!.replace(/&(\w+);/g, (_, name: string) => ENTITIES[name] ?? ''),
+    text: match[5]!.replace(INVISIBLE, '').replace(/&(\w+);/g, (_, name: string) => ENTITIES[name] ?? ''),
     box: [Number(match[1]), Number(match[2]), Number(match[3]), Number(match[4])],
   }));
 }
@@ -23,5 +25,11 @@ export function printedLines(pdfPath: string): Line[][] {
   return layout
     .split('<page ')
     .slice(1)
-    .map((page) => page.split('<line ').slice(1).map(wordsIn));
+    .map((page) =>
+      page
+        .split('<line ')
+        .slice(1)
+        .map((line) => wordsIn(line).filter((word) => word.text))
+        .filter((line) => line.length > 0),
+    );
 }
