@@ -5,7 +5,7 @@ export const BREAK = '\u00AD';
 export const UNSPACED = '\\u0E00-\\u0EFF\\u1780-\\u17FF\\u2E80-\\u30FF\\u3400-\\u9FFF\\uF900-\\uFAFF\\uFF01-\\uFF9F';
 
 const unspaced = new RegExp(`[${UNSPACED}]`);
-const PRINTABLE_ASCII = /^[!-_a-~]*$/;
+const PRINTABLE_ASCII = /^(?!.*  )[ -_a-~]*$/;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const LIGATURES = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g;
 const STYLED_LETTERS = /[\p{L}\p{Nd}\u2F00-\u2FD5]+/gu;
