@@ -4,13 +4,15 @@ import { files } from '@/platform/files';
 import { BOOKS_FOLDER, bookPath } from '@/platform/paths';
 import { bookPasswordKey } from '@/platform/secret-store';
 import { secrets } from '@/platform/secrets';
-import { bookFileAdded, bookFileRemoved } from './device';
+import { bookFileAdded, bookFileRemoved, bookFilesListed } from './device';
 import { store } from './store';
 
 type BookName = Pick<Book, 'id' | 'format'>;
 
-export const listBookFiles = async (): Promise<string[]> =>
-  (await files.list(BOOKS_FOLDER)).map((name) => name.slice(0, name.lastIndexOf('.')));
+export async function listBookFiles(): Promise<void> {
+  const names = await files.list(BOOKS_FOLDER);
+  store.dispatch(bookFilesListed(names.map((name) => name.slice(0, name.lastIndexOf('.')))));
+}
 
 /** Makes a complete temporary file the book's own. */
 export async function attachBookFile(book: BookName, temporaryPath: string): Promise<void> {

@@ -38,6 +38,7 @@ vi.mock('@/platform/files', () => {
 async function start() {
   vi.resetModules();
   await (await import('./lifecycle')).openStore();
+  await (await import('./book-files')).listBookFiles();
   return { ...(await import('./index')), ...(await import('./book-removal')) };
 }
 

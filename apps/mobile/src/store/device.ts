@@ -3,25 +3,28 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type Medium = 'rows' | 'database';
 
 export interface DeviceState {
-  /** The ids of the books whose file is on this device. Read from the disk at every start. */
+  /** The ids of the books whose file is on this device. Read from the disk just after every start. */
   bookFiles: Record<string, true>;
+  filesListed: boolean;
   /** Why changes are waiting to be written. */
   writeFailures: Partial<Record<Medium, string>>;
   /** The keys of saved rows that could not be read, and were set aside. */
   unreadableRows: string[];
 }
 
-const initialState: DeviceState = { bookFiles: {}, writeFailures: {}, unreadableRows: [] };
+const initialState: DeviceState = { bookFiles: {}, filesListed: false, writeFailures: {}, unreadableRows: [] };
 
 export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
-    deviceRead: (state, { payload }: PayloadAction<{ bookIds: string[]; unreadableRows: string[] }>) => ({
-      ...state,
-      bookFiles: Object.fromEntries(payload.bookIds.map((id) => [id, true as const])),
-      unreadableRows: payload.unreadableRows,
-    }),
+    bookFilesListed(state, { payload: ids }: PayloadAction<string[]>) {
+      state.bookFiles = Object.fromEntries(ids.map((id) => [id, true]));
+      state.filesListed = true;
+    },
+    unreadableRowsFound(state, { payload: keys }: PayloadAction<string[]>) {
+      state.unreadableRows = keys;
+    },
     bookFileAdded(state, { payload: id }: PayloadAction<string>) {
       state.bookFiles[id] = true;
     },
@@ -34,4 +37,5 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { deviceRead, bookFileAdded, bookFileRemoved, writeFinished } = deviceSlice.actions;
+export const { bookFilesListed, unreadableRowsFound, bookFileAdded, bookFileRemoved, writeFinished } =
+  deviceSlice.actions;

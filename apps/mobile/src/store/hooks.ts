@@ -13,7 +13,9 @@ export function useMetadata(bookId: string): Metadata | undefined {
   return useMemo(() => book && metadataOf(book, metadata), [book, metadata]);
 }
 
-export const useIsOnDevice = (bookId: string): boolean => useAppSelector((state) => bookId in state.device.bookFiles);
+/** For the moment that it takes to list the files, every book counts as here. */
+export const useIsOnDevice = (bookId: string): boolean =>
+  useAppSelector(({ device }) => !device.filesListed || bookId in device.bookFiles);
 
 /** The live records of one book, or of all books, in no set order. Undefined until they have loaded. */
 export function useBookRecords<Type extends BookRecordType>(type: Type, bookId?: string): RecordOf<Type>[] | undefined {

@@ -2,10 +2,9 @@ import { AppState } from 'react-native';
 import { type Persistor, persistStore } from 'redux-persist';
 import { files } from '@/platform/files';
 import { TEMPORARY_FOLDER } from '@/platform/paths';
-import { listBookFiles } from './book-files';
 import { bookRecordQueue } from './book-records';
 import { withDatabase } from './database';
-import { deviceRead } from './device';
+import { unreadableRowsFound } from './device';
 import { persistence, rows, store } from './store';
 
 let persistor: Persistor | undefined;
@@ -18,15 +17,14 @@ export async function flushStore(): Promise<void> {
 
 /** Loads everything that the first screen needs. If it rejects, nothing saved has been touched. */
 export async function openStore(): Promise<void> {
-  const [bookIds] = await Promise.all([
-    listBookFiles(),
+  await Promise.all([
     new Promise<void>((resolve) => (persistor = persistStore(store, null, resolve))),
     withDatabase(async () => {}),
     // Leftovers only take up room, so failing to clear them must not keep the reader out.
     files.remove(TEMPORARY_FOLDER).catch(console.warn),
   ]);
   if (persistence.loadFailures.length > 0) throw persistence.loadFailures[0];
-  store.dispatch(deviceRead({ bookIds, unreadableRows: await rows.setAside() }));
+  store.dispatch(unreadableRowsFound(await rows.setAside()));
   // A failure here is already shown to the reader.
   AppState.addEventListener('change', () => void flushStore().catch(() => {}));
 }

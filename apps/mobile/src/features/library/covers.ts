@@ -5,7 +5,7 @@ import { viewer } from '@/features/viewer/viewer';
 import { files } from '@/platform/files';
 import { coverFolder } from '@/platform/paths';
 import { writeFile } from '@/platform/write-file';
-import { bookFileOf, store, useIsOnDevice } from '@/store';
+import { bookFileOf, store, useAppSelector } from '@/store';
 
 /** In pixels: enough for the largest cover on a dense screen. */
 export const COVER_WIDTH = 480;
@@ -54,7 +54,7 @@ async function findCover(bookId: string, path: string, onDevice: boolean): Promi
 /** Undefined while it is being looked for, and null where the book has no picture. */
 export function useCoverUri(metadata: Covered): string | null | undefined {
   const bookId = metadata.id;
-  const onDevice = useIsOnDevice(bookId);
+  const onDevice = useAppSelector(({ device }) => bookId in device.bookFiles);
   const path = localCoverPath(metadata);
   const [searched, setSearched] = useState<{ path: string }>();
   const uri = path && knownUris.get(path);

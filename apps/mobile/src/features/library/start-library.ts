@@ -1,5 +1,6 @@
 import { messageOf } from '@reader/core';
 import { becomeOnlyInstance } from '@/platform/single-instance';
+import { listBookFiles } from '@/store/book-files';
 import { watchDeletions } from '@/store/book-removal';
 import { flushStore, openStore } from '@/store/lifecycle';
 import { observable } from '@/ui';
@@ -16,6 +17,8 @@ async function start(): Promise<void> {
   });
   await openStore();
   libraryState.set({ kind: 'open' });
+  // Listing thousands of files takes longer than loading their records, so the shelf doesn't wait for it.
+  await listBookFiles();
   watchDeletions().catch(console.warn);
 }
 
