@@ -25,4 +25,5 @@ minimumReleaseAgeExclude:
   - zod@4.7.3
 
 patchedDependencies:
+  '@shopify/flash-list': patches/@shopify__flash-list.patch
   pdfjs-dist: patches/pdfjs-dist.patch

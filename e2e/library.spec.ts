@@ -198,6 +198,27 @@ test('reading a book puts it on the resume card and in its groups', async ({ pag
   await expectReading(page, 7);
 });
 
+test('under another screen the shelf keeps its place, and mounts no more books', async ({ page }) => {
+  await openLibrary(page, largeLibrary(300));
+  const cells = page.getByTestId('shelf-book');
+  const far = shelfBook(page, /Vol\. 40$/);
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 5000);
+  await expect(far).toBeInViewport();
+  await bookMenu(page, /Vol\. 40$/, 'Edit metadata');
+  await page.getByLabel('Publisher').fill('Mir');
+  await button(page, 'Save').click();
+  await expect(far).toBeInViewport();
+  expect(await cells.count()).toBeLessThan(40);
+
+  // After a reload the shelf is first laid out while it is hidden.
+  await bookMenu(page, /Vol\. 40$/, 'Edit metadata');
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(shelfBook(page, /Vol\. 4$/)).toBeInViewport();
+  expect(await cells.count()).toBeLessThan(40);
+});
+
 test.describe('saved state', () => {
   test('5,000 books survive an edit and a restart', async ({ page }) => {
     await openLibrary(page, largeLibrary(5000));
