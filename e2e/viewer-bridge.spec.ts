@@ -16,9 +16,18 @@ import { stage, viewerFrame } from './support/surface.ts';
 const inViewer = <Result>(page: Page, script: () => Result): Promise<Result> =>
   viewerFrame(page).locator('body').evaluate(script);
 
+/** Writes a script into the top of the viewer's page. Playwright's own can come too late in a frame's new process. */
+const beforeViewer = (page: Page, script: () => void): Promise<unknown> =>
+  page.addInitScript((source) => {
+    HTMLIFrameElement.prototype.setAttribute = function (name, value) {
+      const isPage = name.toLowerCase() === 'srcdoc';
+      const changed = isPage ? value.replace('<head>', () => `<head><script>(${source})()</script>`) : value;
+      Element.prototype.setAttribute.call(this, name, changed);
+    };
+  }, String(script));
+
 /** Gives the frame what a phone gives its WebView, and notes what kinds of message then reach it. */
 function poseAsPhone(): void {
-  if (window === window.top) return;
   const received = new Set<string>();
   Object.assign(window, {
     received,
@@ -29,7 +38,7 @@ function poseAsPhone(): void {
 
 for (const format of ['pdf', 'djvu'] as const) {
   test(`a ${format} book imports, shows and is searched over the phone’s base64 transport`, async ({ page }) => {
-    await page.addInitScript(poseAsPhone);
+    await beforeViewer(page, poseAsPhone);
     await readBook(page, SAMPLES[format]);
     await goToPage(page, 9);
     await searchFor(page, 'pebbles');
@@ -78,8 +87,7 @@ test('one viewer serves Import and every book, and can’t reach the app’s sto
 test('a web engine that is too old is named as the cause', async ({ page }) => {
   await readBook(page, SAMPLES.pdf);
   // What the phone's probe posts, from a page whose own script never gets a word out.
-  await page.addInitScript(() => {
-    if (window === window.top) return;
+  await beforeViewer(page, () => {
     Object.assign(window, { ReactNativeWebView: { postMessage: () => parent.postMessage('{"kind":"too-old"}', '*') } });
   });
   await page.reload();
