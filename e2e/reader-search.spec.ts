@@ -42,9 +42,13 @@ test('a scan with no text says so', async ({ page }) => {
   await expect(status(page)).toContainText('This book has no text');
 });
 
-test('on a split, cropped book at night, hits are marked and stepped through in reading order', async ({ page }) => {
+test('on a split, cropped book at night, contents and hits follow the halves in reading order', async ({ page }) => {
   await readBook(page, SAMPLES.scanWithText);
   await setDisplay(page, 'Split spreads', 'Night', 'Auto');
+  await useTool(page, 'Contents');
+  await button(page, '1.2 The geometric series, page 4').click();
+  await expectSharp(page, 4);
+
   await searchFor(page, 'Figure \\d+\\.', 'Regex');
   await expect(status(page)).toHaveText(/^\d+ matches$/);
   await results(page).filter({ hasText: 'Figure 1.' }).click();
