@@ -7,7 +7,7 @@ import { findHeading } from './heading-place.ts';
 import { fileMetadata } from './metadata.ts';
 import { createRecent } from './recent.ts';
 
-const DECODED_BYTES = 24 * 2 ** 20;
+const DECODED_BYTES = 12 * 2 ** 20;
 
 const targetOf = (target: Target): LinkTarget =>
   'url' in target ? target : { place: { sheet: target.sheet, x: 0, y: 0 } };

@@ -16,7 +16,7 @@ export interface SheetTheme {
 export type ThemeOf = (sheet: number, size: Size, colours: PageColours, signal: AbortSignal) => Promise<SheetTheme>;
 
 const OVERVIEW_PIXELS = 160_000;
-const SURVEYED_BYTES = 4 * 2 ** 20;
+const SURVEYED_BYTES = 2 * 2 ** 20;
 const NEARLY_BLACK = 40;
 
 export const overviewSize = (sheet: Size): Size => withArea(sheet, OVERVIEW_PIXELS);

@@ -1,4 +1,5 @@
 import type { ByteSource } from '@reader/djvu';
+import type { Size } from '@reader/pages';
 import {
   getDocument,
   PasswordResponses,
@@ -14,8 +15,8 @@ import { createRecent } from '../recent.ts';
 import { factoriesFor, type PdfPlatform } from './platform.ts';
 
 /** pdf.js keeps every byte and font that it has read, so a session is retired after this much more than its opening. */
-const SESSION_BYTES = 24 * 2 ** 20;
-const INTERPRETED_BYTES = 24 * 2 ** 20;
+const SESSION_BYTES = 12 * 2 ** 20;
+const INTERPRETED_BYTES = 16 * 2 ** 20;
 const OPERATOR_LIST_BYTES = 4 * 2 ** 20;
 const TRAILER_BYTES = 1024;
 
@@ -40,7 +41,7 @@ interface Running {
 
 function interpretedBytes(page: PDFPageProxy): number {
   let bytes = OPERATOR_LIST_BYTES;
-  for (const [, image] of page.objs as Iterable<[string, { dataLen?: number } | null]>) bytes += image?.dataLen ?? 0;
+  for (const [, image] of page.objs as Iterable<[string, Partial<Size> | null]>) bytes += 4 * (image?.width ?? 0) * (image?.height ?? 0);
   return bytes;
 }
 
