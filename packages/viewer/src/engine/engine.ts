@@ -16,6 +16,8 @@ interface Shared {
   users: number;
 }
 
+const TEXT_WORKERS = 3;
+
 const keyOf = ({ path, size, password }: BookFile): string => JSON.stringify([path, size, password]);
 
 function unlessCancelled<Value>(work: Promise<Value>, signal: AbortSignal): Promise<Value> {
@@ -29,11 +31,11 @@ function unlessCancelled<Value>(work: Promise<Value>, signal: AbortSignal): Prom
 
 export function createEngine(read: ReadRange): BookEngine {
   const newLane = createLanes(read);
-  // One core is left for the page itself. Each PDF worker holds its own pdf.js and fonts, so there are fewer.
-  const parallelism = clamp(navigator.hardwareConcurrency - 1, 2, 3);
-  const lanesFor = (format: BookFile['format']): BookLane[] =>
-    Array.from({ length: format === 'pdf' ? 2 : parallelism }, () => newLane(format));
-  const painting = { pdf: lanesFor('pdf'), djvu: lanesFor('djvu') };
+  // A phone's fast cores are about half of them. Each PDF worker holds its own pdf.js and fonts, so there are two.
+  const parallelism = clamp(Math.floor(navigator.hardwareConcurrency / 2), 2, 3);
+  const lanesFor = (format: BookFile['format'], forDjvu: number): BookLane[] =>
+    Array.from({ length: format === 'pdf' ? 2 : forDjvu }, () => newLane(format));
+  const painting = { pdf: lanesFor('pdf', parallelism), djvu: lanesFor('djvu', parallelism) };
   const books = new Map<string, Shared>();
 
   // The first book then opens on a worker that is running already.
@@ -52,7 +54,10 @@ export function createEngine(read: ReadRange): BookEngine {
   function share(file: BookFile, known: readonly Sheet[] | null): Shared {
     const key = keyOf(file);
     if (!books.has(key)) {
-      const book = openBook(file, known, { painting: painting[file.format], text: lanesFor(file.format) });
+      const book = openBook(file, known, {
+        painting: painting[file.format],
+        text: lanesFor(file.format, TEXT_WORKERS),
+      });
       book.catch(() => books.get(key)?.book === book && books.delete(key));
       books.set(key, { book, users: 0 });
     }

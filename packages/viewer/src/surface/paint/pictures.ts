@@ -19,6 +19,9 @@ export interface Picture {
   waiting: Strip[];
 }
 
+/** Chromium keeps a canvas's copy for the compositor until the canvas is collected, or is used again. */
+const emptied: HTMLCanvasElement[] = [];
+
 const fractionsOf = ({ x, y, w, h }: Rect, { width, height }: Size): Rect => ({
   x: x / width,
   y: y / height,
@@ -60,7 +63,10 @@ export class Pictures {
 
   showStrips(picture: Picture, count: number): void {
     for (const { bitmap, rect } of picture.waiting.splice(0, count)) {
-      const canvas = Object.assign(document.createElement('canvas'), { width: rect.w, height: rect.h });
+      const canvas = Object.assign(emptied.pop() ?? document.createElement('canvas'), {
+        width: rect.w,
+        height: rect.h,
+      });
       canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
       picture.shown.push({ canvas, rect });
       picture.node.append(cover(canvas, fractionsOf(rect, picture.size)));
@@ -99,6 +105,8 @@ export class Pictures {
         // Frees the pixels now, not at the next garbage collection. Null brings a blank bitmap of the canvas's size.
         canvas.width = canvas.height = 1;
         canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+        canvas.remove();
+        emptied.push(canvas);
       }
     }
   }
