@@ -47,9 +47,9 @@ it('adds an entry in page order', () => {
   expect([add(5), add(15), add(99)]).toEqual(['a >new >b c', 'a >b new c', 'a >b c new']);
 });
 
-it('reads back any edited tree as it was saved, and saves nothing twice', () => {
+it('reads back any edited tree as it was saved, and saves nothing twice', async () => {
   const edit = fc.tuple(fc.constantFrom(indentRow, outdentRow, removeRow), fc.nat());
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.nat(4), { maxLength: 12 }), fc.array(edit), (depths, edits) => {
       let rows = outline(...depths);
       const stored = new Map<string, TocEntry>();

@@ -50,8 +50,8 @@ describe('file names', () => {
     expect(titleFromFileName(fileName)).toBe(title);
   });
 
-  it('makes any name safe to write, and keeps its extension', () => {
-    fc.assert(
+  it('makes any name safe to write, and keeps its extension', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (stem) => {
         const name = safeFileName(`../${stem}.pdf`);
         expect(name).toMatch(/^[^./\\][^/\\\0]*\.pdf$/);

@@ -40,8 +40,8 @@ describe('folders', () => {
     expect(folderNameProblem(folders, 'Maths', folders['maths']!)).toBeNull();
   });
 
-  it('shows every folder once, whatever parents two devices gave them', () => {
-    fc.assert(
+  it('shows every folder once, whatever parents two devices gave them', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.option(fc.nat(9)), { maxLength: 8 }), (parents) => {
         const records = parents.map((parent, index) =>
           folderRecord(`f${index}`, parent === null ? null : `f${parent}`),

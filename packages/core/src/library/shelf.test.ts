@@ -29,9 +29,9 @@ describe('sorting', () => {
     expect(titles(sorted(catalogue, 'added'))).toEqual(['a', 'c', 'b']);
   });
 
-  it('keeps the order of any series of drags, even from equal positions', () => {
+  it('keeps the order of any series of drags, even from equal positions', async () => {
     const index = fc.nat(5);
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.array(fc.nat(3), { minLength: 6, maxLength: 6 }),
         fc.array(fc.tuple(index, index)),
