@@ -68,7 +68,7 @@ test('acceptance 5: Split spreads doubles the page count, and each half shows se
   await expect(counter(page)).toHaveText('4 / 16');
 });
 
-test('splitting is offered once, and remembered', async ({ page }) => {
+test('splitting is offered once, is remembered, and brings auto-crop with it', async ({ page }) => {
   await readBook(page, SAMPLES.scan);
   await button(page, 'Split spreads').click();
   await expect(counter(page)).toHaveText('1 / 16');
@@ -78,7 +78,11 @@ test('splitting is offered once, and remembered', async ({ page }) => {
   await expectReading(page, 1);
   await expect(counter(page)).toHaveText('1 / 16');
 
-  await setDisplay(page, 'Split spreads');
+  await useTool(page, 'Display settings');
+  await expect(radio(page, 'Auto')).toBeChecked();
+  await page.getByRole('switch', { name: 'Split spreads' }).click();
+  await expect(radio(page, 'Off')).toBeChecked();
+  await closeSheet(page);
   await leaveReader(page);
   await openBook(page);
   await expectReading(page, 1);
@@ -88,7 +92,7 @@ test('splitting is offered once, and remembered', async ({ page }) => {
 
 test('Adjust split moves the cut on one sheet or all, keeps a sheet whole, and goes back', async ({ page }) => {
   await readBook(page, SAMPLES.scan);
-  await setDisplay(page, 'Split spreads', 'Straighten pages');
+  await setDisplay(page, 'Split spreads', 'Straighten pages', 'Off');
   const [other, automatic] = [await shapeOf(page, 5), await shapeOf(page, 3)];
 
   await adjustSplit(page);

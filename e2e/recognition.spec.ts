@@ -38,7 +38,8 @@ async function recogniseThisPage(page: Page): Promise<Word[]> {
 
 async function readSplitScan(page: Page): Promise<void> {
   await readBook(page, SAMPLES.scan);
-  await setDisplay(page, 'Split spreads');
+  // Uncropped, the page on screen has the same fractions as the picture that is recognised.
+  await setDisplay(page, 'Split spreads', 'Off');
   await goToPage(page, 3);
   await openRecognition(page);
 }

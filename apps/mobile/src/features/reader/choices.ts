@@ -9,7 +9,8 @@ export function choicesOf(prefs: ReadingPrefs | undefined, scheme: Scheme = 'lig
     theme: scheme === 'dark' ? 'night' : 'day',
     customColours: DEFAULT_CUSTOM_COLOURS,
     turnMode: 'scroll',
-    cropMode: 'off',
+    // Uncropped, a half still shows the scanner's border and lies off centre.
+    cropMode: prefs?.splitSpreads ? 'auto' : 'off',
     cropScope: 'all',
     cropInsets: NO_INSETS,
     oddInsets: null,
