@@ -7,6 +7,9 @@ export const blue = (colour: number): number => (colour >> 16) & 255;
 export const lumaOf = (r: number, g: number, b: number): number => (77 * r + 150 * g + 29 * b) >> 8;
 export const luma = (colour: number): number => lumaOf(red(colour), green(colour), blue(colour));
 
+export const lighter = (one: number, other: number): number => (luma(one) >= luma(other) ? one : other);
+export const darker = (one: number, other: number): number => (luma(one) <= luma(other) ? one : other);
+
 /** From `#rrggbb`. */
 export function parseColour(text: string): number {
   const value = parseInt(text.slice(1, 7), 16);
@@ -19,7 +22,7 @@ export function meanColour(colours: readonly number[]): number {
   return pack(mean(red), mean(green), mean(blue));
 }
 
-/** How far apart two colours are, whatever the light that falls on them. Below 0.1 they pass for the same. */
+/** How far apart two colours are, whatever the light that falls on them. */
 export function tintDistance(one: number, other: number): number {
   const [a, b] = [luma(one) + 16, luma(other) + 16];
   const warmth = (red(one) - blue(one)) / a - (red(other) - blue(other)) / b;

@@ -1,17 +1,21 @@
 import { clamp, type Picture } from '@reader/pages';
 import { pixelsOf } from '../paint/pixels.ts';
 import { CELL, type Cells, cellsIn } from './cells.ts';
-import { luma } from './colour.ts';
+import { darker, lighter, luma } from './colour.ts';
 
 /** Paper that loses this share of its light in one cell is curving into the binding. */
 const STEEP = 0.035;
+/** Of the paper's light. Darker than this is the scanner's bed. */
 const DEEPEST = 0.3;
 
-const lighter = (one: number, other: number): number => (luma(one) >= luma(other) ? one : other);
-const darker = (one: number, other: number): number => (luma(one) <= luma(other) ? one : other);
-
 /** Whole cells are too coarse for a binding's shadow, which would glow at night. There, each column gets its own paper. */
-export function traceFold(field: Int32Array, picture: Picture, cells: Cells, isPaper: Uint8Array): void {
+export function traceFold(
+  field: Int32Array,
+  picture: Picture,
+  cells: Cells,
+  isPaper: Uint8Array,
+  sheetPaper: number,
+): void {
   const { width, height } = picture;
   const pixels = pixelsOf(picture);
   const light = (cell: number): number => luma(cells.lightest[cell]!);
@@ -41,7 +45,7 @@ export function traceFold(field: Int32Array, picture: Picture, cells: Cells, isP
     const widened = columns.slice(2).map((_, at) => columns.slice(at, at + 3).reduce(lighter));
     for (const at of cellsIn(picture, { x: left, y: top, w: CELL, h: CELL })) {
       const own = widened.slice((at % width) - left, (at % width) - left + 3).reduce(darker);
-      if (luma(own) > DEEPEST * luma(field[at]!)) field[at] = darker(own, field[at]!);
+      if (luma(own) > DEEPEST * luma(sheetPaper)) field[at] = darker(own, field[at]!);
     }
   });
 }

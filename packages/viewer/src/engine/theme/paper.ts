@@ -14,11 +14,12 @@ export const BINDING_SHADOW: Shading = { step: 0.8, floor: 0.4 };
 
 const DARKEST_PAPER = 85;
 const SAME_LIGHT = 0.92;
-const SAME_TINT = 0.1;
+const SAME_TINT = 0.055;
+/** How far from its usual tint stains and light may take the paper. */
+const FURTHEST_TINT = 0.3;
 
-const isAlike = (one: number, other: number): boolean =>
-  Math.min(luma(one), luma(other)) >= SAME_LIGHT * Math.max(luma(one), luma(other)) &&
-  tintDistance(one, other) < SAME_TINT;
+const isAlike = (one: number, other: number, tint = SAME_TINT): boolean =>
+  Math.min(luma(one), luma(other)) >= SAME_LIGHT * Math.max(luma(one), luma(other)) && tintDistance(one, other) < tint;
 
 /** The commonest colour behind the print, favouring light ones: a scanner's bed can outnumber the page. */
 export function findPaper({ lightest }: Cells): { colour: number; share: number } {
@@ -27,7 +28,7 @@ export function findPaper({ lightest }: Cells): { colour: number; share: number 
   const candidates = [0.3, 0.5, 0.7, 0.85, 0.95].map((rank) => {
     const light = quantile(lights, rank);
     const pick = sample[lights.indexOf(light)]!;
-    const alike = sample.filter((colour) => isAlike(colour, pick));
+    const alike = sample.filter((colour) => isAlike(colour, pick, 2 * SAME_TINT));
     return { colour: meanColour(alike), share: alike.length / sample.length, light };
   });
   const score = ({ share, light }: (typeof candidates)[number]): number => share * (light + 64) ** 1.5;
@@ -63,7 +64,7 @@ export function followPaper(
     const [next, last] = [lightest[to]!, lightest[from]!];
     const light = luma(next);
     const isGradual = light >= step * luma(last) && tintDistance(next, last) < 1 - step;
-    isPaper[to] = Number(isGradual && light >= floor * luma(paper) && tintDistance(next, paper) < 3 * SAME_TINT);
+    isPaper[to] = Number(isGradual && light >= floor * luma(paper) && tintDistance(next, paper) < FURTHEST_TINT);
     return isPaper[to] === 1;
   });
 }

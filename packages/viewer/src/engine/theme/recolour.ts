@@ -1,7 +1,7 @@
 import { chain, type Matrix, type Picture } from '@reader/pages';
 import { blend, pack, pixelsOf, WHITE } from '../paint/pixels.ts';
 import { walkRows } from '../paint/walk.ts';
-import { blue, green, luma, lumaOf, red } from './colour.ts';
+import { blue, darker, green, lighter, luma, lumaOf, red } from './colour.ts';
 import type { Ground } from './survey.ts';
 import { KEPT, PRINT } from './zones.ts';
 
@@ -89,8 +89,7 @@ export function recolourPrint(picture: Picture, toSheet: Matrix, ground: Ground,
   function offPrint(pixel: number, here: number): number {
     const kept = lit(pixel, light);
     if (here >> 24 === KEPT) return kept;
-    const asPrint = printed(pixel, here, tables);
-    return luma(kept) < luma(asPrint) === dark ? kept : asPrint;
+    return dark ? darker(kept, palette.paper) : lighter(kept, printed(pixel, here, tables));
   }
 
   walkRows(

@@ -1,6 +1,5 @@
 import { clamp, type Picture, type Rect, quantile } from '@reader/pages';
 import type { Overview } from '../documents/document.ts';
-import { pixelsOf } from '../paint/pixels.ts';
 import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf } from './cells.ts';
 import { luma } from './colour.ts';
 import { traceFold } from './fold.ts';
@@ -36,7 +35,7 @@ const PURE_WHITE = 252;
 const MOST_IMAGES = 500;
 
 const area = ({ w, h }: Rect): number => w * h;
-const count = (flags: Uint8Array): number => flags.reduce((sum, flag) => sum + flag, 0);
+const evenField = ({ width, height }: Grid, paper: number): Int32Array => new Int32Array(width * height).fill(paper);
 
 function flagsOf(grid: Grid, members: number[]): Uint8Array {
   const flags = new Uint8Array(grid.width * grid.height);
@@ -82,69 +81,55 @@ function isAllPicture(cells: Cells, paper: number): boolean {
 const standsApart = ({ width, height }: Grid, { members, box, touchesEdge }: Patch): boolean =>
   !touchesEdge || (members.length > 0.75 * area(box) && Math.min(box.w / width, box.h / height) > 0.2);
 
-function groundOf(
-  picture: Picture,
-  paper: Int32Array,
-  photos: Rect[],
-  surround: Uint8Array,
-): Omit<Ground, 'white' | 'black'> {
+function groundOf(picture: Picture, paper: Int32Array, photos: Rect[], surround: Uint8Array): Ground {
   const zones = new Uint8Array(paper.length);
   markSurround(zones, picture, paper, surround);
   for (const photo of photos) markPhoto(zones, picture, photo);
   fillHoles(zones, picture);
   markRims(zones, picture);
   for (let at = 0; at < paper.length; at++) paper[at] = (paper[at]! & 0xffffff) | (zones[at]! << 24);
-  return { width: picture.width, height: picture.height, map: paper };
+  return { width: picture.width, height: picture.height, map: paper, white: 1, black: 0 };
 }
 
 function surveyTypeset(picture: Picture, cells: Cells, paper: number, images: Rect[]): Survey {
   const isPaper = plainPaper(cells, paper);
   const photos = images.filter((image) => isPlacedPhoto(cells, isPaper, image));
-  const field = new Int32Array(pixelsOf(picture).length).fill(paper);
-  const ground = groundOf(picture, field, photos, new Uint8Array(isPaper.length));
-  return { kind: 'clean', ground: { ...ground, white: 1, black: 0 } };
+  return {
+    kind: 'clean',
+    ground: groundOf(picture, evenField(picture, paper), photos, new Uint8Array(isPaper.length)),
+  };
 }
 
-function surveyScan(picture: Picture, cells: Cells, paper: number): Survey {
+const membersOf = (patches: Patch[]): number[] => patches.flatMap(({ members }) => members);
+
+/** Figures are found first, in even light, so that following the paper into deep shadow does not lead into them. */
+function findPaperAndPhotos(cells: Cells, paper: number): { isPaper: Uint8Array; boxes: Rect[]; surround: Uint8Array } {
   const isPaper = plainPaper(cells, paper);
   followPaper(cells, isPaper, paper, EVEN_LIGHT);
   const patches = patchesOf(cells, (cell) => !isPaper[cell]);
-
   const figures = patches.filter((patch) => standsApart(cells, patch) && !isShadow(cells, isPaper, patch));
-  const boxes = merged(
-    figures.filter((patch) => isPhoto(cells, patch)).map(({ box }) => box),
-    0,
-  );
+  const photos = figures.filter((patch) => isPhoto(cells, patch)).map(({ box }) => box);
+  const boxes = merged(photos, 0);
   const photoCells = boxes.flatMap((box) => cellsIn(cells, box));
-  const inPhoto = flagsOf(cells, photoCells);
   for (const cell of photoCells) isPaper[cell] = 0;
-  const barred = flagsOf(cells, [
-    ...photoCells,
-    ...figures.flatMap(({ members, touchesEdge }) => (touchesEdge ? [] : members)),
-  ]);
-  followPaper(cells, isPaper, paper, BINDING_SHADOW, barred);
-  if (count(isPaper) === 0) return { kind: 'picture' };
 
-  const { grain, white, black } = levelsOf(cells, isPaper);
+  const figureCells = membersOf(figures.filter(({ touchesEdge }) => !touchesEdge));
+  followPaper(cells, isPaper, paper, BINDING_SHADOW, flagsOf(cells, [...photoCells, ...figureCells]));
+  const inPhoto = flagsOf(cells, photoCells);
+  const rest = patchesOf(cells, (cell) => !isPaper[cell] && !inPhoto[cell]);
+  return { isPaper, boxes, surround: flagsOf(cells, membersOf(rest.filter(({ touchesEdge }) => touchesEdge))) };
+}
+
+function surveyScan(picture: Picture, cells: Cells, paper: number): Survey {
+  const { isPaper, boxes, surround } = findPaperAndPhotos(cells, paper);
+  if (!isPaper.includes(1)) return { kind: 'picture' };
+  const { grain, ...levels } = levelsOf(cells, isPaper);
   const isClean = grain === 0 && luma(paper) >= PURE_WHITE;
-  const field = isClean ? new Int32Array(pixelsOf(picture).length).fill(paper) : paperField(cells, isPaper, picture);
-  if (!isClean) traceFold(field, picture, cells, isPaper);
+  const field = isClean ? evenField(picture, paper) : paperField(cells, isPaper, picture);
+  if (!isClean) traceFold(field, picture, cells, isPaper, paper);
   const photos = boxes.map((box) => photoEdges(picture, field, box));
-  const surround = patchesOf(cells, (cell) => !isPaper[cell] && !inPhoto[cell]).filter(
-    ({ touchesEdge }) => touchesEdge,
-  );
-  const ground = groundOf(
-    picture,
-    field,
-    photos,
-    flagsOf(
-      cells,
-      surround.flatMap(({ members }) => members),
-    ),
-  );
-  return isClean
-    ? { kind: 'clean', ground: { ...ground, white: 1, black: 0 } }
-    : { kind: 'scan', ground: { ...ground, white, black } };
+  const ground = groundOf(picture, field, photos, surround);
+  return isClean ? { kind: 'clean', ground } : { kind: 'scan', ground: { ...ground, ...levels } };
 }
 
 export function surveySheet({ picture, images }: Overview): Survey {
