@@ -65,8 +65,6 @@ export interface DrawRequest {
   size: Size;
   /** The part of `size` to draw, in whole pixels and inside it. All of it when absent. */
   region?: Rect;
-  /** `background` leaves out the print; `mask` is the print alone, black on white. */
-  layers?: 'all' | 'background' | 'mask';
 }
 
 /** Plain garbage-collected data, with nothing to release. */

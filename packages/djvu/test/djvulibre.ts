@@ -28,8 +28,8 @@ export const bzz = (plain: Uint8Array | string, blockKilobytes = 50): Buffer =>
 export const djvused = (book: Uint8Array, script: string): Buffer =>
   run('djvused -s -f script out', { out: book, script });
 
-export function drawnByDjvuLibre(book: Uint8Array, sheet = 0, options = '-subsample=1'): Picture {
-  const ppm = run(`ddjvu -format=ppm -page=${sheet + 1} ${options} in out`, { in: book });
+export function drawnByDjvuLibre(book: Uint8Array): Picture {
+  const ppm = run('ddjvu -format=ppm -page=1 -subsample=1 in out', { in: book });
   const [header, width, height] = /^P6\s+(\d+)\s+(\d+)\s+255\s/.exec(ppm.toString('latin1', 0, 40))!;
   const data = new Uint8ClampedArray(Number(width) * Number(height) * 4).fill(255);
   ppm.subarray(header.length).forEach((value, i) => (data[i + Math.floor(i / 3)] = value));

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { compoundSheet } from '../../test/books.ts';
-import { drawnByDjvuLibre, lacksDjvuLibre } from '../../test/djvulibre.ts';
+import { lacksDjvuLibre } from '../../test/djvulibre.ts';
 import { info, jpegLayer, mask, open, paletteFile, photoFile, singleSheet } from '../../test/files.ts';
 import { cropped, decibels, shrunk, waves } from '../../test/pictures.ts';
 import type { DecodedSheet } from '../index.ts';
@@ -45,10 +45,10 @@ describe.skipIf(lacksDjvuLibre)('drawing', () => {
     expect(decibels(sheets.bitonal.draw({ size }), mean)).toBeGreaterThan(35);
   });
 
-  it.each(Object.keys(FILES) as Name[])('gives tiles of a %s sheet that are parts of the whole', (name) => {
+  it.each(Object.keys(FILES) as Name[])('gives tiles of a %s sheet that are parts of the whole', async (name) => {
     const side = fc.integer({ min: 1, max: 900 });
     const fraction = fc.noBias(fc.nat(999)).map((value) => value / 1000);
-    fc.assert(
+    await fc.assert(
       fc.property(side, side, fraction, fraction, fraction, fraction, (width, height, left, top, across, down) => {
         const [x, y] = [Math.floor(left * width), Math.floor(top * height)];
         const region = { x, y, w: 1 + Math.floor(across * (width - x)), h: 1 + Math.floor(down * (height - y)) };
@@ -65,11 +65,6 @@ describe.skipIf(lacksDjvuLibre)('drawing', () => {
     const { data } = sheets.palette.draw({ size, region: { x: 14_000, y: 40_000, w: 6000, h: 10 } });
     expect(new Set(data).size).toBeGreaterThan(100);
     expect(runJob(({ memory }) => memory.buffer.byteLength)).toBeLessThan(32 * 2 ** 20);
-  });
-
-  it.each(['background', 'mask'] as const)('draws the %s alone', (layers) => {
-    const wanted = drawnByDjvuLibre(FILES.compound(), 0, `-subsample=1 -mode=${layers}`);
-    expect(decibels(sheets.compound.draw({ size: sheets.compound, layers }), wanted)).toBeGreaterThan(44);
   });
 
   it("writes into the start of the caller's buffer, and no further", () => {

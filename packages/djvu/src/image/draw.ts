@@ -43,13 +43,6 @@ function opaqueColours(palette: Uint8Array, gamma: Uint8Array | null): Uint8Arra
   return colours;
 }
 
-function chosenLayers(sheet: SheetLayers, layers: DrawRequest['layers']): SheetLayers {
-  if (layers === 'background') return { ...sheet, print: null, foreground: null };
-  if (layers !== 'mask') return sheet;
-  const print = sheet.print && { ...sheet.print, palette: sheet.print.palette?.map(() => 0) ?? null };
-  return { ...sheet, print, background: null, foreground: null };
-}
-
 function loadLayers(kernels: Kernels, sheet: SheetLayers, view: Address): [Address, Address, Address] {
   const gamma = gammaTable(sheet.info.gamma);
   const load = (layer: Layer | null, smooth: boolean): Address => {
@@ -105,7 +98,7 @@ export function drawSheet(sheet: SheetLayers, request: DrawRequest, into?: Uint8
   const bandRows = Math.min(h, Math.max(FEWEST_BAND_ROWS, Math.floor(BAND_PIXELS / w)));
   runJob((kernels) => {
     const view = kernels.createView(width, height, width / stored.width, height / stored.height, x, w);
-    const layers = loadLayers(kernels, chosenLayers(sheet, request.layers), view);
+    const layers = loadLayers(kernels, sheet, view);
     const buffer = kernels.take(w * bandRows * PIXEL_BYTES + BAND_SPARE_BYTES);
     for (let top = 0; top < h; top += bandRows) {
       const rows = Math.min(bandRows, h - top);
