@@ -165,8 +165,10 @@ export class Session {
     if (this.lifetime.signal.aborted) return;
     this.frameRequest ||= requestAnimationFrame((now) => {
       this.frameRequest = 0;
-      this.painter.showNextStrip();
+      const before = this.stage.changes;
       this.render(now);
+      // A frame in which a page comes or goes has enough to do already.
+      if (this.stage.changes === before) this.painter.showNextStrip();
     });
   }
 

@@ -14,6 +14,8 @@ export class Stage {
   readonly node = element('div', 'stage', { role: 'document' });
   /** What is on the screen, as of the last shot. */
   visible: Placed[] = [];
+  /** Counts the pages that have come into view, left it, or been let go. */
+  changes = 0;
   private readonly leaves = element('div', 'leaves');
   private readonly thumb = element('div', 'thumb');
   private readonly curl = new CurlView();
@@ -61,6 +63,7 @@ export class Stage {
     for (const [page, view] of this.views) {
       if (pages.has(page)) continue;
       this.views.delete(page);
+      this.changes++;
       view.remove();
     }
   }
@@ -74,7 +77,10 @@ export class Stage {
     const curling = turn?.to && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
-      if (view.leaf.hidden !== hidden) view.leaf.hidden = hidden;
+      if (view.leaf.hidden !== hidden) {
+        view.leaf.hidden = hidden;
+        this.changes++;
+      }
       if (hidden && motion !== 'zooming') {
         view.place(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
       }

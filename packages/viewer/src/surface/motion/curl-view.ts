@@ -9,7 +9,7 @@ import type { Turn } from './shot.ts';
 /** How far a leaf that is held near a corner swings towards the middle, as a share of its distance from there. */
 const SWING = 0.18;
 /** The print that shows through the back is faint, so a small copy will do. */
-const GHOST_SIDE = 640;
+const GHOST_SIDE = 512;
 /** The shadings are small squares of this side in the style sheet, and are stretched into place. */
 const SHADE_SIDE = 256;
 
