@@ -80,6 +80,21 @@ test('recognised words count as a sheet’s own', async ({ page }) => {
   });
 });
 
+test('a right-to-left line of a PDF reads from the right, with its Latin phrases in their own order', async ({
+  page,
+}, info) => {
+  const line = 'שלום עולם זה מבחן של PDF files כאן';
+  await page.setContent(`<p dir="rtl" style="text-align-last: justify">${line}</p><p dir="rtl">${line}</p>`);
+  await page.pdf({ path: info.outputPath('hebrew.pdf') });
+  const file = await (await openEngineRig(page)).add(info.outputPath('hebrew.pdf'));
+  const words = await page.evaluate(
+    async (book) => window.rig.jobs.words({ file: book, sheet: 0 }, window.rig.signal),
+    file,
+  );
+  expect(words.map(({ text }) => text).join(' ')).toBe(`${line} ${line}`);
+  expect(words[0]!.rect.x).toBeGreaterThan(words[1]!.rect.x + words[1]!.rect.w);
+});
+
 test('the hash is SHA-256, over a file of several blocks', async ({ page }, info) => {
   const bytes = Buffer.concat(Array.from({ length: 9 }, () => readFileSync(SAMPLES.pdf).subarray(3)));
   writeFileSync(info.outputPath('long.pdf'), bytes);

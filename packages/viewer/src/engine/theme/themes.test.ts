@@ -1,6 +1,8 @@
-import type { Picture } from '@reader/pages';
+import { type Picture, WHOLE } from '@reader/pages';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type Art, colourAt, drawnBook, fill, photograph, print, SHEET } from '../test/drawn-book.ts';
+import { surveySheet } from './survey.ts';
 
 const DAY = { paper: '#FFFFFF', ink: '#1A1A1A' };
 const NIGHT = { paper: '#1A1A1A', ink: '#E0E0E0' };
@@ -96,4 +98,21 @@ it('keeps light letters legible on a dark band', async () => {
   const band = [fill('#1a3060', { x: 0, y: 0, w: 400, h: 150 }), fill('#ffffff', { x: 100, y: 50, w: 12, h: 40 })];
   const night = await drawnBook([...band, print('#000000', { ...BODY, y: 200 })]).inColours(NIGHT);
   expect(light(night, 106, 70) - light(night, 200, 70)).toBeGreaterThan(120);
+});
+
+it('surveys a sheet of any shape and content', async () => {
+  const side = fc.integer({ min: 1, max: 60 });
+  const tones = fc.array(fc.constantFrom(0, 120, 230, 255, 255), { minLength: 1, maxLength: 40 });
+  await fc.assert(
+    fc.property(side, side, tones, fc.boolean(), (width, height, pattern, isScan) => {
+      const data = Uint8ClampedArray.from(
+        { length: 4 * width * height },
+        (_, at) => pattern[(at >> 5) % pattern.length]!,
+      );
+      const survey = surveySheet({ picture: { data, width, height }, images: isScan ? [WHOLE] : [] });
+      if (survey.kind === 'picture') return;
+      expect(survey.ground.map).toHaveLength(width * height);
+      expect(survey.ground.white).toBeGreaterThan(survey.ground.black);
+    }),
+  );
 });

@@ -39,6 +39,17 @@ it('replaces a hung worker, failing the job that hung it and finishing the rest'
   lane.stop();
 });
 
+it('does not wait long for a cancelled job that holds up another', async () => {
+  const { lane } = laneOfPorts();
+  await lane.run('echo', '', signal);
+  const controller = new AbortController();
+  const jobs = Promise.allSettled([lane.run('hang', '', controller.signal), lane.run('echo', 'wanted', signal)]);
+  controller.abort();
+  vi.advanceTimersByTime(5000);
+  expect(await jobs).toMatchObject([{ reason: { code: 'cancelled' } }, { value: 'wanted' }]);
+  lane.stop();
+});
+
 it('replaces a worker that dies', async () => {
   const { lane, workers } = laneOfPorts();
   await lane.run('echo', '', signal);

@@ -9,6 +9,8 @@ export interface Patience {
 }
 
 const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('over-limit', 'It took over a minute') };
+/** A page that was scrolled past holds up those behind it for no longer than this. */
+const UNWANTED_SECONDS = 4;
 
 interface Job {
   task: string;
@@ -117,8 +119,10 @@ export class Lane<Work extends Tasks> {
     if (!oldest) {
       clearInterval(this.#watch);
       this.#watch = undefined;
-    } else if (this.#reads === 0 && ++this.#silentSeconds >= oldest.patience.seconds) {
-      this.#replace(oldest.patience.failure);
+    } else if (this.#reads === 0) {
+      const isInTheWay = oldest.signal.aborted && this.#jobs.size > 1;
+      if (++this.#silentSeconds >= (isInTheWay ? UNWANTED_SECONDS : oldest.patience.seconds))
+        this.#replace(oldest.patience.failure);
     }
   }
 

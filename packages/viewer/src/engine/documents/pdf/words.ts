@@ -12,6 +12,9 @@ const TOUCHING = 0.2;
 const OVERLAPPING = 1;
 /** In ems. A smaller step off the line is a subscript or a superscript. */
 const NEW_LINE = 0.7;
+/** In ems. Where pieces have been reordered, only a gap tells one word from the next. */
+const NARROWEST_SPACE = 0.12;
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 interface Piece {
   text: string;
@@ -21,9 +24,11 @@ interface Piece {
   to: number;
   em: number;
   style: TextStyle | undefined;
+  /** The file puts a space before it. */
+  spaced: boolean;
 }
 
-function piecesOf(run: Run, style: TextStyle | undefined): Piece[] {
+function piecesOf(run: Run, style: TextStyle | undefined, followsSpace: boolean): Piece[] {
   const [a, b, c, d, e, f] = run.transform as unknown as Matrix;
   const [across, up] = [Math.hypot(a, b) || 1, Math.hypot(c, d) || 1];
   const toPage: Matrix = style?.vertical
@@ -39,7 +44,7 @@ function piecesOf(run: Run, style: TextStyle | undefined): Piece[] {
     const letters = backwards ? run.str.length - index - text.length : index;
     const from = edges?.[2 * drawn] ?? (length * letters) / run.str.length;
     const to = edges?.[2 * drawn + 1] ?? (length * (letters + text.length)) / run.str.length;
-    return { text, toPage, from, to, em: style?.vertical ? across : up, style };
+    return { text, toPage, from, to, em: style?.vertical ? across : up, style, spaced: followsSpace || index > 0 };
   });
 }
 
@@ -62,30 +67,66 @@ function stepBetween(last: Piece, next: Piece, backwards: boolean): { along: num
   return { along: ((backwards ? -1 : 1) * (x * a + y * b)) / em, off: Math.abs(y * a - x * b) / em };
 }
 
-/** In the file's order, each in a box as wide as its own glyphs. */
+function linesOf(runs: Run[], styles: Record<string, TextStyle>): Piece[][] {
+  const lines: Piece[][] = [];
+  let followsSpace = false;
+  for (const run of runs) {
+    for (const piece of piecesOf(run, styles[run.fontName], followsSpace)) {
+      const line = lines.at(-1);
+      if (line && stepBetween(line.at(-1)!, piece, false).off < NEW_LINE) line.push(piece);
+      else lines.push([piece]);
+    }
+    if (run.str) followsSpace = run.str.endsWith(' ');
+  }
+  return lines;
+}
+
+const isRightToLeft = ({ text }: Piece): boolean => RIGHT_TO_LEFT.test(text);
+const isLatin = (piece: Piece): boolean => !isRightToLeft(piece) && /[\p{L}\p{N}]/u.test(piece.text);
+const gapBetween = (last: Piece, next: Piece, backwards: boolean): number =>
+  stepBetween(last, next, backwards && !(isLatin(last) && isLatin(next))).along;
+const lettersIn = (pieces: Piece[]): number => pieces.reduce((sum, { text }) => sum + text.length, 0);
+
+/** Files draw a Hebrew or Arabic line in any order. It reads from the right, but for the Latin phrases within it. */
+function fromTheRight(line: Piece[]): Piece[] {
+  const [a, b] = line[0]!.toPage;
+  function position({ toPage, from, to }: Piece): number {
+    const { x, y } = transform(toPage, { x: (from + to) / 2, y: 0 });
+    return x * a + y * b;
+  }
+  const ordered: Piece[] = [];
+  let phraseStart = 0;
+  for (const piece of line.toSorted((one, other) => position(other) - position(one))) {
+    if (isLatin(piece)) ordered.splice(phraseStart, 0, piece);
+    else phraseStart = ordered.push(piece);
+  }
+  return ordered.map((piece, at) => ({
+    ...piece,
+    spaced: at > 0 && gapBetween(ordered[at - 1]!, piece, true) > NARROWEST_SPACE,
+  }));
+}
+
+function wordsIn(drawn: Piece[], toSheet: Matrix): Word[] {
+  const backwards = 2 * lettersIn(drawn.filter(isRightToLeft)) > lettersIn(drawn);
+  const line = backwards ? fromTheRight(drawn) : drawn;
+  const words: Word[] = [];
+  line.forEach((piece, at) => {
+    const [word, rect] = [words.at(-1), boxOf(piece, toSheet)];
+    const gap = word && !piece.spaced ? gapBetween(line[at - 1]!, piece, backwards) : Infinity;
+    if (word && gap < TOUCHING && gap > -OVERLAPPING) {
+      word.text += piece.text;
+      word.rect = unionOf([word.rect, rect]);
+    } else {
+      words.push({ text: piece.text, rect, endsLine: false });
+    }
+  });
+  words.at(-1)!.endsLine = true;
+  return words;
+}
+
+/** Line by line in the file's order, each word in a box as wide as its own glyphs. */
 export async function wordsOf(page: PDFPageProxy): Promise<Word[]> {
   const { items, styles } = await page.getTextContent();
   const toSheet = toFractions(page);
-  const words: Word[] = [];
-  let last: Piece | null = null;
-  let spaced = false;
-  for (const run of items as Run[]) {
-    spaced ||= run.str.startsWith(' ');
-    for (const piece of piecesOf(run, styles[run.fontName])) {
-      const word = words.at(-1);
-      const rect = boxOf(piece, toSheet);
-      const step = last && stepBetween(last, piece, run.dir === 'rtl');
-      if (word && step && !spaced && step.off < NEW_LINE && step.along < TOUCHING && step.along > -OVERLAPPING) {
-        word.text += piece.text;
-        word.rect = unionOf([word.rect, rect]);
-      } else {
-        if (word && step) word.endsLine = step.off >= NEW_LINE;
-        words.push({ text: piece.text, rect, endsLine: true });
-      }
-      last = piece;
-      spaced = true;
-    }
-    if (run.str) spaced = run.str.endsWith(' ');
-  }
-  return words;
+  return linesOf(items as Run[], styles).flatMap((line) => wordsIn(line, toSheet));
 }
