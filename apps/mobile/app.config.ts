@@ -6,8 +6,7 @@ const config: ExpoConfig = {
   name: 'DjVu PDF Reader',
   slug: 'djvu-pdf-reader',
   version: '0.1.0',
-  // Google ends a sign-in only at a scheme that is the app's id.
-  scheme: ['djvupdfreader', APP_ID],
+  scheme: 'djvupdfreader',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -16,13 +15,29 @@ const config: ExpoConfig = {
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'Imports books from shared folders on your network, and lets a computer there send and fetch books.',
-      // Plain HTTP only to IP addresses and local names.
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      // Plain HTTP only to IP addresses and local names, and for pages in the in-app browser.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true, NSAllowsArbitraryLoadsInWebContent: true },
+      // The system's own menus offer these, and it ends an app that has no text for the one chosen.
+      NSCameraUsageDescription: 'Takes a picture when you choose to upload one to a web page.',
+      NSMicrophoneUsageDescription: 'Records sound when you choose to upload a video to a web page.',
+      NSPhotoLibraryAddUsageDescription: 'Saves a picture when you choose to keep one from a web page.',
     },
   },
   android: {
     package: APP_ID,
+    // Google ends a sign-in only at a scheme that is the app's id. Expo adds that one by itself on iOS.
+    intentFilters: [{ action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: APP_ID }] }],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#A85A3A' },
+    // The template and the libraries ask for these, for features that the app doesn't use.
+    blockedPermissions: [
+      'CHANGE_NETWORK_STATE',
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: {
@@ -39,9 +54,17 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-asset',
     'expo-sqlite',
-    // Home servers speak plain HTTP, and Android can't allow that for the local network alone.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Home servers speak plain HTTP, and Android can't allow that for the local network alone.
+        android: { usesCleartextTraffic: true },
+        // Built with Xcode 27, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     './plugins/with-library',
+    './plugins/with-single-opening',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

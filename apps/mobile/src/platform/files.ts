@@ -1,9 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import type { FileStore } from './file-store';
 
 const PROGRESS_INTERVAL_MS = 200;
 
-const fileAt = (path: string): File => new File(Paths.document, path);
+/** The library leaves these three characters unescaped, and Android refuses an address that holds one. */
+const fileAt = (path: string): File =>
+  new File(Paths.join(Paths.document, path).replace(/[[\]^]/g, encodeURIComponent));
 
 function withFolder(path: string): File {
   const file = fileAt(path);
@@ -43,7 +46,10 @@ export const files: FileStore = {
     // The native copy reports nothing, so progress is read from the growing file.
     const watch = onProgress && setInterval(() => onProgress(sizeOf(path) ?? 0), PROGRESS_INTERVAL_MS);
     try {
-      await new File(source).copy(withFolder(path), { overwrite: true });
+      const copy = withFolder(path);
+      await new File(source).copy(copy, { overwrite: true });
+      // Some Android apps hand a file over through a pipe, which that call takes for an empty file.
+      if (source.startsWith('content:') && copy.size === 0) await copyAsync({ from: source, to: copy.uri });
     } finally {
       clearInterval(watch);
     }

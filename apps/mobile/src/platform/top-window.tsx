@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface Props {
@@ -10,6 +10,10 @@ interface Props {
 
 /** A layer above every screen. iOS presents one modal at a time, so there it is a view on the window. */
 export function TopWindow({ label, onBack, children }: Props): ReactElement {
+  // A view on the window takes no focus, so a keyboard that is already up would stay and cover it.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+  }, []);
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onBack}>

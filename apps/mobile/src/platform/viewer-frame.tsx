@@ -14,6 +14,8 @@ export interface ViewerFrameProps {
 /** An https origin gives the page a secure context, and this name never resolves. */
 const BASE_URL = 'https://reader.invalid/';
 const source = { html: viewerHtml, baseUrl: BASE_URL };
+/** A list, since Android's view fails on a single word. */
+const NO_DETECTORS: ['none'] = ['none'];
 
 /**
  * In ES5, since it must run where the viewer's own script can't even be parsed. OffscreenCanvas came with iOS 16.4
@@ -52,7 +54,7 @@ export function ViewerFrame({ attach }: ViewerFrameProps): ReactElement {
       onShouldStartLoadWithRequest={({ url }) => url === BASE_URL || url === 'about:blank'}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       // The viewer scrolls, zooms and selects by itself.
       scrollEnabled={false}
       bounces={false}

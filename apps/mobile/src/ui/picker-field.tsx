@@ -21,7 +21,7 @@ export function PickerField<Value extends string>({ label, options, value, onCha
   const [wheelOpen, setWheelOpen] = useState(false);
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}

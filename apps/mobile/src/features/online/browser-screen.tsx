@@ -98,6 +98,7 @@ export function BrowserScreen(): ReactElement {
         originWhitelist={['*']}
         setSupportMultipleWindows={false}
         sharedCookiesEnabled
+        mediaCapturePermissionGrantType="deny"
         allowsBackForwardNavigationGestures
         onShouldStartLoadWithRequest={mayLoad}
         onFileDownload={({ nativeEvent }) => void offerImport(nativeEvent.downloadUrl)}

@@ -44,8 +44,9 @@ export const sliderProps = ({ label, value, min = 0, max, step }: Slider): ViewP
   tabIndex: 0,
   accessibilityRole: 'adjustable',
   'aria-label': label,
-  'aria-valuemin': min,
-  'aria-valuemax': max,
+  // A phone takes only whole numbers here.
+  'aria-valuemin': Math.round(min),
+  'aria-valuemax': Math.round(max),
   'aria-valuenow': Math.round(value),
   accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
   onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1),
