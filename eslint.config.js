@@ -1,6 +1,7 @@
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { MISSING_GLOBALS, MISSING_SYNTAX } from './tools/hermes-limits.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
 const appOnly = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*', '@/*'];
@@ -18,6 +19,7 @@ const boundary = (name, allowed, bannedGlobals) => ({
   },
 });
 const dom = ['window', 'document', 'self', 'navigator', 'OffscreenCanvas', 'ImageData', 'Worker', 'postMessage'];
+const domOrMissing = [...new Set([...dom, ...MISSING_GLOBALS])];
 
 export default defineConfig(
   { ignores: ['**/dist', '**/generated', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios', 'test-results'] },
@@ -63,9 +65,21 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  boundary('pages', [], dom),
+  {
+    files: [
+      'apps/mobile/{app,src,modules}/**',
+      'packages/{core,pages,storage}/src/**',
+      'packages/viewer/src/{client,protocol}/**',
+    ],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-syntax': ['error', ...MISSING_SYNTAX],
+    },
+  },
+  boundary('pages', [], domOrMissing),
   boundary('djvu', [], dom),
-  boundary('storage', ['core'], dom),
-  boundary('core', ['pages'], dom),
+  boundary('storage', ['core'], domOrMissing),
+  boundary('core', ['pages'], domOrMissing),
   boundary('viewer', ['djvu', 'pages'], ['fetch', 'XMLHttpRequest', 'WebSocket']),
 );

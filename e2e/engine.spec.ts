@@ -4,7 +4,6 @@ import { expect, test } from '@playwright/test';
 import { MAX_HITS, type SearchQuery } from '@reader/pages';
 import { SAMPLES } from '../tools/paths.ts';
 import { openEngineRig } from './support/engine-rig.ts';
-import { inkAgreement } from './support/ink-agreement.ts';
 import { NIGHT } from './support/viewer-host/index.ts';
 
 const query = (text: string, mode: SearchQuery['mode'] = 'plain'): SearchQuery => ({ text, mode, matchCase: false });
@@ -101,36 +100,4 @@ test('the hash is SHA-256, over a file of several blocks', async ({ page }, info
   const file = await (await openEngineRig(page)).add(info.outputPath('long.pdf'));
   const { sha256 } = await page.evaluate(async (book) => window.rig.jobs.hash({ file: book }, window.rig.signal), file);
   expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
-});
-
-test('the workers need nothing that iOS 16.4 lacks', async ({ page, context }) => {
-  const removal = `
-    const iterators = Iterator.prototype;
-    for (const name of Object.getOwnPropertyNames(iterators)) delete iterators[name];
-    const lacking = [
-      [self, 'Iterator Float16Array ImageDecoder VideoFrame'],
-      [Promise, 'withResolvers try'], [Object, 'groupBy'], [Map, 'groupBy'], [Array, 'fromAsync'], [URL, 'parse canParse'],
-      [Math, 'sumPrecise f16round'], [RegExp, 'escape'], [AbortSignal, 'any'], [Uint8Array, 'fromBase64 fromHex'],
-      [Uint8Array.prototype, 'toBase64 toHex'], [ArrayBuffer.prototype, 'transfer transferToFixedLength'],
-      [Map.prototype, 'getOrInsert getOrInsertComputed'], [WeakMap.prototype, 'getOrInsert getOrInsertComputed'],
-      [Set.prototype, 'union intersection difference isSubsetOf isDisjointFrom'], [Response.prototype, 'bytes'],
-      [Blob.prototype, 'bytes'], [ReadableStream.prototype, 'values'], [OffscreenCanvasRenderingContext2D.prototype, 'filter'],
-    ];
-    for (const [owner, names] of lacking) for (const name of names.split(' ')) delete owner[name];
-    delete ReadableStream.prototype[Symbol.asyncIterator];`;
-  await page.addInitScript((code) => {
-    const addressOf = URL.createObjectURL;
-    URL.createObjectURL = (worker: Blob) => addressOf(new Blob([`{${code}}`, worker], { type: worker.type }));
-  }, removal);
-  const [old, current] = [await openEngineRig(page), await openEngineRig(await context.newPage())];
-  for (const path of [SAMPLES.pdf, SAMPLES.djvu]) {
-    const view = { file: await old.add(path), sheet: 12, width: 400 };
-    await current.add(path);
-    expect(inkAgreement(await old.paint(view), await current.paint(view))).toBeGreaterThan(0.98);
-    const { hits } = await page.evaluate(([book, plain]) => window.rig.search(book, plain), [
-      view.file,
-      query('pebbles'),
-    ] as const);
-    expect(hits.length).toBeGreaterThan(0);
-  }
 });

@@ -1,7 +1,8 @@
-import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
+import { DatabaseSync } from 'node:sqlite';
 import { type Book, newStamp, revised, type Typed } from '@reader/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { bookRecords } from '../../../../packages/core/src/library/test/library';
+import { asExpoDatabase } from '../../test/phone/sqlite';
 
 /** What outlives a restart, with Node's SQLite standing in for Expo's. */
 let device: { rows: Map<string, string>; db: DatabaseSync; files: Set<string>; secrets: Map<string, string> };
@@ -15,15 +16,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
     multiSet: async (pairs: [string, string][]) => pairs.forEach((pair) => device.rows.set(...pair)),
   },
 }));
-vi.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({
-    execAsync: async (sql: string) => device.db.exec(sql),
-    runAsync: async (sql: string, values: SQLInputValue[]) => device.db.prepare(sql).run(...values),
-    getAllAsync: async (sql: string, values: SQLInputValue[] = []) => device.db.prepare(sql).all(...values),
-    getFirstAsync: async (sql: string) => device.db.prepare(sql).get(),
-    isInTransactionAsync: async () => device.db.isTransaction,
-  }),
-}));
+vi.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => asExpoDatabase(device.db) }));
 vi.mock('@/platform/secrets', () => ({ secrets: { remove: async (key: string) => device.secrets.delete(key) } }));
 vi.mock('@/platform/files', () => {
   const under = (start: string) => [...device.files].filter((path) => path.startsWith(start));

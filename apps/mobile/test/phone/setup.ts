@@ -1,0 +1,59 @@
+import { afterEach, expect, jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+import './hermes';
+
+// jest-expo fakes the other native modules.
+jest.mock('expo-file-system/src/ExpoFileSystem', () => require('./disk').fileSystemModule);
+jest.mock('expo-file-system/legacy', () => require('./disk').legacyFileSystem);
+jest.mock('expo-asset/build/ExpoAsset', () => require('./disk').assetModule);
+jest.mock('expo-sqlite', () => {
+  const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+  return { openDatabaseAsync: async () => require('./sqlite').asExpoDatabase(new DatabaseSync(':memory:')) };
+});
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual<object>('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: require('../../app.config').default },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => {
+  const kept = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => kept.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void kept.set(key, value),
+    deleteItemAsync: async (key: string) => void kept.delete(key),
+  };
+});
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  useNetworkState: () => ({ isConnected: true }),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-linking/build/ExpoLinking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
+jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => require('./web-view').webViewComponent);
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+// Installed for the router's drawer, which the app doesn't use, and slow to load.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+NativeModules['TcpSockets'] = { addListener() {}, removeListeners() {} };
+
+// The app runs on real timers and changes by itself, as on a phone, so tests wait for what they expect.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+// React Native reports a prop, style or call that a phone can't take as a warning.
+const complaints: unknown[][] = [];
+for (const level of ['warn', 'error'] as const) {
+  jest.spyOn(console, level).mockImplementation((...words) => void complaints.push(words));
+}
+afterEach(() => expect(complaints.splice(0)).toEqual([]));

@@ -1,0 +1,108 @@
+import { beforeAll, expect, jest, test } from '@jest/globals';
+import type { Book } from '@reader/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { router } from 'expo-router';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { store } from '@/store';
+import { addSamples, launch, press } from './phone/app';
+import { viewerPages } from './phone/web-view';
+
+let books: { pdf: Book; djvu: Book };
+
+beforeAll(async () => {
+  books = await addSamples();
+});
+
+const viewerPage = () => viewerPages.at(-1)!;
+const place = { sheet: 4, x: 0.5, y: 0.25 };
+
+async function read(book: Book): Promise<void> {
+  await launch();
+  router.navigate(`/read/${book.id}`);
+  await screen.findByLabelText('Show controls');
+}
+
+function showBars(): void {
+  screen.getByLabelText('Show controls').props['onAccessibilityAction']();
+}
+
+async function openTool(name: string): Promise<void> {
+  showBars();
+  await press(name);
+}
+
+test('the viewer reads a book from the disk, and the bars follow it', async () => {
+  await read(books.djvu);
+  expect(viewerPage().heads).toEqual(['AT&T']);
+  viewerPage().emit('moved', { place, page: 4, pageCount: 16, cause: 'jump' });
+  showBars();
+  expect(await screen.findByText('5 / 16')).toBeTruthy();
+});
+
+test('a viewer whose process dies is replaced at the same place', async () => {
+  await read(books.djvu);
+  const dead = viewerPage();
+  dead.emit('moved', { place, page: 4, pageCount: 16, cause: 'jump' });
+  await screen.findByText('5 / 16', { includeHiddenElements: true });
+  const death = Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
+  screen.getByTestId('viewer').props[death]({ nativeEvent: {} });
+  await waitFor(() => expect(viewerPage()).not.toBe(dead));
+  await waitFor(() =>
+    expect(viewerPage().calls).toContainEqual({ name: 'show', params: expect.objectContaining({ place }) }),
+  );
+});
+
+test.each([
+  ['Contents', 'No contents'],
+  ['Search', 'Fuzzy'],
+  ['Display settings', 'Split spreads'],
+  ['Theme', 'Sepia'],
+  ['Crop', 'Manual'],
+])('%s opens over the pages', async (tool, text) => {
+  await read(books.djvu);
+  await openTool(tool);
+  expect(await screen.findByText(text)).toBeTruthy();
+});
+
+test('a selection brings its actions, and a note can be written on it', async () => {
+  await read(books.pdf);
+  viewerPage().emit('selected', { text: 'pebbles', place, rects: [{ x: 0.1, y: 0.2, w: 0.2, h: 0.02 }] });
+  await press('Note');
+  expect(await screen.findByText(/pebbles/)).toBeTruthy();
+});
+
+test('the plain view opens the PDF at the saved page, and saves turns', async () => {
+  await read(books.pdf);
+  await openTool('More');
+  await press(/Plain view/);
+  await screen.findByText('Full view');
+  const pdfView = await waitFor(() => screen.container.queryAll(({ type }) => type === 'RNPDFPdfView')[0]!.props);
+  expect(pdfView).toMatchObject({ path: `/mock/document/books/${books.pdf.id}.pdf`, page: 1 });
+  pdfView['onChange']({ nativeEvent: { message: 'pageChanged|7|16' } });
+  expect(await screen.findByText('7 / 16')).toBeTruthy();
+  expect(store.getState().catalogue.book[books.pdf.id]).toMatchObject({ place: { sheet: 6 }, status: 'reading' });
+});
+
+if (Platform.OS === 'android') {
+  test('Back clears a selection first, and then leaves the book', async () => {
+    await read(books.pdf);
+    viewerPage().emit('selected', { text: 'pebbles', place, rects: [] });
+    await screen.findByText('Copy');
+    DeviceEventEmitter.emit('hardwareBackPress');
+    await waitFor(() => expect(screen.queryByText('Copy')).toBeNull());
+    expect(screen.getByLabelText('Show controls')).toBeTruthy();
+    DeviceEventEmitter.emit('hardwareBackPress');
+    await waitFor(() => expect(screen.queryByLabelText('Show controls')).toBeNull());
+    expect(screen.getByText('3 books')).toBeTruthy();
+  });
+} else {
+  test('the keyboard makes way for a picker’s sheet', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await launch();
+    await fireEvent.changeText(await screen.findByLabelText('Search library'), 'sample');
+    dismiss.mockClear();
+    await press('Contains');
+    await screen.findByText('Done');
+    expect(dismiss).toHaveBeenCalled();
+  });
+}
