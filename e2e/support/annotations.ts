@@ -1,7 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@reader/pages';
-import { button, closeSheet, selectAt } from './reader.ts';
-import { viewerFrame } from './surface.ts';
+import { button, closeSheet, pointOnScreen, selectAt } from './reader.ts';
+import { drag, viewerFrame } from './surface.ts';
 
 export const noteText = (page: Page): Locator => page.getByRole('dialog').getByRole('textbox', { name: 'Text' });
 
@@ -21,4 +23,24 @@ export async function editNote(page: Page, from: string, to: string): Promise<vo
   await noteBadge(page, from).tap();
   await noteText(page).fill(to);
   await closeSheet(page);
+}
+
+/** The saved strokes that the viewer paints. */
+export const inkPaths = (page: Page): Locator => viewerFrame(page).locator('.leaf:not([hidden]) svg.ink path');
+
+/** In drawing mode: a straight line between two points, given in fractions of a page. */
+export async function drawLine(page: Page, number: number, from: Point, to: Point): Promise<void> {
+  await drag(page, await pointOnScreen(page, number, from), await pointOnScreen(page, number, to));
+}
+
+/** The hub's cards, or those that hold this text. */
+export const hubCards = (page: Page, hasText?: string): Locator =>
+  page.getByTestId('annotation').filter({ hasText, visible: true });
+
+/** From the hub or the summary editor. Gives the text of the file. */
+export async function exportAs(page: Page, format: 'HTML' | 'RTF'): Promise<string> {
+  await button(page, 'Export').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, format).click()]);
+  expect(extname(download.suggestedFilename())).toBe(`.${format.toLowerCase()}`);
+  return readFile(await download.path(), 'utf8');
 }

@@ -6,7 +6,7 @@ import type { CatalogueRecord } from '../../packages/core/src/library/test/libra
 export * from '../../packages/core/src/library/test/library.ts';
 
 /** Goes to a page of the app's origin where the app doesn't run, to reach its storage from outside. */
-async function besideTheApp(page: Page): Promise<void> {
+export async function besideTheApp(page: Page): Promise<void> {
   await page.route('**/beside', (route) => route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }));
   await page.goto('/beside');
   await page.unroute('**/beside');

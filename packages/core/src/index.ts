@@ -5,3 +5,5 @@ export * from './api/index.ts';
 export * from './sync/index.ts';
 export * from './text.ts';
 export * from './annotations/index.ts';
+export * from './exports/index.ts';
+export * from './lookup/index.ts';

@@ -17,3 +17,4 @@ export * from './split-settings.ts';
 export * from './spread/split-finder.ts';
 export * from './statistics.ts';
 export * from './text/join.ts';
+export * from './text/sentences.ts';

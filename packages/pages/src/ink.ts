@@ -40,7 +40,8 @@ export function strokePath({ points, width, tool }: InkStroke, sheet: Size): str
   return `M${midwayAfter(outline.length - 1)}Q${curves.join(' ')}Z`;
 }
 
-const channelsOf = (hex: string): number[] => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+/** Red, green and blue of #rrggbb, from 0 to 255. */
+export const channelsOf = (hex: string): number[] => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
 function lightnessOf(hex: string): number {
   const [red = 0, green = 0, blue = 0] = channelsOf(hex);

@@ -1,25 +1,13 @@
 import type { ViewerHost } from '@reader/viewer/client';
 import { PACK_PATH } from '@reader/viewer/protocol';
 import { fromByteArray } from 'base64-js';
-import { Asset } from 'expo-asset';
 import { files } from './files';
+import { keptAsset } from './kept-asset';
 
-let pack: Promise<Blob> | undefined;
-
-async function fetchPack(): Promise<Blob> {
-  try {
-    const response = await fetch(Asset.fromModule(require('../../generated/viewer.pack')).uri);
-    if (!response.ok) throw new Error(`HTTP ${response.status}`);
-    return await response.blob();
-  } catch (error) {
-    pack = undefined;
-    throw error;
-  }
-}
+const pack = keptAsset(require('../../generated/viewer.pack'));
 
 async function readPack(offset: number, length: number): Promise<Uint8Array> {
-  pack ??= fetchPack();
-  return new Uint8Array(await (await pack).slice(offset, offset + length).arrayBuffer());
+  return new Uint8Array(await (await pack()).slice(offset, offset + length).arrayBuffer());
 }
 
 export const readForViewer: ViewerHost['read'] = async ({ path, offset, length }, encoding) => {

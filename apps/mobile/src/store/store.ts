@@ -4,6 +4,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { markingSlice } from '@/features/annotations/marking-slice';
 import { shelfSlice } from '@/features/library/shelf-slice';
+import { searchesSlice } from '@/features/lookup/searches-slice';
+import { speechSlice } from '@/features/speech/speech-slice';
 import { languagesSlice } from '@/features/online/languages-slice';
 import { syncSlice } from '@/features/sync/sync-slice';
 import { storageSlice } from '@/features/storage/storage-slice';
@@ -29,6 +31,8 @@ export const store = configureStore({
     device: deviceSlice.reducer,
     storage: persistence.settings(storageSlice),
     marking: persistence.settings(markingSlice),
+    searches: persistence.settings(searchesSlice),
+    speech: persistence.settings(speechSlice),
     shelf: persistence.settings(shelfSlice),
     sync: persistence.settings(syncSlice),
     languages: persistence.settings(languagesSlice),

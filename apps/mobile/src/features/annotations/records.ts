@@ -1,5 +1,15 @@
-import { type Annotation, messageOf, tombstoneOf, type Typed } from '@reader/core';
-import { loadBookRecords, saveRecords } from '@/store';
+import {
+  type Annotation,
+  inReadingOrder,
+  type ListedAnnotation,
+  messageOf,
+  type OnPage,
+  tombstoneOf,
+  type Typed,
+} from '@reader/core';
+import type { BookPages } from '@/features/reader/book-pages';
+import { loadPagination } from '@/features/reader/pagination';
+import { type AnnotationFilter, listAnnotations, loadBookRecords, saveRecords } from '@/store';
 import { confirmLoss, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 
@@ -28,3 +38,15 @@ export async function deleteAnnotations(ids: readonly string[]): Promise<boolean
     return false;
   }
 }
+
+/** A book's first matches in reading order, each with its logical page. */
+export async function listOnPages(
+  filter: AnnotationFilter & { bookId: string },
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<{ listed: OnPage<ListedAnnotation>[]; pages: BookPages }> {
+  const [found, pages] = await Promise.all([listAnnotations(filter, limit), loadPagination(filter.bookId)]);
+  return { listed: inReadingOrder(found, pages.pageOfRect), pages };
+}
+
+export const captionOf = ({ annotation, page }: OnPage<ListedAnnotation>): string =>
+  `${strings.annotations.types[annotation.type]} · ${strings.annotations.page(page + 1)}`;

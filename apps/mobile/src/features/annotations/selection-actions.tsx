@@ -4,8 +4,8 @@ import { newId } from '@/platform/ids';
 import { store } from '@/store';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from './annotation-editor';
-import { typeIcons } from './type-icons';
 import { saveAnnotations } from './records';
+import { typeIcons } from './type-icons';
 
 /** A scrap is only a highlight, so it needs words and opens no editor. */
 const adding = (type: 'note' | 'sticker' | 'scrap'): SelectionAction => ({

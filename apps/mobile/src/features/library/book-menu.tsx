@@ -6,7 +6,7 @@ import { updateBook, useIsOnDevice } from '@/store';
 import { Choices, ListRow, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
 import { deleteBook, exportBook, moveBook, saveTags } from './book-actions';
-import { editContents, editMetadata } from './book-routes';
+import { editContents, editMetadata, editSummary } from './book-routes';
 import { FolderPicker } from './folder-picker';
 import { optionsOf } from './options-of';
 import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from './tag-editor';
@@ -43,6 +43,7 @@ export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose 
       <View>
         <ListRow icon="create-outline" label={menu.metadata} onPress={() => leaveFor(editMetadata)} />
         <ListRow icon="list-outline" label={menu.contents} onPress={() => leaveFor(editContents)} />
+        <ListRow icon="document-text-outline" label={strings.summary.title} onPress={() => leaveFor(editSummary)} />
         <ListRow icon="pricetags-outline" label={menu.tags} onPress={() => setPage('tags')} />
         <ListRow icon="folder-open-outline" label={menu.move} onPress={() => setPage('move')} />
         <BookStorageRow book={book} onPress={() => setPage('storage')} />

@@ -1,17 +1,19 @@
 import { noteAction, scrapAction, stickerAction } from '@/features/annotations/selection-actions';
+import { defineAction } from '@/features/lookup/define';
+import { searchActions } from '@/features/lookup/searches';
 import { translateAction } from '@/features/online/translate-sheet';
-import { copyText } from '@/platform/clipboard';
-import * as strings from '@/ui/strings';
+import { speakAction } from '@/features/speech/speech-bar';
+import { quoteAction } from '@/features/summary/reader-actions';
 import type { SelectionAction } from './action';
 
-const copy: SelectionAction = {
-  label: strings.reader.selection.copy,
-  icon: 'copy-outline',
-  onPress({ text }, { clearSelection }) {
-    void copyText(text);
-    clearSelection();
-  },
-};
-
 /** The selection bar, five to a row. */
-export const selectionActions: SelectionAction[] = [noteAction, scrapAction, stickerAction, copy, translateAction];
+export const selectionActions: SelectionAction[] = [
+  noteAction,
+  scrapAction,
+  stickerAction,
+  quoteAction,
+  speakAction,
+  translateAction,
+  defineAction,
+  ...searchActions,
+];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SearchesSection } from '@/features/lookup/searches';
 import { StorageSections } from '@/features/storage/storage-sections';
 import { SyncSection } from '@/features/sync/sync-section';
 import { Screen } from '@/ui';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={strings.common.tabs.settings} scroll>
       <SyncSection />
       <StorageSections />
+      <SearchesSection />
     </Screen>
   );
 }

@@ -25,7 +25,6 @@ export const annotations = {
     allBooks: 'All books',
     type: 'Type',
     types: { all: 'All', note: 'Notes', sticker: 'Stickers', scrap: 'Scraps', drawing: 'Drawings' },
-    anyColour: 'Any colour',
     date: 'Date',
     dates: { any: 'Any time', today: 'Today', week: 'Last 7 days', month: 'Last 30 days', older: 'Older' },
     edit: 'Edit',
@@ -43,7 +42,6 @@ export const annotations = {
     width: 'Width',
     widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
     stylusOnly: 'Stylus only',
-    fingerIgnored: 'Stylus only is on',
     notSaved: (cause: string) => `The drawing was not changed: ${cause}`,
   },
   exports: {

@@ -10,3 +10,5 @@ export { online } from './online';
 export { recognition } from './recognition';
 export { storage } from './storage';
 export { annotations } from './annotations';
+export { lookup } from './lookup';
+export { summary } from './summary';

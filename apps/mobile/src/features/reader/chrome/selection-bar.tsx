@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { copyText } from '@/platform/clipboard';
 import { requireOnline, useOnline } from '@/platform/online';
 import { CONTENT_WIDTH, GUTTER, IconButton, Text } from '@/ui';
 import * as strings from '@/ui/strings';
@@ -15,15 +16,22 @@ interface Props {
 
 export function SelectionBar({ selection, style }: Props): ReactElement {
   const reading = useReading();
-  const { title, noText, clear } = strings.reader.selection;
+  const { title, noText, copy, clear } = strings.reader.selection;
   const online = useOnline();
   const hasText = selection.text.trim() !== '';
+
+  function copySelection(): void {
+    void copyText(selection.text);
+    reading.clearSelection();
+  }
+
   return (
     <View role="toolbar" aria-label={title} style={[useBarStyles().bottom, style]}>
       <View style={[styles.row, styles.heading]}>
         <Text testID="selected-text" variant="quote" tone="muted" numberOfLines={1} style={styles.quote}>
           {hasText ? selection.text.slice(0, 200) : noText}
         </Text>
+        {hasText && <IconButton icon="copy-outline" size={20} label={copy} onPress={copySelection} />}
         <IconButton icon="close" label={clear} tone="muted" onPress={reading.clearSelection} />
       </View>
       <View style={[styles.row, styles.actions]}>

@@ -1,0 +1,149 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tool } from '@/features/reader/action';
+import { useBarStyles } from '@/features/reader/chrome/bar-styles';
+import { ToolButton } from '@/features/reader/chrome/tool-button';
+import { useReading } from '@/features/reader/reading';
+import { useSteadyInsets } from '@/features/reader/session/use-view';
+import { useAppDispatch, useAppSelector } from '@/store';
+import {
+  Button,
+  CONTENT_WIDTH,
+  IconButton,
+  type IconName,
+  radii,
+  SwitchRow,
+  themedStyles,
+  TOUCH_TARGET,
+  Touchable,
+  useObservable,
+} from '@/ui';
+import * as strings from '@/ui/strings';
+import { highlightColours, penColours } from '@/ui/theme/mark-colours';
+import { ColourDots } from '../colour-dots';
+import { type Marking, markingChosen } from '../marking-slice';
+import { typeIcons } from '../type-icons';
+import { DrawingArea, type Nib } from './drawing-area';
+import { createSketch } from './sketch';
+
+const words = strings.annotations.drawing;
+
+const TOOLS: [Nib['tool'] | 'move', IconName][] = [
+  ['pen', 'pencil-outline'],
+  ['highlighter', 'color-fill-outline'],
+  ['eraser', 'backspace-outline'],
+  ['move', 'hand-left-outline'],
+];
+
+/** In screen pixels, so a stroke made while zoomed in is finer on the page. */
+const WIDTHS: Record<Marking['width'], Record<Nib['tool'], number>> = {
+  thin: { pen: 1.5, highlighter: 9, eraser: 8 },
+  medium: { pen: 3, highlighter: 15, eraser: 18 },
+  thick: { pen: 6, highlighter: 24, eraser: 32 },
+};
+
+export const drawTool: Tool = {
+  label: words.title,
+  icon: typeIcons.drawing,
+  onPress: ({ open }) => open(<DrawingMode />),
+};
+
+function DrawingMode(): ReactElement {
+  const [styles, bar] = [useStyles(), useBarStyles()];
+  const { book, pages, close, clearSelection } = useReading();
+  const { top, right, bottom, left } = useSteadyInsets();
+  const dispatch = useAppDispatch();
+  const { penColour, highlighterColour, width, stylusOnly } = useAppSelector((state) => state.marking);
+  const [tool, setTool] = useState<(typeof TOOLS)[number][0]>('pen');
+  const [sketch] = useState(() => createSketch(book.id, pages.sheets));
+  const canUndo = useObservable(sketch.steps).length > 0;
+  const choose = (changes: Partial<Marking>): void => void dispatch(markingChosen(changes));
+  const isHighlighter = tool === 'highlighter';
+  const colour = isHighlighter ? highlighterColour : penColour;
+  const sides = { paddingLeft: left, paddingRight: right };
+  useEffect(clearSelection, [tool, clearSelection]);
+
+  function chooseColour(chosen: string): void {
+    choose(isHighlighter ? { highlighterColour: chosen } : { penColour: chosen });
+    if (!isHighlighter) setTool('pen');
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.mode]}>
+      {tool !== 'move' && (
+        <DrawingArea sketch={sketch} nib={{ tool, colour, width: WIDTHS[width][tool], stylusOnly }} />
+      )}
+      <View style={[bar.top, sides, { paddingTop: top }]}>
+        <View style={styles.row}>
+          <View role="radiogroup" aria-label={words.tool} style={styles.tools}>
+            {TOOLS.map(([name, icon]) => (
+              <ToolButton
+                key={name}
+                role="radio"
+                aria-checked={name === tool}
+                icon={icon}
+                label={words.tools[name]}
+                style={[styles.tool, name === tool && styles.chosen]}
+                onPress={() => setTool(name)}
+              />
+            ))}
+          </View>
+          <IconButton icon="arrow-undo-outline" label={words.undo} disabled={!canUndo} onPress={sketch.undo} />
+          <Button kind="plain" label={strings.common.done} onPress={close} />
+        </View>
+      </View>
+      <View style={[bar.bottom, sides, { paddingBottom: bottom }]}>
+        <View style={[styles.row, styles.settings]}>
+          <ColourDots colours={isHighlighter ? highlightColours : penColours} value={colour} onChange={chooseColour} />
+          <View role="radiogroup" aria-label={words.width} style={styles.widths}>
+            {(Object.keys(WIDTHS) as Marking['width'][]).map((name) => (
+              <Touchable
+                key={name}
+                role="radio"
+                aria-label={words.widths[name]}
+                aria-checked={name === width}
+                style={[styles.width, name === width && styles.chosen]}
+                onPress={() => choose({ width: name })}
+              >
+                <View style={[styles.sample, { height: WIDTHS[name].pen }]} />
+              </Touchable>
+            ))}
+          </View>
+          <SwitchRow
+            label={words.stylusOnly}
+            value={stylusOnly}
+            style={styles.stylus}
+            onChange={(only) => choose({ stylusOnly: only })}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  mode: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  row: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  settings: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  tools: { flex: 1, flexDirection: 'row' },
+  tool: { flex: 1, maxWidth: 84, borderRadius: radii.button },
+  chosen: { backgroundColor: colours.accentTint, boxShadow: `inset 0 0 0 1px ${colours.accent}` },
+  widths: { flexDirection: 'row', paddingRight: 6 },
+  width: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+  },
+  sample: { width: 22, borderRadius: radii.round, backgroundColor: colours.text },
+  stylus: { flexGrow: 1, minWidth: 170, minHeight: TOUCH_TARGET, paddingVertical: 0, paddingHorizontal: 8 },
+}));

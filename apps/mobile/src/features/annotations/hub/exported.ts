@@ -1,0 +1,29 @@
+import { type Annotation, type ExportContent, type ExportedBook, inReadingOrder, live, metadataOf } from '@reader/core';
+import { loadPagination } from '@/features/reader/pagination';
+import { loadBookRecords, store } from '@/store';
+import * as strings from '@/ui/strings';
+import { captionOf } from '../records';
+
+export async function loadExport(ids: readonly string[]): Promise<ExportContent> {
+  const byBook = new Map<string, Annotation[]>();
+  for (const annotation of await loadBookRecords('annotation', { ids })) {
+    const group = byBook.get(annotation.bookId) ?? [];
+    byBook.set(annotation.bookId, group);
+    group.push(annotation);
+  }
+  const { catalogue } = store.getState();
+  const books: ExportedBook[] = [];
+  for (const [bookId, group] of byBook) {
+    const book = live(catalogue.book[bookId]);
+    if (!book) continue;
+    const { title, authors } = metadataOf(book, catalogue.metadata[bookId]);
+    const { pageOfRect, sheets } = await loadPagination(bookId);
+    const annotations = inReadingOrder(group, pageOfRect).map((each) => ({
+      annotation: each.annotation,
+      caption: captionOf(each),
+      sheet: sheets[each.annotation.sheet] ?? { width: 1, height: 1 },
+    }));
+    books.push({ title, authors, annotations });
+  }
+  return { title: strings.common.tabs.annotations, books: books.sort((a, b) => a.title.localeCompare(b.title)) };
+}

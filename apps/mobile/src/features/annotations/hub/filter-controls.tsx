@@ -1,0 +1,93 @@
+import { compareNames, metadataOf } from '@reader/core';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { optionsOf } from '@/features/library/options-of';
+import { countAnnotations, store } from '@/store';
+import { Button, type Choice, Choices, GUTTER, PickerField, Section, Sheet, Text } from '@/ui';
+import * as strings from '@/ui/strings';
+import { highlightColours, penColours } from '@/ui/theme/mark-colours';
+import { ColourDots } from '../colour-dots';
+import { reportLoadFailure } from '../records';
+import { type Filters, NO_FILTERS } from './filters';
+
+const words = strings.annotations.hub;
+const COLOURS = { ...highlightColours, black: penColours.black, red: penColours.red };
+
+interface Props {
+  filters: Filters;
+  onChange(filters: Filters): void;
+}
+
+/** Tapping the chosen colour again lets all colours through. */
+export function FilterBar({ filters, onChange, total }: Props & { total: number }): ReactElement {
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.types}>
+        <Choices
+          label={words.type}
+          options={optionsOf(words.types)}
+          value={filters.type}
+          onChange={(type) => onChange({ ...filters, type })}
+        />
+      </ScrollView>
+      <View style={styles.colours}>
+        <ColourDots
+          colours={COLOURS}
+          value={filters.colour && COLOURS[filters.colour]}
+          onChange={(_, name) => onChange({ ...filters, colour: name === filters.colour ? null : name })}
+        />
+        <Text variant="caption" tone="muted" aria-live="polite">
+          {words.counted(total)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+async function annotatedBooks(): Promise<Choice<string>[]> {
+  const counts = await countAnnotations({});
+  const { book: books, metadata } = store.getState().catalogue;
+  return counts
+    .flatMap(({ bookId }) => books[bookId] ?? [])
+    .map((book) => ({ value: book.id, label: metadataOf(book, metadata[book.id]).title }))
+    .sort((a, b) => compareNames(a.label, b.label));
+}
+
+export function FilterSheet({ filters, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+  const [books, setBooks] = useState<Choice<string>[]>([]);
+  useEffect(() => void annotatedBooks().then(setBooks, reportLoadFailure), []);
+  return (
+    <Sheet title={words.filters} onClose={onClose}>
+      <View style={styles.book}>
+        <PickerField
+          label={words.book}
+          options={[{ value: '', label: words.allBooks }, ...books]}
+          value={filters.bookId}
+          onChange={(bookId) => onChange({ ...filters, bookId })}
+        />
+      </View>
+      <Section title={words.date}>
+        <Choices
+          label={words.date}
+          options={optionsOf(words.dates)}
+          value={filters.date}
+          onChange={(date) => onChange({ ...filters, date })}
+        />
+      </Section>
+      <Button label={words.clearFilters} onPress={() => onChange(NO_FILTERS)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  types: { paddingHorizontal: GUTTER, paddingBottom: 4 },
+  colours: {
+    paddingLeft: GUTTER - 9,
+    paddingRight: GUTTER,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  book: { flexDirection: 'row' },
+});

@@ -1,0 +1,88 @@
+import type { SheetRects } from '@reader/viewer/protocol';
+import * as Speech from 'expo-speech';
+import { failureText } from '@/features/viewer/failure-text';
+import { tellViewer } from '@/features/viewer/viewer';
+import { store } from '@/store';
+import { observable, toast } from '@/ui';
+import * as strings from '@/ui/strings';
+
+export interface Sentence {
+  text: string;
+  /** Where it is printed, to light it up and follow it. */
+  spot: SheetRects | null;
+}
+
+/** Gives the next sentence each time, and undefined at the end. */
+export type Script = () => Promise<Sentence | undefined>;
+
+interface Recital {
+  script: Script;
+  language: string | undefined;
+  sentence: Promise<Sentence | undefined>;
+  hasBegun: boolean;
+}
+
+export const playback = observable<'stopped' | 'speaking' | 'paused'>('stopped');
+
+let recital: Recital | null = null;
+/** Rises at every interruption, so that late word from the speech engine is ignored. */
+let take = 0;
+
+function interrupt(state: 'stopped' | 'speaking' | 'paused'): Promise<void> {
+  take++;
+  playback.set(state);
+  return Speech.stop().catch(console.warn);
+}
+
+export function stop(): void {
+  if (!recital) return;
+  recital = null;
+  void interrupt('stopped');
+  tellViewer('spotlight', null);
+}
+
+function fail(message: string): void {
+  stop();
+  toast(message, { tone: 'error' });
+}
+
+/** Android can't pause a voice, so everywhere a pause stops it and the sentence is said again. */
+export const pause = (): void => void interrupt('paused');
+
+function speakOn(current: Recital, thisTake: number): void {
+  const unlessInterrupted =
+    <Value>(act: (value: Value) => void) =>
+    (value?: Value): void =>
+      void (thisTake === take && act(value as Value));
+
+  function say(sentence: Sentence | undefined): void {
+    if (!sentence) return current.hasBegun ? stop() : fail(strings.lookup.speech.noText);
+    current.hasBegun = true;
+    tellViewer('spotlight', sentence.spot);
+    Speech.speak(sentence.text, {
+      language: current.language,
+      rate: store.getState().speech.rate,
+      onDone: unlessInterrupted(() => speakOn(Object.assign(current, { sentence: current.script() }), thisTake)),
+      onStopped: unlessInterrupted(pause),
+      onError: unlessInterrupted(() => fail(strings.lookup.speech.noVoice)),
+    });
+  }
+
+  current.sentence.then(
+    unlessInterrupted(say),
+    unlessInterrupted((error) => fail(failureText(error))),
+  );
+}
+
+/** From the start of the current sentence, at the speed now set. */
+export function resume(): void {
+  const [current, silenced, thisTake] = [recital, interrupt('speaking'), take];
+  void silenced.then(() => current && speakOn(current, thisTake));
+}
+
+export function play(bookId: string, script: Script): void {
+  // Android's engine takes a bare language code, and `en-GB` would be none to it.
+  const language = /^[a-z]{2,3}(?=$|[-_])/i.exec(store.getState().catalogue.metadata[bookId]?.language ?? '')?.[0];
+  recital = { script, language: language?.toLowerCase(), sentence: script(), hasBegun: false };
+  resume();
+}

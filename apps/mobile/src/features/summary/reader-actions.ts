@@ -1,0 +1,31 @@
+import { messageOf, withQuote } from '@reader/core';
+import { editSummary } from '@/features/library/book-routes';
+import type { SelectionAction, Tool } from '@/features/reader/action';
+import { loadBookRecords } from '@/store';
+import { toast } from '@/ui';
+import * as strings from '@/ui/strings';
+import { saveSummary } from './summary-record';
+
+const words = strings.summary;
+
+export const summaryTool: Tool = {
+  label: words.title,
+  icon: 'document-text-outline',
+  onPress: ({ book }) => editSummary(book.id),
+};
+
+export const quoteAction: SelectionAction = {
+  label: words.insertQuote,
+  icon: 'document-text-outline',
+  onPress({ text, place, rects: [firstLine] }, { book, pages, clearSelection }) {
+    const page = firstLine ? pages.pageOfRect(place.sheet, firstLine) : pages.pageOf(place);
+    loadBookRecords('summary', { bookId: book.id }).then(
+      ([held]) => {
+        saveSummary(book.id, held, withQuote(held?.markdown ?? '', text, words.source(page + 1)));
+        clearSelection();
+        toast(words.inserted, { tone: 'success', action: { label: words.open, onPress: () => editSummary(book.id) } });
+      },
+      (error: unknown) => toast(words.notInserted(messageOf(error)), { tone: 'error' }),
+    );
+  },
+};

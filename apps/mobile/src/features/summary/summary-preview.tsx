@@ -1,0 +1,67 @@
+import { summaryParser } from '@reader/core';
+import { type ReactElement, useMemo } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import Markdown, { type RenderFunction } from 'react-native-markdown-display';
+import { openInBrowser } from '@/features/online/open-in-browser';
+import { type Colours, fonts, GUTTER, radii, typeScale, useColours } from '@/ui';
+
+const HEADINGS = [typeScale.title, typeScale.heading, typeScale.bookTitle, ...Array(3).fill(typeScale.strong)];
+
+/** The library's own headings are not announced as such. */
+const heading: RenderFunction = (node, children) => (
+  <View key={node.key} role="heading" accessible style={styles.heading}>
+    {children}
+  </View>
+);
+const rules = Object.fromEntries(HEADINGS.map((_, at) => [`heading${at + 1}`, heading]));
+
+function markdownStyles(colours: Colours): StyleSheet.NamedStyles<Record<string, unknown>> {
+  const boxed = { backgroundColor: colours.card, borderColor: colours.border };
+  const code = { ...boxed, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 14 };
+  const codeBlock = { ...code, marginVertical: 6, borderRadius: radii.field };
+  return {
+    ...Object.fromEntries(HEADINGS.map((type, at) => [`heading${at + 1}`, type])),
+    body: { ...typeScale.body, color: colours.text },
+    paragraph: { marginTop: 6, marginBottom: 6 },
+    strong: { fontFamily: fonts.sansBold, fontWeight: 'normal' },
+    link: { color: colours.accentText },
+    blockquote: {
+      ...typeScale.quote,
+      ...boxed,
+      borderColor: colours.accent,
+      marginLeft: 0,
+      marginVertical: 6,
+      paddingHorizontal: 12,
+    },
+    code_inline: { ...code, padding: 0, borderWidth: 0 },
+    code_block: codeBlock,
+    fence: codeBlock,
+    hr: { backgroundColor: colours.border, marginVertical: 12 },
+    table: { borderColor: colours.border, borderBottomWidth: 0, marginVertical: 6 },
+    tr: { borderColor: colours.border },
+    th: { fontFamily: fonts.sansBold },
+  };
+}
+
+/** False keeps the library from opening the link itself. */
+function openLink(url: string): boolean {
+  void openInBrowser(url);
+  return false;
+}
+
+export function SummaryPreview({ markdown }: { markdown: string }): ReactElement {
+  const colours = useColours();
+  const style = useMemo(() => markdownStyles(colours), [colours]);
+  return (
+    <ScrollView testID="summary-preview" tabIndex={0} contentContainerStyle={styles.content}>
+      <Markdown markdownit={summaryParser()} rules={rules} style={style} onLinkPress={openLink}>
+        {markdown}
+      </Markdown>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingTop: 0 },
+  heading: { flexDirection: 'row', marginTop: 12, marginBottom: 4 },
+});

@@ -1,0 +1,112 @@
+import { withQuote } from '@reader/core';
+import { type ReactElement, useRef, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { BookRoute, type EditorProps } from '@/features/editors/book-route';
+import { ExportSheet } from '@/features/exports/export-sheet';
+import { optionsOf } from '@/features/library/options-of';
+import { useBookRecords } from '@/store';
+import {
+  Button,
+  Choices,
+  CONTENT_WIDTH,
+  EmptyState,
+  goBack,
+  GUTTER,
+  IconButton,
+  Screen,
+  Text,
+  themedStyles,
+  typeScale,
+  useColours,
+} from '@/ui';
+import * as strings from '@/ui/strings';
+import { QuoteSheet } from './quote-sheet';
+import { SummaryPreview } from './summary-preview';
+import { saveSummary } from './summary-record';
+
+const words = strings.summary;
+
+export const SummaryScreen = (): ReactElement => <BookRoute title={words.title} Editor={SummaryEditor} />;
+
+/** It holds no draft: each keystroke is saved, and the field shows what was saved last, here or by a sync. */
+function SummaryEditor({ book, metadata }: EditorProps): ReactElement {
+  const styles = useStyles();
+  const colours = useColours();
+  const held = useBookRecords('summary', book.id);
+  const markdown = held?.[0]?.markdown ?? '';
+  const isBlank = markdown.trim() === '';
+  const [view, setView] = useState<keyof typeof words.views>('write');
+  const [sheet, setSheet] = useState<'quote' | 'export' | null>(null);
+  const caret = useRef<number>(undefined);
+  const save = (text: string): void => saveSummary(book.id, held?.[0], text);
+  const closeSheet = (): void => setSheet(null);
+
+  function insert(quote: string, page: number): void {
+    const lineEnd = markdown.indexOf('\n', caret.current ?? markdown.length);
+    save(withQuote(markdown, quote, words.source(page + 1), lineEnd < 0 ? undefined : lineEnd));
+    closeSheet();
+  }
+
+  const actions = (
+    <>
+      <Button kind="plain" label={words.insertQuote} disabled={!held} onPress={() => setSheet('quote')} />
+      <IconButton
+        icon="share-outline"
+        label={strings.annotations.exports.title}
+        disabled={isBlank}
+        onPress={() => setSheet('export')}
+      />
+    </>
+  );
+  return (
+    <Screen title={words.title} onBack={goBack} actions={actions}>
+      <View style={styles.column}>
+        <View style={styles.head}>
+          <Text variant="quote" tone="muted" numberOfLines={1}>
+            {metadata.title}
+          </Text>
+          <Choices label={words.view} options={optionsOf(words.views)} value={view} onChange={setView} />
+        </View>
+        {held && view === 'write' && (
+          <TextInput
+            aria-label={words.title}
+            multiline
+            placeholder={words.hint}
+            placeholderTextColor={colours.muted}
+            cursorColor={colours.accent}
+            value={markdown}
+            onChangeText={save}
+            onSelectionChange={({ nativeEvent }) => (caret.current = nativeEvent.selection.end)}
+            style={styles.input}
+          />
+        )}
+        {view === 'preview' &&
+          (isBlank ? (
+            <EmptyState icon="document-text-outline" {...words.empty} />
+          ) : (
+            <SummaryPreview markdown={markdown} />
+          ))}
+      </View>
+      {sheet === 'quote' && <QuoteSheet bookId={book.id} onPick={insert} onClose={closeSheet} />}
+      {sheet === 'export' && (
+        <ExportSheet load={() => ({ title: words.fileTitle(metadata.title), markdown })} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  head: { paddingHorizontal: GUTTER, paddingBottom: 12, gap: 8 },
+  input: {
+    ...typeScale.body,
+    flex: 1,
+    padding: GUTTER,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+    color: colours.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,45 @@
+import { expect, type Locator, type Page, test } from '@playwright/test';
+import { SAMPLES } from '../tools/paths.ts';
+import { exportAs } from './support/annotations.ts';
+import { bookMenu, importBooks } from './support/library.ts';
+import { button, expectReading, goToPage, radio, readBook, selectAt, useTool } from './support/reader.ts';
+
+const editor = (page: Page): Locator => page.getByRole('textbox', { name: 'Summary' });
+
+test('acceptance 8: a summary with a title and a list exports to HTML with an h1 and a ul', async ({ page }) => {
+  await importBooks(page, [SAMPLES.pdf]);
+  await bookMenu(page, undefined, 'Summary');
+  await editor(page).pressSequentially('# Title\n\n- one\n- two');
+  const html = await exportAs(page, 'HTML');
+  expect(html).toContain('<h1>Title</h1>');
+  expect(html).toMatch(/<ul>\s*<li>one<\/li>\s*<li>two<\/li>\s*<\/ul>/);
+  expect(await exportAs(page, 'RTF')).toContain('\\bullet\\tab two');
+
+  await page.reload();
+  await radio(page, 'Preview').click();
+  await expect(page.getByTestId('summary-preview').getByRole('heading', { name: 'Title' })).toBeVisible();
+});
+
+test('a quote comes from the selection or from a scrap, and PDF prints the same HTML', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.print = () => void (window.top!.document.body.dataset['printed'] = document.body.innerHTML);
+  });
+  await readBook(page, SAMPLES.pdf);
+  await goToPage(page, 3);
+  const bar = await selectAt(page, 3, { x: 0.4, y: 0.4 });
+  const quote = `> ${await page.getByTestId('selected-text').innerText()} (p. 3)\n\n`;
+  await button(bar, 'Insert quote').click();
+  await expect(bar).toBeHidden();
+  await button(await selectAt(page, 3, { x: 0.4, y: 0.4 }), 'Scrap').click();
+  await useTool(page, 'Summary');
+  await expect(editor(page)).toHaveValue(quote);
+  await button(page, 'Insert quote').click();
+  await page.getByRole('dialog').getByText('Page 3').click();
+  await expect(editor(page)).toHaveValue(quote + quote);
+
+  await button(page, 'Export').click();
+  await button(page, 'PDF').click();
+  await expect(page.locator('body')).toHaveAttribute('data-printed', /<blockquote>/);
+  await button(page, 'Back').click();
+  await expectReading(page, 3);
+});

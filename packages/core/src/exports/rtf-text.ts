@@ -1,0 +1,27 @@
+const SPELLED: Record<string, string> = { '\\': '\\\\', '{': '\\{', '}': '\\}', '\n': '\\line ', '\t': '\\tab ' };
+
+/** RTF is ASCII. Any other character is given as signed UTF-16 units, each with `?` for readers that know none. */
+export const escapeRtf = (text: string): string =>
+  text.replace(
+    /[\\{}]|[^ -~]/g,
+    (unit) => SPELLED[unit] ?? (unit < ' ' ? '' : `\\u${(unit.charCodeAt(0) << 16) >> 16}?`),
+  );
+
+/** The first entries of every document's colour table, and how they are asked for. */
+export const FIXED_COLOURS = ['#5F6673', '#9C4F30'];
+export const MUTED = '\\cf1';
+export const LINK = '\\cf2\\ul';
+
+export const FONT_TABLE = '{\\fonttbl{\\f0\\froman Times New Roman;}{\\f1\\fswiss Arial;}{\\f2\\fmodern Courier New;}}';
+export const ASIDE = `\\keepn\\f1\\fs18${MUTED}`;
+export const MONOSPACE = '\\f2\\fs20';
+
+/** In half points, by level from 1. */
+const HEADING_SIZES = [40, 32, 28, 26, 24, 24];
+
+export const headingStyle = (level: number): string =>
+  `\\keepn\\sb240\\outlinelevel${level - 1}\\b\\fs${HEADING_SIZES[level - 1]}`;
+
+/** `content` is RTF already. */
+export const paragraph = (style: string, content: string): string =>
+  content && `{\\pard\\plain\\fs24\\sa100${style} ${content}\\par}\n`;
