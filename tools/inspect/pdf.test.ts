@@ -1,4 +1,5 @@
 // The viewer's PDF document, run on Node's canvas.
+import { createCanvas } from '@napi-rs/canvas';
 import { wholeSheet } from '@reader/viewer/engine/documents/document.ts';
 import { ViewerFailure } from '@reader/viewer/protocol';
 import * as fc from 'fast-check';
@@ -101,6 +102,16 @@ describe('a long book with a flat page tree', async () => {
     await expect(book.words(100)).rejects.toMatchObject({ code: 'unreadable' });
     expect(await book.texts([100], NEVER_CANCELLED)).toEqual(['Page100']);
   });
+});
+
+it('knows a page with a small picture from one that may be a scan', async () => {
+  const bytes = await pdfOf(2, async (page, index) => {
+    const side = index === 0 ? SIDE / 2 : SIDE;
+    page.drawImage(await page.doc.embedPng(createCanvas(8, 8).toDataURL()), { width: side, height: side });
+  });
+  const book = await openPdf(sourceOf(bytes));
+  for (const sheet of [0, 1]) await book.draw(whole(sheet), NEVER_CANCELLED);
+  expect([0, 1].map(book.isClean)).toEqual([true, false]);
 });
 
 it('reports a scan that can’t be decoded, and does not show it as blank', async () => {

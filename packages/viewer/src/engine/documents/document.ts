@@ -3,6 +3,8 @@ import type { FileMetadata, OutlineEntry } from '../../protocol/index.ts';
 import type { Link } from '../open-book.ts';
 
 export const POINTS_PER_INCH = 72;
+/** An image that covers this share of a sheet is taken for a scan of it. */
+export const SCAN_COVERAGE = 0.6;
 /** Safari's largest canvas. */
 export const MAX_PICTURE_PIXELS = 4096 * 4096;
 

@@ -1,5 +1,5 @@
 import { clamp, type Picture, type Rect, quantile } from '@reader/pages';
-import type { Overview } from '../documents/document.ts';
+import { type Overview, SCAN_COVERAGE } from '../documents/document.ts';
 import { type Cells, cellsIn, cellsOf, type Grid, type Patch, patchesOf } from './cells.ts';
 import { luma } from './colour.ts';
 import { traceFold } from './fold.ts';
@@ -28,7 +28,6 @@ export interface Ground extends Grid {
 /** A `picture` is a cover, a photograph or a dark page, and is kept whole. `clean` print is on pure white. */
 export type Survey = { kind: 'picture' } | { kind: 'clean' | 'scan'; ground: Ground };
 
-const SCAN_COVERAGE = 0.6;
 const LEAST_PAPER = 0.12;
 const STEADY_LIGHT = 10;
 const PURE_WHITE = 252;

@@ -103,7 +103,7 @@ export async function openPdfDocument(
     draw: (drawing, signal) =>
       use(async ({ withPage }) => {
         const drawn = await withPage(drawing.sheet, (page) => drawPage(page, drawing, platform, signal));
-        if (!drawn.hasImages) clean.add(drawing.sheet);
+        if (drawn.isClean) clean.add(drawing.sheet);
         return drawn.picture;
       }),
     overview: (sheet, size, signal) =>

@@ -1,15 +1,15 @@
 import { boundsOf, type Picture, type Rect } from '@reader/pages';
-import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api.js';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import type { PdfPlatform } from './platform.ts';
+import { mayShowScannedPaper } from './scanned.ts';
 
 export interface Drawn {
   picture: DrawnPicture;
-  hasImages: boolean;
+  isClean: boolean;
 }
-
-const IMAGE_OPERATORS = new Set([OPS.paintImageXObject, OPS.paintInlineImageXObject]);
 
 /** pdf.js skips an image that it can't decode, which would show a damaged scan as an empty page. */
 function isLostScan(page: PDFPageProxy, picture: Picture): boolean {
@@ -49,14 +49,15 @@ export async function drawPage(
   const canvas = platform.createCanvas(region.w, region.h);
   // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
   const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  let hasImages = false;
+  let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
   const task = page.render({
     canvas: canvas as unknown as HTMLCanvasElement,
     viewport,
     transform: [1, 0, 0, size.height / viewport.height, -region.x, -region.y],
     recordImages,
-    operationsFilter(index: number, { fnArray }: { fnArray: number[] }) {
-      hasImages ||= IMAGE_OPERATORS.has(fnArray[index]!);
+    // The one way to see the instructions without having the page interpreted again.
+    operationsFilter(_: number, all: PDFOperatorList) {
+      operators = all;
       return true;
     },
   });
@@ -68,7 +69,7 @@ export async function drawPage(
     const picture = pictureOn(canvas, context);
     const isWhole = region.w === size.width && region.h === size.height;
     if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
-    return { picture, hasImages };
+    return { picture, isClean: !mayShowScannedPaper(page, operators) };
   } finally {
     signal.removeEventListener('abort', cancel);
   }
