@@ -94,7 +94,7 @@ test('marks on the right half of a spread stay on their print without the split,
   const [wash, ink] = [centreOf(await boxIn('.box[data-mark]')), centreOf(await boxIn('svg.ink path'))];
   expect(wash.x).toBeGreaterThan(page.viewportSize()!.width / 2);
   expect(Math.hypot(wash.x - ink.x, wash.y - ink.y)).toBeLessThan(2);
-  // At this size the note's badge covers its word, so the word is reached through the page's own text.
+  // At this size the note's badge would take the touch that is meant for its word.
   await noteBadge(page, 'Here').evaluate((badge) => badge.remove());
   const sheet = await boxIn('.page[data-page="2"]');
   await selectAt(page, 2, { x: (ink.x - sheet.x) / sheet.w, y: (ink.y - sheet.y) / sheet.h });
@@ -156,13 +156,13 @@ test('pen, highlighter, eraser, undo, pressure and stylus only', async ({ page }
   const [light, heavy] = [await boxOf(inkPaths(page).first()), await boxOf(inkPaths(page).last())];
   expect(heavy.h).toBeGreaterThan(2 * light.h);
 
-  await radio(page, 'Move page').click();
+  await radio(page, 'Move').click();
   await drag(page, { x: 200, y: 600 }, { x: 200, y: 450 });
   await expectSharp(page);
   expect((await boxOf(inkPaths(page).last())).y).toBeLessThan(heavy.y - 100);
 });
 
-test('killing the app during drawing loses no finished stroke, and no typed word', async ({ page, context }) => {
+test('killing the app during drawing loses no finished stroke and no note', async ({ page, context }) => {
   await readBook(page, SAMPLES.pdf);
   await goToPage(page, 3);
   await addNote(page, 3, 'Kept');

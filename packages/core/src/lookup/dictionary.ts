@@ -40,7 +40,7 @@ const ENDINGS: Record<PartOfSpeech, [ending: RegExp, ...bases: string[]][]> = {
 export const termOf = (text: string): string =>
   /[\p{L}\p{N}](.*[\p{L}\p{M}\p{N}])?/u.exec(text.normalize('NFKC').replace(/\s+/g, ' '))?.[0] ?? '';
 
-/** The entries for a term, and then for the words that it may be a form of. `read` gives a file's entries. */
+/** The entries for a term, and for the words that it may be a form of. `read` gives a file's entries. */
 export function define(term: string, read: (file: string) => DictionaryEntry[]): DictionaryEntry[] {
   const plain = term.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
   const word = plain.replaceAll('’', "'").replace(/'s$/, '');
@@ -56,5 +56,7 @@ export function define(term: string, read: (file: string) => DictionaryEntry[]):
       ending.test(word) ? bases.flatMap((base) => entriesOf(word.replace(ending, base), part)) : [],
     ),
   );
-  return [...new Set([...entriesOf(word), ...ofBases])];
+  const found = [...new Set([...entriesOf(word), ...ofBases])];
+  // A plural that is also a headword is usually the rarer word, as "numbers" is a lottery.
+  return word.endsWith('s') ? found.sort((a, b) => b[2].length - a[2].length) : found;
 }

@@ -4,7 +4,7 @@ import { median } from '../statistics.ts';
 const FULL_STOP = /[.!?…。！？]["'’”»)\]]*$/u;
 const INITIAL_OR_ABBREVIATION = /^\(?(\p{Lu}|[Ff]igs?|[Ee]qs?|[Cc]f|pp?|vs|Dr|Mrs?|Prof|e\.g|i\.e|[Рр]ис|[Сс]м)\.$/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
-/** Lines this much further apart than usual are a heading, a formula or a new paragraph. */
+/** Lines this much further apart than usual are parted by a heading, a formula or a new column. */
 const WIDE_GAP = 1.4;
 /** Tables and indexes have no full stops, and a speech engine takes only so much at once. */
 const MAX_SENTENCE_LENGTH = 400;
@@ -34,7 +34,7 @@ export function sentencesOf(all: readonly Word[]): Word[][] {
     length += text.length + 1;
     const stops =
       FULL_STOP.test(text) && !INITIAL_OR_ABBREVIATION.test(text) && !LOWER_CASE_START.test(next?.text ?? '');
-    if (next && !stops && length < MAX_SENTENCE_LENGTH && (steps.get(word) ?? 0) < WIDE_GAP * usualStep) return;
+    if (next && !stops && length < MAX_SENTENCE_LENGTH && Math.abs(steps.get(word) ?? 0) < WIDE_GAP * usualStep) return;
     sentences.push(words.slice(start, at + 1));
     [start, length] = [at + 1, 0];
   });

@@ -10,6 +10,10 @@ interface Props {
   onChange(colour: string, name: MarkColourName): void;
 }
 
+export function Dot({ colour, size }: { colour: string; size: number }): ReactElement {
+  return <View style={[useStyles().dot, { width: size, height: size, backgroundColor: colour }]} />;
+}
+
 export function ColourDots({ colours, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   return (
@@ -24,7 +28,7 @@ export function ColourDots({ colours, value, onChange }: Props): ReactElement {
           style={styles.target}
         >
           <View style={[styles.ring, colour === value && styles.chosen]}>
-            <View style={[styles.dot, { backgroundColor: colour }]} />
+            <Dot colour={colour} size={26} />
           </View>
         </Touchable>
       ))}
@@ -37,5 +41,5 @@ const useStyles = themedStyles((colours) => ({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.round },
   chosen: { borderColor: colours.accent },
-  dot: { width: 26, height: 26, borderWidth: 1, borderColor: colours.outline, borderRadius: radii.round },
+  dot: { borderWidth: 1, borderColor: colours.outline, borderRadius: radii.round },
 }));

@@ -1,16 +1,22 @@
 import { newAnnotation } from '@reader/core';
+import type { ReactElement } from 'react';
 import type { SelectionAction } from '@/features/reader/action';
 import { newId } from '@/platform/ids';
-import { store } from '@/store';
+import { store, useAppSelector } from '@/store';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from './annotation-editor';
+import { Dot } from './colour-dots';
 import { saveAnnotations } from './records';
 import { typeIcons } from './type-icons';
+
+function NextColour(): ReactElement {
+  return <Dot colour={useAppSelector((state) => state.marking.noteColour)} size={22} />;
+}
 
 /** A scrap is only a highlight, so it needs words and opens no editor. */
 const adding = (type: 'note' | 'sticker' | 'scrap'): SelectionAction => ({
   label: strings.annotations.types[type],
-  icon: typeIcons[type],
+  icon: type === 'scrap' ? <NextColour /> : typeIcons[type],
   withoutText: type !== 'scrap',
   onPress(selection, { book, open, close, clearSelection }) {
     const color = store.getState().marking.noteColour;

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import type { IconName } from '@/ui';
 import type { Reading, Selection } from './reading';
 
@@ -9,7 +10,7 @@ export interface Tool {
 
 export interface SelectionAction {
   label: string;
-  icon: IconName;
+  icon: IconName | ReactElement;
   /** Works on a bare place too, where the page has no text. */
   withoutText?: boolean;
   /** Offline it is faded, and a tap only says so. */

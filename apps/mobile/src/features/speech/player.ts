@@ -49,35 +49,34 @@ function fail(message: string): void {
 /** Android can't pause a voice, so everywhere a pause stops it and the sentence is said again. */
 export const pause = (): void => void interrupt('paused');
 
-function speakOn(current: Recital, thisTake: number): void {
-  const unlessInterrupted =
-    <Value>(act: (value: Value) => void) =>
-    (value?: Value): void =>
-      void (thisTake === take && act(value as Value));
-
-  function say(sentence: Sentence | undefined): void {
-    if (!sentence) return current.hasBegun ? stop() : fail(strings.lookup.speech.noText);
-    current.hasBegun = true;
-    tellViewer('spotlight', sentence.spot);
-    Speech.speak(sentence.text, {
-      language: current.language,
-      rate: store.getState().speech.rate,
-      onDone: unlessInterrupted(() => speakOn(Object.assign(current, { sentence: current.script() }), thisTake)),
-      onStopped: unlessInterrupted(pause),
-      onError: unlessInterrupted(() => fail(strings.lookup.speech.noVoice)),
-    });
-  }
-
-  current.sentence.then(
-    unlessInterrupted(say),
-    unlessInterrupted((error) => fail(failureText(error))),
+async function speakOn(current: Recital, thisTake: number): Promise<void> {
+  const unlessInterrupted = (act: () => void) => (): void => void (thisTake === take && act());
+  const sentence = await current.sentence.catch((error: unknown) =>
+    unlessInterrupted(() => fail(failureText(error)))(),
   );
+  if (thisTake !== take) return;
+  if (!sentence) return current.hasBegun ? stop() : fail(strings.lookup.speech.noText);
+  current.hasBegun = true;
+  tellViewer('spotlight', sentence.spot);
+  Speech.speak(sentence.text, {
+    language: current.language,
+    rate: store.getState().speech.rate,
+    onDone: unlessInterrupted(() => {
+      current.sentence = current.script();
+      void speakOn(current, thisTake);
+    }),
+    onStopped: unlessInterrupted(pause),
+    onError: unlessInterrupted(() => fail(strings.lookup.speech.noVoice)),
+  });
 }
 
 /** From the start of the current sentence, at the speed now set. */
 export function resume(): void {
-  const [current, silenced, thisTake] = [recital, interrupt('speaking'), take];
-  void silenced.then(() => current && speakOn(current, thisTake));
+  const current = recital;
+  if (!current) return;
+  const silenced = interrupt('speaking');
+  const thisTake = take;
+  void silenced.then(() => speakOn(current, thisTake));
 }
 
 export function play(bookId: string, script: Script): void {

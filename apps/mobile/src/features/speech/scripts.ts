@@ -1,4 +1,4 @@
-import { appliedSplit, copyText, lineRects, sentencesOf, wordsOnSide } from '@reader/pages';
+import { appliedSplit, copyText, lineRects, placeOnSheet, sentencesOf, wordsOnSide } from '@reader/pages';
 import { splitSettingsOf } from '@/features/reader/choices';
 import type { Reading } from '@/features/reader/reading';
 import { viewer } from '@/features/viewer/viewer';
@@ -6,6 +6,9 @@ import type { Script, Sentence } from './player';
 
 /** Up to 400 characters, ending with a sentence or else with a word. Android refuses a long text outright. */
 const PIECE = /.{1,400}(?:[.!?]\s|$)|.{1,400}\s|.{1,400}/gsu;
+
+/** A page number has none. */
+const HAS_WORDS = /\p{L}/u;
 
 export function textScript(text: string): Script {
   const pieces = (text.match(PIECE) ?? []).map((piece) => ({ text: piece, spot: null }));
@@ -19,20 +22,24 @@ async function sentencesOn(page: number, { file, pages, choices }: Reading): Pro
   const { cut } = appliedSplit(sheet, splitSettingsOf(choices), found);
   return sentencesOf(wordsOnSide(words, side, cut))
     .map((sentence) => ({ text: copyText(sentence), spot: { sheet, rects: lineRects(sentence) } }))
-    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+    .filter(({ text }) => HAS_WORDS.test(text));
+}
+
+/** Leaves out what has been scrolled past. */
+async function fromTopOfScreen(page: number, sentences: Sentence[]): Promise<Sentence[]> {
+  const shown = (await viewer.call('pagesOnScreen', null)).find((each) => each.page === page);
+  const top = shown ? placeOnSheet(shown.frame, { x: 0.5, y: -shown.box.y / shown.box.h }).y : 0;
+  const start = sentences.findIndex(({ spot }) => spot?.rects.some(({ y, h }) => y + h > top));
+  return start < 0 ? [] : sentences.slice(start);
 }
 
 /** From the first sentence in view to the end of the book, passing over pages that have no text. */
 export function bookScript(reading: Reading): Script {
-  const { page: first, place } = reading.position.get();
-  const top = reading.pages.pageOf(place) === first ? place.y : 0;
-  const isInView = ({ spot }: Sentence): boolean => spot?.rects.some(({ y, h }) => y + h > top) ?? true;
-  let [page, waiting] = [first, [] as Sentence[]];
+  let [page, waiting] = [reading.page, [] as Sentence[]];
   return async () => {
     for (; waiting.length === 0 && page < reading.pages.count; page++) {
       waiting = await sentencesOn(page, reading);
-      const start = page === first ? waiting.findIndex(isInView) : 0;
-      waiting = start < 0 ? [] : waiting.slice(start);
+      if (page === reading.page) waiting = await fromTopOfScreen(page, waiting);
     }
     return waiting.shift();
   };

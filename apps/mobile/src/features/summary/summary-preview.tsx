@@ -1,7 +1,7 @@
 import { summaryParser } from '@reader/core';
 import { type ReactElement, useMemo } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Markdown, { type RenderFunction } from 'react-native-markdown-display';
+import Markdown, { type RenderFunction, renderRules } from 'react-native-markdown-display';
 import { openInBrowser } from '@/features/online/open-in-browser';
 import { type Colours, fonts, GUTTER, radii, typeScale, useColours } from '@/ui';
 
@@ -13,7 +13,12 @@ const heading: RenderFunction = (node, children) => (
     {children}
   </View>
 );
-const rules = Object.fromEntries(HEADINGS.map((_, at) => [`heading${at + 1}`, heading]));
+
+/** Shown every list around an item, the library gives bullets to numbers that are nested in bullets. */
+const listItem: RenderFunction = (node, children, parents, ...rest) =>
+  renderRules['list_item']?.(node, children, parents.slice(0, 1), ...rest);
+
+const rules = { ...Object.fromEntries(HEADINGS.map((_, at) => [`heading${at + 1}`, heading])), list_item: listItem };
 
 function markdownStyles(colours: Colours): StyleSheet.NamedStyles<Record<string, unknown>> {
   const boxed = { backgroundColor: colours.card, borderColor: colours.border };
@@ -24,6 +29,8 @@ function markdownStyles(colours: Colours): StyleSheet.NamedStyles<Record<string,
     body: { ...typeScale.body, color: colours.text },
     paragraph: { marginTop: 6, marginBottom: 6 },
     strong: { fontFamily: fonts.sansBold, fontWeight: 'normal' },
+    // The app's own faces have no italic, and iOS won't slant them.
+    em: Platform.OS === 'ios' ? { fontFamily: 'System' } : {},
     link: { color: colours.accentText },
     blockquote: {
       ...typeScale.quote,

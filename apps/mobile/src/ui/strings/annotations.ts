@@ -37,7 +37,7 @@ export const annotations = {
     title: 'Draw',
     surface: 'Drawing area',
     tool: 'Tool',
-    tools: { pen: 'Pen', highlighter: 'Highlighter', eraser: 'Eraser', move: 'Move page' },
+    tools: { pen: 'Pen', highlighter: 'Highlighter', eraser: 'Eraser', move: 'Move' },
     undo: 'Undo',
     width: 'Width',
     widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },

@@ -134,7 +134,7 @@ const useStyles = themedStyles((colours) => ({
   },
   settings: { flexWrap: 'wrap', justifyContent: 'space-between' },
   tools: { flex: 1, flexDirection: 'row' },
-  tool: { flex: 1, maxWidth: 84, borderRadius: radii.button },
+  tool: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET, maxWidth: 84, borderRadius: radii.button },
   chosen: { backgroundColor: colours.accentTint, boxShadow: `inset 0 0 0 1px ${colours.accent}` },
   widths: { flexDirection: 'row', paddingRight: 6 },
   width: {

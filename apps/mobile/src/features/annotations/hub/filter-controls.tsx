@@ -36,7 +36,7 @@ export function FilterBar({ filters, onChange, total }: Props & { total: number 
           value={filters.colour && COLOURS[filters.colour]}
           onChange={(_, name) => onChange({ ...filters, colour: name === filters.colour ? null : name })}
         />
-        <Text variant="caption" tone="muted" aria-live="polite">
+        <Text variant="caption" tone="muted" aria-live="polite" style={styles.total}>
           {words.counted(total)}
         </Text>
       </View>
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  total: { marginLeft: 9 },
   book: { flexDirection: 'row' },
 });

@@ -34,6 +34,7 @@ export function HubScreen(): ReactElement {
   const { listing, failure, more, retry } = useListing(query, folded, edited !== null);
   const total = listing?.total ?? 0;
   const isFiltered = Object.values(query).some((value) => value !== undefined);
+  const isSheetFiltering = filters.bookId !== '' || filters.date !== 'any';
 
   const select = useCallback((id: string) => setSelected((now) => toggled(now, id)), []);
   const edit = useCallback((id: string) => withAnnotation(id, setEdited), []);
@@ -70,8 +71,8 @@ export function HubScreen(): ReactElement {
         <>
           <Button kind="plain" label={words.select} disabled={total === 0} onPress={() => setSelected(new Set())} />
           <IconButton
-            icon={query.bookId || filters.date !== 'any' ? 'funnel' : 'funnel-outline'}
-            tone={query.bookId || filters.date !== 'any' ? 'accentText' : undefined}
+            icon={isSheetFiltering ? 'funnel' : 'funnel-outline'}
+            tone={isSheetFiltering ? 'accentText' : undefined}
             label={words.filters}
             onPress={() => setSheet('filters')}
           />

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName, Text, Touchable, type TouchableProps } from '@/ui';
 
 interface Props extends TouchableProps {
-  icon: IconName;
+  icon: IconName | ReactElement;
   label: string;
 }
 
 export function ToolButton({ icon, label, style, ...rest }: Props): ReactElement {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
-      <Icon name={icon} size={21} />
+      {typeof icon === 'string' ? <Icon name={icon} size={21} /> : icon}
       <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Text>
