@@ -51,6 +51,7 @@ function checkIos(): void {
   );
   assert.deepEqual(info.CFBundleDocumentTypes[0].LSItemContentTypes, ['com.adobe.pdf', 'com.lizardtech.djvu']);
   assert.equal(info.LSSupportsOpeningDocumentsInPlace, false);
+  assert.equal(info.RCTAsyncStorageExcludeFromBackup, false);
   assert.ok(info.UIApplicationSceneManifest, 'Info.plist has no scene manifest');
   for (const scheme of ['djvupdfreader', 'org.djvupdfreader.app']) {
     assert.ok(info.CFBundleURLTypes[0].CFBundleURLSchemes.includes(scheme), `Info.plist lacks the scheme ${scheme}`);

@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'org.djvupdfreader.app';
+const APP_ID = process.env['APP_ID'] || 'org.djvupdfreader.app';
 
 const config: ExpoConfig = {
   name: 'DjVu PDF Reader',

@@ -26,7 +26,7 @@ const project = (platform) => {
       '^(expo-(?:asset|file-system|linking)/(?:build|mocks|src)/.*)$': '<rootDir>/../../node_modules/$1',
     },
     transform: {
-      '\\.(pack|djvu|pdf|ttf)$': '<rootDir>/test/phone/asset-transformer.js',
+      '\\.(pack|djvu|pdf|ttf|zip)$': '<rootDir>/test/phone/asset-transformer.js',
       '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`],

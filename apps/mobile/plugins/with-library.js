@@ -7,7 +7,7 @@ const ASYNC_STORAGE_MB = '256';
 
 const viewFilter = (data) => ({ action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data });
 
-/** Offers the app under "Open with" for PDF and DjVu, and makes room for a large catalogue. */
+/** Offers the app under "Open with" for PDF and DjVu, and sets up the catalogue's storage. */
 module.exports = function withLibrary(config) {
   config.android.intentFilters = [
     ...(config.android.intentFilters ?? []),
@@ -34,6 +34,8 @@ module.exports = function withLibrary(config) {
 
   return withInfoPlist(config, (plist) => {
     Object.assign(plist.modResults, {
+      // By default a restored phone would have the books and their notes, but no catalogue.
+      RCTAsyncStorageExcludeFromBackup: false,
       // The system then hands over a copy, which needs no security scope to read.
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [

@@ -1,35 +1,16 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import type { Book } from '@reader/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
-import { router } from 'expo-router';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { store } from '@/store';
 import { addSamples, launch, press } from './phone/app';
-import { viewerPages } from './phone/web-view';
+import { openTool, place, read, select, showBars, viewerPage } from './phone/reader';
 
 let books: { pdf: Book; djvu: Book };
 
 beforeAll(async () => {
   books = await addSamples();
 });
-
-const viewerPage = () => viewerPages.at(-1)!;
-const place = { sheet: 4, x: 0.5, y: 0.25 };
-
-async function read(book: Book): Promise<void> {
-  await launch();
-  router.navigate(`/read/${book.id}`);
-  await screen.findByLabelText('Show controls');
-}
-
-function showBars(): void {
-  screen.getByLabelText('Show controls').props['onAccessibilityAction']();
-}
-
-async function openTool(name: string): Promise<void> {
-  showBars();
-  await press(name);
-}
 
 test('the viewer reads a book from the disk, and the bars follow it', async () => {
   await read(books.djvu);
@@ -58,17 +39,11 @@ test.each([
   ['Display settings', 'Split spreads'],
   ['Theme', 'Sepia'],
   ['Crop', 'Manual'],
+  ['Draw', 'Stylus only'],
 ])('%s opens over the pages', async (tool, text) => {
   await read(books.djvu);
   await openTool(tool);
   expect(await screen.findByText(text)).toBeTruthy();
-});
-
-test('a selection brings its actions, and a note can be written on it', async () => {
-  await read(books.pdf);
-  viewerPage().emit('selected', { text: 'pebbles', place, rects: [{ x: 0.1, y: 0.2, w: 0.2, h: 0.02 }] });
-  await press('Note');
-  expect(await screen.findByText(/pebbles/)).toBeTruthy();
 });
 
 test('the plain view opens the PDF at the saved page, and saves turns', async () => {
@@ -86,10 +61,10 @@ test('the plain view opens the PDF at the saved page, and saves turns', async ()
 if (Platform.OS === 'android') {
   test('Back clears a selection first, and then leaves the book', async () => {
     await read(books.pdf);
-    viewerPage().emit('selected', { text: 'pebbles', place, rects: [] });
-    await screen.findByText('Copy');
+    select('pebbles');
+    await screen.findByText('Translate');
     DeviceEventEmitter.emit('hardwareBackPress');
-    await waitFor(() => expect(screen.queryByText('Copy')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Translate')).toBeNull());
     expect(screen.getByLabelText('Show controls')).toBeTruthy();
     DeviceEventEmitter.emit('hardwareBackPress');
     await waitFor(() => expect(screen.queryByLabelText('Show controls')).toBeNull());

@@ -19,11 +19,13 @@ interface Visit {
 
 const ROUTES: Record<string, Visit> = {
   '(tabs)/index': { shows: ['3 books', 'Sample typeset', 'Search library', 'Add books'] },
+  '(tabs)/annotations': { shows: ['No annotations yet'] },
   '(tabs)/discover': { shows: ['Find a textbook', 'Preprints'] },
   '(tabs)/settings': { shows: ['Server address', 'Google Drive', 'Add a share', 'Content server'] },
   '+not-found': { open: () => router.navigate('/nowhere'), shows: ['Nothing here'] },
   'book/[bookId]/contents': { shows: ['No contents yet', 'Auto-build'] },
   'book/[bookId]/metadata': { shows: ['Authors', 'ISBN', 'Look up online'] },
+  'book/[bookId]/summary': { shows: ['Insert quote', 'Preview'] },
   browse: { open: () => router.navigate('/browse?source=removed'), shows: ['This source is no longer set up'] },
   browser: { open: () => showWebPage('https://books.invalid/a'), shows: ['books.invalid', 'Import this file'] },
   'content-server': { shows: ['Content server', 'Off'] },

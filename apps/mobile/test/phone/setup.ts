@@ -33,6 +33,14 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-print', () => ({
+  async printToFileAsync({ html }: { html: string }) {
+    const file = new (require('expo-file-system').File)('file:///mock/cache/printed.pdf');
+    file.write(`%PDF ${html}`);
+    return { uri: file.uri };
+  },
+}));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
 jest.mock('expo-linking/build/ExpoLinking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
 jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => require('./web-view').webViewComponent);
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
