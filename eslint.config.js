@@ -19,6 +19,9 @@ const boundary = (name, allowed, bannedGlobals) => ({
   },
 });
 const dom = ['window', 'document', 'self', 'navigator', 'OffscreenCanvas', 'ImageData', 'Worker', 'postMessage'];
+const network = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+/** The parts of the viewer's package that the app itself runs. */
+const viewerInApp = 'packages/viewer/src/{client,protocol}/**';
 const domOrMissing = [...new Set([...dom, ...MISSING_GLOBALS])];
 
 export default defineConfig(
@@ -66,11 +69,7 @@ export default defineConfig(
     },
   },
   {
-    files: [
-      'apps/mobile/{app,src,modules}/**',
-      'packages/{core,pages,storage}/src/**',
-      'packages/viewer/src/{client,protocol}/**',
-    ],
+    files: ['apps/mobile/{app,src,modules}/**', 'packages/{core,pages,storage}/src/**', viewerInApp],
     ignores: [...tests, '**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', ...MISSING_GLOBALS],
@@ -81,5 +80,6 @@ export default defineConfig(
   boundary('djvu', [], dom),
   boundary('storage', ['core'], domOrMissing),
   boundary('core', ['pages'], domOrMissing),
-  boundary('viewer', ['djvu', 'pages'], ['fetch', 'XMLHttpRequest', 'WebSocket']),
+  boundary('viewer', ['djvu', 'pages'], network),
+  { ...boundary('viewer', ['djvu', 'pages'], [...network, ...MISSING_GLOBALS]), files: [viewerInApp] },
 );
