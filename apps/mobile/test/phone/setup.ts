@@ -59,6 +59,12 @@ NativeModules['TcpSockets'] = { addListener() {}, removeListeners() {} };
 // The app runs on real timers and changes by itself, as on a phone, so tests wait for what they expect.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
+// The app is never closed, so its last timers would keep Jest waiting.
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const start = globalThis[name];
+  Object.assign(globalThis, { [name]: (...given: Parameters<typeof setTimeout>) => start(...given).unref() });
+}
+
 // React Native reports a prop, style or call that a phone can't take as a warning.
 const complaints: unknown[][] = [];
 for (const level of ['warn', 'error'] as const) {
