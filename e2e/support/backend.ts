@@ -11,10 +11,15 @@ export interface Backend {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+const FROM_SOURCE: [string, ...string[]] = [process.execPath, fromRoot('apps/server/src/main.ts')];
+
 /** The real backend and web build, on a free loopback port with empty data. */
-export async function startBackend(env: Record<string, string> = {}): Promise<Backend> {
+export async function startBackend(
+  env: Record<string, string> = {},
+  [program, ...args] = FROM_SOURCE,
+): Promise<Backend> {
   const data = mkdtempSync(join(tmpdir(), 'reader-backend-'));
-  const server = spawn(process.execPath, [fromRoot('apps/server/src/main.ts')], {
+  const server = spawn(program, args, {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: data, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
