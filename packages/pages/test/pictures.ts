@@ -3,7 +3,7 @@ import type { Picture, Rect, Size } from '../src/index.ts';
 /** How much light a point lets through, from 0 to 1. Points are in pixels. */
 export type Layer = (x: number, y: number) => number;
 
-const noise = (a: number, b: number): number => Math.abs(Math.sin(a * 12.9898 + b * 78.233) * 43758.5453) % 1;
+export const noise = (a: number, b: number): number => Math.abs(Math.sin(a * 12.9898 + b * 78.233) * 43758.5453) % 1;
 const holds = ({ x, y, w, h }: Rect, px: number, py: number): boolean => px >= x && px < x + w && py >= y && py < y + h;
 
 export const fill =

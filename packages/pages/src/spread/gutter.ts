@@ -1,7 +1,7 @@
 import { clamp } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 import type { Cut } from '../split-settings.ts';
-import { alongLines, lastingStep, readStrip, type Strip } from './strip.ts';
+import { alongLines, foldAlong, readStrip, type Strip } from './strip.ts';
 
 /** Where the cut may cross mid-height, and how much further we look for the ends of a gap, in fractions of the width. */
 const WINDOW = { from: 0.4, to: 0.6 };
@@ -43,17 +43,20 @@ function bestLine(strip: Strip, sheetWidth: number): Line {
   const first = Math.ceil(WINDOW.from * sheetWidth) - strip.left;
   const end = Math.floor(WINDOW.to * sheetWidth) - strip.left;
   let best: Line = { score: -Infinity, x: 0, lean: 0, slope: 0, fold: 0, ink: 1, from: 0, to: 0 };
+  const [ink, mostFold] = [new Float32Array(strip.width), new Float32Array(strip.width)];
+  const shade = strip.valley.map((valley, at) => valley + strip.step[at]!);
   const attempt = (lean: number): void => {
     const slope = Math.tan((lean * Math.PI) / 180);
-    const { ink, valley, step } = alongLines(strip, slope);
+    alongLines(strip, slope, strip.ink, ink);
+    alongLines(strip, slope, shade, mostFold);
     for (let x = first; x < end; x++) {
       const offCentre = Math.abs((strip.left + x + 0.5) / sheetWidth - 0.5);
       const cost = WEIGHT.ink * ink[x]! + WEIGHT.perDegree * Math.abs(lean) + WEIGHT.offCentre * offCentre;
-      if (valley[x]! + step[x]! + WEIGHT.clearance - cost <= best.score) continue;
+      if (mostFold[x]! + WEIGHT.clearance - cost <= best.score) continue;
       let [from, to] = [x, x];
       while (from > 0 && ink[from - 1]! < CLEAR_INK) from--;
       while (to < strip.width - 1 && ink[to + 1]! < CLEAR_INK) to++;
-      const fold = valley[x]! + lastingStep(strip, x, slope);
+      const fold = foldAlong(strip, x, slope);
       const score = fold + WEIGHT.clearance * Math.min(1, Math.min(x - from, to - x) / (CLEARANCE * sheetWidth)) - cost;
       if (score > best.score) best = { score, x, lean, slope, fold, ink: ink[x]!, from, to };
     }

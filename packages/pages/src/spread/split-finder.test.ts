@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { fill, type Layer, pictureOf, shadow, text, together, turned } from '../../test/pictures.ts';
+import { fill, type Layer, noise, pictureOf, shadow, text, together, turned } from '../../test/pictures.ts';
 import { createSplitFinder, cutAt, type SpreadSurvey, surveySpread } from '../index.ts';
 
 const SHEET = { width: 720, height: 500 };
@@ -15,8 +15,10 @@ describe('the gutter', () => {
     ['a broad shadow on tan paper', [left, right, shadow(FOLD, 15, 0.6), () => 0.7]],
     ['a black band', [left, right, fill({ x: FOLD - 4, y: 0, w: 8, h: 500 }, 0)]],
     ['a dithered fold', [left, right, (x, y) => (Math.abs(x - FOLD) < 3 && Math.sin(x * y * 97) > 0.3 ? 0 : 1)]],
+    ['a broad dithered shadow', [left, right, (x, y) => (noise(x, y) < 1 - shadow(FOLD, 5, 0.7)(x, y) ? 0 : 1)]],
     ['one page shading the other', [left, right, fill({ x: FOLD, y: 0, w: 400, h: 500 }, 0.7)]],
     ['a blank side', [left, shadow(FOLD, 6, 0.3)]],
+    ['a tall figure nearer the centre', [left, shadow(FOLD, 6, 0.2), fill({ x: 360, y: 62, w: 280, h: 376 }, 0.3)]],
     ['a printed rule nearer the centre', [left, right, shadow(FOLD, 6, 0.3), fill({ x: 368, y: 50, w: 2, h: 400 }, 0)]],
   ])('lies at the fold despite %s', (_, layers) => {
     expect(Math.abs(cutOf(survey(...layers)) - FOLD)).toBeLessThan(6);

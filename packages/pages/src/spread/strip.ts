@@ -11,6 +11,7 @@ const HALF_A_LETTER = 3;
 const HALF_A_WORD = 9;
 const NARROW_SHADOW = 4;
 const BROAD_SHADOW = 7;
+const WIDEST_FOLD = 64;
 
 /** A thin line may be a printed rule, so it says little for a fold. */
 const THIN_LINE_WEIGHT = 0.15;
@@ -31,25 +32,43 @@ export interface Strip {
   step: Float32Array;
 }
 
-/** Replaces each value with the greatest within `reach` of it, negated. Each pass doubles the reach so far. */
-function spreadAndNegate(values: Float32Array, reach: number): void {
+/** Replaces each value with the greatest within `reach` of it, inverted. Each pass doubles the reach so far. */
+function spreadAndInvert(values: Int32Array, reach: number): void {
   const last = values.length - 1;
   for (let done = 0, step = 1; done < reach; done += step, step = Math.min(done + 1, reach - done)) {
-    for (let x = 0; x <= last - step; x++) if (values[x + step]! > values[x]!) values[x] = values[x + step]!;
-    for (let x = last; x >= step; x--) if (values[x - step]! > values[x]!) values[x] = values[x - step]!;
+    for (let x = 0; x <= last - step; x++) values[x] = Math.max(values[x]!, values[x + step]!);
+    for (let x = last; x >= step; x--) values[x] = Math.max(values[x]!, values[x - step]!);
   }
-  for (let x = 0; x <= last; x++) values[x] = -values[x]!;
+  for (let x = 0; x <= last; x++) values[x] = ~values[x]!;
 }
 
 /** Spreads the greatest values by the first reach, the least by the second, and so on in turn. */
 function smoothed(values: Float32Array, ...reaches: number[]): Float32Array {
+  // Floats from zero up keep their order when read as integers, which compare without a branch.
   const result = values.slice();
-  for (const reach of reaches) spreadAndNegate(result, reach);
+  const bits = new Int32Array(result.buffer);
+  for (const reach of reaches) spreadAndInvert(bits, reach);
   return result;
 }
 
 /** Rises from 0 towards 1, and is half way at `half`. */
 const saturate = (value: number, half: number): number => (value > 0 ? value / (value + half) : 0);
+
+/**
+ * Text leaves clear rows between its lines, and the dots of a dithered shadow leave none. A dithered photograph leaves
+ * none either, but it is wider than a fold. `markedRows` has a bit for each of a column's last 32 rows.
+ */
+function discountDither(strokes: Float32Array, markedRows: Int32Array, rowCount: number): void {
+  const allRows = -1 >>> Math.max(0, 32 - rowCount);
+  for (let x = HALF_A_WORD, start = x; x < strokes.length - HALF_A_WORD; x++) {
+    let clear = allRows;
+    for (let near = x - HALF_A_WORD; near <= x + HALF_A_WORD; near++) clear &= ~markedRows[near]!;
+    if ((clear & (clear >>> 1)) === 0) continue;
+    if (start > HALF_A_WORD && x - start <= WIDEST_FOLD)
+      for (let at = start; at < x; at++) strokes[at]! *= PRINT_WEIGHT.thin;
+    start = x + 1;
+  }
+}
 
 /** `tone` is logarithmic, so that dim and bright scans give the same depths. */
 function markBand(strip: Strip, band: number, tone: Float32Array, strokes: Float32Array): void {
@@ -87,6 +106,7 @@ export function readStrip({ data, width: pictureWidth, height }: Picture, from: 
   const strip = { left, width, bandHeight, ink: values(), valley: values(), step: values() };
   const tone = new Float32Array(width);
   const strokes = new Float32Array(width);
+  const markedRows = new Int32Array(width);
   const row = 4 * pictureWidth;
   const reach = HALF_A_LETTER * row;
 
@@ -95,6 +115,7 @@ export function readStrip({ data, width: pictureWidth, height }: Picture, from: 
     for (let x = 0; x < width; x++) {
       let paper = 0;
       let ink = 0;
+      let rows = 0;
       for (let at = start + 4 * x, end = at + bandHeight * row; at < end; at += row) {
         const grey = data[at]!;
         const below = data[at + reach]!;
@@ -104,38 +125,49 @@ export function readStrip({ data, width: pictureWidth, height }: Picture, from: 
         // All ones for print and zero for paper: a branch here would be mispredicted half the time.
         const isPrint = -excess >> 31;
         ink += excess & isPrint;
+        rows = (rows << 1) | (isPrint & 1);
         paper += grey + ((around - grey) & isPrint);
       }
       strokes[x] = saturate((ink * bandHeight) / paper, 0.2);
       tone[x] = Math.log(paper / bandHeight + 16);
+      markedRows[x] = rows;
     }
+    discountDither(strokes, markedRows, bandHeight);
     markBand(strip, band, tone, strokes);
   }
   return strip;
 }
 
+const shiftOf = (strip: Strip, band: number, slope: number): number =>
+  Math.round((band - (BANDS - 1) / 2) * strip.bandHeight * slope);
+
 /** Means along the line through each column at mid-height, which moves `slope` pixels right for each row down. */
-export function alongLines(strip: Strip, slope: number): Pick<Strip, 'ink' | 'valley' | 'step'> {
+export function alongLines(strip: Strip, slope: number, values: Float32Array, means: Float32Array): void {
   const { width } = strip;
-  const [ink, valley, step] = [new Float32Array(width), new Float32Array(width), new Float32Array(width)];
+  means.fill(0);
   for (let band = 0; band < BANDS; band++) {
-    const shift = Math.round((band - (BANDS - 1) / 2) * strip.bandHeight * slope);
-    const start = band * width + shift;
-    for (let x = Math.max(0, -shift), end = Math.min(width, width - shift); x < end; x++) {
-      ink[x]! += strip.ink[start + x]! / BANDS;
-      valley[x]! += strip.valley[start + x]! / BANDS;
-      step[x]! += strip.step[start + x]! / BANDS;
+    const shift = shiftOf(strip, band, slope);
+    for (let x = Math.max(0, -shift), end = Math.min(width, width - shift), at = band * width + shift + x; x < end;) {
+      means[x++]! += values[at++]! / BANDS;
     }
   }
-  return { ink, valley, step };
 }
 
-/** The step that most bands along one line reach. The side of a figure makes a step too, but only in some. */
-export function lastingStep({ width, bandHeight, step }: Strip, x: number, slope: number): number {
-  let roots = 0;
+function valueAt(strip: Strip, values: Float32Array, band: number, x: number, slope: number): number {
+  const column = x + shiftOf(strip, band, slope);
+  return column >= 0 && column < strip.width ? values[band * strip.width + column]! : 0;
+}
+
+/**
+ * How much one line looks like a fold. The side of a figure makes a step too, but only in some bands, and it stops
+ * short of the margins.
+ */
+export function foldAlong(strip: Strip, x: number, slope: number): number {
+  const stepIn = (band: number): number => valueAt(strip, strip.step, band, x, slope);
+  let [valley, roots] = [0, 0];
   for (let band = 0; band < BANDS; band++) {
-    const column = x + Math.round((band - (BANDS - 1) / 2) * bandHeight * slope);
-    if (column >= 0 && column < width) roots += Math.sqrt(Math.sqrt(step[band * width + column]!));
+    valley += valueAt(strip, strip.valley, band, x, slope) / BANDS;
+    roots += Math.sqrt(Math.sqrt(stepIn(band))) / BANDS;
   }
-  return (roots / BANDS) ** 4;
+  return valley + Math.min(roots ** 4, 1.5 * Math.max(stepIn(0), stepIn(BANDS - 1)));
 }
