@@ -32,6 +32,8 @@ export interface PageFrame {
   toPage: Matrix;
   /** The part of the sheet that belongs to this page, in fractions of the sheet. Outside it, paint paper. */
   outline: readonly Point[];
+  /** What auto-crop leaves of `outline`, without the scan's borders. It is convex too. */
+  trimmed?: readonly Point[];
 }
 
 /** What was found on a sheet, with the reader's own cut and straightening switch applied. */

@@ -12,7 +12,7 @@ import {
 } from '../index.ts';
 
 const frame = frameOf({ sheet: 0, side: 'whole' }, { width: 600, height: 840 });
-const measured = (box: Rect | null, paper = WHOLE) => ({ frame, print: { box, paper } });
+const measured = (box: Rect | null, paper = WHOLE) => ({ frame, print: { box, paper, fences: [] } });
 const USUAL = { x: 0.2, y: 0.1, w: 0.6, h: 0.8 };
 const samples = [USUAL, USUAL, null, USUAL, WHOLE].map((box) => measured(box));
 const percent = ({ top, right, bottom, left }: Insets) =>

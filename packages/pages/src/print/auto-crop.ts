@@ -1,8 +1,9 @@
 import { isOddPage, MAX_CROP_INSET } from '../crop-settings.ts';
-import type { PageFrame } from '../frame.ts';
-import { clamp, type Insets, type Rect } from '../geometry.ts';
+import { cropFrame, type PageFrame, pointOnPage } from '../frame.ts';
+import { clamp, type Insets, type Rect, transform } from '../geometry.ts';
 import type { Page } from '../pagination.ts';
 import { evenlySpaced, median } from '../statistics.ts';
+import { insideFence } from './borders.ts';
 import type { PrintLayout } from './layout.ts';
 
 const SAMPLES = 5;
@@ -11,7 +12,7 @@ const MARGIN = 0.02;
 /** An uncropped page and the print found on it. */
 export interface MeasuredPage {
   frame: PageFrame;
-  print: Pick<PrintLayout, 'box' | 'paper'>;
+  print: Pick<PrintLayout, 'box' | 'paper' | 'fences'>;
 }
 
 /** The pages whose print steadies the crop of `page`: the same few for every page on its side of the book. */
@@ -65,4 +66,18 @@ export function autoInsets(own: MeasuredPage, samples: readonly MeasuredPage[]):
   const [left, right] = insetsAlong(ACROSS, own, samples);
   const [top, bottom] = insetsAlong(DOWN, own, samples);
   return { top, right, bottom, left };
+}
+
+/**
+ * The page as auto-crop shows it. What the crop leaves of a half's borders is painted over with paper. A whole page is
+ * spared that, since it may be no scan, and a dark area at its edge then is part of its design.
+ */
+export function autoFrame(own: MeasuredPage, samples: readonly MeasuredPage[]): PageFrame {
+  const { frame, print } = own;
+  const cropped = cropFrame(frame, autoInsets(own, samples));
+  const isHalf = frame.outline.some(({ x }) => x > 0 && x < 1);
+  if (!isHalf || print.fences.length === 0) return cropped;
+  const onPage = frame.outline.map((corner) => pointOnPage(frame, corner));
+  const trimmed = print.fences.reduce(insideFence, onPage).map((corner) => transform(frame.toSheet, corner));
+  return { ...cropped, trimmed };
 }

@@ -1,6 +1,6 @@
-import { type Blob, type Box, breadthOf, clearanceIn, heightOf, lengthOf, widthOf } from './blobs.ts';
+import { type Blob, blobsOf, type Box, breadthOf, clearanceIn, heightOf, lengthOf, widthOf } from './blobs.ts';
 import type { Greys } from './strokes.ts';
-import { NEAR, patchOf, SHORT_WORD, TEXTURE } from './texture.ts';
+import { NEAR, patchOf, SHORT_WORD, TEXTURE, WORD_SPACE } from './texture.ts';
 
 /** The share of the paper, all round, in which page edges and folds lie. */
 const RIM = 0.15;
@@ -17,22 +17,65 @@ const holds =
   (at: number): boolean =>
     at % width > box.left && at % width < box.right && at > box.top * width && at < box.bottom * width;
 
+/** How much of a blob lies further in than the rim. */
+export const innerShareOf = (blob: Blob, page: Box, width: number): number =>
+  blob.pixels.filter(holds(withoutRim(page), width)).length / blob.pixels.length;
+
+export const reachesMiddle = (blob: Blob, page: Box, width: number): boolean =>
+  blob.pixels.some(holds(withoutRim(withoutRim(page)), width));
+
 /** A page's edge, the fold, or the side of the stack of leaves. */
 export function isEdge(blob: Blob, page: Box, greys: Greys, strokes: Uint8Array): boolean {
   if (lengthOf(blob) < SHORT_WORD) return false;
   const inner = withoutRim(page);
   const isStrip = heightOf(blob) > Math.max(greys.height / 5, 10 * widthOf(blob));
   if (isStrip && clearanceIn({ ...withoutRim(inner), top: 0, bottom: greys.height }, blob) < 0) return true;
-  const innerShare = blob.pixels.filter(holds(inner, greys.width)).length / blob.pixels.length;
+  const innerShare = innerShareOf(blob, page, greys.width);
   if (innerShare > 0.4) return false;
   const isHuge = lengthOf(blob) > greys.height / 2;
-  const fillsPage = blob.pixels.some(holds(withoutRim(inner), greys.width));
-  if (isHuge && !fillsPage && clearanceIn(page, blob) < 3 * NEAR) return true;
+  if (isHuge && !reachesMiddle(blob, page, greys.width) && clearanceIn(page, blob) < 3 * NEAR) return true;
   const { texture } = patchOf([blob], greys, strokes);
   if (clearanceIn(page, blob) < NEAR / 2)
     return innerShare < 0.2 && (texture < TEXTURE.line || heightOf(blob) > 2 * SHORT_WORD);
   const isLine = texture < TEXTURE.line && lengthOf(blob) > 6 * breadthOf(blob);
   return innerShare === 0 && (isLine || (isHuge && texture < TEXTURE.tallByEdge));
+}
+
+/** Tells whether a stroke runs straight on from this pixel for the length of a short word, give or take a lean. */
+function runsStraight(strokes: Uint8Array, at: number, along: number, across: number): boolean {
+  for (let step = 2, next = at; step <= SHORT_WORD; step += 2) {
+    next += 2 * along;
+    if (!strokes[next] && !strokes[next - across] && !strokes[next + across]) return false;
+  }
+  return true;
+}
+
+/**
+ * Takes out of `strokes` the fringes of the borders, and the straight lines that run out of them, and returns those.
+ * Letters that touch a border are left.
+ */
+export function takeFringes(borders: Blob[], page: Box, greys: Greys, strokes: Uint8Array): Blob[] {
+  if (borders.length === 0) return [];
+  const { width } = greys;
+  const fringe = new Uint8Array(strokes.length);
+  for (const border of borders) {
+    for (const at of border.pixels) {
+      for (let step = 1; step < WORD_SPACE; step++) {
+        fringe[at - step] = fringe[at + step] = fringe[at - step * width] = fringe[at + step * width] = 1;
+      }
+    }
+  }
+  const isLine = (at: number): boolean =>
+    [-1, 1].some((way) => runsStraight(strokes, at, way, width) || runsStraight(strokes, at, way * width, 1));
+  const taken = new Uint8Array(strokes.length);
+  for (const blob of blobsOf(strokes, greys)) {
+    if (lengthOf(blob) < SHORT_WORD || !blob.pixels.some((at) => fringe[at])) continue;
+    if (innerShareOf(blob, page, width) > 0.1) continue;
+    for (const at of blob.pixels) if (fringe[at] || isLine(at)) taken[at] = 1;
+  }
+  const fringes = blobsOf(taken, greys).filter((blob) => lengthOf(blob) >= SHORT_WORD);
+  for (const blob of fringes) for (const at of blob.pixels) strokes[at] = 0;
+  return fringes;
 }
 
 /** The weave of a cloth, or the grain of a table, beside the page. */
@@ -46,7 +89,10 @@ export function edgeTest(edges: Blob[], page: Box, width: number): (box: Box) =>
   const cells = new Set<number>();
   for (const edge of edges) for (const at of edge.pixels) cells.add(cellOf(at % width, at / width));
   const inner = withoutRim(page);
-  return (box) => {
+  return (whole) => {
+    // A line of words may well begin at a side, so only its middle counts.
+    const ends = widthOf(whole) > Math.max(1.5 * SHORT_WORD, 3 * heightOf(whole)) ? 1.5 * NEAR : 0;
+    const box = { ...whole, left: whole.left + ends, right: whole.right - ends };
     if (clearanceIn(inner, box) > 0) return false;
     if (clearanceIn(page, box) < NEAR) return true;
     for (let y = box.top - NEAR / 2; y < box.bottom + NEAR; y += NEAR / 2) {
@@ -55,3 +101,10 @@ export function edgeTest(edges: Blob[], page: Box, width: number): (box: Box) =>
     return false;
   };
 }
+
+/** A printed rule lies level, and starts or ends in line with the text. */
+export const isRule = (blob: Blob, text: Box, page: Box): boolean =>
+  Math.min(blob.top - page.top, page.bottom - blob.bottom) > NEAR &&
+  heightOf(blob) < SHORT_WORD &&
+  widthOf(blob) > 2 * SHORT_WORD &&
+  Math.abs(Math.min(blob.left - text.left, text.right - blob.right)) < NEAR;

@@ -58,6 +58,26 @@ describe('the print box', () => {
     );
   });
 
+  describe('on a scanner bed', () => {
+    const bed = [fill({ x: 0, y: 0, w: 600, h: 20 }, 0.05), fill({ x: 0, y: 800, w: 600, h: 40 }, 0.05)];
+
+    it('keeps a page number that is one thin stroke', () => {
+      const one = { x: 300, y: 720, w: 1.5, h: 8 };
+      expectAt(layoutOf(text(BODY), fill(one, 0.1), ...bed).box, unionOf([BODY, one]));
+    });
+
+    it('keeps a short footnote under its rule', () => {
+      const note = { x: 100, y: 766, w: 60, h: 8 };
+      const rule = fill({ x: 100, y: 760, w: 150, h: 1 }, 0);
+      expectAt(layoutOf(text(BODY), rule, text(note), ...bed).box, unionOf([BODY, note]));
+    });
+
+    it('keeps a plotted curve that runs to the side of the page', () => {
+      const curve: Layer = (x, y) => (x < 500 && Math.abs(y - 700 + x) < 1.5 ? 0 : 1);
+      expectAt(layoutOf(curve, ...bed).box, { x: 0, y: 200, w: 500, h: 500 });
+    });
+  });
+
   it('is the whole of a dark plate', () => {
     expect(layoutOf(text(BODY), () => 0.15).box).toEqual(WHOLE);
   });
@@ -69,7 +89,7 @@ describe('the print box', () => {
   it('takes in words that the text layer knows', () => {
     const words = typeset('a faint heading');
     const print = withWords(
-      { box: null, paper: WHOLE, columns: [] },
+      { box: null, paper: WHOLE, fences: [], columns: [] },
       frameOf({ sheet: 0, side: 'whole' }, PAGE),
       words,
     );

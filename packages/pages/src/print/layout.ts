@@ -1,7 +1,8 @@
 import { type PageFrame, rectOnPage } from '../frame.ts';
-import { type Rect, type Size, unionOf, WHOLE, withArea } from '../geometry.ts';
+import { cornersOf, type Rect, type Size, unionOf, WHOLE, withArea } from '../geometry.ts';
 import type { Picture, Word } from '../sheet.ts';
 import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
+import { type Fence, fencesBetween, reachOf } from './borders.ts';
 import { findColumns } from './columns.ts';
 import { findMarks } from './marks.ts';
 import { findPaper } from './paper.ts';
@@ -15,6 +16,8 @@ export interface PrintLayout {
   box: Rect | null;
   /** The page without its dark borders. */
   paper: Rect;
+  /** Only borders lie beyond these. */
+  fences: Fence[];
   columns: Rect[];
 }
 
@@ -31,12 +34,13 @@ export function findPrint(picture: Picture): PrintLayout {
   });
   const greys = greysOf(picture);
   const paper = findPaper(greys);
-  if (!paper) return { box: WHOLE, paper: WHOLE, columns: [WHOLE] };
-  const { sure, slight } = findMarks(greys, paper);
+  if (!paper) return { box: WHOLE, paper: WHOLE, fences: [], columns: [WHOLE] };
+  const { sure, slight, doubtful, borders } = findMarks(greys, paper);
   const marks = [...sure, ...slight];
   return {
     box: marks.length > 0 ? inFractions(enclosing(marks)) : null,
     paper: inFractions(paper.box),
+    fences: fencesBetween([...marks, ...doubtful], borders, paper.box, picture),
     columns: findColumns(sure.length > 0 ? sure : slight).map(inFractions),
   };
 }
@@ -47,5 +51,11 @@ export function withWords(print: PrintLayout, frame: PageFrame, words: readonly 
     .filter((word) => /\p{L}.*\p{L}.*\p{L}/u.test(word.text.slice(0, 20)))
     .map((word) => rectOnPage(frame, word.rect))
     .filter(({ x, y, w, h }) => x >= 0 && y >= 0 && x + w <= 1 && y + h <= 1);
-  return rects.length > 0 ? { ...print, box: unionOf(print.box ? [print.box, ...rects] : rects) } : print;
+  if (rects.length === 0) return print;
+  const corners = rects.flatMap(cornersOf);
+  const fences = print.fences.map((fence) => ({
+    ...fence,
+    limit: corners.reduce((most, corner) => Math.max(most, reachOf(fence, corner)), fence.limit),
+  }));
+  return { ...print, box: unionOf(print.box ? [print.box, ...rects] : rects), fences };
 }

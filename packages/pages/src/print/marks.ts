@@ -11,7 +11,8 @@ import {
   lengthOf,
   widthOf,
 } from './blobs.ts';
-import { edgeTest, isEdge, isGrain, withoutRim } from './edges.ts';
+import { findBorders } from './borders.ts';
+import { edgeTest, isEdge, isGrain, isRule, reachesMiddle, takeFringes, withoutRim } from './edges.ts';
 import type { Paper } from './paper.ts';
 import { type Greys, strokesOf } from './strokes.ts';
 import { NEAR, type Patch, patchOf, SHORT_WORD, SMALLEST_LETTER, TEXTURE, WORD_SPACE } from './texture.ts';
@@ -24,6 +25,10 @@ export interface Marks {
   sure: Box[];
   /** Small or plain marks that belong to the page too: its number, a rule, a bullet. */
   slight: Box[];
+  /** Whatever else could be print. It widens no crop, but is never painted over. */
+  doubtful: Box[];
+  /** What is surely no part of the page. */
+  borders: Blob[];
 }
 
 /** What a patch is judged against. */
@@ -48,6 +53,31 @@ function isSure(patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boo
 
 const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthOf(box) < SHORT_WORD;
 
+const isWordShaped = (box: Box): boolean =>
+  heightOf(box) > SMALLEST_LETTER && heightOf(box) < SHORT_WORD && widthOf(box) < 2 * SHORT_WORD;
+
+const mayBePrint = (patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean =>
+  !isSpeck(patch) &&
+  !isStrip(patch) &&
+  patch.contrast >= contrast / 4 &&
+  clearanceIn(page, patch) > 0 &&
+  (!isByAnEdge(patch) || (isWordShaped(patch) && patch.texture >= TEXTURE.lettering && patch.levelShare > STREAKS));
+
+/** A lone 1 has no texture and a small figure looks faint, but a page's number stands just above or below its text. */
+const standsAsNumber = (patch: Patch, body: Box, { contrast, isByAnEdge }: Surroundings): boolean =>
+  isWordShaped(patch) &&
+  patch.contrast >= contrast / 3 &&
+  patch.left > body.left - NEAR &&
+  patch.right < body.right + NEAR &&
+  distanceBetween(body, patch) < 2 * SHORT_WORD &&
+  !isByAnEdge(patch);
+
+/** A plotted curve is no lettering and may touch its frame, but no edge or streak wanders over the middle of a page. */
+const isFigure = (patch: Patch, { page, contrast }: Surroundings, width: number): boolean =>
+  breadthOf(patch) > 2 * SHORT_WORD &&
+  patch.contrast >= contrast / 2 &&
+  patch.blobs.some((blob) => reachesMiddle(blob, page, width));
+
 /** On a typeset or cleanly trimmed page, nearly any mark is print. */
 function belongsOnCleanPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
   if (patch.contrast < contrast / 3 || (isStrip(patch) && widthOf(patch) < SHORT_WORD)) return false;
@@ -60,26 +90,25 @@ function belongsOnRoughPage(patch: Patch, body: Box, { page, contrast, isByAnEdg
   if (patch.contrast < contrast / 2) return false;
   const distance = distanceBetween(body, patch);
   const sideways = Math.max(body.left - patch.right, patch.left - body.right);
-  const isWordShaped =
-    heightOf(patch) > SMALLEST_LETTER && heightOf(patch) < SHORT_WORD && widthOf(patch) < 2 * SHORT_WORD;
   if (isByAnEdge(patch))
-    return isWordShaped && patch.texture >= TEXTURE.wideByEdge && sideways < 0 && distance < SHORT_WORD;
+    return isWordShaped(patch) && patch.texture >= TEXTURE.wideByEdge && sideways < NEAR && distance < 2 * SHORT_WORD;
   if (distance < NEAR || (!isInRim(patch, page) && lengthOf(patch) >= SHORT_WORD)) return true;
-  return isWordShaped && patch.texture >= TEXTURE.line && sideways < 2 * SHORT_WORD;
+  return isWordShaped(patch) && patch.texture >= TEXTURE.line && sideways < 2 * SHORT_WORD;
 }
 
 /** Everything printed on a page, without specks, page edges, the fold or what lies beside the book. */
 export function findMarks(greys: Greys, paper: Paper): Marks {
   const page = paper.box;
   const strokes = strokesOf(greys);
-  const edges: Blob[] = [];
+  const dark = findBorders(greys, strokes, paper);
+  const borders = [...dark, ...takeFringes(dark, page, greys, strokes)];
+  const lines: Blob[] = [];
   const blobs: Blob[] = [];
   for (const blob of blobsOf(strokes, greys)) {
-    if (isEdge(blob, page, greys, strokes)) edges.push(blob);
+    if (isEdge(blob, page, greys, strokes)) lines.push(blob);
     else if (!isGrain(blob, page, greys, strokes)) blobs.push(blob);
   }
-  const isOnPaper = (box: Box): boolean =>
-    !paper.liesOnBed || distanceBetween(page, box) < -Math.min(breadthOf(box) / 2, SHORT_WORD);
+  const isOnPaper = (box: Box): boolean => !paper.liesOnBed || distanceBetween(page, box) < -breadthOf(box) / 2;
   const patches = groupsOf(blobs, greys, WORD_SPACE)
     .map((group) => patchOf(group, greys, strokes))
     .filter(isOnPaper);
@@ -87,6 +116,10 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
     (most, patch) => (most && most.blobs.length >= patch.blobs.length ? most : patch),
     null,
   );
+  const text = patches.filter((patch) => patch.texture >= TEXTURE.lettering && !isInRim(patch, page));
+  const textBox = text.length > 0 ? enclosing(text) : null;
+  const rules = lines.filter((line) => textBox && isRule(line, textBox, page));
+  const edges = [...borders, ...lines.filter((line) => !rules.includes(line))];
   const around = { page, contrast: main?.contrast ?? 0, isByAnEdge: edgeTest(edges, page, greys.width) };
 
   const lettered = patches.filter((patch) => isSure(patch, around));
@@ -96,15 +129,22 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
   // A printed box or rule can look like an edge too, but the book's own edges run down much of the page.
   const outerEdges = edges.filter((edge) => clearanceIn(coreBox, edge) < -NEAR);
   const showsEdges = paper.liesOnBed || outerEdges.reduce((sum, edge) => sum + heightOf(edge), 0) > greys.height / 2;
-  // A frayed corner can pass for lettering, but it is small and stands far from the rest.
+  // A frayed corner can pass for lettering, but it is small. So can a ruler, but it runs off the picture.
   const isFraying = (patch: Patch): boolean =>
-    showsEdges && widthOf(patch) < 4 * SHORT_WORD && distanceBetween(coreBox, patch) > 1.5 * SHORT_WORD;
+    showsEdges &&
+    (widthOf(patch) < 4 * SHORT_WORD || Math.min(patch.left, greys.width - patch.right) < NEAR / 2) &&
+    distanceBetween(coreBox, patch) > 1.5 * SHORT_WORD;
   const sure = lettered.filter((patch) => !isFraying(patch));
   const body = enclosing([coreBox, ...sure]);
-  const belongs = showsEdges ? belongsOnRoughPage : belongsOnCleanPage;
+  const belongs = (patch: Patch): boolean =>
+    standsAsNumber(patch, body, around) ||
+    isFigure(patch, around, greys.width) ||
+    (showsEdges ? belongsOnRoughPage : belongsOnCleanPage)(patch, body, around);
   const solids = paper.solids.filter((solid) => isOnPaper(solid) && !isOutlying(solid));
   return {
+    borders: [...borders, ...(showsEdges ? outerEdges.filter((edge) => heightOf(edge) > greys.height / 5) : [])],
+    doubtful: [...rules, ...patches.filter((patch) => mayBePrint(patch, around))],
     sure: [...solids, ...sure.flatMap((patch) => patch.blobs.filter((blob) => lengthOf(blob) >= SMALLEST_LETTER))],
-    slight: patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch, body, around)),
+    slight: patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch)),
   };
 }

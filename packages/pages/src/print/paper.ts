@@ -18,6 +18,7 @@ const THINNEST_MARGIN = 6;
 export interface Paper {
   /** What is left when the bed, dark borders and deep shadow are peeled off. */
   box: Box;
+  tone: number;
   /** The book lies on a bed that shows above and below it. Rulers and labels out there are no part of it. */
   liesOnBed: boolean;
   /** Dark areas that reach no edge: photographs, bars, heavy type. */
@@ -104,6 +105,7 @@ export function findPaper(greys: Greys): Paper | null {
   });
   return {
     box: inPixels({ left, top, right, bottom }),
+    tone,
     liesOnBed: top > 0 && bottom < cells.height,
     solids: solids.map(inPixels),
   };

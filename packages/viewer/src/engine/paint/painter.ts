@@ -75,7 +75,7 @@ export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' |
     const theme = colours && (await themeOf(frame.sheet, sheetSizeOf(frame), colours, signal));
     theme?.apply(picture, tileToSheet);
     const sheetToTile = invert(tileToSheet);
-    const outline = frame.outline.map((corner) => transform(sheetToTile, corner));
+    const outline = (frame.trimmed ?? frame.outline).map((corner) => transform(sheetToTile, corner));
     fillOutside(picture, outline, theme?.paper ?? WHITE);
     return picture;
   }

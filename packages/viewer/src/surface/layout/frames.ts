@@ -1,5 +1,6 @@
 import {
   appliedSplit,
+  autoFrame,
   autoInsets,
   chosenCut,
   cropFrame,
@@ -30,7 +31,8 @@ const keys = new WeakMap<PageFrame, string>();
 
 /** Equal for frames that show the same thing. It is asked for on every animation frame, so it is remembered. */
 export function frameKey(frame: PageFrame): string {
-  const key = keys.get(frame) ?? `${frame.sheet}:${frame.toSheet.join()}:${frame.outline.map(({ x }) => x).join()}`;
+  const corners = frame.trimmed ?? frame.outline;
+  const key = keys.get(frame) ?? `${frame.sheet}:${frame.toSheet.join()}:${corners.map(({ x }) => x).join()}`;
   keys.set(frame, key);
   return key;
 }
@@ -137,9 +139,8 @@ export class Frames {
   private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
     if (this.view.crop.mode !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
     const [own, samples] = await Promise.all([this.printed(page, signal), this.samplesFor(page)]);
-    const insets = autoInsets(own, samples);
-    this.firstAutoInsets ??= insets;
-    return cropFrame(own.frame, insets);
+    this.firstAutoInsets ??= autoInsets(own, samples);
+    return autoFrame(own, samples);
   }
 
   /** Many pages wait for the same samples, so no one page's cancellation stops them. */
