@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import * as strings from './strings';
 import { Text } from './text';
@@ -19,9 +19,12 @@ interface Props {
 
 export function Screen({ title, onBack, leading, actions, scroll, children }: Props): ReactElement {
   const styles = useStyles();
+  // Not SafeAreaView, which finds no insets inside an overlay on iOS.
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingRight: right, paddingBottom: onBack ? bottom : 0, paddingLeft: left };
   const start = onBack ? <IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} /> : leading;
   return (
-    <SafeAreaView edges={onBack ? undefined : ['top', 'left', 'right']} style={styles.screen}>
+    <View style={[styles.screen, insets]}>
       <View style={styles.bar}>
         {start}
         <Text
@@ -43,7 +46,7 @@ export function Screen({ title, onBack, leading, actions, scroll, children }: Pr
           children
         )}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -31,7 +31,8 @@ export function Sheet({ title, onClose, actions, tall, clear, children }: Props)
   const drag = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > 6,
+        // Android's modal takes any touch that nothing claims at its start.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_, { dy }) => setDragged(Math.max(0, dy)),
         onPanResponderRelease: (_, { dy }) => (dy > DRAG_TO_CLOSE ? onClose() : setDragged(0)),
         onPanResponderTerminate: () => setDragged(0),
