@@ -26,7 +26,7 @@ import {
   setDisplay,
   useTool,
 } from './support/reader.ts';
-import { boxOf, drag, expectSharp, Fingers, viewerFrame } from './support/surface.ts';
+import { bookPage, boxOf, drag, expectSharp, Fingers, viewerFrame } from './support/surface.ts';
 import { openTab } from './support/sync.ts';
 
 const ON_WORDS = { x: 0.4, y: 0.4 };
@@ -67,6 +67,7 @@ test('marks on the right half of a spread stay on their print without the split,
   await readBook(page, SAMPLES.scanWithText);
   await setDisplay(page, 'Split spreads', 'Off');
   await goToPage(page, 4);
+  await expect(bookPage(page, 4)).toHaveAttribute('data-side', 'right');
   await selectAt(page, 4, ON_WORDS);
   const word = await page.getByTestId('selected-text').innerText();
   await button(page, 'Note').click();

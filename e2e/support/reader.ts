@@ -59,7 +59,12 @@ export async function goToPage(page: Page, number: number): Promise<void> {
 /** Taps radios or switches of the display sheet by name, and closes it. */
 export async function setDisplay(page: Page, ...names: string[]): Promise<void> {
   await useTool(page, 'Display settings');
-  for (const name of names) await radio(page, name).or(page.getByRole('switch', { name })).click();
+  for (const name of names) {
+    const control = radio(page, name).or(page.getByRole('switch', { name }));
+    const wanted = (await control.getAttribute('role')) === 'radio' || !(await control.isChecked());
+    // On a busy machine the rising sheet can move the control between press and release.
+    await expect(() => control.setChecked(wanted)).toPass();
+  }
   await closeSheet(page);
 }
 

@@ -52,7 +52,7 @@ function Definitions({ term, entries, onClose }: Props): ReactElement {
     <Sheet title={term} onClose={onClose}>
       {entries.length === 0 && <Text>{words.missing(term)}</Text>}
       {entries.map(([headword, part, meanings]) => (
-        <View key={`${headword} ${part}`} style={styles.entry}>
+        <View key={`${headword} ${part}`} tabIndex={0} style={styles.entry}>
           <Text role="heading" variant="strong">
             {headword} <Text tone="accentText">{words.parts[part]}</Text>
           </Text>

@@ -61,6 +61,8 @@ async function speakOn(current: Recital, thisTake: number): Promise<void> {
   Speech.speak(sentence.text, {
     language: current.language,
     rate: store.getState().speech.rate,
+    // Otherwise an iPhone's silent switch mutes the voice.
+    useApplicationAudioSession: false,
     onDone: unlessInterrupted(() => {
       current.sentence = current.script();
       void speakOn(current, thisTake);
