@@ -29,7 +29,7 @@ function startViewerPage(post: (text: string) => void): (text: string) => void {
       outline: [],
       metadata: { ...metadata, isbn: null, language: null },
       hasTextLayer: true,
-      cover: image,
+      cover: { sheet: 0, image },
     }),
     hash: ({ file }: { file: { size: number } }) => ({ sha256: String(file.size).padStart(64, '0') }),
     sheetImage: () => image,

@@ -12,6 +12,7 @@ import type { BookEngine } from './engine.ts';
 
 /** A sheet far taller than it is wide is drawn narrower than asked. */
 const TALLEST = 3;
+const SHEETS_TRIED_FOR_COVER = 4;
 
 function sizeAt({ width, height }: Size, wanted: number): Size {
   const scale = wanted / Math.max(width, height / TALLEST);
@@ -22,6 +23,15 @@ function sheetImage(book: Book, sheet: number, width: number, signal: AbortSigna
   const size = book.sheets[sheet];
   if (!size) throw new ViewerFailure('internal', `There is no sheet ${sheet}`);
   return book.run('sheetImage', sheet, { sheet, size: sizeAt(size, width) }, signal);
+}
+
+async function findCover(book: Book, width: number, signal: AbortSignal) {
+  for (const [sheet, size] of book.sheets.slice(0, SHEETS_TRIED_FOR_COVER).entries()) {
+    // A book whose first sheets are damaged can still be read.
+    const image = await book.run('coverImage', sheet, { sheet, size: sizeAt(size, width) }, signal).catch(() => null);
+    if (image) return { sheet, image };
+  }
+  return null;
 }
 
 export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvents>): Handlers<typeof jobCalls> {
@@ -42,8 +52,7 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
     probe: onBook(async (book, { coverWidth }, signal) => ({
       sheets: [...book.sheets],
       ...(await book.run('describe', 0, {}, signal)),
-      // A book whose first sheet is damaged can still be read.
-      cover: await sheetImage(book, 0, coverWidth, signal).catch(() => null),
+      cover: await findCover(book, coverWidth, signal),
     })),
     hash: async ({ file }, signal) => ({ sha256: await engine.hash(file, signal) }),
     sheetImage: onBook((book, { sheet, width }, signal) => sheetImage(book, sheet, width, signal)),

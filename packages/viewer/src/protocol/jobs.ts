@@ -5,14 +5,14 @@ import { type BookFile, fileMetadata, hit, image, index, outlineEntry, sheet, wo
 
 /** Work on a file that needs nothing on screen. A job shares the open book when it names the same file. */
 export const jobCalls = {
-  /** All that Import needs. The cover is the first sheet, uncropped. */
+  /** All that Import needs. The cover is the first of the opening sheets that is not nearly blank, uncropped. */
   probe: call<{ file: BookFile; coverWidth: number }>()(
     z.object({
       sheets: z.array(sheet),
       outline: z.array(outlineEntry),
       metadata: fileMetadata,
       hasTextLayer: z.boolean(),
-      cover: image.nullable(),
+      cover: z.object({ sheet: index, image }).nullable(),
     }),
   ),
   hash: call<{ file: Pick<BookFile, 'path' | 'size'> }>()(z.object({ sha256: z.string() })),

@@ -7,7 +7,7 @@ import {
   nextShelfOrder,
   rowsFromOutline,
 } from '@reader/core';
-import { sheetCoverPath, writeImage } from '@/features/library/covers';
+import { LETTERED_COVER, sheetCoverPath, writeImage } from '@/features/library/covers';
 import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { writeFile } from '@/platform/write-file';
@@ -39,9 +39,10 @@ function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
     shelfOrder: nextShelfOrder(store.getState().catalogue),
   };
   const details = extractedDetails(probe.metadata, facts.fileName);
+  const coverPath = probe.cover ? sheetCoverPath(id, probe.cover.sheet) : LETTERED_COVER;
   saveRecords([
     { type: 'book', record: book },
-    { type: 'metadata', record: { ...stamp, ...details, coverPath: null, source: 'extracted' } },
+    { type: 'metadata', record: { ...stamp, ...details, coverPath, source: 'extracted' } },
   ]);
 }
 
@@ -51,7 +52,7 @@ export async function shelveBook(temporaryPath: string, facts: FileFacts, probe:
   const marker = `${UNFINISHED_FOLDER}/${id}`;
   try {
     await writeFile(marker, new Uint8Array());
-    if (probe.cover) await writeImage(sheetCoverPath(id, 0), probe.cover);
+    if (probe.cover) await writeImage(sheetCoverPath(id, probe.cover.sheet), probe.cover.image);
     if (probe.password !== undefined) await keepBookPassword(id, probe.password);
     await saveSheets(id, probe.sheets);
     await attachBookFile({ id, format: facts.format }, temporaryPath);

@@ -10,7 +10,7 @@ import { bookFileOf, store, useAppSelector } from '@/store';
 /** In pixels: enough for the largest cover on a dense screen. */
 export const COVER_WIDTH = 480;
 
-/** The `coverPath` of a book whose cover was removed: it shows its title instead. */
+/** The `coverPath` of a book with no picture for a cover: it shows its title instead. */
 export const LETTERED_COVER = 'none';
 
 type Covered = Pick<Metadata, 'id' | 'coverPath'>;
@@ -18,7 +18,7 @@ type Covered = Pick<Metadata, 'id' | 'coverPath'>;
 /** The name says which sheet it shows, so that it can be drawn again. */
 export const sheetCoverPath = (bookId: string, sheet: number): string => `${coverFolder(bookId)}/sheet-${sheet}.jpg`;
 
-/** Without a path, as after a sync, a book shows its first sheet. A cover never lies outside its book's folder. */
+/** Without a path, a book shows its first sheet. A cover never lies outside its book's folder. */
 export function localCoverPath({ id, coverPath }: Covered): string | null {
   if (coverPath === LETTERED_COVER) return null;
   if (coverPath === null) return sheetCoverPath(id, 0);

@@ -15,6 +15,7 @@ import {
 import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
+import { isNearlyBlank } from '../blank.ts';
 import { type BookDocument, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
 import type { PaintRequest, ReadRange } from '../open-book.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -119,6 +120,10 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       encode(await document.draw(wholeSheet(sheet, size), signal)),
     ),
+    coverImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) => {
+      const picture = await document.draw(wholeSheet(sheet, size), signal);
+      return isNearlyBlank(picture) ? null : encode(picture);
+    }),
     surveySpread: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       surveySpread(await document.draw(wholeSheet(sheet, size), signal)),
     ),
