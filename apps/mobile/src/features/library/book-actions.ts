@@ -1,5 +1,6 @@
 import { type Book, BOOK_MIME_TYPES, live, messageOf, tagBook } from '@reader/core';
 import { removeFromDrive } from '@/features/storage/books/book-moves';
+import { discardRecoveredTexts } from '@/features/sync/recovered-texts';
 import { newId } from '@/platform/ids';
 import { bookPath } from '@/platform/paths';
 import { shareFile } from '@/platform/share';
@@ -28,5 +29,7 @@ export async function deleteBook(bookId: string, title: string): Promise<void> {
   if (!(await confirmLoss(question))) return;
   const book = store.getState().catalogue.book[bookId];
   updateBook(bookId, { deleted: true });
+  // Only those known by now: one that arrives later holds words that the reader never agreed to lose.
+  await discardRecoveredTexts((text) => text.bookId === bookId).catch(console.warn);
   if (book) await removeFromDrive(book);
 }

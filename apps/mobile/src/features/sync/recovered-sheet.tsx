@@ -6,7 +6,7 @@ import { useMetadata } from '@/store';
 import { Button, confirmLoss, radii, Sheet, Text, themedStyles } from '@/ui';
 import * as strings from '@/ui/strings';
 import { showBackendFailure } from './backend';
-import { discardRecoveredText } from './recovered-texts';
+import { discardRecoveredTexts } from './recovered-texts';
 
 const words = strings.sync.recovered;
 
@@ -25,7 +25,8 @@ function RecoveredCard({ recovered: { id, bookId, from, text, writtenAt } }: { r
   const styles = useStyles();
   const title = useMetadata(bookId)?.title;
   async function discard(): Promise<void> {
-    if (await confirmLoss(words.discard)) await discardRecoveredText(id).catch(showBackendFailure);
+    if (await confirmLoss(words.discard))
+      await discardRecoveredTexts((text) => text.id === id).catch(showBackendFailure);
   }
   return (
     <View style={styles.card}>

@@ -35,8 +35,10 @@ export async function changeRecoveredTexts(
   return saved;
 }
 
-export async function discardRecoveredText(id: string): Promise<void> {
+export async function discardRecoveredTexts(isUnwanted: (text: RecoveredText) => boolean): Promise<void> {
   await changeRecoveredTexts((stored) =>
-    stored.filter((text) => text.id === id).map((text) => revised(text, { deleted: true, text: '' })),
+    stored
+      .filter((text) => !text.deleted && isUnwanted(text))
+      .map((text) => revised(text, { deleted: true, text: '' })),
   );
 }
