@@ -11,6 +11,7 @@ import {
   noteBadge,
   noteText,
 } from './support/annotations.ts';
+import { killAndRestart } from './support/kill.ts';
 import { importBooks, openBook } from './support/library.ts';
 import {
   button,
@@ -163,7 +164,7 @@ test('pen, highlighter, eraser, undo, pressure and stylus only', async ({ page }
   expect((await boxOf(inkPaths(page).last())).y).toBeLessThan(heavy.y - 100);
 });
 
-test('killing the app during drawing loses no finished stroke and no note', async ({ page, context }) => {
+test('killing the app during drawing loses no finished stroke and no note', async ({ page }) => {
   await readBook(page, SAMPLES.pdf);
   await goToPage(page, 3);
   await addNote(page, 3, 'Kept');
@@ -173,13 +174,8 @@ test('killing the app during drawing loses no finished stroke and no note', asyn
   const fingers = new Fingers(page);
   await fingers.down({ x: 100, y: 300 });
   await fingers.moveTo([{ x: 300, y: 320 }]);
-  // A crash, unlike a close, gives the page no chance to save.
-  const crashed = page.waitForEvent('crash');
-  (await context.newCDPSession(page)).send('Page.crash').catch(() => {});
-  await crashed;
-  await page.close();
 
-  const next = await context.newPage();
+  const next = await killAndRestart(page);
   await openTab(next, 'Annotations');
   await hubCards(next, 'Kept').click();
   await expectReading(next, 3);

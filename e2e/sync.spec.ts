@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
-import { addNote, editNote, noteBadge } from './support/annotations.ts';
+import { addNote, editNote, hubCards, noteBadge } from './support/annotations.ts';
+import { killAndRestart } from './support/kill.ts';
 import { bookMenu, expectShelf, importBooks, openBook, shelfBook } from './support/library.ts';
 import { button, expectReading, goToPage, leaveReader } from './support/reader.ts';
 import { answerSignIn, openTab, signIn, syncNow, syncSwitch } from './support/sync.ts';
@@ -64,6 +65,19 @@ test('acceptance 12: a note edited on one device changes on the other', async ({
     for (const device of [page, other]) await syncNow(device);
     await expect(other.getByRole('button', { name: /^Recovered texts/ })).toBeHidden();
   });
+
+  await test.step('a recovered text goes with its book', async () => {
+    await onPage10(page, () => editNote(page, 'Written later', 'Loses'));
+    await onPage10(other, () => editNote(other, 'Written later', 'Wins'));
+    for (const device of [page, other, page]) await syncNow(device);
+    const recovered = page.getByRole('button', { name: /^Recovered texts/ });
+    await expect(recovered).toBeVisible();
+    await openTab(page, 'Library');
+    await bookMenu(page, TITLE, 'Delete');
+    await button(page.getByRole('dialog'), 'Delete').click();
+    await openTab(page, 'Settings');
+    await expect(recovered).toBeHidden();
+  });
 });
 
 test('a tag made on both devices merges, and a deleted book goes from both', async ({ page, other }) => {
@@ -75,7 +89,7 @@ test('a tag made on both devices merges, and a deleted book goes from both', asy
   await openTab(other, 'Library');
   await other.getByRole('button', { name: 'Groups and folders' }).click();
   await button(other.getByRole('dialog'), 'Tags').click();
-  await expect(other.getByRole('dialog').getByRole('button', { name: /^physics$/i })).toHaveCount(1);
+  await expect(other.getByRole('dialog').getByRole('button', { name: /^physics \d+$/i })).toHaveCount(1);
 
   await other.goto('/');
   await bookMenu(other, TITLE, 'Delete');
@@ -83,6 +97,36 @@ test('a tag made on both devices merges, and a deleted book goes from both', asy
   await syncNow(other);
   await page.goto('/');
   await expect(page.getByText('No books yet')).toBeVisible();
+});
+
+test('an app that is killed during a push or a pull loses nothing, and doubles nothing', async ({ page, other }) => {
+  /** Lets the server act on a request, and kills the app before it has the answer. Gives the app restarted. */
+  async function killDuring(device: Page, url: string, start: () => Promise<unknown>): Promise<Page> {
+    const { promise: answered, resolve } = Promise.withResolvers();
+    await device.route(url, (route) => resolve(route.fetch()));
+    await start();
+    await answered;
+    const restarted = await killAndRestart(device);
+    await openTab(restarted, 'Settings');
+    return restarted;
+  }
+  await signIn(other, await signIn(page));
+  await openTab(page, 'Library');
+  await importBooks(page, [SAMPLES.pdf]);
+  await onPage10(page, () => addNote(page, 10, 'Only copy'));
+  await openTab(page, 'Settings');
+
+  const sender = await killDuring(page, '**/sync/push', () => button(page, 'Sync now').click());
+  await syncNow(sender);
+  const receiver = await killDuring(other, '**/sync/pull*', () => button(other, 'Sync now').click());
+  await syncNow(receiver);
+  for (const device of [sender, receiver]) {
+    await expect(device.getByRole('button', { name: /^Recovered texts/ })).toBeHidden();
+    await openTab(device, 'Library');
+    await expectShelf(device, [TITLE]);
+    await openTab(device, 'Annotations');
+    await expect(hubCards(device)).toHaveText([/Only copy/]);
+  }
 });
 
 test('a slow or refused sync says so, and its records go with the next', async ({ page, other }) => {

@@ -1,3 +1,5 @@
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join, relative, sep } from 'node:path';
 import type { Page } from '@playwright/test';
 import type { CatalogueRow, Stamped } from '@reader/core';
 import { CATALOGUE_ROW_PREFIX, emptyRow, packRow, rowKeyOf, unpackRow } from '@reader/core';
@@ -12,6 +14,11 @@ export async function besideTheApp(page: Page): Promise<void> {
   await page.unroute('**/beside');
 }
 
+async function storeRows(page: Page, rows: (readonly [key: string, text: string])[]): Promise<void> {
+  await besideTheApp(page);
+  await page.evaluate((pairs) => pairs.forEach(([key, text]) => localStorage.setItem(key, text)), rows);
+}
+
 /** Stores a catalogue as format version 1 has it. The books have no files, so they show as not downloaded. */
 export async function storeCatalogue(page: Page, records: readonly CatalogueRecord[]): Promise<void> {
   const rows = new Map<string, CatalogueRow>();
@@ -22,8 +29,7 @@ export async function storeCatalogue(page: Page, records: readonly CatalogueReco
     rows.set(key, row);
   }
   const texts = [...rows].map(([key, row]) => [key, JSON.stringify({ version: 1, data: packRow(row) })] as const);
-  await besideTheApp(page);
-  await page.evaluate((pairs) => pairs.forEach(([key, text]) => localStorage.setItem(key, text)), texts);
+  await storeRows(page, texts);
 }
 
 export const storedRows = (page: Page, prefix: string): Promise<[key: string, text: string][]> =>
@@ -34,8 +40,7 @@ export async function storedRecords(page: Page, type: keyof CatalogueRow): Promi
   return rows.flatMap(([, text]) => Object.values(unpackRow((JSON.parse(text) as { data: unknown }).data)[type]));
 }
 
-/** The paths of the app's own files, apart from its database. */
-export const storedFiles = (page: Page): Promise<string[]> =>
+const allFiles = (page: Page): Promise<string[]> =>
   page.evaluate(async () => {
     async function walk(folder: FileSystemDirectoryHandle, path: string): Promise<string[]> {
       const found: string[] = [];
@@ -46,6 +51,49 @@ export const storedFiles = (page: Page): Promise<string[]> =>
       }
       return found;
     }
-    const paths = await walk(await navigator.storage.getDirectory(), '');
-    return paths.filter((path) => !path.startsWith('expo-sqlite/')).sort();
+    return walk(await navigator.storage.getDirectory(), '');
   });
+
+/** The paths of the app's own files, apart from its database. */
+export const storedFiles = async (page: Page): Promise<string[]> =>
+  (await allFiles(page)).filter((path) => !path.startsWith('expo-sqlite/')).sort();
+
+/** Reads a file of the origin as base64, after writing it if `contents` is given. */
+const exchangeFile = (page: Page, path: string, contents?: string): Promise<string> =>
+  page.evaluate(
+    async ({ names, base64 }) => {
+      const create = { create: true };
+      let folder = await navigator.storage.getDirectory();
+      for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, create);
+      const file = await folder.getFileHandle(names.at(-1)!, create);
+      if (base64 !== undefined) {
+        const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+        await new Blob([bytes]).stream().pipeTo(await file.createWritable());
+      }
+      const stored = new Uint8Array(await (await file.getFile()).arrayBuffer());
+      return btoa(Array.from(stored, (byte) => String.fromCharCode(byte)).join(''));
+    },
+    { names: path.split('/'), base64: contents },
+  );
+
+/** Leaves the app, and copies all that it has stored into a folder: `rows.json` and `files/`. */
+export async function copyLibraryOut(page: Page, folder: string): Promise<void> {
+  await besideTheApp(page);
+  for (const path of await allFiles(page)) {
+    const copy = join(folder, 'files', path);
+    mkdirSync(dirname(copy), { recursive: true });
+    writeFileSync(copy, await exchangeFile(page, path), 'base64');
+  }
+  const rows = Object.fromEntries((await storedRows(page, '')).sort());
+  writeFileSync(join(folder, 'rows.json'), `${JSON.stringify(rows, null, 2)}\n`);
+}
+
+export async function copyLibraryIn(page: Page, folder: string): Promise<void> {
+  await storeRows(page, Object.entries(JSON.parse(readFileSync(join(folder, 'rows.json'), 'utf8'))));
+  const root = join(folder, 'files');
+  for (const entry of readdirSync(root, { recursive: true, withFileTypes: true })) {
+    const copy = join(entry.parentPath, entry.name);
+    if (entry.isFile())
+      await exchangeFile(page, relative(root, copy).replaceAll(sep, '/'), readFileSync(copy, 'base64'));
+  }
+}
