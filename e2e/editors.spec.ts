@@ -29,7 +29,8 @@ test('every field of the metadata can be edited, and a wrong one is refused', as
   };
   for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
   await button(page, 'Save').click();
-  await expect(page.getByText('Enter a year, like 1987.').first()).toBeVisible();
+  await expect(page.getByText('Enter a year, like 1987.')).toBeVisible();
+  await expect(field(page, 'Year')).toBeFocused();
 
   const question = page.getByRole('dialog', { name: 'Discard your changes?' });
   await button(page, 'Back').click();
@@ -132,7 +133,7 @@ test('contents are edited in the pages that the reader shows', async ({ page }) 
   await bookMenu(page, undefined, 'Edit contents');
   await expect(page.getByRole('radio')).toHaveCount(3);
   await page.reload();
-  for (const name of ['Sums, page 3, level 1', 'Pebbles, page 4, level 2', 'Integrals, page 14, level 1']) {
+  for (const name of ['Sums Page 3, level 1', 'Pebbles Page 4, level 2', 'Integrals Page 14, level 1']) {
     await expect(entry(page, name)).toBeVisible();
   }
   await expect(page.getByRole('radio')).toHaveCount(3);
@@ -141,7 +142,7 @@ test('contents are edited in the pages that the reader shows', async ({ page }) 
 test('Auto-build shows what it found before it replaces anything', async ({ page }) => {
   await importBooks(page, [SAMPLES.pdf]);
   await bookMenu(page, undefined, 'Edit contents');
-  await entry(page, /^1 Sums, page 3/).click();
+  await entry(page, /^1 Sums Page 3/).click();
   await button(page, 'Rename').click();
   await answer(page, 'Title', 'Mine', 'Done');
 
@@ -153,7 +154,7 @@ test('Auto-build shows what it found before it replaces anything', async ({ page
   await button(page, 'Auto-build').click();
   await button(page, 'Replace contents').click();
   await expect(entry(page, /^Mine/)).toBeHidden();
-  await expect(entry(page, /^1 Sums, page 3/)).toBeVisible();
+  await expect(entry(page, /^1 Sums Page 3/)).toBeVisible();
 
   await page.evaluate(() => history.back());
   await button(page, 'Discard').click();

@@ -46,7 +46,7 @@ test('on a split, cropped book at night, contents and hits follow the halves in 
   await readBook(page, SAMPLES.scanWithText);
   await setDisplay(page, 'Split spreads', 'Night', 'Auto');
   await useTool(page, 'Contents');
-  await button(page, '1.2 The geometric series, page 4').click();
+  await button(page, '1.2 The geometric series Page 4').click();
   await expectSharp(page, 4);
 
   await searchFor(page, 'Figure \\d+\\.', 'Regex');

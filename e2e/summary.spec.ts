@@ -38,7 +38,7 @@ test('a quote comes from the selection or from a scrap, and PDF prints the same 
   await expect(editor(page)).toHaveValue(quote + quote);
 
   await button(page, 'Export').click();
-  await button(page, 'PDF').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'PDF' }).click();
   await expect(page.locator('body')).toHaveAttribute('data-printed', /<blockquote>/);
   await button(page, 'Back').click();
   await expectReading(page, 3);

@@ -40,7 +40,10 @@ export const hubCards = (page: Page, hasText?: string): Locator =>
 /** From the hub or the summary editor. Gives the text of the file. */
 export async function exportAs(page: Page, format: 'HTML' | 'RTF'): Promise<string> {
   await button(page, 'Export').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, format).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: format }).click(),
+  ]);
   expect(extname(download.suggestedFilename())).toBe(`.${format.toLowerCase()}`);
   return readFile(await download.path(), 'utf8');
 }

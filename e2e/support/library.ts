@@ -32,7 +32,7 @@ export async function importBooks(page: Page, paths: string[]): Promise<void> {
 export const shelfBook = (page: Page, title?: string | RegExp): Locator =>
   page
     .getByTestId('shelf-book')
-    .filter(title ? { has: page.getByRole('button', { name: title, exact: true }) } : {})
+    .filter(title ? { has: page.getByTestId('shelf-title').and(page.getByText(title, { exact: true })) } : {})
     .filter({ visible: true })
     .first();
 
@@ -53,7 +53,10 @@ export async function bookMenu(page: Page, title: string | RegExp | undefined, a
 export const shelfTitles = (page: Page): Promise<string[]> =>
   page.getByTestId('shelf-book').evaluateAll((cells) =>
     cells
-      .map((cell) => ({ box: cell.getBoundingClientRect(), title: cell.firstElementChild?.ariaLabel ?? '' }))
+      .map((cell) => ({
+        box: cell.getBoundingClientRect(),
+        title: cell.querySelector('[data-testid="shelf-title"]')?.textContent ?? '',
+      }))
       .filter(({ box }) => box.height > 0)
       .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
       .map(({ title }) => title),
@@ -62,8 +65,12 @@ export const shelfTitles = (page: Page): Promise<string[]> =>
 export const expectShelf = (page: Page, titles: string[]): Promise<void> =>
   expect.poll(() => shelfTitles(page)).toEqual(titles);
 
+/** A row of the sidebar, whose name may end in its count of books. */
+export const groupRow = (sidebar: Locator, name: string): Locator =>
+  sidebar.getByRole('button', { name: new RegExp(`^${name}( \\d+)?$`) });
+
 /** Follows a path through the sidebar, such as Tags and then physics. */
 export async function showGroup(page: Page, ...path: string[]): Promise<void> {
   await page.getByRole('button', { name: 'Groups and folders' }).click();
-  for (const name of path) await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  for (const name of path) await groupRow(page.getByRole('dialog'), name).click();
 }

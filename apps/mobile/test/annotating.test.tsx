@@ -33,7 +33,7 @@ test('a summary is previewed, and shared as a PDF', async () => {
   await fireEvent.press(screen.getByRole('radio', { name: 'Preview' }));
   expect(await screen.findByRole('heading', { name: 'Limits' })).toBeTruthy();
   await press('Export');
-  await press(/^PDF/);
+  await press(/PDF.*print/);
   const [uri] = await waitFor(() => jest.mocked(shareAsync).mock.lastCall!.slice());
   expect(Buffer.from(bytesAt(uri as string)).toString()).toMatch(/^%PDF.*<h1>Limits<\/h1>/s);
 });

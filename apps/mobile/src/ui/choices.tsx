@@ -51,9 +51,9 @@ const useStyles = themedStyles((colours) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   chip: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: 48,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

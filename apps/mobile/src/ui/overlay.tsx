@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TopWindow } from '@/platform/top-window';
 import { useTransition } from './motion';
+import { observable, useObservable } from './observable';
 import { themedStyles } from './theme';
 import { ToastHost } from './toast';
 
@@ -16,12 +17,25 @@ interface Props {
   children: ReactNode;
 }
 
+const stack = observable<string[]>([]);
+
+/** Whether a later overlay lies over this one. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    stack.set([...stack.get(), id]);
+    return () => stack.set(stack.get().filter((other) => other !== id));
+  }, [id]);
+  return useObservable(stack).slice(0, -1).includes(id);
+}
+
 /** The base of sheets, dialogs and drawers: a scrim that Back, Escape or an outside tap closes. */
 export function Overlay({ label, onClose, clear, style, children }: Props): ReactElement {
   const styles = useStyles();
+  const covered = useIsCovered();
   const opacity = useTransition(!clear, 220);
   return (
-    <TopWindow label={label} onBack={onClose}>
+    <TopWindow label={label} covered={covered} onBack={onClose}>
       <GestureHandlerRootView style={styles.window} onAccessibilityEscape={onClose}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]} />
         <Pressable

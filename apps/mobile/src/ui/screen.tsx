@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import * as strings from './strings';
 import { Text } from './text';
-import { CONTENT_WIDTH, GUTTER, themedStyles } from './theme';
+import { CONTENT_WIDTH, GUTTER, themedStyles, TIGHT_TEXT_SCALE } from './theme';
 
 interface Props {
   title: string;
@@ -31,6 +31,7 @@ export function Screen({ title, onBack, leading, actions, scroll, children }: Pr
           role="heading"
           variant={onBack ? 'header' : 'heading'}
           numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={[styles.title, !start && styles.indented]}
         >
           {title}

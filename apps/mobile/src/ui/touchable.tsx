@@ -26,4 +26,4 @@ export function Touchable({ style, role = 'button', disabled, onLongPress, ...re
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.35 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.5 } });

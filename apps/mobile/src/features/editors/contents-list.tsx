@@ -35,7 +35,11 @@ export function ContentsList({ rows, pages, selectedId, onSelect, ref }: Props):
         >
           {title}
         </Text>
-        <Text variant="caption" tone={isSelected ? 'accentText' : 'muted'}>
+        <Text
+          aria-label={onSelect && words.position(page, depth + 1)}
+          variant="caption"
+          tone={isSelected ? 'accentText' : 'muted'}
+        >
           {page}
         </Text>
       </>
@@ -44,7 +48,6 @@ export function ContentsList({ rows, pages, selectedId, onSelect, ref }: Props):
     return (
       <Touchable
         role="radio"
-        aria-label={words.entry(title, page, depth + 1)}
         aria-checked={isSelected}
         onPress={() => onSelect(id)}
         style={[styles.row, isSelected && styles.selected]}
@@ -58,6 +61,8 @@ export function ContentsList({ rows, pages, selectedId, onSelect, ref }: Props):
     <FlashList
       ref={ref}
       data={rows}
+      // With no row to focus, the list itself must take the keys that scroll it.
+      tabIndex={onSelect ? undefined : 0}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}

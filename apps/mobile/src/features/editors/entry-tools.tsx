@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BookPages } from '@/features/reader/book-pages';
-import { askText, Icon, type IconName, Text, TOUCH_TARGET, Touchable } from '@/ui';
+import { askText, Icon, type IconName, Text, TOUCH_TARGET, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { askPage } from './ask-page';
 
@@ -54,7 +54,7 @@ export function EntryTools({ rows, row, pages, onChange }: Props): ReactElement 
   const tool = (icon: IconName, label: string, onPress: () => unknown, enabled = true): ReactElement => (
     <Touchable aria-label={label} disabled={!enabled} onPress={onPress} style={styles.tool}>
       <Icon name={icon} size={20} />
-      <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </Text>
     </Touchable>

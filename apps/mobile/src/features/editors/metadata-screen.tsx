@@ -11,8 +11,8 @@ import {
   readDetailsForm,
   revised,
 } from '@reader/core';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { causeText } from '@/features/import/cause-text';
 import { saveTags } from '@/features/library/book-actions';
 import { LETTERED_COVER, localCoverPath, removeCover } from '@/features/library/covers';
@@ -53,6 +53,7 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
   const [tags, setTags] = useState<TagDraft>();
   const [saving, setSaving] = useState(false);
   const [storedTags] = useState(() => tagDraftOf(book.id));
+  const inputs = useRef(new Map<string, TextInput | null>());
   const form = { ...formOf(metadata), ...edited };
   const detailsChanged = Object.keys(edited).length > 0 || cover !== undefined;
   const leave = useDiscardGuard(detailsChanged || tags !== undefined);
@@ -72,9 +73,9 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
   async function save(): Promise<void> {
     const reading = readDetailsForm(edited);
     setProblems(reading.problems);
-    // The field may be out of sight.
-    const [problem] = Object.values(reading.problems);
-    if (problem) return toast(words.problems[problem], { tone: 'error' });
+    // Focus scrolls the field into sight.
+    const [wrong] = Object.keys(reading.problems);
+    if (wrong) return inputs.current.get(wrong)?.focus();
     setSaving(true);
     try {
       if (detailsChanged) await saveMetadata(book.id, { ...reading.changes, source }, cover);
@@ -91,6 +92,7 @@ function MetadataEditor({ book, metadata }: EditorProps): ReactElement {
     input: TextInputProps & { containerStyle?: ViewStyle } = {},
   ): ReactElement => (
     <Field
+      ref={(element) => void inputs.current.set(name, element)}
       label={words.fields[name]}
       value={form[name]}
       error={problems[name] && words.problems[problems[name]]}

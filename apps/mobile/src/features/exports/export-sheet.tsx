@@ -48,7 +48,6 @@ export function ExportSheet({ load, onClose }: Props): ReactElement {
             key={format}
             icon={icon}
             label={words.formats[format]}
-            aria-label={words.formats[format]}
             detail={words.details[format]}
             disabled={busyWith !== null}
             trailing={busyWith === format && <ActivityIndicator color={accent} aria-hidden />}

@@ -20,6 +20,7 @@ function showLibrary(): void {
 
 export function ImportScreen(): ReactElement {
   const jobs = useObservable(importJobs);
+  const failed = jobs.filter(({ state }) => state.status === 'failed').length;
   return (
     <Screen title={words.title} onBack={goBack}>
       <View style={styles.column}>
@@ -32,8 +33,8 @@ export function ImportScreen(): ReactElement {
           ListHeaderComponent={
             jobs.length > 0 ? (
               <View style={styles.heading}>
-                <Text role="heading" variant="section" tone="muted">
-                  {words.files}
+                <Text role="heading" variant="section" tone={failed > 0 ? 'error' : 'muted'} style={styles.count}>
+                  {words.files(jobs.length, failed)}
                 </Text>
                 <Button kind="plain" label={words.clear} disabled={!jobs.some(isFinished)} onPress={clearFinished} />
               </View>
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   list: { paddingHorizontal: GUTTER },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginRight: -12 },
+  count: { flexShrink: 1 },
   sources: { paddingVertical: 16 },
   action: { margin: GUTTER, marginTop: 8 },
 });

@@ -2,9 +2,20 @@ import { type Book, progressOf, type ShelfBook } from '@reader/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnDevice } from '@/store';
-import { fonts, GUTTER, Icon, IconButton, ProgressBar, radii, Text, themedStyles, Touchable } from '@/ui';
+import {
+  fonts,
+  GUTTER,
+  Icon,
+  IconButton,
+  ProgressBar,
+  radii,
+  Text,
+  themedStyles,
+  TIGHT_TEXT_SCALE,
+  Touchable,
+} from '@/ui';
 import * as strings from '@/ui/strings';
-import { BookCover } from './book-cover';
+import { BookCover, COVER_SHAPE } from './book-cover';
 
 const words = strings.library.book;
 
@@ -27,7 +38,7 @@ function BookProgress({ book }: { book: Book }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <View style={styles.fill}>
+      <View aria-hidden style={styles.fill}>
         <ProgressBar label={words.progress} value={progressOf(book)} height={3} />
       </View>
       <Text variant="small" tone="muted">
@@ -59,10 +70,10 @@ export function BookRow({ entry, coverWidth, handle, onOpen, onMenu, onHold }: C
   const isReading = book.status === 'reading';
   return (
     <View testID="shelf-book" style={styles.row}>
-      <Touchable aria-label={metadata.title} onPress={onOpen} onLongPress={onHold} style={styles.rowMain}>
+      <Touchable onPress={onOpen} onLongPress={onHold} style={styles.rowMain}>
         <BookCover metadata={metadata} width={coverWidth} />
         <View style={styles.rowWords}>
-          <Text numberOfLines={2} style={styles.rowTitle}>
+          <Text testID="shelf-title" numberOfLines={2} style={styles.rowTitle}>
             {metadata.title}
           </Text>
           {metadata.authors.length > 0 && (
@@ -91,21 +102,27 @@ export function BookTile({ entry, coverWidth, handle, onOpen, onMenu, onHold }: 
   const { book, metadata } = entry;
   return (
     <View testID="shelf-book" style={[styles.tile, { width: coverWidth }]}>
-      <Touchable aria-label={metadata.title} onPress={onOpen} onLongPress={onHold} style={styles.tileMain}>
-        <View>
-          <BookCover metadata={metadata} width={coverWidth} />
-          <View style={styles.tileBadge}>
-            <StatusBadge book={book} />
-          </View>
+      <Touchable onPress={onOpen} onLongPress={onHold} style={styles.tileMain}>
+        <BookCover metadata={metadata} width={coverWidth} />
+        <View aria-hidden>
+          <ProgressBar label={words.progress} value={progressOf(book)} height={3} />
         </View>
-        <ProgressBar label={words.progress} value={progressOf(book)} height={3} />
         <View style={styles.tileWords}>
-          <Text numberOfLines={2} style={styles.tileTitle}>
+          <Text
+            testID="shelf-title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            style={styles.tileTitle}
+          >
             {metadata.title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {authorLine(metadata.authors)}
           </Text>
+        </View>
+        {/* Last, so that a screen reader starts with the title. */}
+        <View style={[styles.tileBadge, { height: coverWidth * COVER_SHAPE }]}>
+          <StatusBadge book={book} />
         </View>
       </Touchable>
       <Touchable aria-label={words.menu(metadata.title)} onPress={onMenu} style={[styles.corner, styles.right]}>
@@ -157,7 +174,7 @@ const useStyles = themedStyles((colours) => ({
   rowTitle: { fontFamily: fonts.serifBold, fontSize: 15, lineHeight: 21 },
   tile: { alignSelf: 'center', marginBottom: GRID_GAP, userSelect: 'none' },
   tileMain: { gap: 6 },
-  tileBadge: { position: 'absolute', left: 3, right: 3, bottom: 4, flexDirection: 'row' },
+  tileBadge: { position: 'absolute', top: -4, left: 3, right: 3, flexDirection: 'row', alignItems: 'flex-end' },
   tileWords: { minHeight: 54 },
   tileTitle: { fontFamily: fonts.serifBold, fontSize: 13, lineHeight: 18 },
   corner: { position: 'absolute', top: -5, width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },

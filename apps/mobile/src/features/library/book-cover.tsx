@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { coverColours, fonts, radii, shadows, Text, themedStyles } from '@/ui';
 import { useCoverUri } from './covers';
 
+/** Height over width. */
+export const COVER_SHAPE = 1.5;
 const SMALLEST_LETTERED = 56;
 
 interface Props {
@@ -24,13 +26,13 @@ export function BookCover({ metadata, width, previewUri }: Props): ReactElement 
   return (
     <View
       aria-hidden
-      style={[styles.cover, { width, height: width * 1.5 }, uri === null && { backgroundColor: paper }]}
+      style={[styles.cover, { width, height: width * COVER_SHAPE }, uri === null && { backgroundColor: paper }]}
     >
       {uri ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"
           // The middle of a scanned spread is its fold, and its title page is on the right.

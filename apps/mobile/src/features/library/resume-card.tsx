@@ -11,17 +11,15 @@ const { resume, book: words } = strings.library;
 export function ResumeCard({ entry: { book, metadata } }: { entry: ShelfBook }): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={`${resume.heading}: ${metadata.title}`}
-      onPress={() => openBook(book.id)}
-      style={styles.card}
-    >
+    <Touchable accessibilityHint={resume.hint} onPress={() => openBook(book.id)} style={styles.card}>
       <BookCover metadata={metadata} width={72} />
       <View style={styles.words}>
         <Text variant="bookTitle" numberOfLines={2}>
           {metadata.title}
         </Text>
-        <ProgressBar label={words.progress} value={progressOf(book)} />
+        <View aria-hidden>
+          <ProgressBar label={words.progress} value={progressOf(book)} />
+        </View>
         <View style={styles.footer}>
           <Text variant="caption" tone="muted">
             {words.page(book.currentPage, book.pageCount)}

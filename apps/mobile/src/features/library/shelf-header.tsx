@@ -1,6 +1,6 @@
 import { bookToResume, type LibraryQuery } from '@reader/core';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Field, GUTTER, Icon, IconButton, PickerField, radii, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { optionsOf } from './options-of';
@@ -107,7 +107,7 @@ function ScopeBar({ shelf: { scope, folders } }: { shelf: Shelf }): ReactElement
     );
   }
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {TABS.map((kind) => (
         <Touchable
           key={kind}
@@ -121,7 +121,7 @@ function ScopeBar({ shelf: { scope, folders } }: { shelf: Shelf }): ReactElement
           </Text>
         </Touchable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -130,10 +130,9 @@ const useStyles = themedStyles((colours) => ({
   search: { paddingRight: TOUCH_TARGET },
   clear: { position: 'absolute', right: 0 },
   pickers: { flexDirection: 'row', gap: 10 },
-  tabs: { marginTop: -4, flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colours.border },
+  tabs: { flexGrow: 1, borderBottomWidth: 1, borderColor: colours.border },
   tab: {
     flexGrow: 1,
-    maxWidth: 160,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     marginBottom: -1,

@@ -134,7 +134,7 @@ interface EntryProps extends TouchableProps {
 function Entry({ icon, label, chosen, children, ...rest }: EntryProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} accessibilityState={{ selected: chosen }} style={styles.entry} {...rest}>
+    <Touchable accessibilityState={{ selected: chosen }} style={styles.entry} {...rest}>
       {icon && <Icon name={icon} size={20} tone={chosen ? 'accentText' : 'muted'} />}
       <Text tone={chosen ? 'accentText' : 'text'} numberOfLines={2} style={styles.label}>
         {label}

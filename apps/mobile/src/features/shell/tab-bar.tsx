@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { openAddSheet } from '@/features/import/import-host';
-import { Icon, type IconName, radii, shadows, Text, themedStyles, Touchable } from '@/ui';
+import { Icon, type IconName, radii, shadows, Text, themedStyles, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 
 const { tabs } = strings.common;
@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={styles.tab}
       >
         <Icon name={active ? activeIcon : icon} tone={tone} />
-        <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {label}
         </Text>
       </Touchable>

@@ -54,7 +54,7 @@ export function SyncSection(): ReactElement {
   }
 
   return (
-    <Section title={words.title} card footer={words.footer}>
+    <Section title={words.section} card footer={words.footer}>
       <SwitchRow
         icon="cloud-outline"
         label={words.title}

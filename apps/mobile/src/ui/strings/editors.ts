@@ -37,7 +37,7 @@ export const editors = {
     title: 'Edit contents',
     empty: { title: 'No contents yet', text: 'Add entries yourself, or let Auto-build look for headings.' },
     hint: 'Tap an entry to change it.',
-    entry: (title: string, page: string, level: number) => `${title}, page ${page}, level ${level}`,
+    position: (page: string, level: number) => `Page ${page}, level ${level}`,
     noPage: '–',
     add: 'Add entry',
     addAction: 'Add',

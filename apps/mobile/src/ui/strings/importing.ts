@@ -6,7 +6,8 @@ export const importing = {
   pickFailed: (cause: string) => `Couldn’t choose files: ${cause}`,
   drop: 'Drop PDF or DjVu files to import them',
   unnamed: 'Untitled book',
-  files: 'Files',
+  files: (count: number, failed: number) =>
+    `${count} ${count === 1 ? 'file' : 'files'}${failed > 0 ? `, ${failed} failed` : ''}`,
   clear: 'Clear finished',
   showLibrary: 'Show in library',
   open: (name: string) => `Open ${name}`,

@@ -21,7 +21,7 @@ export const library = {
       reading: 'A book appears here when you go past its first page.',
     },
   },
-  resume: { heading: 'Continue reading', action: 'Continue' },
+  resume: { hint: 'Opens the book where you left it', action: 'Continue' },
   book: {
     menu: (title: string) => `Actions for ${title}`,
     drag: (title: string) => `Drag ${title}`,

@@ -33,7 +33,7 @@ export const reader = {
     title: 'Go to page',
     label: 'Page',
     go: 'Go',
-    hint: (pages: number) => `1 to ${pages}, or a printed page number`,
+    hint: (pages: number) => `Type 1 to ${pages}, or a number as it is printed.`,
     unknown: (pages: number) => `There is no such page. This book has ${count(pages)}.`,
     renumber: 'Set this page’s printed number',
     renumberText: 'Type the number that is printed on this page, and the others will follow from it.',
@@ -45,7 +45,6 @@ export const reader = {
     title: 'Contents',
     edit: 'Edit',
     untitled: 'Untitled',
-    entry: (title: string, page: string) => `${title}, page ${page}`,
     empty: { title: 'No contents', text: 'This book has no table of contents yet.', action: 'Make one' },
   },
   search: {
@@ -86,7 +85,7 @@ export const reader = {
     names: { day: 'Day', sepia: 'Sepia', grey: 'Grey', night: 'Night', custom: 'Custom' },
     sample: 'Aa',
     original: 'Original colours',
-    originalDetail: 'A look at the pages as they were printed',
+    originalDetail: 'See the pages as they were printed',
     parts: { paper: 'Paper', ink: 'Ink' },
     code: (part: string) => `${part} colour code`,
     swatches: {
@@ -115,10 +114,10 @@ export const reader = {
   },
   split: {
     title: 'Split spreads',
-    detail: 'Show each half of a two-page scan as a page',
+    detail: 'Show one half of a scan at a time',
     noSpreads: 'No sheet of this book is wide enough to be a spread',
     offer: 'This book is scanned two pages to a sheet',
-    offerText: 'Splitting shows one page at a time. You can change this in Display settings.',
+    offerText: 'Split it to read one page at a time. Display settings can undo this.',
     notNow: 'Not now',
     straighten: 'Straighten pages',
     adjust: 'Adjust split',

@@ -14,7 +14,7 @@ export const storage = {
     connected: 'Connected',
     notConnected: 'Not connected',
     noClientId: 'This build has no OAuth client id for it',
-    keepSecret: 'Connected. Keep the library secret, under Cloud sync: it is the only way back to these files.',
+    keepSecret: 'Connected. Keep the library secret, under Sync: it is the only way back to these files.',
     stranded: (name: string, books: number) => ({
       title: `Disconnect ${name}?`,
       text: `${books === 1 ? 'One book there' : `${books} books there`} can’t be opened until you connect it again.`,

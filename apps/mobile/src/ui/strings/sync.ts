@@ -4,6 +4,7 @@ const moment = (time: string): string =>
   new Date(time).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' });
 
 export const sync = {
+  section: 'Sync',
   title: 'Cloud sync',
   footer: 'Syncs your catalogue, notes, summaries and reading places. Book files stay where they are.',
   syncNow: 'Sync now',

@@ -43,12 +43,14 @@ export function GoToPage(): ReactElement {
         <Text role="heading" variant="sheetTitle">
           {text.title}
         </Text>
+        <Text variant="caption" tone="muted">
+          {text.hint(pages.count)}
+        </Text>
         <View style={styles.row}>
           <Field
             autoFocus
             hideLabel
             label={text.label}
-            placeholder={text.hint(pages.count)}
             value={typed}
             error={error}
             inputMode={lettered ? 'text' : 'numeric'}

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/ui';
+import { Button, IconButton, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { useReading } from '../reading';
 import { useBarStyles } from './bar-styles';
 
 export function ReturnChip(): ReactElement | null {
   const bar = useBarStyles();
-  const { pages, page, selection, returnTo, jumpBack, forgetReturns } = useReading();
+  const { pages, page, selection, search, returnTo, jumpBack, forgetReturns } = useReading();
+  // While stepping through hits, the search bar is enough to cover the page.
+  const stepping = useObservable(search.state).current !== null;
   const from = returnTo && pages.pageOf(returnTo);
-  if (from === undefined || from === page || selection) return null;
+  if (from === undefined || from === page || selection || stepping) return null;
   const { backToPage, dismiss } = strings.reader;
   return (
     <View style={[bar.floating, bar.pill]}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName, Text, Touchable, type TouchableProps } from '@/ui';
+import { Icon, type IconName, Text, TIGHT_TEXT_SCALE, Touchable, type TouchableProps } from '@/ui';
 
 interface Props extends TouchableProps {
   icon: IconName | ReactElement;
@@ -11,7 +11,13 @@ export function ToolButton({ icon, label, style, ...rest }: Props): ReactElement
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
       {typeof icon === 'string' ? <Icon name={icon} size={21} /> : icon}
-      <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="small"
+        tone="muted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

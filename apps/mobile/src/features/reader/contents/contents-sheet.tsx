@@ -18,7 +18,6 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
   const page = place && pages.nameOf(pages.pageOf(place));
   return (
     <Touchable
-      aria-label={page ? strings.reader.contents.entry(name, page) : name}
       aria-current={current ? 'location' : undefined}
       accessibilityState={{ selected: current }}
       disabled={!place}
@@ -36,7 +35,13 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
       >
         {name}
       </Text>
-      <Text variant="caption" tone={current ? 'accentText' : 'muted'} numberOfLines={1} style={styles.page}>
+      <Text
+        aria-label={page ? strings.reader.page(page) : undefined}
+        variant="caption"
+        tone={current ? 'accentText' : 'muted'}
+        numberOfLines={1}
+        style={styles.page}
+      >
         {page}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { PageColours } from '@reader/viewer/protocol';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Field, radii, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
+import { Field, radii, Text, themedStyles, TIGHT_TEXT_SCALE, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { contrastOf, strongestInkOn, swatches } from '@/ui/theme/page-themes';
 import { useReading } from '../reading';
@@ -41,6 +41,7 @@ function PartPicker({ part }: { part: Part }): ReactElement {
           placeholder={current}
           value={typed ?? current}
           maxLength={7}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           autoCapitalize="characters"
           autoCorrect={false}
           containerStyle={styles.code}
@@ -78,7 +79,7 @@ export function CustomColours(): ReactElement {
 const useStyles = themedStyles((colours) => ({
   heading: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  code: { width: 112 },
+  code: { width: 120 },
   swatches: { marginTop: 6, flexDirection: 'row', justifyContent: 'space-between' },
   ring: {
     width: TOUCH_TARGET,

@@ -45,7 +45,7 @@ export function EditorScreen({ title, caption, picture, failure, handles, onSave
     const size = { width: picture.width * scale, height: picture.height * scale };
     return (
       <View style={styles.box}>
-        <Image testID="editor-picture" alt={caption} source={source} cachePolicy="none" style={size} />
+        <Image testID="editor-picture" accessibilityLabel={caption} source={source} cachePolicy="none" style={size} />
         {handles(size)}
       </View>
     );
@@ -78,6 +78,6 @@ const useStyles = themedStyles((colours) => ({
   centre: { alignItems: 'center', justifyContent: 'center' },
   box: { padding: HANDLE_ROOM },
   below: { flexGrow: 0, maxHeight: '45%' },
-  beside: { flexGrow: 0, width: 290 },
+  beside: { flexGrow: 0, width: 330 },
   controls: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', padding: GUTTER, paddingTop: 12, gap: 10 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radii, SwitchRow, Text, themedStyles, Touchable } from '@/ui';
+import { radii, SwitchRow, Text, themedStyles, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { pageColoursOf } from '@/ui/theme/page-themes';
 import { optionsOf } from '../options';
@@ -35,7 +35,12 @@ export function ThemeChoices(): ReactElement {
                   {text.sample}
                 </Text>
               </View>
-              <Text variant="caption" tone={chosen ? 'accentText' : 'muted'} numberOfLines={1}>
+              <Text
+                variant="caption"
+                tone={chosen ? 'accentText' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              >
                 {label}
               </Text>
             </Touchable>
