@@ -1,12 +1,18 @@
 import { expect, test } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
+import { PHONE } from './support/browser.ts';
 import { counter, goToPage, readBook, selectAt, setDisplay } from './support/reader.ts';
-import { doubleTap, drag, expectSharp, flick, pinch, stage, tap } from './support/surface.ts';
+import { bookPage, doubleTap, drag, expectSharp, flick, pinch, stage, tap } from './support/surface.ts';
 
 test('in the app, every gesture reaches a split, cropped book at night', async ({ page }) => {
   await readBook(page, SAMPLES.scanWithText);
   await setDisplay(page, 'Split spreads', 'Night', 'Auto', 'Curl');
   await goToPage(page, 3);
+  const picture = bookPage(page, 3).locator('canvas').first();
+  const density = await picture.evaluate(
+    (canvas: HTMLCanvasElement) => canvas.width / canvas.getBoundingClientRect().width,
+  );
+  expect(density).toBeCloseTo(PHONE.deviceScaleFactor, 1);
 
   await drag(page, { x: 360, y: 600 }, { x: 80, y: 560 });
   await expect(counter(page)).toHaveText('4 / 16');

@@ -18,6 +18,8 @@ export interface View {
   reducedMotion: boolean;
   /** The notch and the home bar, in CSS pixels. */
   safeArea: Insets;
+  /** The host's, where the viewer's own may be wrong: a sandboxed frame reports 1 while a browser emulates a phone. */
+  pixelRatio?: number;
 }
 
 /** The surface's few sentences, from the app's string catalogue. */

@@ -221,7 +221,7 @@ export class Session {
     const isSettled = (page: number): boolean => frames.isSettled(page);
     const outlook = { ...shot, scene, focus, visible: stage.visible, travel: steering.travel, isSettled };
     this.painter.follow(
-      planWork({ ...outlook, pixelRatio: devicePixelRatio }),
+      planWork({ ...outlook, pixelRatio: Math.max(devicePixelRatio, this.view.pixelRatio ?? 0) }),
       frames,
       this.view.originalColours ? null : this.view.colours,
       shot.motion,

@@ -22,6 +22,7 @@ export function useSteadyInsets(): Insets {
 export function useView(choices: ReadingChoices, originalColours: boolean): View {
   const safeArea = useSteadyInsets();
   const reducedMotion = useReducedMotion();
+  const pixelRatio = useWindowDimensions().scale;
   return useMemo(
     () => ({
       colours: pageColoursOf(choices),
@@ -31,7 +32,8 @@ export function useView(choices: ReadingChoices, originalColours: boolean): View
       crop: cropSettingsOf(choices),
       reducedMotion,
       safeArea,
+      pixelRatio,
     }),
-    [choices, originalColours, reducedMotion, safeArea],
+    [choices, originalColours, reducedMotion, safeArea, pixelRatio],
   );
 }
