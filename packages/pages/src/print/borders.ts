@@ -1,5 +1,5 @@
 import type { Point, Size } from '../geometry.ts';
-import { type Blob, blobsOf, type Box, breadthOf, clearanceIn, heightOf, lengthOf, widthOf } from './blobs.ts';
+import { type Blob, blobsOf, type Box, clearanceIn, heightOf, widthOf } from './blobs.ts';
 import { innerShareOf } from './edges.ts';
 import type { Paper } from './paper.ts';
 import type { Greys } from './strokes.ts';
@@ -28,7 +28,7 @@ export function findBorders(greys: Greys, strokes: Uint8Array, paper: Paper): Bl
     (blob) =>
       blob.pixels.length > 4 * SHORT_WORD &&
       innerShareOf(blob, paper.box, greys.width) < 0.1 &&
-      (clearanceIn(paper.box, blob) < 2 * NEAR || lengthOf(blob) > Math.max(4 * SHORT_WORD, 8 * breadthOf(blob))),
+      (clearanceIn(paper.box, blob) < 2 * NEAR || heightOf(blob) > Math.max(4 * SHORT_WORD, 8 * widthOf(blob))),
   );
 }
 

@@ -41,14 +41,14 @@ export function isEdge(blob: Blob, page: Box, greys: Greys, strokes: Uint8Array)
   return innerShare === 0 && (isLine || (isHuge && texture < TEXTURE.tallByEdge));
 }
 
-/** Tells whether a stroke runs straight on from this pixel for the length of a short word, give or take a lean. */
-function runsStraight(strokes: Uint8Array, at: number, along: number, across: number): boolean {
-  for (let step = 2, next = at; step <= SHORT_WORD; step += 2) {
-    next += 2 * along;
-    if (!strokes[next] && !strokes[next - across] && !strokes[next + across]) return false;
-  }
-  return true;
-}
+/** Tells whether a stroke runs straight on from this pixel, either way, for the length of a short word. */
+const runsStraight = (strokes: Uint8Array, at: number, along: number, across: number): boolean =>
+  [-along, along].some((step) => {
+    for (let next = at + 2 * step; next !== at + SHORT_WORD * step; next += 2 * step) {
+      if (!strokes[next] && !strokes[next - across] && !strokes[next + across]) return false;
+    }
+    return true;
+  });
 
 /**
  * Takes out of `strokes` the fringes of the borders, and the straight lines that run out of them, and returns those.
@@ -65,8 +65,10 @@ export function takeFringes(borders: Blob[], page: Box, greys: Greys, strokes: U
       }
     }
   }
+  const inner = withoutRim(page);
   const isLine = (at: number): boolean =>
-    [-1, 1].some((way) => runsStraight(strokes, at, way, width) || runsStraight(strokes, at, way * width, 1));
+    ((at % width < inner.left || at % width > inner.right) && runsStraight(strokes, at, width, 1)) ||
+    ((at / width < inner.top || at / width > inner.bottom) && runsStraight(strokes, at, 1, width));
   const taken = new Uint8Array(strokes.length);
   for (const blob of blobsOf(strokes, greys)) {
     if (lengthOf(blob) < SHORT_WORD || !blob.pixels.some((at) => fringe[at])) continue;

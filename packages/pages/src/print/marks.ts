@@ -56,12 +56,11 @@ const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthO
 const isWordShaped = (box: Box): boolean =>
   heightOf(box) > SMALLEST_LETTER && heightOf(box) < SHORT_WORD && widthOf(box) < 2 * SHORT_WORD;
 
-const mayBePrint = (patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean =>
-  !isSpeck(patch) &&
-  !isStrip(patch) &&
-  patch.contrast >= contrast / 4 &&
-  clearanceIn(page, patch) > 0 &&
-  (!isByAnEdge(patch) || (isWordShaped(patch) && patch.texture >= TEXTURE.lettering && patch.levelShare > STREAKS));
+function mayBePrint(patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean {
+  if (isSpeck(patch) || patch.contrast < contrast / 4 || clearanceIn(page, patch) <= 0) return false;
+  const isLettering = patch.texture >= TEXTURE.lettering && patch.levelShare > STREAKS;
+  return isLettering ? breadthOf(patch) > SMALLEST_LETTER : !isStrip(patch) && !isByAnEdge(patch);
+}
 
 /** A lone 1 has no texture and a small figure looks faint, but a page's number stands just above or below its text. */
 const standsAsNumber = (patch: Patch, body: Box, { contrast, isByAnEdge }: Surroundings): boolean =>
@@ -142,7 +141,7 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
     (showsEdges ? belongsOnRoughPage : belongsOnCleanPage)(patch, body, around);
   const solids = paper.solids.filter((solid) => isOnPaper(solid) && !isOutlying(solid));
   return {
-    borders: [...borders, ...(showsEdges ? outerEdges.filter((edge) => heightOf(edge) > greys.height / 5) : [])],
+    borders,
     doubtful: [...rules, ...patches.filter((patch) => mayBePrint(patch, around))],
     sure: [...solids, ...sure.flatMap((patch) => patch.blobs.filter((blob) => lengthOf(blob) >= SMALLEST_LETTER))],
     slight: patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch)),
