@@ -109,4 +109,4 @@ export const isRule = (blob: Blob, text: Box, page: Box): boolean =>
   Math.min(blob.top - page.top, page.bottom - blob.bottom) > NEAR &&
   heightOf(blob) < SHORT_WORD &&
   widthOf(blob) > 2 * SHORT_WORD &&
-  Math.abs(Math.min(blob.left - text.left, text.right - blob.right)) < NEAR;
+  Math.min(Math.abs(blob.left - text.left), Math.abs(blob.right - text.right)) < NEAR;

@@ -134,7 +134,7 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
     (widthOf(patch) < 4 * SHORT_WORD || Math.min(patch.left, greys.width - patch.right) < NEAR / 2) &&
     distanceBetween(coreBox, patch) > 1.5 * SHORT_WORD;
   const sure = lettered.filter((patch) => !isFraying(patch));
-  const body = enclosing([coreBox, ...sure]);
+  const body = enclosing([coreBox, ...sure, ...rules]);
   const belongs = (patch: Patch): boolean =>
     standsAsNumber(patch, body, around) ||
     isFigure(patch, around, greys.width) ||
@@ -142,8 +142,8 @@ export function findMarks(greys: Greys, paper: Paper): Marks {
   const solids = paper.solids.filter((solid) => isOnPaper(solid) && !isOutlying(solid));
   return {
     borders,
-    doubtful: [...rules, ...patches.filter((patch) => mayBePrint(patch, around))],
+    doubtful: patches.filter((patch) => mayBePrint(patch, around)),
     sure: [...solids, ...sure.flatMap((patch) => patch.blobs.filter((blob) => lengthOf(blob) >= SMALLEST_LETTER))],
-    slight: patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch)),
+    slight: [...rules, ...patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch))],
   };
 }
