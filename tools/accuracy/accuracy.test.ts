@@ -24,7 +24,7 @@ describe('on a sample of real pages', () => {
   });
 
   it.each(withCorpus(SAMPLES.pdf, 'djvu/archive-scan-300dpi.djvu', 'djvu/maths-bitonal-600dpi.djvu'))(
-    'auto-crop clips no word and lies within 4%% of the print: %s',
+    'auto-crop clips no word and lies close to the print: %s',
     async (path) => {
       const { pages, clipped, clippedByPixels, slack } = await scoreCrop(path, path.includes('maths') ? 25 : 4);
       expect(pages).toBeGreaterThan(2);

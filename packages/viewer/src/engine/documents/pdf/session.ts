@@ -41,7 +41,8 @@ interface Running {
 
 function interpretedBytes(page: PDFPageProxy): number {
   let bytes = OPERATOR_LIST_BYTES;
-  for (const [, image] of page.objs as Iterable<[string, Partial<Size> | null]>) bytes += 4 * (image?.width ?? 0) * (image?.height ?? 0);
+  for (const [, image] of page.objs as Iterable<[string, Partial<Size> | null]>)
+    bytes += 4 * (image?.width ?? 0) * (image?.height ?? 0);
   return bytes;
 }
 
