@@ -3,12 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { BookStorageRow, BookStorageSheet } from '@/features/storage/books/book-storage-sheet';
 import { updateBook, useIsOnDevice } from '@/store';
-import { Choices, ListRow, Sheet } from '@/ui';
+import { Choices, ListRow, optionsOf, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
 import { deleteBook, exportBook, moveBook, saveTags } from './book-actions';
 import { editContents, editMetadata, editSummary } from './book-routes';
 import { FolderPicker } from './folder-picker';
-import { optionsOf } from './options-of';
 import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from './tag-editor';
 
 const { menu, book: bookWords, tags } = strings.library;

@@ -1,9 +1,20 @@
 import { bookToResume, type LibraryQuery } from '@reader/core';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Field, GUTTER, Icon, IconButton, PickerField, radii, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
+import {
+  Field,
+  GUTTER,
+  Icon,
+  IconButton,
+  optionsOf,
+  PickerField,
+  radii,
+  Text,
+  themedStyles,
+  TOUCH_TARGET,
+  Touchable,
+} from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from './options-of';
 import { ResumeCard } from './resume-card';
 import { ALL_BOOKS, scopeName, shelfScope } from './shelf-scope';
 import { UnreadableNotice } from './storage-notices';

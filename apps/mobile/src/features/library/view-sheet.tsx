@@ -2,9 +2,8 @@ import type { ShelfSort } from '@reader/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { Choices, type IconName, ListRow, Section, Sheet } from '@/ui';
+import { Choices, type IconName, ListRow, optionsOf, Section, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from './options-of';
 import { shelfChanged, type ShelfSettings } from './shelf-slice';
 
 const { view } = strings.library;

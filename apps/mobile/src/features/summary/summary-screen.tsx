@@ -3,7 +3,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { BookRoute, type EditorProps } from '@/features/editors/book-route';
 import { ExportSheet } from '@/features/exports/export-sheet';
-import { optionsOf } from '@/features/library/options-of';
 import { useBookRecords } from '@/store';
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   goBack,
   GUTTER,
   IconButton,
+  optionsOf,
   Screen,
   Text,
   themedStyles,

@@ -1,9 +1,8 @@
 import { compareNames, metadataOf } from '@reader/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { optionsOf } from '@/features/library/options-of';
 import { countAnnotations, store } from '@/store';
-import { Button, type Choice, Choices, GUTTER, PickerField, Section, Sheet, Text } from '@/ui';
+import { Button, type Choice, Choices, GUTTER, optionsOf, PickerField, Section, Sheet, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { highlightColours, penColours } from '@/ui/theme/mark-colours';
 import { ColourDots } from '../colour-dots';

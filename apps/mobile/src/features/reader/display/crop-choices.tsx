@@ -1,8 +1,7 @@
 import type { ReadingChoices } from '@reader/core';
 import type { ReactElement } from 'react';
-import { Button, Choices } from '@/ui';
+import { Button, Choices, optionsOf } from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from '../options';
 import { useReading } from '../reading';
 import { CropEditor } from './crop-editor';
 

@@ -2,9 +2,8 @@ import { type Insets, isOddPage, MAX_CROP_INSET, NO_INSETS, type Point, type Siz
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { viewer } from '@/features/viewer/viewer';
-import { Button, Choices, themedStyles } from '@/ui';
+import { Button, Choices, optionsOf, themedStyles } from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from '../options';
 import { useReading } from '../reading';
 import { useViewerAnswer } from '../use-viewer-answer';
 import { EditorScreen, HANDLE_ROOM, usePictureWidth } from './editor-screen';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Choices, Section, Sheet } from '@/ui';
+import { Choices, optionsOf, Section, Sheet } from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from '../options';
 import { useReading } from '../reading';
 import { CropChoices } from './crop-choices';
 import { ScanSection } from './scan-section';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radii, SwitchRow, Text, themedStyles, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
+import { optionsOf, radii, SwitchRow, Text, themedStyles, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { pageColoursOf } from '@/ui/theme/page-themes';
-import { optionsOf } from '../options';
 import { useReading } from '../reading';
 import { CustomColours } from './custom-colours';
 

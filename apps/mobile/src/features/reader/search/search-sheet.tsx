@@ -7,6 +7,7 @@ import {
   Field,
   fonts,
   GUTTER,
+  optionsOf,
   ProgressBar,
   radii,
   Sheet,
@@ -16,7 +17,6 @@ import {
   Touchable,
 } from '@/ui';
 import * as strings from '@/ui/strings';
-import { optionsOf } from '../options';
 import { useReading } from '../reading';
 import type { SearchState } from './search';
 import { type Result, useResults } from './use-results';

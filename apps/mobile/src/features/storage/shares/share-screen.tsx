@@ -1,10 +1,9 @@
 import { messageOf } from '@reader/core';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { optionsOf } from '@/features/library/options-of';
 import { network } from '@/platform/sockets';
 import { store } from '@/store';
-import { Button, Choices, confirmLoss, Field, goBack, Screen, Text, toast, useDiscardGuard } from '@/ui';
+import { Button, Choices, confirmLoss, Field, goBack, optionsOf, Screen, Text, toast, useDiscardGuard } from '@/ui';
 import * as strings from '@/ui/strings';
 import { removeShare } from './shares';
 import { useShareForm } from './use-share-form';
