@@ -17,6 +17,8 @@ interface Shared {
 }
 
 const TEXT_WORKERS = 3;
+/** The heap of a worker that runs pdf.js grows with every page, whatever is released. This is about 20 pages. */
+const PDF_WORKER_JOBS = 60;
 
 const keyOf = ({ path, size, password }: BookFile): string => JSON.stringify([path, size, password]);
 
@@ -33,9 +35,9 @@ export function createEngine(read: ReadRange): BookEngine {
   const newLane = createLanes(read);
   // A phone's fast cores are about half of them. Each PDF worker holds its own pdf.js and fonts, so there are two.
   const parallelism = clamp(Math.floor(navigator.hardwareConcurrency / 2), 2, 3);
-  const lanesFor = (format: BookFile['format'], forDjvu: number): BookLane[] =>
-    Array.from({ length: format === 'pdf' ? 2 : forDjvu }, () => newLane(format));
-  const painting = { pdf: lanesFor('pdf', parallelism), djvu: lanesFor('djvu', parallelism) };
+  const lanesFor = (format: BookFile['format'], forDjvu: number, lifetime?: number): BookLane[] =>
+    Array.from({ length: format === 'pdf' ? 2 : forDjvu }, () => newLane(format, lifetime));
+  const painting = { pdf: lanesFor('pdf', parallelism, PDF_WORKER_JOBS), djvu: lanesFor('djvu', parallelism) };
   const books = new Map<string, Shared>();
 
   // The first book then opens on a worker that is running already.

@@ -10,7 +10,7 @@ const { signal } = new AbortController();
 const PATIENCE = { seconds: 3, failure: new ViewerFailure('search-too-slow') };
 
 /** Once it has been asked to hang, a worker answers nothing more. */
-function laneOfPorts() {
+function laneOfPorts(lifetime?: number) {
   const workers: MessagePort[] = [];
   const cancel = vi.fn();
   const start = vi.fn(async () => {
@@ -22,7 +22,7 @@ function laneOfPorts() {
     workers.push(port1);
     return Object.assign(port1, { terminate: () => port1.close() }) as unknown as Worker;
   });
-  return { lane: new Lane<Work>(start, { read: vi.fn(), readPacked: vi.fn() }), start, workers, cancel };
+  return { lane: new Lane<Work>(start, { read: vi.fn(), readPacked: vi.fn() }, lifetime), start, workers, cancel };
 }
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
@@ -75,5 +75,15 @@ it('starts again after its code could not be read', async () => {
   start.mockRejectedValueOnce(new ViewerFailure('unreadable'));
   await expect(lane.run('echo', '', signal)).rejects.toMatchObject({ code: 'unreadable' });
   await expect(lane.run('echo', 'again', signal)).resolves.toBe('again');
+  lane.stop();
+});
+
+it('starts a fresh worker after its lifetime, but never in the midst of a job', async () => {
+  const { lane, workers } = laneOfPorts(2);
+  const together = ['a', 'b', 'c'];
+  expect(await Promise.all(together.map((text) => lane.run('echo', text, signal)))).toEqual(together);
+  expect(workers).toHaveLength(1);
+  await expect(lane.run('echo', 'd', signal)).resolves.toBe('d');
+  expect(workers).toHaveLength(2);
   lane.stop();
 });

@@ -26,14 +26,18 @@ export type StartWorker = () => Promise<Worker>;
 export class Lane<Work extends Tasks> {
   readonly #start: StartWorker;
   readonly #page: PageSide;
+  readonly #lifetime: number;
   readonly #jobs = new Map<number, Job>();
   #current: Promise<{ worker: Worker; remote: Remote<WorkerSide> }> | null = null;
   #nextId = 0;
   #reads = 0;
+  #finished = 0;
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  constructor(start: StartWorker, page: PageSide) {
+  /** After `lifetime` jobs a worker is ended when it is next idle, which gives back all its memory. */
+  constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
+    this.#lifetime = lifetime;
     this.#start = start;
     this.#page = page;
   }
@@ -63,6 +67,7 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
+        if (++this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#terminate();
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
         else if (signal.aborted) for (const bitmap of bitmapsIn(outcome.result)) bitmap.close();
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
@@ -139,5 +144,6 @@ export class Lane<Work extends Tasks> {
     this.#current?.then(({ worker }) => worker.terminate()).catch(() => {});
     this.#current = null;
     this.#silentSeconds = 0;
+    this.#finished = 0;
   }
 }

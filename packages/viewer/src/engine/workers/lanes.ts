@@ -13,7 +13,7 @@ interface Scripts {
 }
 
 export type BookLane = Lane<BookTasks>;
-export type NewLane = <Script extends keyof Scripts>(script: Script) => Lane<Scripts[Script]>;
+export type NewLane = <Script extends keyof Scripts>(script: Script, lifetime?: number) => Lane<Scripts[Script]>;
 
 const PACKED_BYTES = 2 * 2 ** 20;
 
@@ -33,5 +33,6 @@ export function createLanes(read: ReadRange): NewLane {
     },
   });
   const page: PageSide = { read, readPacked: (name) => packed.forceFetch(name) };
-  return (script) => new Lane(async () => new Worker(await addresses.forceFetch(script), { name: script }), page);
+  return (script, lifetime) =>
+    new Lane(async () => new Worker(await addresses.forceFetch(script), { name: script }), page, lifetime);
 }
