@@ -21,6 +21,7 @@ function expectAt(found: Rect | null, pixels: Rect): void {
 describe('the print box', () => {
   it.each<[string, Layer[]]>([
     ['specks', [fill({ x: 30, y: 40, w: 2, h: 2 }, 0), fill({ x: 560, y: 790, w: 3, h: 2 }, 0)]],
+    ['a smudge at the side', [text({ x: 5, y: 590, w: 15, h: 8 })]],
     ['a black border', [fill({ x: 0, y: 0, w: 600, h: 30 }, 0.05), fill({ x: 0, y: 0, w: 40, h: 840 }, 0.05)]],
     ['the binding shadow on tan paper', [shadow(600, 30, 0.8), () => 0.75]],
     [

@@ -77,9 +77,16 @@ const isFigure = (patch: Patch, { page, contrast }: Surroundings, width: number)
   patch.contrast >= contrast / 2 &&
   patch.blobs.some((blob) => reachesMiddle(blob, page, width));
 
+const sidewaysFrom = (body: Box, box: Box): number => Math.max(body.left - box.right, box.left - body.right);
+
+/** A punched hole or dirt on the glass can have the texture of a number, but none is set so far out and so near the side. */
+const isSmudge = (box: Box, body: Box, page: Box): boolean =>
+  Math.min(box.left - page.left, page.right - box.right) < NEAR && sidewaysFrom(body, box) > 2 * SHORT_WORD;
+
 /** On a typeset or cleanly trimmed page, nearly any mark is print. */
 function belongsOnCleanPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
   if (patch.contrast < contrast / 3 || (isStrip(patch) && widthOf(patch) < SHORT_WORD)) return false;
+  if (isSmudge(patch, body, page)) return false;
   if (isByAnEdge(patch)) return clearanceIn(page, patch) > 1 && patch.texture >= TEXTURE.line;
   return distanceBetween(body, patch) < NEAR || patch.texture >= TEXTURE.line || !isInRim(patch, page);
 }
@@ -88,7 +95,7 @@ function belongsOnCleanPage(patch: Patch, body: Box, { page, contrast, isByAnEdg
 function belongsOnRoughPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
   if (patch.contrast < contrast / 2) return false;
   const distance = distanceBetween(body, patch);
-  const sideways = Math.max(body.left - patch.right, patch.left - body.right);
+  const sideways = sidewaysFrom(body, patch);
   if (isByAnEdge(patch))
     return isWordShaped(patch) && patch.texture >= TEXTURE.wideByEdge && sideways < NEAR && distance < 2 * SHORT_WORD;
   if (distance < NEAR || (!isInRim(patch, page) && lengthOf(patch) >= SHORT_WORD)) return true;
