@@ -17,8 +17,8 @@ interface Shared {
 }
 
 const TEXT_WORKERS = 3;
-/** The heap of a worker that runs pdf.js grows with every page, whatever is released. This is about 20 pages. */
-const PDF_WORKER_JOBS = 60;
+/** A painting worker's heap creeps up with every page, so it is renewed after this many jobs: about three a page. */
+const WORKER_JOBS = { pdf: 60, djvu: 150 };
 
 const keyOf = ({ path, size, password }: BookFile): string => JSON.stringify([path, size, password]);
 
@@ -37,7 +37,10 @@ export function createEngine(read: ReadRange): BookEngine {
   const parallelism = clamp(Math.floor(navigator.hardwareConcurrency / 2), 2, 3);
   const lanesFor = (format: BookFile['format'], forDjvu: number, lifetime?: number): BookLane[] =>
     Array.from({ length: format === 'pdf' ? 2 : forDjvu }, () => newLane(format, lifetime));
-  const painting = { pdf: lanesFor('pdf', parallelism, PDF_WORKER_JOBS), djvu: lanesFor('djvu', parallelism) };
+  const painting = {
+    pdf: lanesFor('pdf', parallelism, WORKER_JOBS.pdf),
+    djvu: lanesFor('djvu', parallelism, WORKER_JOBS.djvu),
+  };
   const books = new Map<string, Shared>();
 
   // The first book then opens on a worker that is running already.
