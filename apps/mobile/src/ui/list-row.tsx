@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { Icon } from './icon';
+import { RowLabel, rowLayout, type RowWording } from './row-label';
 import { radii, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface Props extends Omit<TouchableProps, 'children'> {
-  label: string;
-  detail?: string;
-  icon?: IconName;
+interface Props extends RowWording, Omit<TouchableProps, 'children'> {
   /** Makes the row one of a set of choices: the chosen one is tinted and ticked. */
   selected?: boolean;
   destructive?: boolean;
@@ -21,15 +18,7 @@ export function ListRow({ label, detail, icon, selected, destructive, trailing, 
   const tone = destructive ? 'error' : selected ? 'accentText' : undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} size={20} tone={tone ?? 'muted'} />}
-      <View style={styles.words}>
-        <Text tone={tone}>{label}</Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} detail={detail} icon={icon} tone={tone} />
       {selected && <Icon name="checkmark" size={20} tone="accentText" />}
     </>
   );
@@ -51,15 +40,6 @@ export function ListRow({ label, detail, icon, selected, destructive, trailing, 
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
   selected: { backgroundColor: colours.accentTint },
-  main: {
-    flex: 1,
-    minHeight: 48,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  words: { flex: 1 },
+  main: { ...rowLayout, flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
 }));

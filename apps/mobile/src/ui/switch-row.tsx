@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { RowLabel, rowLayout, type RowWording } from './row-label';
 import { radii, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface Props extends Pick<TouchableProps, 'disabled' | 'style'> {
-  label: string;
-  detail?: string;
-  icon?: IconName;
+interface Props extends RowWording, Pick<TouchableProps, 'disabled' | 'style'> {
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -24,17 +20,9 @@ export function SwitchRow({ label, detail, icon, value, onChange, disabled, styl
       accessibilityHint={detail}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
+      style={[rowLayout, style]}
     >
-      {icon && <Icon name={icon} size={20} tone="muted" />}
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} detail={detail} icon={icon} />
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob} />
       </View>
@@ -43,15 +31,6 @@ export function SwitchRow({ label, detail, icon, value, onChange, disabled, styl
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: {
-    minHeight: 48,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  words: { flex: 1 },
   track: { width: 46, padding: 2, borderRadius: radii.round, backgroundColor: colours.outline },
   on: { alignItems: 'flex-end', backgroundColor: colours.accentFill },
   knob: { width: 24, height: 24, borderRadius: radii.round, backgroundColor: colours.knob },
