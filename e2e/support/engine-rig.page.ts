@@ -63,7 +63,9 @@ const rig = {
   /** As a PNG data URL. */
   async paint(view: PageView): Promise<string> {
     const book = await rig.engine.open(view.file, null, signal);
-    const bitmap = await book.paint(requestFor(book.sheets, view), signal).finally(book.release);
+    const request = requestFor(book.sheets, view);
+    const parts = [{ ...request.tile, x: 0, y: 0 }];
+    const bitmap = (await book.paint({ ...request, parts }, signal).finally(book.release))[0]!;
     const canvas = Object.assign(document.createElement('canvas'), { width: bitmap.width, height: bitmap.height });
     canvas.getContext('2d')!.drawImage(bitmap, 0, 0);
     bitmap.close();

@@ -1,4 +1,4 @@
-import { createSplitFinder, type Sheet, surveySize } from '@reader/pages';
+import { createSplitFinder, type Sheet, surveySize, type Word } from '@reader/pages';
 import { LRUCache } from 'lru-cache';
 import { type BookFile, ViewerFailure } from '../protocol/index.ts';
 import type { OpenBook } from './open-book.ts';
@@ -11,6 +11,8 @@ type Task = Exclude<keyof BookTasks, 'wake' | 'close'>;
 /** An open book, with what the jobs need of it besides. */
 export interface Book extends Omit<OpenBook, 'release'> {
   readonly text: BookText;
+  /** The file's words in its own order, or the recognised ones. */
+  words(sheet: number, signal: AbortSignal): Promise<Word[]>;
   /** Work on one sheet goes to the worker that has decoded it. */
   run<Name extends Task>(
     task: Name,
@@ -68,14 +70,14 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     text,
     run,
     paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
-    paintParts: (request, signal) => run('paintParts', request.frame.sheet, request, signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
     findSplit: createSplitFinder(sheets, (sheet, signal) =>
       run('surveySpread', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),
     ),
     findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
     words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
-    links: (sheet, signal) => run('links', sheet, { sheet }, signal),
+    pageText: (request, signal) =>
+      run('pageText', request.sheet, { ...request, recognised: text.recognised.get(request.sheet) }, signal),
     close() {
       closeInWorkers();
       text.close();

@@ -1,4 +1,4 @@
-import type { PageFrame, PrintLayout, Rect, Sheet, SheetSplit, Size, Word } from '@reader/pages';
+import type { Cut, PageFrame, PrintLayout, Rect, Sheet, SheetSplit, Side, Size, Word } from '@reader/pages';
 import type { BookFile, EncodedImage, LinkTarget, PageColours } from '../protocol/index.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
@@ -10,6 +10,19 @@ export interface Link {
   /** In fractions of the sheet. */
   rect: Rect;
   target: LinkTarget;
+}
+
+/** Rectangles are in fractions of the sheet. */
+export interface PageText {
+  words: Word[];
+  passages: { text: string; rect: Rect }[];
+  links: (Link & { name: string })[];
+}
+
+export interface PageTextRequest {
+  sheet: number;
+  side: Side;
+  cut: Cut;
 }
 
 export interface PaintRequest {
@@ -25,18 +38,14 @@ export interface PaintRequest {
 /** A book of either format. Every call fails with a `ViewerFailure`; a bad sheet fails alone. */
 export interface OpenBook {
   readonly sheets: readonly Sheet[];
-  /** The caller owns the bitmap, and closes it. */
-  paint(request: PaintRequest, signal: AbortSignal): Promise<ImageBitmap>;
-  /** One painting, cut into a bitmap for each of `parts`, which are in pixels of the tile. */
-  paintParts(request: PaintRequest & { parts: Rect[] }, signal: AbortSignal): Promise<ImageBitmap[]>;
+  /** A bitmap for each of `parts`, which are in pixels of the tile. The caller owns the bitmaps, and closes them. */
+  paint(request: PaintRequest & { parts: Rect[] }, signal: AbortSignal): Promise<ImageBitmap[]>;
   /** The same picture, encoded in the worker. */
   image(request: PaintRequest, signal: AbortSignal): Promise<EncodedImage>;
   /** The same sheet always gives the same answer. */
   findSplit(sheet: number, signal: AbortSignal): Promise<SheetSplit>;
   findPrint(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout>;
-  /** The file's words in its own order, or the recognised ones. */
-  words(sheet: number, signal: AbortSignal): Promise<Word[]>;
-  links(sheet: number, signal: AbortSignal): Promise<Link[]>;
+  pageText(request: PageTextRequest, signal: AbortSignal): Promise<PageText>;
   /** The book closes when its last user has released it. */
   release(): void;
 }

@@ -22,9 +22,14 @@ export function resize(node: HTMLElement, { width, height }: Size): void {
   node.style.height = `${height}px`;
 }
 
-/** Writing an attribute costs a style pass even when its value is the same. */
+const written = new WeakMap<HTMLElement, Map<string, unknown>>();
+
+/** Writing an attribute costs a style pass even when its value is the same, and reading one back is slow too. */
 export function setData(node: HTMLElement, name: string, value: string | number | boolean): void {
-  if (node.dataset[name] !== String(value)) node.dataset[name] = String(value);
+  const values = written.get(node) ?? new Map<string, unknown>();
+  if (values.get(name) === value) return;
+  written.set(node, values.set(name, value));
+  node.dataset[name] = String(value);
 }
 
 export const cssMatrix = (matrix: Matrix): string => `matrix(${matrix.join()})`;

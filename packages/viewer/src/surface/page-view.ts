@@ -16,7 +16,7 @@ export class PageView {
   words: Word[] | null = null;
   /** The keys of pictures that could not be made. */
   readonly failed = new Set<string>();
-  private readonly layers = new Map<LayerName, { node: HTMLElement; inputs: unknown[] }>();
+  private readonly layers = new Map<LayerName, { node: HTMLElement | null; inputs: unknown[] }>();
   private readonly notice = element('p', 'notice');
   private transform = '';
   private offset = 0;
@@ -36,16 +36,28 @@ export class PageView {
     this.leaf.hidden = true;
   }
 
+  get isLaid(): boolean {
+    return this.laid.width > 0;
+  }
+
   /** While the zoom changes the page is only scaled, which needs no layout. */
   place(box: Rect, frame: PageFrame, isZooming: boolean): void {
     const size = scaled({ width: box.w, height: box.h }, 1);
     const differs = size.width !== this.laid.width || size.height !== this.laid.height;
-    if (differs && (!isZooming || this.laid.width === 0)) resize(this.face, (this.laid = size));
+    if (differs && (!isZooming || !this.isLaid)) resize(this.face, (this.laid = size));
     const snap = (length: number): number => Math.round(length * devicePixelRatio) / devicePixelRatio;
     const scale = isZooming ? ` scale(${box.w / this.laid.width},${box.h / this.laid.height})` : '';
     const transform = `translate(${snap(box.x)}px,${snap(box.y)}px)${scale}`;
     if (transform !== this.transform) this.face.style.transform = this.transform = transform;
     this.pictures.alignTo(frame);
+  }
+
+  /** Hiding restyles every element of the page, so its text is taken off first, and read again if it comes back. */
+  setHidden(hidden: boolean): void {
+    this.leaf.hidden = hidden;
+    if (!hidden || !this.words) return;
+    this.words = null;
+    this.draw('text', [null], () => []);
   }
 
   slide(offset: number): void {
@@ -57,8 +69,9 @@ export class PageView {
   draw(name: LayerName, inputs: unknown[], content: () => Node[]): void {
     const old = this.layers.get(name);
     if (old?.inputs.every((input, at) => input === inputs[at])) return;
-    const node = old?.node ?? this.face.appendChild(element('div', `layer ${name}`));
-    node.replaceChildren(...content());
+    const children = content();
+    const node = old?.node ?? (children[0] ? this.face.appendChild(element('div', `layer ${name}`)) : null);
+    node?.replaceChildren(...children);
     this.layers.set(name, { node, inputs });
   }
 

@@ -6,6 +6,7 @@ import { stepColumn } from './layout/aim.ts';
 import { anchoredOn, MAX_ZOOM, placePages, type Scene } from './layout/camera.ts';
 import { Findings, Frames } from './layout/frames.ts';
 import { cameraFor, type Destination, pageOfDestination, positionOf } from './layout/position.ts';
+import type { Shot } from './motion/shot.ts';
 import { Steering } from './motion/steering.ts';
 import { Overlays } from './overlay/overlays.ts';
 import { Painter } from './paint/painter.ts';
@@ -34,6 +35,10 @@ export class Session {
   private destination: Destination | null;
   private frameRequest = 0;
   private isAtRest = true;
+  /** In motion the plan stands while this describes the view. Null once anything else has changed. */
+  private plannedFor: string | null = null;
+  /** Tiles depend on just where the camera is, as whole pages do not. */
+  private plansTiles = false;
 
   constructor(
     root: HTMLElement,
@@ -84,6 +89,7 @@ export class Session {
     const old = this.view;
     const reframes = differs([old.split, old.crop], [view.split, view.crop]);
     this.view = view;
+    this.plannedFor = null;
     this.stage.dress(view);
     this.reporter.repeat();
     if (reframes) {
@@ -165,10 +171,10 @@ export class Session {
     if (this.lifetime.signal.aborted) return;
     this.frameRequest ||= requestAnimationFrame((now) => {
       this.frameRequest = 0;
-      const before = this.stage.changes;
+      const before = this.plannedFor;
       this.render(now);
-      // A frame in which a page comes or goes has enough to do already.
-      if (this.stage.changes === before) this.painter.showNextStrip();
+      // A moving frame in which a page comes, goes or arrives has enough to do already.
+      if ((this.isAtRest || this.plannedFor === before) && this.painter.showNextStrip()) this.plannedFor = null;
     });
   }
 
@@ -193,6 +199,7 @@ export class Session {
   /** A frame may have settled. A viewer out of sight gets no animation frames, so at rest this does not wait for one. */
   private progress(): void {
     const { steering, destination } = this;
+    this.plannedFor = null;
     steering.correct(destination ? cameraFor(this.scene, this.frames, destination, steering.camera) : steering.camera);
     if (this.isAtRest && !steering.isAnimating) this.render();
     else this.requestRender();
@@ -218,14 +225,9 @@ export class Session {
     this.overlays.draw(stage, frames, this.view.colours, shot.turn !== null);
     const position = this.position;
     const focus = this.anchor(position.page);
-    const isSettled = (page: number): boolean => frames.isSettled(page);
-    const outlook = { ...shot, scene, focus, visible: stage.visible, travel: steering.travel, isSettled };
-    this.painter.follow(
-      planWork({ ...outlook, pixelRatio: Math.max(devicePixelRatio, this.view.pixelRatio ?? 0) }),
-      frames,
-      this.view.originalColours ? null : this.view.colours,
-      shot.motion,
-    );
+    const situation = `${shot.motion} ${steering.travel} ${focus} ${stage.visible.map(({ page }) => page).join()}`;
+    if (situation !== this.plannedFor || shot.motion === 'none' || this.plansTiles) this.plan(shot, focus);
+    this.plannedFor = situation;
     this.reporter.update(
       { ...position, pageCount: scene.pageCount },
       steering.camera.zoom,
@@ -236,6 +238,15 @@ export class Session {
     if (shot.motion !== 'zooming') setData(stage.node, 'zoom', steering.camera.zoom.toFixed(2));
     this.isAtRest = shot.motion === 'none';
     if (steering.isAnimating || this.painter.hasStripsWaiting) this.requestRender();
+  }
+
+  private plan(shot: Shot, focus: number): void {
+    const { scene, frames, stage, steering, view } = this;
+    const isSettled = (page: number): boolean => frames.isSettled(page);
+    const outlook = { ...shot, scene, focus, visible: stage.visible, travel: steering.travel, isSettled };
+    const tasks = planWork({ ...outlook, pixelRatio: Math.max(devicePixelRatio, view.pixelRatio ?? 0) });
+    this.painter.follow(tasks, frames, view.originalColours ? null : view.colours, shot.motion);
+    this.plansTiles = tasks.some(({ kind }) => kind === 'tile');
   }
 
   /** Measures the column from a page that has appeared, so that pages which settle later grow away from it. */

@@ -14,8 +14,6 @@ export class Stage {
   readonly node = element('div', 'stage', { role: 'document' });
   /** What is on the screen, as of the last shot. */
   visible: Placed[] = [];
-  /** Counts the pages that have come into view, left it, or been let go. */
-  changes = 0;
   private readonly leaves = element('div', 'leaves');
   private readonly thumb = element('div', 'thumb');
   private readonly curl = new CurlView();
@@ -63,7 +61,6 @@ export class Stage {
     for (const [page, view] of this.views) {
       if (pages.has(page)) continue;
       this.views.delete(page);
-      this.changes++;
       view.remove();
     }
   }
@@ -77,11 +74,8 @@ export class Stage {
     const curling = turn?.to && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
-      if (view.leaf.hidden !== hidden) {
-        view.leaf.hidden = hidden;
-        this.changes++;
-      }
-      if (hidden && motion !== 'zooming') {
+      if (view.leaf.hidden !== hidden) view.setHidden(hidden);
+      if (hidden && (motion === 'none' || !view.isLaid)) {
         view.place(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
       }
       view.slide(turn && !curling && !hidden ? slideOffset(scene, turn, view.page) : 0);
@@ -90,7 +84,9 @@ export class Stage {
       this.curl.show(curling, this.visible.find(({ page }) => page === curling.page)!.box, turn, scene);
     else this.curl.hide();
     setData(this.node, 'motion', motion);
-    if (scene.continuous) this.moveThumb(scene);
+    const isScrolling = scene.continuous && motion === 'moving';
+    setData(this.thumb, 'shown', isScrolling);
+    if (isScrolling) this.moveThumb(scene);
   }
 
   forgetWords(): void {

@@ -59,10 +59,8 @@
 [data-tappable] {
   pointer-events: auto;
 }
-.leaf {
-  will-change: transform;
-}
 .stage:not([data-mode='scroll']) .leaf {
+  will-change: transform;
   overflow: clip;
   background: var(--paper);
 }
@@ -74,6 +72,17 @@
 }
 .picture {
   visibility: visible;
+}
+.laundry {
+  position: fixed;
+  top: 0;
+  left: -2px;
+  will-change: transform;
+  width: 1px;
+  height: 1px;
+}
+.laundry canvas {
+  position: absolute;
 }
 .leaf.turning {
   z-index: 2;
@@ -190,7 +199,7 @@
   margin: 0;
   overflow: clip;
   contain: strict;
-  color: transparent;
+  opacity: 0;
   font-size: 2px;
   cursor: text;
 }
@@ -304,7 +313,7 @@
   opacity: 0;
   will-change: transform;
 }
-.stage[data-mode='scroll'][data-motion='moving'] .thumb {
+.thumb[data-shown='true'] {
   opacity: 0.7;
 }
 .stage .turner {

@@ -11,13 +11,15 @@ import {
   type Size,
   surveySpread,
   withWords,
+  type Word,
 } from '@reader/pages';
 import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
 import { type BookDocument, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
-import type { PaintRequest, ReadRange } from '../open-book.ts';
+import type { PageTextRequest, PaintRequest, ReadRange } from '../open-book.ts';
+import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
 import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
 
@@ -109,11 +111,13 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       hasTextLayer: await hasTextLayer(document, signal),
     })),
     words: task(({ document }, { sheet }: { sheet: number }) => document.words(sheet)),
-    links: task(({ document }, { sheet }: { sheet: number }) => document.links(sheet)),
-    paint: task(({ painter }, request: PaintRequest, signal) =>
-      painter.paint(request, signal, (picture) => picture.takeBitmap?.() ?? createImageBitmap(imageDataOf(picture))),
+    pageText: task(
+      async ({ document }, { sheet, side, cut, recognised }: PageTextRequest & { recognised?: Word[] }) => {
+        const words = recognised ?? (await document.words(sheet).catch(() => []));
+        return pageTextOf(words, await document.links(sheet).catch(() => []), side, cut);
+      },
     ),
-    paintParts: task(({ painter }, request: PaintRequest & { parts: Rect[] }, signal) =>
+    paint: task(({ painter }, request: PaintRequest & { parts: Rect[] }, signal) =>
       painter.paint(request, signal, (picture) => cutUp(picture.takeBitmap?.() ?? imageDataOf(picture), request.parts)),
     ),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),

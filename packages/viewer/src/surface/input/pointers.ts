@@ -62,8 +62,8 @@ export function listenToPointers(session: Session): void {
   node.addEventListener('pointerup', up, { signal });
   node.addEventListener('pointercancel', up, { signal });
   node.addEventListener('click', click, { signal, capture: true });
-  // WebKit starts its own pinch, magnifier and callout unless the touch itself is claimed.
-  for (const type of ['contextmenu', 'gesturestart', 'touchmove']) {
+  // WebKit starts its own pinch, magnifier and callout unless the touch itself is claimed. Elsewhere that only costs time.
+  for (const type of ['contextmenu', ...('GestureEvent' in window ? ['gesturestart', 'touchmove'] : [])]) {
     node.addEventListener(type, (event) => event.preventDefault(), { signal, passive: false });
   }
   signal.addEventListener('abort', () => recogniser.stop());

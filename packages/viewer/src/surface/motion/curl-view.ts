@@ -30,7 +30,9 @@ export class CurlView {
   }
 
   show(view: PageView, box: Rect, turn: Turn, { viewport, direction }: Scene): void {
+    // Lifting a leaf and copying its print are each enough for one frame.
     if (view !== this.view) this.lift(view);
+    else if (this.ghost.hidden) this.copyPrint(view);
     const { width, height } = viewport;
     const turned = turn.by > 0 ? turn.progress : 1 - turn.progress;
     const raised = Math.sin(Math.PI * turned);
@@ -74,14 +76,19 @@ export class CurlView {
     this.view = view;
     this.node.hidden = false;
     view.leaf.classList.add('turning');
-    const picture = view.pictures.whole;
-    this.ghost.hidden = !picture;
-    if (!picture) return;
+    this.ghost.hidden = true;
+  }
+
+  private copyPrint({ pictures }: PageView): void {
+    const picture = pictures.whole;
+    if (!picture || picture.waiting.length > 0) return;
+    this.ghost.hidden = false;
     const scale = Math.min(1, GHOST_SIDE / Math.max(picture.size.width, picture.size.height));
-    Object.assign(this.ghost, scaled(picture.size, scale));
-    resize(this.ghost, this.ghost);
+    const size = scaled(picture.size, scale);
+    if (size.width !== this.ghost.width || size.height !== this.ghost.height) Object.assign(this.ghost, size);
+    resize(this.ghost, size);
     const context = this.ghost.getContext('2d');
-    context?.scale(scale, scale);
+    context?.setTransform(scale, 0, 0, scale, 0, 0);
     for (const { canvas, rect } of picture.shown) context?.drawImage(canvas, rect.x, rect.y);
   }
 }

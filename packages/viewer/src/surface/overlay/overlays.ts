@@ -1,5 +1,4 @@
-import { wordsOnSide } from '@reader/pages';
-import type { OpenBook } from '../../engine/open-book.ts';
+import type { OpenBook, PageText } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, surfaceEvents } from '../../protocol/index.ts';
 import { cover, element, setData } from '../dom.ts';
 import type { Frames } from '../layout/frames.ts';
@@ -8,6 +7,8 @@ import type { Stage } from '../stage.ts';
 import { drawMarks, type Ground, rectsOn, wash } from './marks.ts';
 import { drawText } from './page-text.ts';
 import { Selection } from './selection.ts';
+
+const NO_TEXT: PageText = { words: [], passages: [], links: [] };
 
 /** Everything that lies over the pictures: saved marks, the spotlight, the selection, links and unseen text. */
 export class Overlays {
@@ -51,18 +52,13 @@ export class Overlays {
 
   /** Bad text never hides the picture: a page whose words or links can't be read simply has none. */
   async readText(view: PageView, frames: Frames, signal: AbortSignal): Promise<void> {
-    const { sheet, side } = view.source;
-    const [all, links] = await Promise.all([
-      this.book.words(sheet, signal).catch(() => []),
-      this.book.links(sheet, signal).catch(() => []),
-      frames.settle(view.page, signal),
-    ]);
-    signal.throwIfAborted();
+    await frames.settle(view.page, signal);
     const ground = this.groundOf(view, frames);
-    const words = wordsOnSide(all, side, ground.cut);
-    view.words = words;
-    view.draw('text', [words], () => drawText(ground, words, links, (target) => this.emit('linkTapped', target)));
-    setData(view.face, 'words', words.length);
+    const text = await this.book.pageText({ ...view.source, cut: ground.cut }, signal).catch(() => NO_TEXT);
+    signal.throwIfAborted();
+    view.words = text.words;
+    view.draw('text', [text], () => drawText(ground, text, (target) => this.emit('linkTapped', target)));
+    setData(view.face, 'words', text.words.length);
   }
 
   private groundOf({ page, source }: PageView, frames: Frames): Ground {

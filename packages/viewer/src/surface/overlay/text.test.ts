@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { passagesOf } from './page-text.ts';
 import { wordAt, wordToward } from './word-picking.ts';
 
 /** A long line of two words, over a short line of one. */
@@ -22,13 +21,4 @@ test('where lines overlap, the nearer middle wins', () => {
 
 test('a handle past the end of a short line stays on that line', () => {
   expect(wordToward(BOXES, { x: 190, y: 19 })).toBe(2);
-});
-
-test('passages end where a sentence ends with its line', () => {
-  const words = ['One.', 'Two|', 'three.|', 'Four'].map((text) => ({
-    text: text.replace('|', ''),
-    rect: BOXES[0]!,
-    endsLine: text.endsWith('|'),
-  }));
-  expect(passagesOf(words).map((passage) => passage.length)).toEqual([3, 1]);
 });

@@ -50,7 +50,8 @@ export class Painter {
         const frame = frames.at(task.page);
         const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink}`;
         const picture = view.pictures.get(key);
-        const isAwaited = task.need === 'now' && motion === 'none';
+        // A page that is waited for comes all at once: nothing is moving, so no frame can be dropped.
+        const isAwaited = task.kind === 'whole' && task.need === 'now' && motion === 'none';
         wanted.get(task.page)?.add(key);
         if (picture?.waiting[0] && isAwaited) view.pictures.showStrips(picture, Infinity);
         if (picture && picture.waiting.length === 0) continue;
@@ -59,7 +60,7 @@ export class Painter {
           if (task.need !== 'later' || motion === 'none') this.nextToShow ??= { view, picture };
         } else if (!view.failed.has(key)) {
           const request = { frame, size: task.size, tile: task.tile, colours };
-          jobs.push({ key, run: (signal) => this.paint(view, key, task, request, isAwaited, signal) });
+          jobs.push({ key, run: (signal) => this.paint(view, key, task, request, signal) });
         }
       } else if (task.kind === 'frame') {
         unfinished.add(task.page);
@@ -83,9 +84,10 @@ export class Painter {
     return this.nextToShow !== null;
   }
 
-  /** To be called once a frame, so that no frame pays for a whole page. */
-  showNextStrip(): void {
+  /** To be called once a frame, so that no frame pays for a whole page. True if it was a picture's last. */
+  showNextStrip(): boolean {
     this.nextToShow?.view.pictures.showStrips(this.nextToShow.picture, 1);
+    return this.nextToShow?.picture.waiting.length === 0;
   }
 
   /** Cancels all work. */
@@ -99,14 +101,11 @@ export class Painter {
     key: string,
     task: PictureTask,
     request: PaintRequest,
-    inOnePiece: boolean,
     signal: AbortSignal,
   ): Promise<void> {
     try {
-      const parts = inOnePiece ? [{ ...task.tile, x: 0, y: 0 }] : stripsOf(task.tile);
-      const bitmaps = inOnePiece
-        ? [await this.book.paint(request, signal)]
-        : await this.book.paintParts({ ...request, parts }, signal);
+      const parts = stripsOf(task.tile);
+      const bitmaps = await this.book.paint({ ...request, parts }, signal);
       if (signal.aborted) return bitmaps.forEach((bitmap) => bitmap.close());
       view.pictures.add(
         key,

@@ -1,5 +1,6 @@
 import { type PageFrame, type Rect, rectOnPage, rectOnSheet, type Size } from '@reader/pages';
 import { cover, element } from '../dom.ts';
+import { canvasShowing, releaseCanvas } from './canvases.ts';
 import type { PictureTask } from './plan.ts';
 
 export interface Strip {
@@ -18,9 +19,6 @@ export interface Picture {
   shown: { canvas: HTMLCanvasElement; rect: Rect }[];
   waiting: Strip[];
 }
-
-/** Chromium keeps a canvas's copy for the compositor until the canvas is collected, or is used again. */
-const emptied: HTMLCanvasElement[] = [];
 
 const fractionsOf = ({ x, y, w, h }: Rect, { width, height }: Size): Rect => ({
   x: x / width,
@@ -63,11 +61,7 @@ export class Pictures {
 
   showStrips(picture: Picture, count: number): void {
     for (const { bitmap, rect } of picture.waiting.splice(0, count)) {
-      const canvas = Object.assign(emptied.pop() ?? document.createElement('canvas'), {
-        width: rect.w,
-        height: rect.h,
-      });
-      canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+      const canvas = canvasShowing(bitmap);
       picture.shown.push({ canvas, rect });
       picture.node.append(cover(canvas, fractionsOf(rect, picture.size)));
     }
@@ -101,13 +95,7 @@ export class Pictures {
       this.held.delete(key);
       picture.node.remove();
       for (const { bitmap } of picture.waiting) bitmap.close();
-      for (const { canvas } of picture.shown) {
-        // Frees the pixels now, not at the next garbage collection. Null brings a blank bitmap of the canvas's size.
-        canvas.width = canvas.height = 1;
-        canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
-        canvas.remove();
-        emptied.push(canvas);
-      }
+      for (const { canvas } of picture.shown) releaseCanvas(canvas);
     }
   }
 }

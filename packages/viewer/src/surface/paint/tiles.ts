@@ -47,13 +47,13 @@ export function tilesInView(size: Size, box: Rect, window: Rect): Rect[] {
 }
 
 /** The main thread copies each new bitmap for the compositor. This many pixels leave time for the rest of a frame. */
-const STRIP_PIXELS = 200_000;
+const STRIP_PIXELS = 700_000;
 /** Strips start on multiples of this, which are whole CSS pixels, and overlap by as much so that no seam shows. */
 const STRIP_GRAIN = 6;
 
-/** Cuts a picture into strips, to be shown one a frame. */
+/** Cuts a picture into strips, to be shown one a frame. Pictures of one width share a size of strip. */
 export function stripsOf({ w, h }: Rect): Rect[] {
-  const rows = STRIP_GRAIN * Math.ceil(h / Math.ceil((w * h) / STRIP_PIXELS) / STRIP_GRAIN);
+  const rows = STRIP_GRAIN * Math.ceil(STRIP_PIXELS / w / STRIP_GRAIN);
   return Array.from({ length: Math.ceil(h / rows) }, (_, at) => ({
     x: 0,
     y: at * rows,
