@@ -20,13 +20,20 @@ const LONE_PICTURE_DPI = 100;
 /** The rotation flags, by quarter turns. */
 const ROTATIONS = [1, 6, 2, 5];
 
+/** For a lone picture, which says nothing but its size. */
+export const plainInfo = ({ width, height }: Size): SheetInfo => ({
+  width,
+  height,
+  dpi: LONE_PICTURE_DPI,
+  gamma: STANDARD_GAMMA,
+  turns: 0,
+  version: LATEST_VERSION,
+});
+
 export function sheetInfo(chunks: readonly Chunk[]): SheetInfo {
   const chunk = findChunk(chunks, 'INFO', 'PM44', 'BM44');
   if (!chunk) throw damaged('the page does not give its size');
-  if (chunk.id !== 'INFO') {
-    const { width, height } = waveletHeader(chunk.data);
-    return { width, height, dpi: LONE_PICTURE_DPI, gamma: STANDARD_GAMMA, turns: 0, version: LATEST_VERSION };
-  }
+  if (chunk.id !== 'INFO') return plainInfo(waveletHeader(chunk.data));
   const reader = new ByteReader(chunk.data, "the page's size");
   const [width, height] = [reader.number(2), reader.number(2)];
   if (width === 0 || height === 0) throw damaged('the page has no area');

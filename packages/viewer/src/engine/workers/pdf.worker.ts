@@ -11,6 +11,11 @@ const paused: (() => void)[] = [];
 const { port1, port2 } = new MessageChannel();
 port1.onmessage = () => paused.shift()!();
 
+// Chromium frees a buffer at once when it is sent to a closed port. WebKit would first copy it to another process.
+const drain = new MessageChannel();
+drain.port2.close();
+const discard = (buffer: ArrayBuffer): void => drain.port1.postMessage(null, [buffer]);
+
 // pdf.js shows an image's pixels as squares once it is enlarged past the screen's ratio, which a worker doesn't have.
 Object.assign(self, { devicePixelRatio: 6 });
 
@@ -19,6 +24,7 @@ const platform: PdfPlatform = {
   createCanvas: (width, height) => new OffscreenCanvas(width, height),
   fonts: (self as { fonts?: FontFaceSet }).fonts,
   pause: (resume) => port2.postMessage(paused.push(resume)),
+  discard: navigator.userAgent.includes('Chrome/') ? discard : undefined,
 };
 
 serve(createBookTasks(page.read, (source, { password }) => openPdfDocument(source, password, platform)));

@@ -1,4 +1,4 @@
-import type { ByteSource } from '@reader/djvu';
+import { type ByteSource, loadBitonal } from '@reader/djvu';
 import { joinWords, type Size, type Word } from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
@@ -6,7 +6,8 @@ import type { FileMetadata } from '../../../protocol/index.ts';
 import { type BookDocument, POINTS_PER_INCH, wholeSheet } from '../document.ts';
 import { fileMetadata } from '../metadata.ts';
 import { drawPage, imagesOf } from './draw.ts';
-import type { PdfPlatform } from './platform.ts';
+import { createPackedPainter } from './packed-images.ts';
+import { factoriesFor, type PdfPlatform } from './platform.ts';
 import { createSessions, type Session } from './session.ts';
 import { linksOf, outlineOf } from './targets.ts';
 import { wordsOf } from './words.ts';
@@ -43,7 +44,9 @@ export async function openPdfDocument(
   platform: PdfPlatform,
 ): Promise<BookDocument> {
   const chunkBytes = source.size <= SMALL_FILE_BYTES ? SMALL_FILE_BYTES : CHUNK_BYTES;
-  const { use, close } = createSessions({ source, password, platform, chunkBytes });
+  const factories = factoriesFor(platform, createPackedPainter(await loadBitonal(), platform));
+  const opening = { source, password, platform, factories };
+  const { use, close } = createSessions({ ...opening, chunkBytes });
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
     close();
     throw error;
@@ -63,8 +66,7 @@ export async function openPdfDocument(
     });
 
   async function sizesOf(signal: AbortSignal): Promise<(Size | null)[]> {
-    const sparse =
-      source.size > LARGE_FILE_BYTES && createSessions({ source, password, platform, chunkBytes: SPARSE_CHUNK_BYTES });
+    const sparse = source.size > LARGE_FILE_BYTES && createSessions({ ...opening, chunkBytes: SPARSE_CHUNK_BYTES });
     const sizeOf = (sheet: number): Promise<Size | null> =>
       (sparse ? sparse.use : use)(async ({ pdf }) => (await pdf.getPage(sheet + 1)).getViewport({ scale: 1 }));
     try {
@@ -100,9 +102,9 @@ export async function openPdfDocument(
       ),
     words,
     texts: (sheets, signal) => mapSheets(sheets, signal, async (sheet) => joinWords(await words(sheet)).text),
-    draw: (drawing, signal) =>
+    draw: (drawing, signal, into) =>
       use(async ({ withPage }) => {
-        const drawn = await withPage(drawing.sheet, (page) => drawPage(page, drawing, platform, signal));
+        const drawn = await withPage(drawing.sheet, (page) => drawPage(page, { ...drawing, into }, platform, signal));
         if (drawn.isClean) clean.add(drawing.sheet);
         return drawn.picture;
       }),

@@ -6,6 +6,8 @@ import type { Drawing, DrawnPicture } from '../document.ts';
 import type { PdfPlatform } from './platform.ts';
 import { mayShowScannedPaper } from './scanned.ts';
 
+const BAND_PIXELS = 60_000;
+
 export interface Drawn {
   picture: DrawnPicture;
   isClean: boolean;
@@ -17,8 +19,21 @@ function isLostScan(page: PDFPageProxy, picture: Picture): boolean {
   return images.length > 0 && images.every(([, image]) => !image) && picture.data.every((value) => value === 255);
 }
 
+/** Each reading makes a buffer. Small ones that are freed at once take half the time, and leave no garbage. */
+function readPixels(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8ClampedArray): Uint8ClampedArray {
+  const { width, height } = canvas;
+  const pixels = into?.subarray(0, 4 * width * height) ?? new Uint8ClampedArray(4 * width * height);
+  const rows = Math.ceil(BAND_PIXELS / width);
+  for (let top = 0; top < height; top += rows) {
+    const { data } = canvas.getContext('2d')!.getImageData(0, top, width, Math.min(rows, height - top));
+    pixels.set(data, 4 * width * top);
+    platform.discard?.(data.buffer);
+  }
+  return pixels;
+}
+
 /** Reads the pixels back only if someone asks for them: that takes longer than drawing a page of text. */
-function pictureOn(canvas: OffscreenCanvas, context: OffscreenCanvasRenderingContext2D): DrawnPicture {
+function pictureOn(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8ClampedArray): DrawnPicture {
   const { width, height } = canvas;
   let data: Uint8ClampedArray | undefined;
   function emptying<Value>(value: Value): Value {
@@ -30,7 +45,7 @@ function pictureOn(canvas: OffscreenCanvas, context: OffscreenCanvasRenderingCon
     width,
     height,
     get data() {
-      return (data ??= emptying(context.getImageData(0, 0, width, height).data));
+      return (data ??= emptying(readPixels(canvas, platform, into)));
     },
     takeBitmap: () => (data ? null : emptying(canvas.transferToImageBitmap())),
   };
@@ -39,7 +54,7 @@ function pictureOn(canvas: OffscreenCanvas, context: OffscreenCanvasRenderingCon
 /** `recordImages` fills in what `imagesOf` reads. */
 export async function drawPage(
   page: PDFPageProxy,
-  { size, region, recordImages = false }: Drawing & { recordImages?: boolean },
+  { size, region, into, recordImages = false }: Drawing & { into?: Uint8ClampedArray; recordImages?: boolean },
   platform: PdfPlatform,
   signal: AbortSignal,
 ): Promise<Drawn> {
@@ -48,7 +63,7 @@ export async function drawPage(
   const viewport = page.getViewport({ scale: size.width / natural.width });
   const canvas = platform.createCanvas(region.w, region.h);
   // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  canvas.getContext('2d', { willReadFrequently: true });
   let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
   const task = page.render({
     canvas: canvas as unknown as HTMLCanvasElement,
@@ -66,7 +81,7 @@ export async function drawPage(
   signal.addEventListener('abort', cancel);
   try {
     await task.promise;
-    const picture = pictureOn(canvas, context);
+    const picture = pictureOn(canvas, platform, into);
     const isWhole = region.w === size.width && region.h === size.height;
     if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
     return { picture, isClean: !mayShowScannedPaper(page, operators) };

@@ -1,3 +1,5 @@
+import type { PaintPacked } from './packed-images.ts';
+
 /** What pdf.js needs from where it runs: a worker in the app, or Node under `inspect`. */
 export interface PdfPlatform {
   /** One of pdf.js's own character maps, fonts or image decoders, by file name. */
@@ -7,6 +9,8 @@ export interface PdfPlatform {
   fonts?: FontFaceSet;
   /** Lets waiting messages in, so that a long drawing can be cancelled. */
   pause(resume: () => void): void;
+  /** Frees a buffer without waiting for the garbage collector, where that can be done. */
+  discard?(buffer: ArrayBuffer): void;
 }
 
 interface Surface {
@@ -15,12 +19,13 @@ interface Surface {
 }
 
 /** pdf.js takes these as classes. Its own use the DOM, or fetch from the network. */
-export function factoriesFor(platform: PdfPlatform): object {
+export function factoriesFor(platform: PdfPlatform, paintPacked: PaintPacked): object {
   // A canvas on the CPU: every picture is read back to be recoloured.
   const contextOf = (canvas: OffscreenCanvas, alpha: boolean): Surface['context'] =>
     canvas.getContext('2d', { alpha, willReadFrequently: true });
 
   class CanvasFactory {
+    paintPacked = paintPacked;
     create(width: number, height: number): Surface {
       const canvas = platform.createCanvas(width, height);
       return { canvas, context: contextOf(canvas, true) };

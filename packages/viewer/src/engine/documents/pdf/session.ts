@@ -1,5 +1,4 @@
 import type { ByteSource } from '@reader/djvu';
-import type { Size } from '@reader/pages';
 import {
   getDocument,
   PasswordResponses,
@@ -12,7 +11,7 @@ import {
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import { createRecent } from '../recent.ts';
-import { factoriesFor, type PdfPlatform } from './platform.ts';
+import type { PdfPlatform } from './platform.ts';
 
 /** pdf.js keeps every byte and font that it has read, so a session is retired after this much more than its opening. */
 const SESSION_BYTES = 12 * 2 ** 20;
@@ -41,8 +40,7 @@ interface Running {
 
 function interpretedBytes(page: PDFPageProxy): number {
   let bytes = OPERATOR_LIST_BYTES;
-  for (const [, image] of page.objs as Iterable<[string, Partial<Size> | null]>)
-    bytes += 4 * (image?.width ?? 0) * (image?.height ?? 0);
+  for (const [, image] of page.objs as Iterable<[string, { dataLen?: number } | null]>) bytes += image?.dataLen ?? 0;
   return bytes;
 }
 
@@ -50,10 +48,12 @@ export interface SessionOptions {
   source: ByteSource;
   password: string | undefined;
   platform: PdfPlatform;
+  /** From `factoriesFor`. */
+  factories: object;
   chunkBytes: number;
 }
 
-function start({ source, password, platform, chunkBytes }: SessionOptions): Running {
+function start({ source, password, platform, factories, chunkBytes }: SessionOptions): Running {
   let allowance = Infinity;
   const range = new PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {
@@ -71,7 +71,7 @@ function start({ source, password, platform, chunkBytes }: SessionOptions): Runn
       });
   };
   const task = getDocument({
-    ...factoriesFor(platform),
+    ...factories,
     range,
     password,
     rangeChunkSize: chunkBytes,
