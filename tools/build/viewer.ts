@@ -26,12 +26,16 @@ export interface Pack {
   index: Record<string, [offset: number, length: number]>;
 }
 
+/** esbuild leaves the letters in a regular expression as they are, and one of them doubles a script's size in memory. */
+const asAscii = (script: string): Buffer =>
+  Buffer.from(script.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`));
+
 /** Everything that the page loads on demand, end to end in one file: a phone then has one asset to find. */
 export async function buildPack(): Promise<Pack> {
   const entryPoints = globSync(`${SOURCE}/**/*.worker.ts`).sort();
   const workers = await build({ ...BUNDLING, entryPoints, entryNames: '[name]' });
   const files = [
-    ...workers.outputFiles.map(({ path, contents }) => ({ name: basename(path), contents })),
+    ...workers.outputFiles.map(({ path, text }) => ({ name: basename(path), contents: asAscii(text) })),
     ...globSync(PDFJS_DATA, { cwd: PDFJS })
       .sort()
       .map((path) => ({ name: basename(path), contents: readFileSync(`${PDFJS}/${path}`) })),

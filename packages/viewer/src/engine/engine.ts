@@ -17,7 +17,7 @@ interface Shared {
 }
 
 const TEXT_WORKERS = 3;
-/** A painting worker's heap creeps up with every page, so it is renewed after this many jobs: about three a page. */
+/** Under steady reading a worker's heap creeps up, so it is renewed after this many jobs on one book: two or so a page. */
 const WORKER_JOBS = { pdf: 60, djvu: 150 };
 
 const keyOf = ({ path, size, password }: BookFile): string => JSON.stringify([path, size, password]);
@@ -59,6 +59,7 @@ export function createEngine(read: ReadRange): BookEngine {
   function share(file: BookFile, known: readonly Sheet[] | null): Shared {
     const key = keyOf(file);
     if (!books.has(key)) {
+      for (const lane of painting[file.format]) lane.prolong();
       const book = openBook(file, known, {
         painting: painting[file.format],
         text: lanesFor(file.format, TEXT_WORKERS),

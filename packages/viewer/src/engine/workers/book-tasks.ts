@@ -17,7 +17,7 @@ import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
-import { type BookDocument, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
+import { type BookDocument, type DrawnPicture, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
 import type { PageTextRequest, PaintRequest, ReadRange } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -37,10 +37,14 @@ const JPEG_QUALITY = 0.86;
 const imageDataOf = ({ data, width, height }: Picture): ImageData =>
   new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
 
-async function cutUp(whole: ImageBitmap | ImageData, parts: Rect[]): Promise<ImageBitmap[]> {
-  const bitmaps = await Promise.all(parts.map(({ x, y, w, h }) => createImageBitmap(whole, x, y, w, h)));
-  if (whole instanceof ImageBitmap) whole.close();
-  return bitmaps;
+const rowsOf = ({ data, width }: Picture, { y, h }: Rect): ImageData =>
+  imageDataOf({ data: data.subarray(4 * width * y, 4 * width * (y + h)), width, height: h });
+
+async function cutUp(picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap[]> {
+  const whole = picture.takeBitmap?.();
+  if (!whole) return Promise.all(strips.map((strip) => createImageBitmap(rowsOf(picture, strip))));
+  if (strips.length === 1) return [whole];
+  return Promise.all(strips.map(({ x, y, w, h }) => createImageBitmap(whole, x, y, w, h))).finally(() => whole.close());
 }
 
 async function encode(picture: Picture): Promise<EncodedImage> {
@@ -118,7 +122,7 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       },
     ),
     paint: task(({ painter }, request: PaintRequest & { parts: Rect[] }, signal) =>
-      painter.paint(request, signal, (picture) => cutUp(picture.takeBitmap?.() ?? imageDataOf(picture), request.parts)),
+      painter.paint(request, signal, (picture) => cutUp(picture, request.parts)),
     ),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>

@@ -79,11 +79,13 @@ it('starts again after its code could not be read', async () => {
 });
 
 it('starts a fresh worker after its lifetime, but never in the midst of a job', async () => {
-  const { lane, workers } = laneOfPorts(2);
+  const { lane, start } = laneOfPorts(2);
   const together = ['a', 'b', 'c'];
   expect(await Promise.all(together.map((text) => lane.run('echo', text, signal)))).toEqual(together);
-  expect(workers).toHaveLength(1);
+  expect(start).toHaveBeenCalledTimes(2);
   await expect(lane.run('echo', 'd', signal)).resolves.toBe('d');
-  expect(workers).toHaveLength(2);
+  lane.prolong();
+  await lane.run('echo', 'e', signal);
+  expect(start).toHaveBeenCalledTimes(2);
   lane.stop();
 });

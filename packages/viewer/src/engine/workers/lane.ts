@@ -35,7 +35,7 @@ export class Lane<Work extends Tasks> {
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  /** After `lifetime` jobs a worker is ended when it is next idle, which gives back all its memory. */
+  /** After `lifetime` jobs a worker is exchanged when it is next idle, which gives back all its memory. */
   constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
     this.#lifetime = lifetime;
     this.#start = start;
@@ -67,7 +67,7 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
-        if (++this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#terminate();
+        if (++this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#renew();
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
         else if (signal.aborted) for (const bitmap of bitmapsIn(outcome.result)) bitmap.close();
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
@@ -78,6 +78,11 @@ export class Lane<Work extends Tasks> {
       this.#watch ??= setInterval(() => this.#check(), 1000);
       this.#send(id);
     });
+  }
+
+  /** Counts the worker's lifetime from now. */
+  prolong(): void {
+    this.#finished = 0;
   }
 
   /** Ends the worker and its jobs. The next job starts another. */
@@ -138,6 +143,11 @@ export class Lane<Work extends Tasks> {
       if (position === 0 || job.signal.aborted) job.finish(failure);
       else this.#send(id);
     });
+  }
+
+  #renew(): void {
+    this.#terminate();
+    (this.#current = this.#connect()).catch(() => {});
   }
 
   #terminate(): void {
