@@ -1,5 +1,5 @@
 import { loadKernels, runJob } from '../kernels.ts';
-import type { DecodedSheet, Size } from '../types.ts';
+import type { DrawRequest, Picture, Size } from '../types.ts';
 import { drawSheet } from './draw.ts';
 import { plainInfo } from './info.ts';
 
@@ -13,10 +13,11 @@ const TO_MASK_BYTE = Uint8Array.from({ length: 256 }, (_, byte) =>
 );
 
 /** A mask as assembly/print.ts describes it. Rows that the data stops short of are blank. */
-function maskOf({ width, height, data }: PackedImage): Uint8Array {
+function maskOf({ width, height, data }: PackedImage, spare: ArrayBufferLike | undefined): Uint8Array {
   const stride = runJob((kernels) => kernels.maskStride(width));
   const rowBytes = Math.ceil(width / 8);
-  const mask = new Uint8Array(stride * height);
+  const fits = spare && spare.byteLength >= stride * height;
+  const mask = fits ? new Uint8Array(spare, 0, stride * height).fill(0) : new Uint8Array(stride * height);
   for (let row = 0; row < height; row++) {
     const end = Math.min(data.length, (row + 1) * rowBytes);
     for (let from = row * rowBytes, to = (height - 1 - row) * stride; from < end; from++, to++)
@@ -25,14 +26,15 @@ function maskOf({ width, height, data }: PackedImage): Uint8Array {
   return mask;
 }
 
-export type OpenBitonal = (image: PackedImage) => DecodedSheet['draw'];
+export type DrawBitonal = (image: PackedImage, request: DrawRequest, into?: Uint8ClampedArray<ArrayBuffer>) => Picture;
 
-/** Lends the drawing of DjVu's print to any black-and-white image. */
-export async function loadBitonal(): Promise<OpenBitonal> {
+/** Lends the drawing of DjVu's print to any black-and-white image. The last image stays converted. */
+export async function loadBitonal(): Promise<DrawBitonal> {
   await loadKernels();
-  return (image) => {
-    const print = { data: maskOf(image), palette: null };
-    const layers = { info: plainInfo(image), print, background: null, foreground: null };
-    return (request, into) => drawSheet(layers, request, into);
+  let last: { image: PackedImage; mask: Uint8Array } | undefined;
+  return (image, request, into) => {
+    if (last?.image !== image) last = { image, mask: maskOf(image, last?.mask.buffer) };
+    const print = { data: last.mask, palette: null };
+    return drawSheet({ info: plainInfo(image), print, background: null, foreground: null }, request, into);
   };
 }

@@ -51,6 +51,8 @@ export interface BookDocument {
   overview(sheet: number, size: Size, signal: AbortSignal): Promise<Overview>;
   /** True once a sheet is known to hold no scanned paper, so that there is nothing to whiten. */
   isClean(sheet: number): boolean;
+  /** No more of the last sheet is expected, so it need not stay decoded if it is large. */
+  trim?(): void;
   close(): void;
 }
 

@@ -7,6 +7,7 @@ function recentOf(maxBytes: number) {
   return {
     load,
     dispose,
+    trim: recent.trim,
     use: (sheet: number, bytes: number) =>
       recent.use(
         sheet,
@@ -33,6 +34,18 @@ it('keeps an oversized sheet, but nothing beside it', async () => {
     await use(sheet, bytes);
   expect(load).toHaveBeenCalledTimes(2);
   expect(dispose.mock.calls).toEqual([[{ bytes: 10 }]]);
+});
+
+it('lets go of an oversized sheet before the next is loaded, or when trimmed', async () => {
+  const { load, dispose, trim, use } = recentOf(100);
+  await use(0, 500);
+  await use(1, 10);
+  expect(dispose.mock.invocationCallOrder[0]).toBeLessThan(load.mock.invocationCallOrder[1]!);
+  trim();
+  expect(dispose).toHaveBeenCalledOnce();
+  await use(2, 600);
+  trim();
+  expect(dispose).toHaveBeenLastCalledWith({ bytes: 600 });
 });
 
 it('tries again after a failure', async () => {

@@ -13,10 +13,12 @@ export interface Recent<Value> {
     load: () => Promise<Value>,
     work: (value: Value) => Result | Promise<Result>,
   ): Promise<Result>;
+  /** Lets go of a sheet that is over the limit by itself. */
+  trim: () => void;
   clear: () => void;
 }
 
-/** The sheets used last, up to a limit in bytes. The very last is kept however large it is. */
+/** The sheets used last, up to a limit in bytes. The very last is kept however large it is, until another is loaded. */
 export function createRecent<Value>({ maxBytes, bytesOf, dispose }: RecentOptions<Value>): Recent<Value> {
   const loading = new Map<number, Promise<Value>>();
   const kept = new LRUCache<number, { value: Value }>({
@@ -27,9 +29,14 @@ export function createRecent<Value>({ maxBytes, bytesOf, dispose }: RecentOption
   const keep = (sheet: number, value: Value): unknown =>
     kept.set(sheet, { value }, { size: Math.min(maxBytes, Math.ceil(bytesOf(value)) + 1) });
 
+  function trim(): void {
+    if (kept.size === 1 && kept.calculatedSize === maxBytes) kept.clear();
+  }
+
   function get(sheet: number, load: () => Promise<Value>): Value | Promise<Value> {
     const found = kept.get(sheet)?.value ?? loading.get(sheet);
     if (found) return found;
+    trim();
     const started = load().finally(() => loading.delete(sheet));
     loading.set(sheet, started);
     return started;
@@ -44,6 +51,7 @@ export function createRecent<Value>({ maxBytes, bytesOf, dispose }: RecentOption
         keep(sheet, value);
       }
     },
+    trim,
     clear: () => kept.clear(),
   };
 }

@@ -121,9 +121,12 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
         return pageTextOf(words, await document.links(sheet).catch(() => []), side, cut);
       },
     ),
-    paint: task(({ painter }, request: PaintRequest & { parts: Rect[] }, signal) =>
-      painter.paint(request, signal, (picture) => cutUp(picture, request.parts)),
-    ),
+    paint: task(async ({ document, painter }, request: PaintRequest & { parts: Rect[] }, signal) => {
+      const bitmaps = await painter.paint(request, signal, (picture) => cutUp(picture, request.parts));
+      // A tile has neighbours to come, and a whole page has none.
+      if (request.tile.w === request.size.width && request.tile.h === request.size.height) document.trim?.();
+      return bitmaps;
+    }),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       encode(await document.draw(wholeSheet(sheet, size), signal)),

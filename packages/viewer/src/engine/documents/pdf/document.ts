@@ -46,7 +46,7 @@ export async function openPdfDocument(
   const chunkBytes = source.size <= SMALL_FILE_BYTES ? SMALL_FILE_BYTES : CHUNK_BYTES;
   const factories = factoriesFor(platform, createPackedPainter(await loadBitonal(), platform));
   const opening = { source, password, platform, factories };
-  const { use, close } = createSessions({ ...opening, chunkBytes });
+  const { use, trim, close } = createSessions({ ...opening, chunkBytes });
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
     close();
     throw error;
@@ -121,6 +121,7 @@ export async function openPdfDocument(
         }),
       ),
     isClean: (sheet) => clean.has(sheet),
+    trim,
     close,
   };
 }

@@ -1,4 +1,4 @@
-import type { OpenBitonal, PackedImage } from '@reader/djvu';
+import type { DrawBitonal, PackedImage } from '@reader/djvu';
 import {
   boundsOf,
   chain,
@@ -61,15 +61,12 @@ function regionOn({ width, height }: Size, grid: Size, gridToCanvas: Matrix): Re
  * A black-and-white scan stays at one bit a pixel, and only what shows is unpacked, at the size shown. Left to itself,
  * pdf.js would make 135 MB of a page scanned at 600 dpi.
  */
-export function createPackedPainter(openBitonal: OpenBitonal, platform: PdfPlatform): PaintPacked {
-  const opened = new WeakMap<PackedImage, ReturnType<OpenBitonal>>();
+export function createPackedPainter(draw: DrawBitonal, platform: PdfPlatform): PaintPacked {
   return (context, image, isStencil, paint) => {
     const before = context.getTransform();
     const { size, gridToCanvas } = gridOf(image, [before.a, before.b, before.c, before.d, before.e, before.f]);
     const region = regionOn(context.canvas, size, gridToCanvas);
     if (!region) return;
-    const draw = opened.get(image) ?? openBitonal(image);
-    opened.set(image, draw);
 
     const { x, y, w: width, h: height } = region;
     const bitmap = platform.createCanvas(width, height);
@@ -77,10 +74,15 @@ export function createPackedPainter(openBitonal: OpenBitonal, platform: PdfPlatf
     const rows = Math.ceil(BAND_PIXELS / width);
     const band = target.createImageData(width, Math.min(rows, height));
     for (let top = 0; top < height; top += rows) {
-      const drawn = draw({ size, region: { x, y: y + top, w: width, h: Math.min(rows, height - top) } }, band.data);
+      const drawn = draw(
+        image,
+        { size, region: { x, y: y + top, w: width, h: Math.min(rows, height - top) } },
+        band.data,
+      );
       if (isStencil) pixelsOf(drawn).forEach((grey, at, pixels) => (pixels[at] = ~grey << 24));
       target.putImageData(band, 0, top);
     }
+    platform.discard?.(band.data.buffer);
 
     context.setTransform(...chain([width, 0, 0, -height, x, y + height], gridToCanvas));
     paint({ bitmap, width, height });

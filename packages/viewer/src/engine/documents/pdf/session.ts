@@ -23,9 +23,12 @@ export interface Session {
   pdf: PDFDocumentProxy;
   /** For drawing: the last few pages keep their instructions and decoded images. */
   withPage<Result>(sheet: number, work: (page: PDFPageProxy) => Promise<Result>): Promise<Result>;
+  trim(): void;
 }
 
 export interface Sessions {
+  /** Lets go of a page whose images are over the limit by themselves. */
+  trim(): void;
   use<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
   close(): void;
 }
@@ -90,7 +93,11 @@ function start({ source, password, platform, factories, chunkBytes }: SessionOpt
       bytesOf: interpretedBytes,
       dispose: (page) => page.cleanup(),
     });
-    return { pdf, withPage: (sheet, work) => interpreted.use(sheet, () => pdf.getPage(sheet + 1), work) };
+    return {
+      pdf,
+      withPage: (sheet, work) => interpreted.use(sheet, () => pdf.getPage(sheet + 1), work),
+      trim: interpreted.trim,
+    };
   });
   ready.catch(() => (running.retired = true));
   const running: Running = { ready, users: new Set(), retired: false, destroy: () => void task.destroy() };
@@ -140,6 +147,7 @@ export function createSessions(options: SessionOptions): Sessions {
         if (running !== current) retire(running);
       }
     },
+    trim: () => void current?.ready.then(({ trim }) => trim()).catch(() => {}),
     close() {
       if (current) retire(current);
     },
