@@ -9,6 +9,7 @@ import { cameraFor, type Destination, pageOfDestination, positionOf } from './la
 import type { Shot } from './motion/shot.ts';
 import { Steering } from './motion/steering.ts';
 import { Overlays } from './overlay/overlays.ts';
+import { Cadence, type Chore } from './paint/cadence.ts';
 import { Painter } from './paint/painter.ts';
 import { planWork } from './paint/plan.ts';
 import { Reporter } from './reporter.ts';
@@ -32,11 +33,10 @@ export class Session {
   scene: Scene;
   private readonly painter: Painter;
   private readonly reporter: Reporter;
+  private readonly cadence = new Cadence();
   private destination: Destination | null;
   private frameRequest = 0;
   private isAtRest = true;
-  /** In motion the plan stands while this describes the view. Null once anything else has changed. */
-  private plannedFor: string | null = null;
   /** Tiles depend on just where the camera is, as whole pages do not. */
   private plansTiles = false;
 
@@ -89,7 +89,7 @@ export class Session {
     const old = this.view;
     const reframes = differs([old.split, old.crop], [view.split, view.crop]);
     this.view = view;
-    this.plannedFor = null;
+    this.cadence.invalidate();
     this.stage.dress(view);
     this.reporter.repeat();
     if (reframes) {
@@ -171,10 +171,9 @@ export class Session {
     if (this.lifetime.signal.aborted) return;
     this.frameRequest ||= requestAnimationFrame((now) => {
       this.frameRequest = 0;
-      const before = this.plannedFor;
-      this.render(now);
-      // A moving frame in which a page comes, goes or arrives has enough to do already.
-      if ((this.isAtRest || this.plannedFor === before) && this.painter.showNextStrip()) this.plannedFor = null;
+      const chore = this.render(now);
+      const hasTime = chore === 'strip' || (chore === 'plan' && this.isAtRest);
+      if (hasTime && this.painter.showNextStrip()) this.cadence.invalidate();
     });
   }
 
@@ -199,7 +198,7 @@ export class Session {
   /** A frame may have settled. A viewer out of sight gets no animation frames, so at rest this does not wait for one. */
   private progress(): void {
     const { steering, destination } = this;
-    this.plannedFor = null;
+    this.cadence.invalidate();
     steering.correct(destination ? cameraFor(this.scene, this.frames, destination, steering.camera) : steering.camera);
     if (this.isAtRest && !steering.isAnimating) this.render();
     else this.requestRender();
@@ -218,16 +217,17 @@ export class Session {
     };
   }
 
-  render(now = performance.now()): void {
+  render(now = performance.now()): Chore {
     const { scene, frames, stage, steering } = this;
     const shot = steering.shoot(now);
     stage.show(scene, shot);
     this.overlays.draw(stage, frames, this.view.colours, shot.turn !== null);
     const position = this.position;
     const focus = this.anchor(position.page);
-    const situation = `${shot.motion} ${steering.travel} ${focus} ${stage.visible.map(({ page }) => page).join()}`;
-    if (situation !== this.plannedFor || shot.motion === 'none' || this.plansTiles) this.plan(shot, focus);
-    this.plannedFor = situation;
+    const pages = stage.visible.map(({ page }) => page);
+    const chore = this.cadence.next([shot.motion, steering.travel, focus, ...pages].join());
+    if (chore === 'plan' || shot.motion === 'none' || this.plansTiles) this.plan(shot, focus);
+    else if (chore === 'view') this.requestRender();
     this.reporter.update(
       { ...position, pageCount: scene.pageCount },
       steering.camera.zoom,
@@ -236,8 +236,10 @@ export class Session {
     );
     setData(stage.node, 'currentPage', position.page + 1);
     if (shot.motion !== 'zooming') setData(stage.node, 'zoom', steering.camera.zoom.toFixed(2));
+    if (this.isAtRest && shot.motion === 'none') stage.prepareToTurn();
     this.isAtRest = shot.motion === 'none';
     if (steering.isAnimating || this.painter.hasStripsWaiting) this.requestRender();
+    return chore;
   }
 
   private plan(shot: Shot, focus: number): void {

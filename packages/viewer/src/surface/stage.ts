@@ -89,6 +89,11 @@ export class Stage {
     if (isScrolling) this.moveThumb(scene);
   }
 
+  /** For a frame in which nothing moves. */
+  prepareToTurn(): void {
+    if (this.curls) this.curl.copyPrint(this.viewOf(this.visible[0]!.page));
+  }
+
   forgetWords(): void {
     for (const view of this.views.values()) view.words = null;
   }

@@ -2,6 +2,7 @@ import { chain, type Matrix, outOf, type Point, type Rect, transform } from '@re
 import { cssMatrix, cssPolygon, element, resize } from '../dom.ts';
 import { rectIn, type Scene } from '../layout/camera.ts';
 import type { PageView } from '../page-view.ts';
+import type { Picture } from '../paint/pictures.ts';
 import { scaled } from '../paint/tiles.ts';
 import { curlLeaf } from './curl.ts';
 import type { Turn } from './shot.ts';
@@ -22,6 +23,7 @@ export class CurlView {
   private readonly ghost = element('canvas', 'ghost');
   private readonly roll = element('div', 'shade roll');
   private view: PageView | null = null;
+  private copied: Picture | null = null;
 
   constructor() {
     this.back.append(this.ghost, this.roll);
@@ -32,7 +34,7 @@ export class CurlView {
   show(view: PageView, box: Rect, turn: Turn, { viewport, direction }: Scene): void {
     // Lifting a leaf and copying its print are each enough for one frame.
     if (view !== this.view) this.lift(view);
-    else if (this.ghost.hidden) this.copyPrint(view);
+    else this.copyPrint(view);
     const { width, height } = viewport;
     const turned = turn.by > 0 ? turn.progress : 1 - turn.progress;
     const raised = Math.sin(Math.PI * turned);
@@ -76,19 +78,23 @@ export class CurlView {
     this.view = view;
     this.node.hidden = false;
     view.leaf.classList.add('turning');
-    this.ghost.hidden = true;
+    this.ghost.hidden = !this.copied || this.copied !== view.pictures.whole;
   }
 
-  private copyPrint({ pictures }: PageView): void {
+  /** Makes the print that shows through the back. At rest there is time to have it ready. */
+  copyPrint({ pictures }: PageView): void {
     const picture = pictures.whole;
-    if (!picture || picture.waiting.length > 0) return;
+    if (!picture || picture === this.copied || picture.waiting.length > 0) return;
+    this.copied = picture;
     this.ghost.hidden = false;
     const scale = Math.min(1, GHOST_SIDE / Math.max(picture.size.width, picture.size.height));
     const size = scaled(picture.size, scale);
-    if (size.width !== this.ghost.width || size.height !== this.ghost.height) Object.assign(this.ghost, size);
-    resize(this.ghost, size);
-    const context = this.ghost.getContext('2d');
-    context?.setTransform(scale, 0, 0, scale, 0, 0);
-    for (const { canvas, rect } of picture.shown) context?.drawImage(canvas, rect.x, rect.y);
+    const copy = new OffscreenCanvas(size.width, size.height);
+    const context = copy.getContext('2d', { willReadFrequently: true })!;
+    context.scale(scale, scale);
+    for (const { canvas, rect } of picture.shown) context.drawImage(canvas, rect.x, rect.y);
+    // A 2D canvas under a changing clip is copied again and again, and a bitmap is not.
+    resize(Object.assign(this.ghost, size), size);
+    this.ghost.getContext('bitmaprenderer')?.transferFromImageBitmap(copy.transferToImageBitmap());
   }
 }

@@ -12,6 +12,7 @@ const KEPT_FOR_THEIR_SIZE = 4;
 const spares = new Map<HTMLCanvasElement, string>();
 /** A spare spends one frame here, off the screen. The compositor then takes its one blank pixel for the old copy. */
 const laundry = element('div', 'laundry', { 'aria-hidden': 'true' });
+const laundered = new Map<HTMLCanvasElement, string>();
 
 const sizeOf = ({ width, height }: ImageBitmap | HTMLCanvasElement): string => `${width}x${height}`;
 
@@ -31,19 +32,21 @@ export function canvasShowing(bitmap: ImageBitmap): HTMLCanvasElement {
 }
 
 function emptyLaundry(): void {
+  for (const [canvas, size] of laundered) spares.set(canvas, size);
+  laundered.clear();
   laundry.replaceChildren();
   laundry.remove();
 }
 
 /** Frees the bitmap now, not at the next garbage collection, and keeps the canvas for another. */
 export function releaseCanvas(canvas: HTMLCanvasElement): void {
-  spares.set(canvas, sizeOf(canvas));
-  // Null brings a blank bitmap of the canvas's size.
-  canvas.width = canvas.height = 1;
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
-  if (!laundry.isConnected) {
+  if (laundered.size === 0) {
     document.body.append(laundry);
     requestAnimationFrame(() => setTimeout(emptyLaundry));
   }
+  laundered.set(canvas, sizeOf(canvas));
+  // Null brings a blank bitmap of the canvas's size.
+  canvas.width = canvas.height = 1;
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
   laundry.append(canvas);
 }

@@ -4,6 +4,7 @@ import { constrain, placePages, type Camera, type Scene } from '../layout/camera
 import { anyView, between, pagesOf, sceneOf } from '../test/scenes.ts';
 import { bytesOf, isPicture, type Outlook, PICTURE_BUDGET_BYTES, planWork } from './plan.ts';
 import { type Job, Runner } from './runner.ts';
+import { Cadence } from './cadence.ts';
 import { MAX_PICTURE_PIXELS, MAX_PICTURE_SIDE, stripsOf, tilesInView } from './tiles.ts';
 
 const BOOK = sceneOf(pagesOf(100));
@@ -121,4 +122,13 @@ test('the runner fills its slots in order, cancels what drops out, and makes roo
   expect([...started].filter(([, { signal }]) => signal.aborted).map(([key]) => key)).toEqual(['a', 'b']);
   for (const key of ['a', 'c']) started.get(key)!.finish();
   await vi.waitFor(() => expect(finished).toHaveBeenCalledOnce());
+});
+
+test('a change of view is planned for in the next frame, however fast the view keeps changing', () => {
+  const cadence = new Cadence();
+  const chores = (situations: string) => [...situations].map((situation) => cadence.next(situation)).join(' ');
+  expect(chores('aabbb')).toBe('plan strip view plan strip');
+  expect(chores('cdef')).toBe('view plan view plan');
+  cadence.invalidate();
+  expect(chores('ff')).toBe('plan strip');
 });
