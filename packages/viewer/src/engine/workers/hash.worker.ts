@@ -1,10 +1,19 @@
 import CryptoJS from 'crypto-js/core.js';
-import 'crypto-js/lib-typedarrays.js';
 import 'crypto-js/sha256.js';
 import type { BookFile } from '../../protocol/index.ts';
 import { page, serve } from './serve.ts';
 
 const BLOCK_BYTES = 2 ** 20;
+
+/** crypto-js converts a typed array byte by byte, which takes half as long as hashing it. */
+function wordArrayOf(bytes: Uint8Array): CryptoJS.lib.WordArray {
+  const words = new Array<number>(Math.ceil(bytes.length / 4));
+  const padded = new Uint8Array(4 * words.length);
+  padded.set(bytes);
+  const view = new DataView(padded.buffer);
+  for (let at = 0; at < words.length; at++) words[at] = view.getInt32(4 * at);
+  return CryptoJS.lib.WordArray.create(words, bytes.length);
+}
 
 const tasks = {
   async hash({ path, size }: Pick<BookFile, 'path' | 'size'>, signal: AbortSignal): Promise<string> {
@@ -16,7 +25,7 @@ const tasks = {
       const block = await reading;
       signal.throwIfAborted();
       reading = readAt(offset);
-      sha256.update(CryptoJS.lib.WordArray.create(block));
+      sha256.update(wordArrayOf(block));
     }
     return sha256.finalize().toString();
   },
