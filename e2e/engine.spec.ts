@@ -79,6 +79,23 @@ test('recognised words count as a sheet’s own', async ({ page }) => {
   });
 });
 
+test('hits in recognised sheets take their turn among the file’s own', async ({ page }) => {
+  const file = await (await openEngineRig(page)).add(SAMPLES.djvu);
+  const words = [{ text: 'thereof', rect: { x: 0.1, y: 0.2, w: 0.1, h: 0.02 }, endsLine: true }];
+  const [before, after] = await page.evaluate(
+    async ([book, supplied, pattern]) => {
+      const { jobs, search, signal } = window.rig;
+      const first = await search(book, pattern);
+      await jobs.supplyWords({ file: book, sheets: [{ sheet: 3, words: supplied }] }, signal);
+      return [first.hits, (await search(book, pattern)).hits] as const;
+    },
+    [file, words, query('the\\w*', 'regex')] as const,
+  );
+  const [earlier, later] = [before.filter(({ sheet }) => sheet < 3), before.filter(({ sheet }) => sheet > 3)];
+  expect(Math.min(earlier.length, later.length)).toBeGreaterThan(0);
+  expect(after).toEqual([...earlier, expect.objectContaining({ sheet: 3, match: 'thereof' }), ...later]);
+});
+
 test('a right-to-left line of a PDF reads from the right, with its Latin phrases in their own order', async ({
   page,
 }, info) => {

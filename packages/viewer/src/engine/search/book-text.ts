@@ -1,7 +1,9 @@
 import {
   type Heading,
   type Hit,
+  hitsOf,
   isInvalidPattern,
+  joinWords,
   MAX_HITS,
   proposeHeadings,
   type SearchQuery,
@@ -34,7 +36,20 @@ export interface BookText {
   close(): void;
 }
 
-type Work<Result> = (lane: BookLane, block: TextBlock & { book: BookRef }, signal: AbortSignal) => Promise<Result>;
+type Block = TextBlock & { book: BookRef };
+type Work<Result> = (lane: BookLane, block: Block, signal: AbortSignal) => Promise<Result>;
+
+const joined = new WeakMap<Word[], string>();
+
+/** For work on the text alone, which is far quicker to send to a worker than the words' boxes. */
+function withoutBoxes(block: Block): Block {
+  const recognisedTexts = new Map<number, string>();
+  for (const [sheet, words] of block.recognised) {
+    if (!joined.has(words)) joined.set(words, joinWords(words).text);
+    recognisedTexts.set(sheet, joined.get(words)!);
+  }
+  return { ...block, recognised: new Map(), recognisedTexts };
+}
 
 /** Work on a whole book's text. It has workers of its own, so that it never holds up a page. */
 export function createBookText(book: BookRef, sheetCount: number, lanes: BookLane[]): BookText {
@@ -70,13 +85,17 @@ export function createBookText(book: BookRef, sheetCount: number, lanes: BookLan
     let found = 0;
     let sheetsWithText = 0;
     const blocks = eachBlock(async (lane, block, stop) => {
-      const request = { ...block, query, limit: MAX_HITS - found };
+      const request = { ...withoutBoxes(block), query, limit: MAX_HITS - found };
       if (query.mode === 'regex') {
-        await lane.run('sheetsWithText', block, stop);
+        await lane.run('sheetsWithText', request, stop);
         // A pattern that is running away can't hear a cancellation, so its turn is kept until it ends or is ended.
         await lane.run('rehearse', request, stop.aborted ? stop : new AbortController().signal, REGEX_PATIENCE);
       }
-      return lane.run('findHits', request, stop);
+      const { hits, spans, ...result } = await lane.run('findHits', request, stop);
+      const inRecognised = [...spans].flatMap(([sheet, matched]) =>
+        hitsOf(sheet, block.recognised.get(sheet)!, matched),
+      );
+      return { ...result, hits: [...hits, ...inRecognised].sort((a, b) => a.sheet - b.sheet) };
     }, signal);
     for await (const { sheets, result } of blocks) {
       const hits = result.hits.slice(0, MAX_HITS - found);
@@ -91,7 +110,7 @@ export function createBookText(book: BookRef, sheetCount: number, lanes: BookLan
   async function sheetsWithoutText(signal: AbortSignal): Promise<number[]> {
     const without: number[] = [];
     for await (const { sheets, result } of eachBlock(
-      (lane, block, stop) => lane.run('sheetsWithText', block, stop),
+      (lane, block, stop) => lane.run('sheetsWithText', withoutBoxes(block), stop),
       signal,
     )) {
       without.push(...sheets.filter((sheet) => !result.includes(sheet)));

@@ -6,6 +6,7 @@ import {
   joinWords,
   type Matcher,
   type SearchQuery,
+  type Span,
   type Word,
 } from '@reader/pages';
 import { LRUCache } from 'lru-cache';
@@ -14,8 +15,10 @@ import type { BookDocument } from '../documents/document.ts';
 
 export interface TextBlock {
   sheets: number[];
-  /** These stand in for the file's own words. */
+  /** These stand in for the file's own words. They are slow to copy, so the index is not given them. */
   recognised: Map<number, Word[]>;
+  /** The same, joined. */
+  recognisedTexts?: Map<number, string>;
 }
 
 export interface TextSearch extends TextBlock {
@@ -23,11 +26,18 @@ export interface TextSearch extends TextBlock {
   limit: number;
 }
 
+export interface Findings {
+  hits: Hit[];
+  /** What matched in `recognisedTexts`, by sheet. Whoever holds the words makes hits of it. */
+  spans: Map<number, Span[]>;
+  sheetsWithText: number;
+}
+
 export interface TextIndex {
   sheetsWithText(block: TextBlock, signal: AbortSignal): Promise<number[]>;
   /** Matches and does nothing else, so that silence during it can only be a runaway pattern. */
   rehearse(search: TextSearch, signal: AbortSignal): Promise<void>;
-  findHits(search: TextSearch, signal: AbortSignal): Promise<{ hits: Hit[]; sheetsWithText: number }>;
+  findHits(search: TextSearch, signal: AbortSignal): Promise<Findings>;
 }
 
 interface SheetText {
@@ -60,10 +70,10 @@ export function createTextIndex(document: BookDocument, compile = matcherOf): Te
     fetchMethod: (sheet) => document.words(sheet),
   });
 
-  async function textsOf({ sheets, recognised }: TextBlock, signal: AbortSignal): Promise<SheetText[]> {
+  async function textsOf({ sheets, recognisedTexts }: TextBlock, signal: AbortSignal): Promise<SheetText[]> {
     const known = sheets.map((sheet) => {
-      const words = recognised.get(sheet);
-      return words ? indexed(joinWords(words).text) : texts.get(sheet);
+      const text = recognisedTexts?.get(sheet);
+      return text === undefined ? texts.get(sheet) : indexed(text);
     });
     const unread = sheets.filter((_, i) => !known[i]);
     const read = unread.length > 0 ? (await document.texts(unread, signal)).map(indexed) : [];
@@ -84,13 +94,18 @@ export function createTextIndex(document: BookDocument, compile = matcherOf): Te
       const matcher = compile(search.query);
       const found = await textsOf(search, signal);
       const hits: Hit[] = [];
+      const spans = new Map<number, Span[]>();
+      let room = search.limit;
       for (const [i, sheet] of search.sheets.entries()) {
-        if (hits.length >= search.limit || matcher(found[i]!.text, 1).length === 0) continue;
-        const words = search.recognised.get(sheet) ?? (await boxes.forceFetch(sheet));
+        if (room <= 0 || matcher(found[i]!.text, 1).length === 0) continue;
+        const words = search.recognisedTexts?.has(sheet) ? null : await boxes.forceFetch(sheet);
         signal.throwIfAborted();
-        hits.push(...hitsOf(sheet, words, matcher(joinWords(words).text, search.limit - hits.length)));
+        const matched = matcher(words ? joinWords(words).text : found[i]!.text, room);
+        if (words) hits.push(...hitsOf(sheet, words, matched));
+        else spans.set(sheet, matched);
+        room -= matched.length;
       }
-      return { hits, sheetsWithText: found.filter(({ isUsable }) => isUsable).length };
+      return { hits, spans, sheetsWithText: found.filter(({ isUsable }) => isUsable).length };
     },
   };
 }
