@@ -5,7 +5,7 @@ import { copyText } from '../text/join.ts';
 
 const LONGEST_LINE = 100;
 const SECTION_NUMBER_ALONE = /^(?:§ ?)?[\dA-Z]{1,4}(?:\.\d+)*\.?$/;
-const ENDS_IN_PAGE_NUMBER = /\p{L}.*[\s.]\d{1,4}$|(?:\. ?){4}/u;
+const ENDS_IN_PAGE_NUMBER = /^\P{L}*\p{L}.*[\s.]\d{1,4}$|(?:\. ?){4}/u;
 /** A sheet with this many lines that end in a page number, and a third of all, is a contents page or an index. */
 const LIST_ENTRIES = 5;
 
@@ -96,7 +96,8 @@ export function outlineLines(words: readonly Word[]): SheetLines {
       isOutermost,
     };
   });
-  const long = printed.filter((line) => line.text.length >= median(printed.map(({ text }) => text.length)));
+  const usualLength = median(printed.map(({ text }) => text.length));
+  const long = printed.filter(({ text }) => text.length >= usualLength);
   const entries = printed.filter((line) => ENDS_IN_PAGE_NUMBER.test(line.text.slice(-LONGEST_LINE))).length;
   return {
     body: {
