@@ -43,3 +43,19 @@ test('a quote comes from the selection or from a scrap, and PDF prints the same 
   await button(page, 'Back').click();
   await expectReading(page, 3);
 });
+
+test('the preview of a long summary draws what is near the screen, and scrolls to its end', async ({ page }) => {
+  await importBooks(page, [SAMPLES.pdf]);
+  await bookMenu(page, undefined, 'Summary');
+  const parts = Array.from({ length: 100 }, (_, at) => `## Part ${at + 1}\n\nSee [the proof][1].`);
+  await editor(page).fill([...parts, '[1]: https://proofs.example/'].join('\n\n'));
+  await radio(page, 'Preview').click();
+  const preview = page.getByTestId('summary-preview');
+  const last = preview.getByRole('heading', { name: 'Part 100' });
+  await expect(preview.getByText('See the proof.').first()).toBeVisible();
+  await expect(last).toHaveCount(0);
+  await expect(async () => {
+    await preview.evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

@@ -1,7 +1,8 @@
 import { summaryParser } from '@reader/core';
-import { type ReactElement, useMemo } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Markdown, { type RenderFunction, renderRules } from 'react-native-markdown-display';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Markdown, { type ASTNode, parser, type RenderFunction, renderRules } from 'react-native-markdown-display';
 import { openInBrowser } from '@/features/online/open-in-browser';
 import { type Colours, fonts, GUTTER, radii, typeScale, useColours } from '@/ui';
 
@@ -56,15 +57,28 @@ function openLink(url: string): boolean {
   return false;
 }
 
+/** The top-level nodes, each as a tree of its own. The library's types say less than it takes and gives. */
+const blocksOf = (markdown: string): ASTNode[][] =>
+  (parser(markdown, (tree) => tree as never, summaryParser()) as ASTNode[]).map((node) => [node]);
+
+/** Only the blocks near the screen are drawn, since a long summary has thousands. */
 export function SummaryPreview({ markdown }: { markdown: string }): ReactElement {
   const colours = useColours();
   const style = useMemo(() => markdownStyles(colours), [colours]);
+  const blocks = useMemo(() => blocksOf(markdown), [markdown]);
   return (
-    <ScrollView testID="summary-preview" tabIndex={0} contentContainerStyle={styles.content}>
-      <Markdown markdownit={summaryParser()} rules={rules} style={style} onLinkPress={openLink}>
-        {markdown}
-      </Markdown>
-    </ScrollView>
+    <FlashList
+      testID="summary-preview"
+      tabIndex={0}
+      data={blocks}
+      renderItem={({ item }) => (
+        <Markdown markdownit={summaryParser()} rules={rules} style={style} onLinkPress={openLink}>
+          {item as unknown as ReactNode}
+        </Markdown>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
