@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { syncLimits } from '../api/sync.ts';
+import { rowKeyOf } from '../library/catalogue-rows.ts';
 import { arrivalToIso, isoToArrival } from './arrival.ts';
 import { synchronise } from './engine.ts';
 import type { SyncTransport } from './ports.ts';
@@ -54,6 +55,26 @@ describe('sync', () => {
     expect(await b.sync()).toEqual({ pushed: 0, pulled: 10, failed: [] });
     expect(b.store.items).toEqual(a.store.items);
     expect(await b.sync()).toEqual({ pushed: 0, pulled: 0, failed: [] });
+  });
+
+  it('stores the page before one that fails to come, and goes on from there', async () => {
+    const { a, b } = twoDevices();
+    for (let i = 0; i < 10; i++) a.write(noteItem(`n${i}`, `text ${i}`, NOW));
+    await a.sync();
+    const cutOff = b.sync({ pull: (since) => (since ? Promise.reject(new Error('timeout')) : b.link.pull(since)) });
+    await expect(cutOff).rejects.toThrow('timeout');
+    expect(b.store.items.size).toBe(3);
+    expect(await b.sync()).toMatchObject({ pulled: 7 });
+  });
+
+  it('sends the catalogue first, with the records of each row together', async () => {
+    const { a, b, settle } = twoDevices();
+    for (let i = 0; i < 300; i++) a.store.put(noteItem(`${i}`, 'text', NOW), tagItem(`${i}`, `tag ${i}`, NOW));
+    await settle();
+    const first = [...b.store.items.values()].slice(0, 300);
+    expect(first.every(({ type }) => type === 'tag')).toBe(true);
+    const rows = first.map(({ record }) => rowKeyOf(record.id));
+    expect(rows.filter((row, at) => row !== rows[at - 1])).toEqual([...new Set(rows)]);
   });
 
   it('delivers an edit made offline last week to a device that has synced since', async () => {

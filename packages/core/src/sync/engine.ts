@@ -1,4 +1,5 @@
-import { syncLimits } from '../api/sync.ts';
+import { type PulledPage, syncLimits } from '../api/sync.ts';
+import { rowKeyOf } from '../library/catalogue-rows.ts';
 import { catalogueSchemas } from '../records/index.ts';
 import type { Replacement, SyncState, SyncStore, SyncTransport } from './ports.ts';
 import { catalogueRepairs } from './repairs.ts';
@@ -68,11 +69,14 @@ export async function synchronise(store: SyncStore, transport: SyncTransport): P
   }
 
   async function pull(present: Set<string>): Promise<void> {
-    let since = await store.cursor();
-    for (let more = true; more;) {
-      const page = await transport.pull(since);
+    let coming: Promise<PulledPage> | null = transport.pull(await store.cursor());
+    while (coming) {
+      const page: PulledPage = await coming;
       const last = page.changes[page.changes.length - 1];
       if (!last) return;
+      // The next page travels while this one is stored. If it fails, that is thrown when its turn comes.
+      coming = page.more ? transport.pull(last.arrivedAt) : null;
+      coming?.catch(() => {});
       await adopt(
         page.changes.flatMap(({ item, arrivedAt }) => {
           const key = keyOfItem(item);
@@ -81,9 +85,7 @@ export async function synchronise(store: SyncStore, transport: SyncTransport): P
           return known ? [] : [{ item, arrivedAt, over: state?.syncedVersion ?? null }];
         }),
       );
-      since = last.arrivedAt;
-      await store.saveCursor(since);
-      more = page.more;
+      await store.saveCursor(last.arrivedAt);
     }
   }
 
@@ -95,11 +97,23 @@ export async function synchronise(store: SyncStore, transport: SyncTransport): P
 
   const versions = await store.versions();
   const dirty = versions.filter((version) => version.updatedAt !== states.get(recordKey(version))?.syncedVersion);
-  // In the order of their ids, a batch touches a few pages of each index, here and on every device that pulls it.
-  await push(dirty.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  await push(inStoredOrder(dirty));
   await pull(new Set(versions.map(recordKey)));
   await repair();
   return report;
+}
+
+/**
+ * The catalogue row by row, and then the rest by id. A batch then touches a few rows, or a few pages of each index,
+ * on every device that pulls it. Mixed, each batch would rewrite much of the catalogue.
+ */
+function inStoredOrder(refs: RecordRef[]): RecordRef[] {
+  const positionOf = ({ type, id }: RecordRef): string =>
+    type in catalogueSchemas ? `0 ${rowKeyOf(id)} ${id}` : `1 ${id}`;
+  return refs
+    .map((ref) => ({ ref, position: positionOf(ref) }))
+    .sort((a, b) => (a.position < b.position ? -1 : 1))
+    .map(({ ref }) => ref);
 }
 
 function batchBySize(items: Synced[]): { batches: Synced[][]; oversized: Synced[] } {
