@@ -13,6 +13,7 @@ import {
 import { SAMPLES } from '../tools/paths.ts';
 import { bookMenu, expectShelf, importBooks, importRow, openBook, shelfBook } from './support/library.ts';
 import { button, closeSheet, expectReading, leaveReader, radio } from './support/reader.ts';
+import { addShare } from './support/shares.ts';
 import { answerSignIn, openTab } from './support/sync.ts';
 
 const TITLE = 'Sums, Slopes and Areas';
@@ -43,16 +44,6 @@ test.describe('a WebDAV share', () => {
     writeFileSync(join(server.root, FOLDER, 'notes.txt'), 'Not a book');
   });
   test.afterEach(() => server.stop());
-
-  async function addShare(page: Page, { port, username, password } = server): Promise<void> {
-    await openTab(page, 'Settings');
-    await button(page, 'Add a share').click();
-    await page.getByLabel('Address', { exact: true }).fill(`http://127.0.0.1:${port}`);
-    await page.getByLabel('Name (optional)').fill('Attic');
-    await page.getByLabel('User name').fill(username);
-    await page.getByLabel('Password').fill(password);
-    await button(page, 'Save').click();
-  }
 
   test('is added, browsed, imported from and copied to', async ({ page }) => {
     await addShare(page, { ...server, password: 'guess' });
@@ -106,7 +97,7 @@ test.describe('a WebDAV share', () => {
 
   test('leaves no partial book when the device is full', async ({ page, context, baseURL }) => {
     writeBook(join(server.root, 'large.pdf'), 30 * MB);
-    await addShare(page);
+    await addShare(page, server);
     const devTools = await context.newCDPSession(page);
     await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 10 * MB });
     await expectFailedImport(page, 'There isn’t enough free space on this device.');

@@ -1,15 +1,18 @@
 import { basename } from 'node:path';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
-type Chosen = Parameters<FileChooser['setFiles']>[0];
+export type Chosen = Parameters<FileChooser['setFiles']>[0];
 
-/** From any tab: starts importing files, given as paths or as `{name, mimeType, buffer}`. */
-export async function chooseFiles(page: Page, chosen: Chosen): Promise<void> {
+export async function openChooser(page: Page): Promise<FileChooser> {
   await page.getByRole('button', { name: 'Add books' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('dialog').getByRole('button', { name: 'Device files' }).click();
-  await (await chooser).setFiles(chosen);
+  return chooser;
 }
+
+/** From any tab: starts importing files, given as paths or as `{name, mimeType, buffer}`. */
+export const chooseFiles = async (page: Page, chosen: Chosen): Promise<void> =>
+  (await openChooser(page)).setFiles(chosen);
 
 /** A file's latest row in the progress list. */
 export const importRow = (page: Page, fileName: string): Locator =>
