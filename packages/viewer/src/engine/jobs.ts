@@ -9,6 +9,7 @@ import {
 } from '../protocol/index.ts';
 import type { Book } from './book.ts';
 import type { BookEngine } from './engine.ts';
+import { pacedReport } from './search/paced-report.ts';
 
 /** A sheet far taller than it is wide is drawn narrower than asked. */
 const TALLEST = 3;
@@ -62,13 +63,12 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
       for (const { sheet, words } of sheets) book.text.recognised.set(sheet, words);
       return null;
     }),
-    search: onBook((book, { query, searchId }, signal) =>
-      book.text.search(
-        query,
-        (hits, sheetsSearched) => emit('searchProgress', { searchId, hits, sheetsSearched }),
-        signal,
-      ),
-    ),
+    search: onBook((book, { query, searchId }, signal) => {
+      const { add, flush } = pacedReport((hits, sheetsSearched) =>
+        emit('searchProgress', { searchId, hits, sheetsSearched }),
+      );
+      return book.text.search(query, add, signal).finally(flush);
+    }),
     proposeContents: onBook((book, _, signal) => book.text.proposeContents(signal)),
   };
 }

@@ -1,6 +1,5 @@
 import {
   type Heading,
-  type Hit,
   hitsOf,
   isInvalidPattern,
   joinWords,
@@ -16,6 +15,7 @@ import type { BookRef } from '../workers/book-tasks.ts';
 import type { Patience } from '../workers/lane.ts';
 import type { BookLane } from '../workers/lanes.ts';
 import { blocksOf, REGEX_SECONDS } from './blocks.ts';
+import type { Report } from './paced-report.ts';
 import type { TextBlock } from './text-index.ts';
 
 const REGEX_PATIENCE: Patience = { seconds: REGEX_SECONDS, failure: new ViewerFailure('search-too-slow') };
@@ -24,8 +24,6 @@ export interface SearchSummary {
   stoppedAtLimit: boolean;
   sheetsWithText: number;
 }
-
-export type Report = (hits: Hit[], sheetsSearched: number) => void;
 
 export interface BookText {
   /** By sheet. */
