@@ -43,7 +43,9 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
   let heartbeat: ReturnType<typeof setInterval> | undefined;
 
   function send(message: ToViewer): void {
-    if (page?.encoding) page.send(page.encoding === 'base64' ? JSON.stringify(message) : message);
+    // A browser copies many small objects far more slowly than their JSON, so only bytes go as they are.
+    const isBinary = page?.encoding === 'binary' && message.kind === 'bytes';
+    if (page?.encoding) page.send(isBinary ? message : JSON.stringify(message));
   }
 
   function sendCall(id: number, { name, params }: Pending): void {

@@ -29,7 +29,7 @@ export type FromViewer = z.infer<typeof fromViewer>;
 
 export type ReadAnswer = { bytes: EncodedBytes } | { error: string };
 
-/** Sent as JSON text where the encoding is base64, and as it is otherwise. */
+/** Sent as JSON text, but for bytes where the encoding is binary. */
 export type ToViewer =
   | { kind: 'call'; id: number; name: string; params: unknown }
   | { kind: 'abort'; id: number }

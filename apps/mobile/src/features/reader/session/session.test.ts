@@ -49,7 +49,7 @@ function answer(message: ToViewer): void {
 }
 
 function loadPage(): void {
-  link = viewer.attach((message) => queueMicrotask(() => answer(message as ToViewer)));
+  link = viewer.attach((message) => queueMicrotask(() => answer(JSON.parse(message as string) as ToViewer)));
   post({ kind: 'ready', encoding: 'binary' });
 }
 viewerLoads.subscribe(loadPage);
