@@ -31,6 +31,8 @@ export interface Search {
   /** Paints a hit on its page and goes there. */
   mark(hit: Hit | null): void;
   cancel(): void;
+  /** No search starts before this has ended, since it would miss the words that are still on their way. */
+  waitFor(supplying: Promise<void>): void;
 }
 
 let lastSearchId = 0;
@@ -44,6 +46,7 @@ export function createSearch(file: BookFile): Search {
   });
   const update = (changes: Partial<SearchState>): void => state.set({ ...state.get(), ...changes });
   let running = new AbortController();
+  let supplied = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function cancel(): void {
@@ -52,6 +55,8 @@ export function createSearch(file: BookFile): Search {
   }
 
   async function stream(query: SearchQuery, signal: AbortSignal): Promise<void> {
+    await supplied;
+    if (signal.aborted) return;
     const searchId = ++lastSearchId;
     const stop = viewer.on('searchProgress', ({ searchId: id, hits, sheetsSearched }) => {
       if (id !== searchId || signal.aborted) return;
@@ -89,5 +94,6 @@ export function createSearch(file: BookFile): Search {
     run: () => start(state.get().query, 0),
     mark,
     cancel,
+    waitFor: (supplying) => void (supplied = supplying),
   };
 }
