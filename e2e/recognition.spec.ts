@@ -5,6 +5,7 @@ import { expect, type Locator, type Page, test } from '@playwright/test';
 import { recognitionApi } from '@reader/core';
 import { centreOf, type Word } from '@reader/pages';
 import { CORPUS, SAMPLES } from '../tools/paths.ts';
+import { bookMenu } from './support/library.ts';
 import {
   button,
   closeSheet,
@@ -66,6 +67,26 @@ test('acceptance 4: a recognised page is done, selectable and searchable', async
       .getByRole('button', { name: /Page 3.*Calculus/ })
       .first(),
   ).toBeVisible();
+});
+
+test('auto-build from the shelf reads the recognised words after a restart', async ({ page }) => {
+  await readSplitScan(page);
+  const line = (text: string, y: number, h: number): Word => ({
+    text,
+    rect: { x: 0.15, y, w: 0.6, h },
+    endsLine: true,
+  });
+  const prose = 'the product of two such numbers depends on their order, as we shall see';
+  const body = Array.from({ length: 20 }, (_, at) => line(prose, 0.3 + at * 0.025, 0.016));
+  const words = [line('Chapter 1 Quaternions', 0.2, 0.035), ...body];
+  await page.route(RECOGNISE, (route) => route.fulfill({ json: { words } }));
+  await recogniseThisPage(page);
+  await expect(status(page)).toContainText('Page 3: done');
+
+  await page.goto('/');
+  await bookMenu(page, undefined, 'Edit contents');
+  await button(page, 'Auto-build').first().click();
+  await expect(page.getByRole('dialog')).toContainText('Chapter 1 Quaternions');
 });
 
 test('a run goes one page at a time, can be cancelled, and retries what failed', async ({ page }) => {

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { causeText } from '@/features/import/cause-text';
 import type { BookPages } from '@/features/reader/book-pages';
+import { createRecognition } from '@/features/recognition/recognition';
 import { viewer } from '@/features/viewer/viewer';
 import { newId } from '@/platform/ids';
 import { bookFileOf, store } from '@/store';
@@ -14,7 +15,10 @@ const words = strings.editors.contents.auto;
 
 async function propose(book: Book, signal: AbortSignal): Promise<ContentsRow[]> {
   if (!(book.id in store.getState().device.bookFiles)) throw new Error(words.notDownloaded);
-  const outline = await viewer.call('proposeContents', { file: await bookFileOf(book) }, signal);
+  const file = await bookFileOf(book);
+  // From the shelf, no reader has given the viewer the recognised words.
+  await createRecognition(book.id, file).supply(0, signal);
+  const outline = await viewer.call('proposeContents', { file }, signal);
   return rowsFromOutline(outline, 'auto', newId);
 }
 
