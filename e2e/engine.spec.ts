@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { MAX_HITS, type SearchQuery } from '@reader/pages';
+import { type Matrix, MAX_HITS, type SearchQuery } from '@reader/pages';
+import { colourAt, isInk, MIDDLES, pdfWith } from '../tools/inspect/packed-pdf.ts';
 import { SAMPLES } from '../tools/paths.ts';
 import { openEngineRig } from './support/engine-rig.ts';
 import { NIGHT } from './support/viewer-host/index.ts';
@@ -117,4 +118,20 @@ test('the hash is SHA-256, over a file of several blocks', async ({ page }, info
   const file = await (await openEngineRig(page)).add(info.outputPath('long.pdf'));
   const { sha256 } = await page.evaluate(async (book) => window.rig.jobs.hash({ file: book }, window.rig.signal), file);
   expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
+});
+
+test('a large black-and-white image or stencil in a PDF is drawn in its place', async ({ page }, info) => {
+  const rig = await openEngineRig(page);
+  const matrix: Matrix = [0, 260, -200, 0, 250, 20];
+  for (const [isStencil, ink, ground] of [
+    [false, '0,0,0', '255,255,255'],
+    [true, '255,0,0', '0,255,0'],
+  ] as const) {
+    const path = info.outputPath(`${isStencil}.pdf`);
+    writeFileSync(path, await pdfWith(matrix, { isStencil }));
+    const picture = await rig.paint({ file: await rig.add(path), sheet: 0, width: 1170 });
+    expect(MIDDLES.map(([x, y]) => colourAt(picture, matrix, x, y).join())).toEqual(
+      MIDDLES.map(([x, y]) => (isInk(x, y) ? ink : ground)),
+    );
+  }
 });
