@@ -18,7 +18,7 @@ interface Shared {
 
 const TEXT_WORKERS = 3;
 /** Under steady reading a worker's heap creeps up, so it is renewed after this many jobs on one book: two or so a page. */
-const WORKER_JOBS = { pdf: 60, djvu: 150 };
+const WORKER_JOBS = { pdf: 40, djvu: 100 };
 
 const keyOf = ({ path, size, password }: BookFile): string => JSON.stringify([path, size, password]);
 

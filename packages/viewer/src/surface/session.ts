@@ -236,7 +236,7 @@ export class Session {
     );
     setData(stage.node, 'currentPage', position.page + 1);
     if (shot.motion !== 'zooming') setData(stage.node, 'zoom', steering.camera.zoom.toFixed(2));
-    if (this.isAtRest && shot.motion === 'none') stage.prepareToTurn();
+    if (this.isAtRest && shot.motion === 'none' && !this.painter.hasStripsWaiting) stage.prepareToTurn();
     this.isAtRest = shot.motion === 'none';
     if (steering.isAnimating || this.painter.hasStripsWaiting) this.requestRender();
     return chore;

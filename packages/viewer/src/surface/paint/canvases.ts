@@ -6,7 +6,7 @@ import { element } from '../dom.ts';
  */
 
 /** The newest spares, about a page's worth, wait for a bitmap of their own size. */
-const KEPT_FOR_THEIR_SIZE = 4;
+const KEPT_FOR_THEIR_SIZE = 3;
 
 /** Oldest first, each with the size that it showed last. */
 const spares = new Map<HTMLCanvasElement, string>();

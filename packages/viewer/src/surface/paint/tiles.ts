@@ -47,17 +47,20 @@ export function tilesInView(size: Size, box: Rect, window: Rect): Rect[] {
 }
 
 /** The main thread copies each new bitmap for the compositor. This many pixels leave time for the rest of a frame. */
-const STRIP_PIXELS = 700_000;
-/** Strips start on multiples of this, which are whole CSS pixels, and overlap by as much so that no seam shows. */
+const STRIP_PIXELS = 1_150_000;
+/** Strips' heights are multiples of this, which are whole CSS pixels. They overlap by as much, so no seam shows. */
 const STRIP_GRAIN = 6;
 
-/** Cuts a picture into strips, to be shown one a frame. Pictures of one width share a size of strip. */
+/**
+ * Cuts a picture into strips, to be shown one a frame. The last overlaps by more, so that all tall pictures of one
+ * width share two sizes of strip, and their canvases can be reused.
+ */
 export function stripsOf({ w, h }: Rect): Rect[] {
-  const rows = STRIP_GRAIN * Math.ceil(STRIP_PIXELS / w / STRIP_GRAIN);
-  return Array.from({ length: Math.ceil(h / rows) }, (_, at) => ({
-    x: 0,
-    y: at * rows,
-    w,
-    h: Math.min(rows + STRIP_GRAIN, h - at * rows),
-  }));
+  const half = STRIP_GRAIN * Math.ceil(STRIP_PIXELS / w / 2 / STRIP_GRAIN);
+  const count = Math.max(1, Math.ceil((h - STRIP_GRAIN) / (2 * half)));
+  return Array.from({ length: count }, (_, at) => {
+    const top = 2 * half * at;
+    const rows = Math.min(h, (h - top > half + STRIP_GRAIN ? 2 * half : half) + STRIP_GRAIN);
+    return { x: 0, y: Math.min(top, h - rows), w, h: rows };
+  });
 }
