@@ -57,12 +57,15 @@ export class Stage {
     return this.views.get(page) ?? this.create(page);
   }
 
-  keepOnly(pages: ReadonlySet<number>): void {
-    for (const [page, view] of this.views) {
-      if (pages.has(page)) continue;
-      this.views.delete(page);
+  /** Up to `spare` other pages may stay for now. True if any went. */
+  keepOnly(pages: ReadonlySet<number>, spare = 0): boolean {
+    const others = [...this.views.values()].filter(({ page }) => !pages.has(page));
+    if (others.length <= spare) return false;
+    for (const view of others) {
+      this.views.delete(view.page);
       view.remove();
     }
+    return true;
   }
 
   show(scene: Scene, { camera, turn, motion }: Shot): void {

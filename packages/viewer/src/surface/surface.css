@@ -70,6 +70,10 @@
   visibility: hidden;
   translate: 200% 0;
 }
+/* Until its picture comes it has nothing to get ready, and need not be laid out. */
+.leaf[hidden] > .page:not([data-failed]) {
+  display: none;
+}
 .picture {
   visibility: visible;
 }

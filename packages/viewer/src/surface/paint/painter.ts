@@ -28,6 +28,7 @@ export class Painter {
   private readonly stage: Stage;
   private readonly listener: PainterListener;
   private readonly runner: Runner;
+  private planned: ReadonlySet<number> = new Set();
   private nextToShow: { view: PageView; picture: Picture } | null = null;
 
   constructor(book: OpenBook, parallelism: number, stage: Stage, listener: PainterListener) {
@@ -41,7 +42,9 @@ export class Painter {
     const jobs: Job[] = [];
     const wanted = new Map(plan.map(({ page }) => [page, new Set<string>()]));
     const unfinished = new Set<number>();
-    this.stage.keepOnly(new Set(wanted.keys()));
+    this.planned = new Set(wanted.keys());
+    // In motion, a page that has dropped out is left for a frame with less to do.
+    this.stage.keepOnly(this.planned, motion === 'none' ? 0 : 1);
     this.nextToShow = null;
 
     for (const task of plan) {
@@ -84,8 +87,9 @@ export class Painter {
     return this.nextToShow !== null;
   }
 
-  /** To be called once a frame, so that no frame pays for a whole page. True if it was a picture's last. */
+  /** To be called once a frame. A page to let go of takes the strip's turn. True if a picture is now complete. */
   showNextStrip(): boolean {
+    if (this.stage.keepOnly(this.planned)) return false;
     this.nextToShow?.view.pictures.showStrips(this.nextToShow.picture, 1);
     return this.nextToShow?.picture.waiting.length === 0;
   }
