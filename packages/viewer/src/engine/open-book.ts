@@ -38,7 +38,7 @@ export interface PaintRequest {
 /** A book of either format. Every call fails with a `ViewerFailure`; a bad sheet fails alone. */
 export interface OpenBook {
   readonly sheets: readonly Sheet[];
-  /** A bitmap for each of `parts`, which are in pixels of the tile. The caller owns the bitmaps, and closes them. */
+  /** A bitmap for each of `parts`, which are runs of whole rows of the tile. The caller closes the bitmaps. */
   paint(request: PaintRequest & { parts: Rect[] }, signal: AbortSignal): Promise<ImageBitmap[]>;
   /** The same picture, encoded in the worker. */
   image(request: PaintRequest, signal: AbortSignal): Promise<EncodedImage>;
