@@ -56,7 +56,7 @@ for (const edition of EDITIONS) {
     const flat = await band(0, 390);
     const fingers = new Fingers(page);
     await Promise.all([fingers.down(RIGHT), fingers.moveTo([{ x: 62, y: 420 }])]);
-    await expect.poll(async () => (await boxOf(viewerFrame(page).locator('.ghost'))).x).toBeLessThan(140);
+    await expect.poll(async () => (await boxOf(viewerFrame(page).locator('.show-through'))).x).toBeLessThan(140);
     // From the spine: this page's print, its faint mirror image on the back, and the next page's print.
     expect(contrastOf(await band(50, 30))).toBeGreaterThan(100);
     const back = contrastOf(await band(140, 30));

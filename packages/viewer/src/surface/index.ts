@@ -4,7 +4,7 @@ import type { Emit, Handlers, surfaceCalls, surfaceEvents } from '../protocol/in
 import { addTurningButtons, listenToKeys, listenToWheel } from './input/keys-and-wheel.ts';
 import { listenToPointers } from './input/pointers.ts';
 import { pageImage } from './page-image.ts';
-import { Session } from './session.ts';
+import { ShownBook } from './shown-book.ts';
 import './surface.css';
 
 /** The pages that a reader sees and touches. It shows one book at a time, and fills the viewport. */
@@ -13,28 +13,28 @@ export function createSurface(
   engine: Engine,
   emit: Emit<typeof surfaceEvents>,
 ): Handlers<typeof surfaceCalls> {
-  let session: Session | null = null;
+  let shown: ShownBook | null = null;
   let opening = new AbortController();
-  addEventListener('resize', () => session?.remeasure());
+  addEventListener('resize', () => shown?.remeasure());
 
   function hide(): null {
     opening.abort();
-    session?.close();
-    session = null;
+    shown?.close();
+    shown = null;
     return null;
   }
 
-  function shown(): Session {
-    if (!session) throw new ViewerFailure('cancelled', 'No book is on show');
-    return session;
+  function required(): ShownBook {
+    if (!shown) throw new ViewerFailure('cancelled', 'No book is on show');
+    return shown;
   }
 
   /** An order that crosses with the closing of its book has nothing left to do. */
   const order =
-    <Params>(act: (session: Session, params: Params) => void) =>
+    <Params>(act: (shown: ShownBook, params: Params) => void) =>
     (params: Params): null => {
-      if (session) act(session, params);
-      session?.render();
+      if (shown) act(shown, params);
+      shown?.render();
       return null;
     };
 
@@ -48,25 +48,25 @@ export function createSurface(
         book.release();
         throw new ViewerFailure('cancelled');
       }
-      session = new Session(root, book, engine.parallelism, params, emit);
-      listenToPointers(session);
-      listenToKeys(session);
-      listenToWheel(session);
-      addTurningButtons(session, params.text);
+      shown = new ShownBook(root, book, engine.parallelism, params, emit);
+      listenToPointers(shown);
+      listenToKeys(shown);
+      listenToWheel(shown);
+      addTurningButtons(shown, params.text);
       return { sheets: [...book.sheets] };
     },
     hide,
     setView: order((open, view) => open.setView(view)),
-    goTo: order((open, destination) => open.arrive(destination)),
+    goTo: order((open, destination) => open.goTo(destination)),
     turn: order((open, { by }) => open.turn(by)),
     setMarks: order((open, { sheets, marks }) => open.overlays.setMarks(sheets, marks)),
     spotlight: order((open, target) => open.spotlight(target)),
     clearSelection: order((open) => open.overlays.selection.clear()),
     rereadText: order((open) => open.stage.forgetWords()),
-    pageImage: (params, signal) => pageImage(shown(), params, signal),
-    findSplit: ({ sheet }, signal) => shown().findings.split(sheet, signal),
+    pageImage: (params, signal) => pageImage(required(), params, signal),
+    findSplit: ({ sheet }, signal) => required().findings.split(sheet, signal),
     pagesOnScreen() {
-      const open = shown();
+      const open = required();
       open.halt();
       return open.stage.visible.map(({ page, box }) => ({ page, box, frame: open.frames.at(page) }));
     },

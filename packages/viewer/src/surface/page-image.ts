@@ -1,6 +1,6 @@
 import type { PageColours, ParamsOf, ResultOf, surfaceCalls } from '../protocol/index.ts';
 import { scaled } from './paint/tiles.ts';
-import type { Session } from './session.ts';
+import type { ShownBook } from './shown-book.ts';
 
 type PageImageCall = typeof surfaceCalls.pageImage;
 
@@ -8,7 +8,7 @@ const BLACK_ON_WHITE: PageColours = { paper: '#ffffff', ink: '#000000' };
 
 /** A picture of a page for the app: a thumbnail, the crop editor's page, or the input of recognition. */
 export async function pageImage(
-  { frames, findings, view }: Session,
+  { frames, findings, view }: ShownBook,
   { page, width, style }: ParamsOf<PageImageCall>,
   signal: AbortSignal,
 ): Promise<ResultOf<PageImageCall>> {

@@ -41,7 +41,7 @@ export class PageView {
   }
 
   /** While the zoom changes the page is only scaled, which needs no layout. */
-  place(box: Rect, frame: PageFrame, isZooming: boolean): void {
+  setBox(box: Rect, frame: PageFrame, isZooming: boolean): void {
     const size = scaled({ width: box.w, height: box.h }, 1);
     const differs = size.width !== this.laid.width || size.height !== this.laid.height;
     if (differs && (!isZooming || !this.isLaid)) resize(this.face, (this.laid = size));

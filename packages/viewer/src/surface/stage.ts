@@ -1,19 +1,19 @@
 import { isDarkPaper, type Size } from '@reader/pages';
 import type { SurfaceText, View } from '../protocol/index.ts';
 import { element, setData } from './dom.ts';
-import { boxOf, PAGE_GAP, type Placed, placePages, type Scene } from './layout/camera.ts';
+import { boxOf, PAGE_GAP, type PageBox, layOutPages, type Scene } from './layout/camera.ts';
 import type { Frames } from './layout/frames.ts';
 import { CurlView } from './motion/curl-view.ts';
-import type { Shot, Turn } from './motion/shot.ts';
+import type { DrawState, Turn } from './motion/draw-state.ts';
 import { PageView } from './page-view.ts';
 
 const THUMB_LENGTH = 40;
 
-/** Keeps the elements of the pages near the reader, and puts them where a shot says. */
+/** Keeps the elements of the pages near the reader, and puts them where they are to be drawn. */
 export class Stage {
   readonly node = element('div', 'stage', { role: 'document' });
-  /** What is on the screen, as of the last shot. */
-  visible: Placed[] = [];
+  /** What is on the screen, as last drawn. */
+  visible: PageBox[] = [];
   private readonly leaves = element('div', 'leaves');
   private readonly thumb = element('div', 'thumb');
   private readonly curl = new CurlView();
@@ -29,7 +29,7 @@ export class Stage {
     this.node.append(this.leaves, this.curl.node, this.thumb);
   }
 
-  dress({ colours, originalColours, turnMode, reducedMotion }: View): void {
+  applyView({ colours, originalColours, turnMode, reducedMotion }: View): void {
     this.node.style.setProperty('--paper', colours.paper);
     this.node.style.setProperty('--ink', colours.ink);
     setData(this.node, 'mode', turnMode);
@@ -40,15 +40,17 @@ export class Stage {
   /** The pages in view hand their pictures on, to show until those for the new split or crop are ready. */
   repaginate(frames: Frames, inView: number[]): void {
     const old = this.views;
-    const donors = new Set(this.visible.flatMap(({ page }) => old.get(page) ?? []));
+    const previous = new Set(this.visible.flatMap(({ page }) => old.get(page) ?? []));
     this.frames = frames;
     this.views = new Map();
     this.visible = [];
     for (const page of inView) {
       const { sheet, side } = frames.pageAt(page);
-      const donor = [...donors].find(({ source }) => source.sheet === sheet && [side, 'whole'].includes(source.side));
-      if (donor) donors.delete(donor);
-      this.create(page, donor);
+      const predecessor = [...previous].find(
+        ({ source }) => source.sheet === sheet && [side, 'whole'].includes(source.side),
+      );
+      if (predecessor) previous.delete(predecessor);
+      this.create(page, predecessor);
     }
     for (const view of old.values()) view.remove();
   }
@@ -68,18 +70,18 @@ export class Stage {
     return true;
   }
 
-  show(scene: Scene, { camera, turn, motion }: Shot): void {
+  show(scene: Scene, { camera, turn, motion }: DrawState): void {
     const cameras = turn ? [turn.from, turn.to].filter((each) => each !== null) : [];
     this.visible = turn
       ? cameras.map((each) => ({ page: each.page, box: boxOf(scene, each) }))
-      : placePages(scene, camera);
-    for (const { page, box } of this.visible) this.viewOf(page).place(box, this.frames.at(page), motion === 'zooming');
+      : layOutPages(scene, camera);
+    for (const { page, box } of this.visible) this.viewOf(page).setBox(box, this.frames.at(page), motion === 'zooming');
     const curling = turn?.to && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
       if (view.leaf.hidden !== hidden) view.setHidden(hidden);
       if (hidden && (motion === 'none' || !view.isLaid)) {
-        view.place(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
+        view.setBox(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
       }
       view.slide(turn && !curling && !hidden ? slideOffset(scene, turn, view.page) : 0);
     }
@@ -117,10 +119,10 @@ export class Stage {
     this.thumb.style.transform = `translate(${-safeArea.right}px,${Math.round(safeArea.top + share * track)}px)`;
   }
 
-  private create(page: number, donor?: PageView): PageView {
+  private create(page: number, predecessor?: PageView): PageView {
     const count = this.frames.pagination.pages.length;
     const name = this.text.pageName.replace('{page}', String(page + 1)).replace('{count}', String(count));
-    const view = new PageView(page, this.frames.pageAt(page), name, donor?.pictures);
+    const view = new PageView(page, this.frames.pageAt(page), name, predecessor?.pictures);
     // Screen readers follow the order of the elements.
     const next = Math.min(...[...this.views.keys()].filter((other) => other > page));
     this.leaves.insertBefore(view.leaf, this.views.get(next)?.leaf ?? null);

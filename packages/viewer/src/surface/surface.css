@@ -77,7 +77,7 @@
 .picture {
   visibility: visible;
 }
-.laundry {
+.blanking {
   position: fixed;
   top: 0;
   left: -2px;
@@ -85,7 +85,7 @@
   width: 1px;
   height: 1px;
 }
-.laundry canvas {
+.blanking canvas {
   position: absolute;
 }
 .leaf.turning {
@@ -272,7 +272,7 @@
 }
 
 .shade,
-.ghost {
+.show-through {
   position: absolute;
   left: 0;
   top: 0;
@@ -300,7 +300,7 @@
 .stage[data-dark='true'] .back {
   background: color-mix(in srgb, var(--ink) 12%, var(--paper));
 }
-.ghost {
+.show-through {
   opacity: 0.16;
 }
 .roll {

@@ -2,7 +2,7 @@ import { centreOf, clamp, type Point } from '@reader/pages';
 import type { SurfaceText } from '../../protocol/index.ts';
 import { element } from '../dom.ts';
 import { constrain, isAtLimit, MAX_ZOOM, safeBox, shifted, zoomedAbout } from '../layout/camera.ts';
-import type { Session } from '../session.ts';
+import type { ShownBook } from '../shown-book.ts';
 
 const LINE_PIXELS = 16;
 const ARROW_PIXELS = 80;
@@ -11,42 +11,42 @@ const KEY_ZOOM = 1.5;
 const WHEEL_QUIET_MS = 120;
 const WHEEL_REPEAT_MS = 350;
 
-export function listenToKeys(session: Session): void {
-  const { steering } = session;
+export function listenToKeys(shown: ShownBook): void {
+  const { mover } = shown;
 
   function nudge(way: 1 | -1): void {
-    const { scene } = session;
-    if (!scene.continuous && isAtLimit(scene, steering.camera, way)) return session.turn(way);
-    steering.travel = way;
-    steering.glide(constrain(scene, shifted(steering.camera, { x: 0, y: -way * ARROW_PIXELS })));
-    session.readerMoved();
+    const { scene } = shown;
+    if (!scene.continuous && isAtLimit(scene, mover.camera, way)) return shown.turn(way);
+    mover.travel = way;
+    mover.glide(constrain(scene, shifted(mover.camera, { x: 0, y: -way * ARROW_PIXELS })));
+    shown.readerMoved();
   }
 
   function zoomBy(factor: number): void {
-    const { scene } = session;
-    const zoom = clamp(steering.camera.zoom * factor, 1, MAX_ZOOM);
-    steering.glide(constrain(scene, zoomedAbout(steering.camera, centreOf(safeBox(scene)), zoom)));
-    session.readerMoved();
+    const { scene } = shown;
+    const zoom = clamp(mover.camera.zoom * factor, 1, MAX_ZOOM);
+    mover.glide(constrain(scene, zoomedAbout(mover.camera, centreOf(safeBox(scene)), zoom)));
+    shown.readerMoved();
   }
 
-  const rightwards = (): 1 | -1 => (session.scene.direction === 'rtl' ? -1 : 1);
+  const rightwards = (): 1 | -1 => (shown.scene.direction === 'rtl' ? -1 : 1);
   const actions: Record<string, (event: KeyboardEvent) => void> = {
-    ArrowRight: () => session.turn(rightwards()),
-    ArrowLeft: () => session.turn(rightwards() > 0 ? -1 : 1),
+    ArrowRight: () => shown.turn(rightwards()),
+    ArrowLeft: () => shown.turn(rightwards() > 0 ? -1 : 1),
     ArrowDown: () => nudge(1),
     ArrowUp: () => nudge(-1),
-    PageDown: () => session.turn(1),
-    PageUp: () => session.turn(-1),
-    ' ': ({ shiftKey }) => session.turn(shiftKey ? -1 : 1),
-    Home: () => session.arrive({ page: 0 }),
-    End: () => session.arrive({ page: session.scene.pageCount - 1 }),
+    PageDown: () => shown.turn(1),
+    PageUp: () => shown.turn(-1),
+    ' ': ({ shiftKey }) => shown.turn(shiftKey ? -1 : 1),
+    Home: () => shown.goTo({ page: 0 }),
+    End: () => shown.goTo({ page: shown.scene.pageCount - 1 }),
     '+': () => zoomBy(KEY_ZOOM),
     '=': () => zoomBy(KEY_ZOOM),
     '-': () => zoomBy(1 / KEY_ZOOM),
     '0': () => zoomBy(0),
     Escape: () => {
-      session.overlays.selection.clear();
-      session.requestRender();
+      shown.overlays.selection.clear();
+      shown.requestRender();
     },
   };
 
@@ -60,32 +60,32 @@ export function listenToKeys(session: Session): void {
   }
 
   function copy(event: ClipboardEvent): void {
-    const { text } = session.overlays.selection;
+    const { text } = shown.overlays.selection;
     if (!text) return;
     event.clipboardData?.setData('text/plain', text);
     event.preventDefault();
   }
 
-  const { signal } = session.lifetime;
+  const { signal } = shown.lifetime;
   addEventListener('keydown', press, { signal });
   document.addEventListener('copy', copy, { signal });
 }
 
-export function listenToWheel(session: Session): void {
-  const { steering } = session;
-  const { signal } = session.lifetime;
+export function listenToWheel(shown: ShownBook): void {
+  const { mover } = shown;
+  const { signal } = shown.lifetime;
   let last = { time: -Infinity, size: 0 };
   let lastAction = -Infinity;
   let pinchEnd: ReturnType<typeof setTimeout> | undefined;
 
   /** Browsers report a touchpad's pinch as the wheel with Control held. */
   function zoom(centre: Point, delta: number): void {
-    steering.pinch(centre, Math.exp(-clamp(delta, -30, 30) / 100), { x: 0, y: 0 });
-    session.readerMoved();
+    mover.pinch(centre, Math.exp(-clamp(delta, -30, 30) / 100), { x: 0, y: 0 });
+    shown.readerMoved();
     clearTimeout(pinchEnd);
     pinchEnd = setTimeout(() => {
-      steering.release({ x: 0, y: 0 });
-      session.requestRender();
+      mover.release({ x: 0, y: 0 });
+      shown.requestRender();
     }, WHEEL_QUIET_MS);
   }
 
@@ -95,31 +95,31 @@ export function listenToWheel(session: Session): void {
     const isFresh =
       time - last.time > WHEEL_QUIET_MS || (size >= Math.max(last.size, 40) && time - lastAction > WHEEL_REPEAT_MS);
     last = { time, size };
-    steering.catchFling();
-    const left = steering.pan({ x: -delta.x, y: -delta.y });
+    mover.catchFling();
+    const left = mover.pan({ x: -delta.x, y: -delta.y });
     const hasMoved = Math.abs(left[axis] + delta[axis]) > 0.5;
-    if (hasMoved || session.scene.continuous) session.readerMoved();
+    if (hasMoved || shown.scene.continuous) shown.readerMoved();
     else if (isFresh && size > 0)
-      session.turn(delta[axis] > 0 === (axis === 'y' || session.scene.direction === 'ltr') ? 1 : -1);
+      shown.turn(delta[axis] > 0 === (axis === 'y' || shown.scene.direction === 'ltr') ? 1 : -1);
     if (hasMoved || isFresh) lastAction = time;
   }
 
   function spin(event: WheelEvent): void {
     event.preventDefault();
-    const unit = [1, LINE_PIXELS, session.scene.viewport.height][event.deltaMode] ?? 1;
+    const unit = [1, LINE_PIXELS, shown.scene.viewport.height][event.deltaMode] ?? 1;
     if (event.ctrlKey) zoom({ x: event.clientX, y: event.clientY }, event.deltaY * unit);
-    else if (!steering.isPinching) scroll({ x: event.deltaX * unit, y: event.deltaY * unit }, event.timeStamp);
+    else if (!mover.isPinching) scroll({ x: event.deltaX * unit, y: event.deltaY * unit }, event.timeStamp);
   }
 
-  session.stage.node.addEventListener('wheel', spin, { signal, passive: false });
+  shown.stage.node.addEventListener('wheel', spin, { signal, passive: false });
 }
 
 /** A screen reader takes the swipes for itself, so it gets a button before the pages and one after. */
-export function addTurningButtons(session: Session, text: SurfaceText): void {
+export function addTurningButtons(shown: ShownBook, text: SurfaceText): void {
   for (const by of [-1, 1] as const) {
     const button = element('button', 'turner', { type: 'button' });
     button.textContent = by > 0 ? text.nextPage : text.previousPage;
-    button.addEventListener('click', () => session.turn(by));
-    session.stage.node[by > 0 ? 'append' : 'prepend'](button);
+    button.addEventListener('click', () => shown.turn(by));
+    shown.stage.node[by > 0 ? 'append' : 'prepend'](button);
   }
 }

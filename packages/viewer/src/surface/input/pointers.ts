@@ -1,4 +1,4 @@
-import type { Session } from '../session.ts';
+import type { ShownBook } from '../shown-book.ts';
 import { type Contact, Recogniser } from './recogniser.ts';
 import { TouchControls } from './touch-controls.ts';
 
@@ -13,11 +13,11 @@ const contactOf = ({ pointerId, clientX, clientY, timeStamp }: PointerEvent): Co
 });
 
 /** Feeds fingers, pens and the mouse to the recogniser, or to the selection's handles. */
-export function listenToPointers(session: Session): void {
-  const { node } = session.stage;
-  const { selection } = session.overlays;
-  const { signal } = session.lifetime;
-  const controls = new TouchControls(session);
+export function listenToPointers(shown: ShownBook): void {
+  const { node } = shown.stage;
+  const { selection } = shown.overlays;
+  const { signal } = shown.lifetime;
+  const controls = new TouchControls(shown);
   const recogniser = new Recogniser(controls);
   let handlePointer: number | null = null;
   let lastLift = -Infinity;

@@ -31,7 +31,7 @@ export interface Camera extends Point {
   zoom: number;
 }
 
-export interface Placed {
+export interface PageBox {
   page: number;
   box: Rect;
 }
@@ -79,15 +79,15 @@ export function anchoredAt(scene: Scene, camera: Camera, screenY: number): Camer
 }
 
 /** The pages that lie between two heights on the screen, from the top. */
-export function placePages(scene: Scene, camera: Camera, top = 0, bottom = scene.viewport.height): Placed[] {
+export function layOutPages(scene: Scene, camera: Camera, top = 0, bottom = scene.viewport.height): PageBox[] {
   if (!scene.continuous) return [{ page: camera.page, box: boxOf(scene, camera) }];
-  const placed: Placed[] = [];
+  const laid: PageBox[] = [];
   let next = anchoredAt(scene, camera, top);
-  while (next.page < scene.pageCount && (next.y < bottom || placed.length === 0)) {
-    placed.push({ page: next.page, box: boxOf(scene, next) });
+  while (next.page < scene.pageCount && (next.y < bottom || laid.length === 0)) {
+    laid.push({ page: next.page, box: boxOf(scene, next) });
     next = anchoredOn(scene, next, next.page + 1);
   }
-  return placed;
+  return laid;
 }
 
 /** Centres what fits in the room, and keeps what does not fit from leaving a gap. */

@@ -10,7 +10,7 @@ import {
   constrain,
   fractionIn,
   PAGE_GAP,
-  placePages,
+  layOutPages,
   rectIn,
   zoomedAbout,
 } from './camera.ts';
@@ -20,7 +20,7 @@ const START = { page: 0, x: 0, y: 0, zoom: 1 };
 describe('the column', () => {
   test('gives every page the full width, whatever its size', () => {
     const scene = sceneOf([{ width: 100, height: 50 }, { width: 2000, height: 2000 }, BOOK_PAGE]);
-    expect(placePages(scene, START).map(({ box }) => box)).toEqual([
+    expect(layOutPages(scene, START).map(({ box }) => box)).toEqual([
       { x: 0, y: 0, w: 400, h: 200 },
       { x: 0, y: 200 + PAGE_GAP, w: 400, h: 400 },
       { x: 0, y: 600 + 2 * PAGE_GAP, w: 400, h: 600 },
@@ -30,7 +30,7 @@ describe('the column', () => {
   test('looks only at nearby pages of a long book', () => {
     const shapeOf = vi.fn((_page: number) => BOOK_PAGE);
     const scene = sceneOf([], { pageCount: 1_000_000, shapeOf });
-    placePages(scene, constrain(scene, { ...START, page: 500_000 }));
+    layOutPages(scene, constrain(scene, { ...START, page: 500_000 }));
     expect(shapeOf.mock.calls.every(([page]) => Math.abs(page - 500_000) < 3)).toBe(true);
   });
 
@@ -38,7 +38,7 @@ describe('the column', () => {
     const shapes = pagesOf(9);
     const camera = { ...START, page: 5, y: 300 };
     shapes[4] = { width: 400, height: 900 };
-    expect(placePages(sceneOf(shapes), camera).map(({ box }) => box.y)).toEqual([300 - 900 - PAGE_GAP, 300]);
+    expect(layOutPages(sceneOf(shapes), camera).map(({ box }) => box.y)).toEqual([300 - 900 - PAGE_GAP, 300]);
   });
 
   test('reports the last page at its end, though that page is short', () => {
@@ -62,7 +62,7 @@ test('a constrained view is stable, and shows a page', async () => {
       const twice = constrain(scene, once);
       expect(twice.x).toBeCloseTo(once.x, 5);
       expect(twice.y).toBeCloseTo(once.y, 5);
-      expect(placePages(scene, once).some(({ box }) => box.y < scene.viewport.height && box.y + box.h > 0)).toBe(true);
+      expect(layOutPages(scene, once).some(({ box }) => box.y < scene.viewport.height && box.y + box.h > 0)).toBe(true);
     }),
   );
 });

@@ -67,10 +67,10 @@ test('the place reported for any view lies on the page reported', async () => {
 test('a jump reports the page or the place that was asked for', () => {
   const { frames, scene } = setUp('off');
   const start = { page: 0, x: 0, y: 0, zoom: 1 };
-  const arrive = (destination: Parameters<typeof cameraFor>[2]) =>
+  const goTo = (destination: Parameters<typeof cameraFor>[2]) =>
     positionOf(scene, frames, { camera: cameraFor(scene, frames, destination, start), travel: 1, destination });
-  for (const page of [0, 9, 22, 23]) expect(arrive({ page }).page).toBe(page);
+  for (const page of [0, 9, 22, 23]) expect(goTo({ page }).page).toBe(page);
   const place = { sheet: 3, x: 0.48, y: 0.5 };
-  expect(arrive({ place })).toEqual({ page: 7, place });
-  expect(arrive({ page: 999 }).page).toBe(23);
+  expect(goTo({ place })).toEqual({ page: 7, place });
+  expect(goTo({ page: 999 }).page).toBe(23);
 });

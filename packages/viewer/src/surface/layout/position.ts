@@ -10,7 +10,7 @@ import {
   centreOf,
 } from '@reader/pages';
 import { aimAt, currentPage, openPage, reveal, spotOn } from './aim.ts';
-import { anchoredOn, type Camera, placePages, type Scene } from './camera.ts';
+import { anchoredOn, type Camera, layOutPages, type Scene } from './camera.ts';
 import type { Frames } from './frames.ts';
 
 /** Keeps a place off the cut itself, where either half could claim it. */
@@ -34,7 +34,7 @@ export function cameraFor(scene: Scene, frames: Frames, destination: Destination
   if ('page' in destination) return openPage(scene, camera, page);
   const frame = frames.at(page);
   if ('area' in destination) {
-    const isInView = placePages(scene, camera).some((placed) => placed.page === page);
+    const isInView = layOutPages(scene, camera).some((laid) => laid.page === page);
     const from = isInView ? anchoredOn(scene, camera, page) : openPage(scene, camera, page);
     return reveal(scene, from, rectOnPage(frame, destination.area));
   }

@@ -5,12 +5,12 @@ import type { PageView } from '../page-view.ts';
 import type { Picture } from '../paint/pictures.ts';
 import { scaled } from '../paint/tiles.ts';
 import { curlLeaf } from './curl.ts';
-import type { Turn } from './shot.ts';
+import type { Turn } from './draw-state.ts';
 
 /** How far a leaf that is held near a corner swings towards the middle, as a share of its distance from there. */
 const SWING = 0.18;
 /** The print that shows through the back is faint, so a small copy will do. */
-const GHOST_SIDE = 512;
+const SHOW_THROUGH_SIDE = 512;
 /** The shadings are small squares of this side in the style sheet, and are stretched into place. */
 const SHADE_SIDE = 256;
 
@@ -20,13 +20,13 @@ export class CurlView {
   private readonly castShadow = element('div', 'shade cast');
   private readonly rim = element('div', 'rim');
   private readonly back = element('div', 'back');
-  private readonly ghost = element('canvas', 'ghost');
+  private readonly showThrough = element('canvas', 'show-through');
   private readonly roll = element('div', 'shade roll');
   private view: PageView | null = null;
   private copied: Picture | null = null;
 
   constructor() {
-    this.back.append(this.ghost, this.roll);
+    this.back.append(this.showThrough, this.roll);
     this.node.append(this.castShadow, this.rim, this.back);
     this.node.hidden = true;
   }
@@ -61,8 +61,8 @@ export class CurlView {
     const area = view.pictures.whole?.area;
     if (!area) return;
     const { x, y, w, h } = rectIn(box, area);
-    const toScreen = outOf({ x, y, w: w / this.ghost.width, h: h / this.ghost.height });
-    this.ghost.style.transform = cssMatrix(chain(toScreen, flip, curl.mirror, flip));
+    const toScreen = outOf({ x, y, w: w / this.showThrough.width, h: h / this.showThrough.height });
+    this.showThrough.style.transform = cssMatrix(chain(toScreen, flip, curl.mirror, flip));
   }
 
   hide(): void {
@@ -78,7 +78,7 @@ export class CurlView {
     this.view = view;
     this.node.hidden = false;
     view.leaf.classList.add('turning');
-    this.ghost.hidden = !this.copied || this.copied !== view.pictures.whole;
+    this.showThrough.hidden = !this.copied || this.copied !== view.pictures.whole;
   }
 
   /** Makes the print that shows through the back. At rest there is time to have it ready. */
@@ -86,15 +86,15 @@ export class CurlView {
     const picture = pictures.whole;
     if (!picture || picture === this.copied || picture.waiting.length > 0) return;
     this.copied = picture;
-    this.ghost.hidden = false;
-    const scale = Math.min(1, GHOST_SIDE / Math.max(picture.size.width, picture.size.height));
+    this.showThrough.hidden = false;
+    const scale = Math.min(1, SHOW_THROUGH_SIDE / Math.max(picture.size.width, picture.size.height));
     const size = scaled(picture.size, scale);
     const copy = new OffscreenCanvas(size.width, size.height);
     const context = copy.getContext('2d', { willReadFrequently: true })!;
     context.scale(scale, scale);
     for (const { canvas, rect } of picture.shown) context.drawImage(canvas, rect.x, rect.y);
     // A 2D canvas under a changing clip is copied again and again, and a bitmap is not.
-    resize(Object.assign(this.ghost, size), size);
-    this.ghost.getContext('bitmaprenderer')?.transferFromImageBitmap(copy.transferToImageBitmap());
+    resize(Object.assign(this.showThrough, size), size);
+    this.showThrough.getContext('bitmaprenderer')?.transferFromImageBitmap(copy.transferToImageBitmap());
   }
 }

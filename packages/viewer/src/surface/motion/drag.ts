@@ -1,7 +1,7 @@
 import type { Point } from '@reader/pages';
 import { type Camera, PAGE_GAP, type Scene, shifted } from '../layout/camera.ts';
 import { stretch } from './physics.ts';
-import { moving, type Shot, turnFrom } from './shot.ts';
+import { moving, type DrawState, turnFrom } from './draw-state.ts';
 
 /** A let-go leaf turns if it was pulled this share of the screen (up to a limit), or flicked this fast. */
 const TURN_SHARE = 0.35;
@@ -41,7 +41,7 @@ export class Drag {
     this.pull = { x: pullX, y: continuous ? left.y : pullX === 0 ? 0 : this.pull.y + by.y };
   }
 
-  shot(scene: Scene, camera: Camera, curls: boolean): Shot {
+  drawState(scene: Scene, camera: Camera, curls: boolean): DrawState {
     const { width, height } = scene.viewport;
     const { x, y } = this.pull;
     if (x === 0) return moving(shifted(camera, { x: 0, y: stretch(y, height) }));

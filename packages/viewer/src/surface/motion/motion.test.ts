@@ -4,8 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { constrain, type Scene } from '../layout/camera.ts';
 import { between, pagesOf, sceneOf } from '../test/scenes.ts';
 import { curlLeaf } from './curl.ts';
-import type { Shot } from './shot.ts';
-import { Steering } from './steering.ts';
+import type { DrawState } from './draw-state.ts';
+import { CameraMover } from './camera-mover.ts';
 
 const LEAF = { width: 400, height: 800 };
 const STILL = { x: 0, y: 0 };
@@ -43,23 +43,23 @@ describe('the curl', () => {
 });
 
 function steer(scene: Scene, page: number, zoom = 1, style: 'curl' | 'slide' | 'instant' = 'slide') {
-  const steering = new Steering(constrain(scene, { page, x: 0, y: 0, zoom }), {
+  const mover = new CameraMover(constrain(scene, { page, x: 0, y: 0, zoom }), {
     scene: () => scene,
     style: () => style,
   });
   let now = 0;
-  function rest(): Shot[] {
-    const shots = [steering.shoot((now += 16))];
-    while (steering.isAnimating) shots.push(steering.shoot((now += 16)));
-    return shots;
+  function rest(): DrawState[] {
+    const state = [mover.stateAt((now += 16))];
+    while (mover.isAnimating) state.push(mover.stateAt((now += 16)));
+    return state;
   }
-  function swipe(by: Point, velocity = STILL): Shot[] {
-    steering.startDrag({ x: 300, y: 400 }, by);
-    steering.dragBy(by);
-    steering.release(velocity);
+  function swipe(by: Point, velocity = STILL): DrawState[] {
+    mover.startDrag({ x: 300, y: 400 }, by);
+    mover.dragBy(by);
+    mover.release(velocity);
     return rest();
   }
-  return { steering, swipe, rest };
+  return { mover, swipe, rest };
 }
 
 describe('turning by hand', () => {
@@ -70,55 +70,55 @@ describe('turning by hand', () => {
     ['a long drag thrown back does not', -200, 1, 2],
     ['a drag to the right turns back', 200, 0, 1],
   ])('%s', (_, x, speed, page) => {
-    const { steering, swipe } = steer(PAGED, 2);
+    const { mover, swipe } = steer(PAGED, 2);
     swipe({ x, y: 0 }, { x: speed, y: 0 });
-    expect(steering.camera.page).toBe(page);
+    expect(mover.camera.page).toBe(page);
   });
 
   test('a right-to-left book turns the other way, and the last page turns no further', () => {
-    const { steering, swipe } = steer({ ...PAGED, direction: 'rtl' }, 3);
+    const { mover, swipe } = steer({ ...PAGED, direction: 'rtl' }, 3);
     for (let times = 0; times < 2; times++) swipe({ x: 200, y: 0 });
-    expect(steering.camera).toMatchObject({ page: 4, x: 0 });
+    expect(mover.camera).toMatchObject({ page: 4, x: 0 });
   });
 
   test('zoomed in, a drag pans to the edge first, and the zoom is kept', () => {
-    const { steering, swipe } = steer(PAGED, 2, 2);
+    const { mover, swipe } = steer(PAGED, 2, 2);
     swipe({ x: -430, y: 0 }, { x: -2, y: 0 });
-    expect(steering.camera).toMatchObject({ page: 2, x: -400 });
+    expect(mover.camera).toMatchObject({ page: 2, x: -400 });
     swipe({ x: -60, y: 0 }, { x: -2, y: 0 });
-    expect(steering.camera).toEqual({ page: 3, x: 0, y: 0, zoom: 2 });
+    expect(mover.camera).toEqual({ page: 3, x: 0, y: 0, zoom: 2 });
   });
 
   test('with reduced motion the page is there at once', () => {
-    const { steering, rest } = steer(PAGED, 2, 1, 'instant');
-    steering.turn(1);
+    const { mover, rest } = steer(PAGED, 2, 1, 'instant');
+    mover.turn(1);
     expect(rest()).toMatchObject([{ camera: { page: 3 }, turn: null, motion: 'none' }]);
   });
 });
 
 describe('a column', () => {
   test('coasts after a fling, and a touch catches it', () => {
-    const { steering, swipe } = steer(sceneOf(pagesOf(50)), 0);
+    const { mover, swipe } = steer(sceneOf(pagesOf(50)), 0);
     swipe({ x: 0, y: -20 }, { x: 0, y: -4 });
-    expect(steering.camera.page).toBe(3);
-    steering.startDrag(STILL, { x: 0, y: -20 });
-    steering.release({ x: 0, y: -4 });
-    expect([steering.catchFling(), steering.isAnimating, steering.catchFling()]).toEqual([true, false, false]);
+    expect(mover.camera.page).toBe(3);
+    mover.startDrag(STILL, { x: 0, y: -20 });
+    mover.release({ x: 0, y: -4 });
+    expect([mover.catchFling(), mover.isAnimating, mover.catchFling()]).toEqual([true, false, false]);
   });
 
   test('gives at its start, and comes back', () => {
-    const { steering, swipe } = steer(sceneOf(pagesOf(50)), 0);
+    const { mover, swipe } = steer(sceneOf(pagesOf(50)), 0);
     expect(swipe({ x: 0, y: 300 })[0]!.camera.y).toBeGreaterThan(50);
-    expect(steering.camera).toEqual({ page: 0, x: 0, y: 0, zoom: 1 });
+    expect(mover.camera).toEqual({ page: 0, x: 0, y: 0, zoom: 1 });
   });
 
   test.each([
     [100, 8],
     [0.1, 1],
   ])('a pinch by %d springs back to a zoom of %d', (factor, zoom) => {
-    const { steering, rest } = steer(sceneOf(pagesOf(50)), 9);
-    steering.pinch({ x: 200, y: 400 }, factor, STILL);
-    steering.release(STILL);
+    const { mover, rest } = steer(sceneOf(pagesOf(50)), 9);
+    mover.pinch({ x: 200, y: 400 }, factor, STILL);
+    mover.release(STILL);
     expect(rest().at(-1)).toMatchObject({ camera: { zoom }, motion: 'none' });
   });
 });

@@ -11,8 +11,8 @@ const KEPT_FOR_THEIR_SIZE = 3;
 /** Oldest first, each with the size that it showed last. */
 const spares = new Map<HTMLCanvasElement, string>();
 /** A spare spends one frame here, off the screen. The compositor then takes its one blank pixel for the old copy. */
-const laundry = element('div', 'laundry', { 'aria-hidden': 'true' });
-const laundered = new Map<HTMLCanvasElement, string>();
+const blankingArea = element('div', 'blanking', { 'aria-hidden': 'true' });
+const blanking = new Map<HTMLCanvasElement, string>();
 
 const sizeOf = ({ width, height }: ImageBitmap | HTMLCanvasElement): string => `${width}x${height}`;
 
@@ -31,22 +31,22 @@ export function canvasShowing(bitmap: ImageBitmap): HTMLCanvasElement {
   return canvas;
 }
 
-function emptyLaundry(): void {
-  for (const [canvas, size] of laundered) spares.set(canvas, size);
-  laundered.clear();
-  laundry.replaceChildren();
-  laundry.remove();
+function finishBlanking(): void {
+  for (const [canvas, size] of blanking) spares.set(canvas, size);
+  blanking.clear();
+  blankingArea.replaceChildren();
+  blankingArea.remove();
 }
 
 /** Frees the bitmap now, not at the next garbage collection, and keeps the canvas for another. */
 export function releaseCanvas(canvas: HTMLCanvasElement): void {
-  if (laundered.size === 0) {
-    document.body.append(laundry);
-    requestAnimationFrame(() => setTimeout(emptyLaundry));
+  if (blanking.size === 0) {
+    document.body.append(blankingArea);
+    requestAnimationFrame(() => setTimeout(finishBlanking));
   }
-  laundered.set(canvas, sizeOf(canvas));
+  blanking.set(canvas, sizeOf(canvas));
   // Null brings a blank bitmap of the canvas's size.
   canvas.width = canvas.height = 1;
   canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
-  laundry.append(canvas);
+  blankingArea.append(canvas);
 }

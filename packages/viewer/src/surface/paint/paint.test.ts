@@ -1,17 +1,16 @@
 import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
-import { constrain, placePages, type Camera, type Scene } from '../layout/camera.ts';
+import { constrain, layOutPages, type Camera, type Scene } from '../layout/camera.ts';
 import { anyView, between, pagesOf, sceneOf } from '../test/scenes.ts';
-import { bytesOf, isPicture, type Outlook, PICTURE_BUDGET_BYTES, planWork } from './plan.ts';
+import { bytesOf, isPicture, type PlanInput, PICTURE_BUDGET_BYTES, planWork } from './plan.ts';
 import { type Job, Runner } from './runner.ts';
-import { Cadence } from './cadence.ts';
 import { MAX_PICTURE_PIXELS, MAX_PICTURE_SIDE, stripsOf, tilesInView } from './tiles.ts';
 
 const BOOK = sceneOf(pagesOf(100));
 const MIDDLE = { page: 50, x: 0, y: 0, zoom: 1 };
 
-function plan(scene: Scene, camera: Camera, changes: Partial<Outlook> = {}) {
-  const visible = placePages(scene, camera);
+function plan(scene: Scene, camera: Camera, changes: Partial<PlanInput> = {}) {
+  const visible = layOutPages(scene, camera);
   const focus = visible[0]!.page;
   return planWork({
     scene,
@@ -129,13 +128,4 @@ test('the runner fills its slots in order, cancels what drops out, and makes roo
   expect([...started].filter(([, { signal }]) => signal.aborted).map(([key]) => key)).toEqual(['a', 'b']);
   for (const key of ['a', 'c']) started.get(key)!.finish();
   await vi.waitFor(() => expect(finished).toHaveBeenCalledOnce());
-});
-
-test('a change of view is planned for in the next frame, however fast the view keeps changing', () => {
-  const cadence = new Cadence();
-  const chores = (situations: string) => [...situations].map((situation) => cadence.next(situation)).join(' ');
-  expect(chores('aabbb')).toBe('plan strip view plan strip');
-  expect(chores('cdef')).toBe('view plan view plan');
-  cadence.invalidate();
-  expect(chores('ff')).toBe('plan strip');
 });

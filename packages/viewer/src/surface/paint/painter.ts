@@ -3,7 +3,7 @@ import { ViewerFailure } from '../../protocol/failure.ts';
 import type { FailureCode, PageColours } from '../../protocol/index.ts';
 import { setData } from '../dom.ts';
 import { frameKey, type Frames } from '../layout/frames.ts';
-import type { Shot } from '../motion/shot.ts';
+import type { DrawState } from '../motion/draw-state.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
 import type { Picture } from './pictures.ts';
@@ -38,7 +38,7 @@ export class Painter {
     this.runner = new Runner(parallelism, listener.progress);
   }
 
-  follow(plan: readonly Task[], frames: Frames, colours: PageColours | null, motion: Shot['motion']): void {
+  follow(plan: readonly Task[], frames: Frames, colours: PageColours | null, motion: DrawState['motion']): void {
     const jobs: Job[] = [];
     const wanted = new Map(plan.map(({ page }) => [page, new Set<string>()]));
     const unfinished = new Set<number>();

@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@reader/pages';
 import { openPage } from '../layout/aim.ts';
-import { boxOf, type Camera, fittedSize, type Placed, placePages, type Scene, shifted } from '../layout/camera.ts';
+import { boxOf, type Camera, fittedSize, type PageBox, layOutPages, type Scene, shifted } from '../layout/camera.ts';
 import { cappedSize, scaled, tilesInView } from './tiles.ts';
 
 /** Pictures out of sight are planned only while all the pictures together stay under this. */
@@ -24,13 +24,13 @@ export interface PictureTask {
 
 export type Task = PictureTask | { kind: 'frame' | 'text'; page: number };
 
-export interface Outlook {
+export interface PlanInput {
   scene: Scene;
   camera: Camera;
   /** The page being read. */
   focus: number;
   /** What is on the screen now. During a turn that is two pages. */
-  visible: readonly Placed[];
+  visible: readonly PageBox[];
   travel: 1 | -1;
   /** While zooming, tiles would be out of date before they were made. Text waits for rest. */
   motion: 'none' | 'moving' | 'zooming';
@@ -41,7 +41,7 @@ export interface Outlook {
 export const bytesOf = ({ tile }: PictureTask): number => 4 * tile.w * tile.h;
 
 /** Everything that should exist for this view, most urgent first. Whatever is not listed can be cancelled or dropped. */
-export function planWork({ scene, camera, focus, visible, travel, motion, pixelRatio, isSettled }: Outlook): Task[] {
+export function planWork({ scene, camera, focus, visible, travel, motion, pixelRatio, isSettled }: PlanInput): Task[] {
   const screen = { x: 0, y: 0, w: scene.viewport.width, h: scene.viewport.height };
   const wholeSize = (page: number): Size => cappedSize(scaled(fittedSize(scene, page), pixelRatio));
 
@@ -59,7 +59,7 @@ export function planWork({ scene, camera, focus, visible, travel, motion, pixelR
     return [{ kind: 'whole', page, size, tile: { x: 0, y: 0, w: size.width, h: size.height }, need }];
   }
 
-  function tiles({ page, box }: Placed, need: Need): Task[] {
+  function tiles({ page, box }: PageBox, need: Need): Task[] {
     if (motion === 'zooming' || !isFixed(page)) return [];
     const size = scaled(scaled({ width: box.w, height: box.h }, 1), pixelRatio);
     if (size.width <= wholeSize(page).width) return [];
@@ -73,22 +73,22 @@ export function planWork({ scene, camera, focus, visible, travel, motion, pixelR
   const ahead = beyond(travel, scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime);
   const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));
 
-  function nextView(): Placed[] {
-    if (scene.continuous) return placePages(scene, shifted(camera, { x: 0, y: -travel * SCREENS_AHEAD * screen.h }));
+  function nextView(): PageBox[] {
+    if (scene.continuous) return layOutPages(scene, shifted(camera, { x: 0, y: -travel * SCREENS_AHEAD * screen.h }));
     const page = ahead[0]!;
     if (page < 0 || page >= scene.pageCount) return [];
     return [{ page, box: boxOf(scene, openPage(scene, camera, page, travel > 0 ? 'head' : 'foot')) }];
   }
 
-  const wishes: Task[] = [
+  const candidates: Task[] = [
     ...inView.flatMap(({ page }) => whole(page, 'now')),
-    ...inView.flatMap((placed) => tiles(placed, 'now')),
+    ...inView.flatMap((laid) => tiles(laid, 'now')),
     ...whole(ahead[0]!, 'next'),
     ...inView.flatMap(({ page }) => (motion === 'none' && isFixed(page) ? [{ kind: 'text' as const, page }] : [])),
-    ...nextView().flatMap((placed) => tiles(placed, 'next')),
+    ...nextView().flatMap((laid) => tiles(laid, 'next')),
     ...[ahead[1]!, ...beyond(-travel, 1), ...ahead.slice(2)].flatMap((page) => whole(page, 'later')),
   ];
-  return withinBudget(wishes);
+  return withinBudget(candidates);
 }
 
 export const isPicture = (task: Task): task is PictureTask => 'tile' in task;
@@ -98,10 +98,10 @@ export const taskKey = (task: Task): string =>
     ? `${task.kind} ${task.page} ${task.size.width}x${task.size.height} ${task.tile.x},${task.tile.y}`
     : `${task.kind} ${task.page}`;
 
-function withinBudget(wishes: Task[]): Task[] {
+function withinBudget(candidates: Task[]): Task[] {
   const seen = new Set<string>();
   let bytes = 0;
-  return wishes.filter((task) => {
+  return candidates.filter((task) => {
     const key = taskKey(task);
     if (seen.has(key)) return false;
     seen.add(key);

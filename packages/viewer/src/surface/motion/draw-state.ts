@@ -13,13 +13,13 @@ export interface Turn {
 }
 
 /** What to draw in one frame. */
-export interface Shot {
+export interface DrawState {
   camera: Camera;
   turn: Turn | null;
   motion: 'none' | 'moving' | 'zooming';
 }
 
-export const moving = (camera: Camera, turn: Turn | null = null): Shot => ({ camera, turn, motion: 'moving' });
+export const moving = (camera: Camera, turn: Turn | null = null): DrawState => ({ camera, turn, motion: 'moving' });
 
 /** A turn that has not begun. The next page keeps the zoom, and lies at `x` as far as its edges allow. */
 export function turnFrom(scene: Scene, from: Camera, by: 1 | -1, gripY: number, x = from.x): Turn {

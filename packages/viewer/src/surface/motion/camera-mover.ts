@@ -12,7 +12,7 @@ import {
 } from '../layout/camera.ts';
 import { Drag } from './drag.ts';
 import { coast, easeInOut, easeOut, stretch } from './physics.ts';
-import { moving, type Shot, type Turn, turnFrom } from './shot.ts';
+import { moving, type DrawState, type Turn, turnFrom } from './draw-state.ts';
 
 const GLIDE_MS = 280;
 const CURL_MS = 480;
@@ -22,28 +22,28 @@ const ZOOM_GIVE = 1.25;
 /** A fling slower than this has all but stopped, and a touch on it is still a tap. */
 const CATCHING_SPEED = 0.08;
 
-/** Gives the shot at some milliseconds after its start, and null once it is over. */
-type Animation = (elapsed: number) => Shot | null;
+/** Gives the state at some milliseconds after its start, and null once it is over. */
+type Animation = (elapsed: number) => DrawState | null;
 
-export interface Surroundings {
+export interface MoverContext {
   scene(): Scene;
   style(): 'curl' | 'slide' | 'instant';
 }
 
 /** Moves the camera. `camera` is where the reader is; an animation only shows the way there. */
-export class Steering {
+export class CameraMover {
   camera: Camera;
   travel: 1 | -1 = 1;
-  private readonly around: Surroundings;
+  private readonly context: MoverContext;
   private drag: Drag | null = null;
   private pinchCentre: Point | null = null;
   private animation: { play: Animation; start: number | null; flingSpeed?: number } | null = null;
   private now = 0;
-  private lastShot: Shot | null = null;
+  private lastState: DrawState | null = null;
 
-  constructor(camera: Camera, around: Surroundings) {
+  constructor(camera: Camera, context: MoverContext) {
     this.camera = camera;
-    this.around = around;
+    this.context = context;
   }
 
   get isPinching(): boolean {
@@ -55,19 +55,19 @@ export class Steering {
   }
 
   /** Advances any animation to this time. */
-  shoot(time: number): Shot {
-    // An animation frame's time can be earlier than that of a shot taken just before it.
+  stateAt(time: number): DrawState {
+    // An animation frame's time can be earlier than that of a render just before it.
     const now = (this.now = Math.max(this.now, time));
     const { animation } = this;
     // Starting a frame early makes the first frame already move.
     const played = animation?.play(now - (animation.start ??= now - 16));
     if (!played) this.animation = null;
-    return (this.lastShot = played ?? this.heldShot());
+    return (this.lastState = played ?? this.heldState());
   }
 
   /** Takes a new layout's camera, and leaves any gesture or animation running. */
   correct(camera: Camera): void {
-    this.camera = this.isPinching ? camera : constrain(this.around.scene(), camera);
+    this.camera = this.isPinching ? camera : constrain(this.context.scene(), camera);
   }
 
   jump(camera: Camera): void {
@@ -77,11 +77,11 @@ export class Steering {
 
   glide(camera: Camera): void {
     const from =
-      this.animation && !this.lastShot?.turn ? (this.lastShot?.camera ?? this.camera) : this.heldShot().camera;
+      this.animation && !this.lastState?.turn ? (this.lastState?.camera ?? this.camera) : this.heldState().camera;
     this.jump(camera);
     const motion = from.zoom === camera.zoom ? 'moving' : 'zooming';
     this.animate(GLIDE_MS, (share) => ({
-      camera: blend(from, anchoredOn(this.around.scene(), this.camera, from.page), easeOut(share)),
+      camera: blend(from, anchoredOn(this.context.scene(), this.camera, from.page), easeOut(share)),
       turn: null,
       motion,
     }));
@@ -89,9 +89,9 @@ export class Steering {
 
   /** Turns one page at a time. False at the book's ends. */
   turn(by: 1 | -1): boolean {
-    const scene = this.around.scene();
+    const scene = this.context.scene();
     const turn = turnFrom(scene, this.camera, by, 0.85 * scene.viewport.height);
-    if (turn.to) this.finishTurn(turn, true, this.around.style() === 'curl' ? easeInOut : easeOut);
+    if (turn.to) this.finishTurn(turn, true, this.context.style() === 'curl' ? easeInOut : easeOut);
     return turn.to !== null;
   }
 
@@ -104,7 +104,7 @@ export class Steering {
 
   /** Gives what was left over. */
   pan(by: Point): Point {
-    const scene = this.around.scene();
+    const scene = this.context.scene();
     const wanted = shifted(this.camera, by);
     const allowed = constrain(scene, wanted);
     if (scene.continuous && by.y !== 0) this.travel = by.y < 0 ? 1 : -1;
@@ -113,17 +113,17 @@ export class Steering {
   }
 
   startDrag(from: Point, travel: Point): void {
-    const shot = this.animation && this.lastShot;
-    this.jump(shot && !shot.turn && shot.motion === 'moving' ? shot.camera : this.camera);
-    this.drag = new Drag(this.around.scene(), from, travel);
+    const state = this.animation && this.lastState;
+    this.jump(state && !state.turn && state.motion === 'moving' ? state.camera : this.camera);
+    this.drag = new Drag(this.context.scene(), from, travel);
   }
 
   dragBy(by: Point): void {
-    this.drag?.follow(this.around.scene(), by, (step) => this.pan(step));
+    this.drag?.follow(this.context.scene(), by, (step) => this.pan(step));
   }
 
   pinch(centre: Point, factor: number, by: Point): void {
-    const scene = this.around.scene();
+    const scene = this.context.scene();
     const zoom = clamp(this.camera.zoom * factor, 1 / ZOOM_GIVE, MAX_ZOOM * ZOOM_GIVE);
     const moved = zoomedAbout(shifted(this.camera, by), centre, zoom);
     // The print stays under the fingers, though a column may not leave the screen altogether.
@@ -132,9 +132,9 @@ export class Steering {
   }
 
   release(velocity: Point): void {
-    const scene = this.around.scene();
+    const scene = this.context.scene();
     const { drag, pinchCentre, camera } = this;
-    const { turn } = this.heldShot();
+    const { turn } = this.heldState();
     if (pinchCentre) {
       const zoom = camera.zoom < 1.04 ? 1 : Math.min(camera.zoom, MAX_ZOOM);
       this.glide(constrain(scene, zoomedAbout(camera, pinchCentre, zoom)));
@@ -144,9 +144,9 @@ export class Steering {
     else if (drag) this.fling({ x: drag.isRailed ? 0 : velocity.x, y: velocity.y });
   }
 
-  private heldShot(): Shot {
-    const { camera, drag, around } = this;
-    if (drag) return drag.shot(around.scene(), camera, around.style() === 'curl');
+  private heldState(): DrawState {
+    const { camera, drag, context } = this;
+    if (drag) return drag.drawState(context.scene(), camera, context.style() === 'curl');
     return { camera, turn: null, motion: this.isPinching ? 'zooming' : 'none' };
   }
 
@@ -154,7 +154,7 @@ export class Steering {
     this.jump(completes && turn.to ? turn.to : turn.from);
     if (completes) this.travel = turn.by;
     const distance = (completes ? 1 : 0) - turn.progress;
-    const duration = (this.around.style() === 'curl' ? CURL_MS : GLIDE_MS) * (0.5 + 0.5 * Math.abs(distance));
+    const duration = (this.context.style() === 'curl' ? CURL_MS : GLIDE_MS) * (0.5 + 0.5 * Math.abs(distance));
     this.animate(duration, (share) =>
       moving(this.camera, {
         ...turn,
@@ -175,7 +175,7 @@ export class Steering {
       const goesOn = (axis: 'x' | 'y', speed: number): number => (Math.abs(left[axis]) > 0.01 ? 0 : Math.abs(speed));
       const speed = Math.max(goesOn('x', x.speed), goesOn('y', y.speed));
       if (this.animation) this.animation.flingSpeed = speed;
-      if (Math.abs(left.y) > 0.01 && this.around.scene().continuous) this.bounce(y.speed);
+      if (Math.abs(left.y) > 0.01 && this.context.scene().continuous) this.bounce(y.speed);
       else if (speed === 0) return null;
       return moving(this.camera);
     };
@@ -184,14 +184,14 @@ export class Steering {
   }
 
   private bounce(speed: number): void {
-    const reach = stretch(speed * 60, this.around.scene().viewport.height / 4);
+    const reach = stretch(speed * 60, this.context.scene().viewport.height / 4);
     this.animate(BOUNCE_MS, (share) =>
       moving(shifted(this.camera, { x: 0, y: reach * Math.sin(Math.PI * easeOut(share)) })),
     );
   }
 
-  private animate(duration: number, shotAt: (share: number) => Shot): void {
-    const play: Animation = (elapsed) => (elapsed < duration ? shotAt(elapsed / duration) : null);
-    this.animation = this.around.style() === 'instant' ? null : { play, start: null };
+  private animate(duration: number, stateAt: (share: number) => DrawState): void {
+    const play: Animation = (elapsed) => (elapsed < duration ? stateAt(elapsed / duration) : null);
+    this.animation = this.context.style() === 'instant' ? null : { play, start: null };
   }
 }

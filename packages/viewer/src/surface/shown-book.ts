@@ -3,15 +3,15 @@ import type { OpenBook } from '../engine/open-book.ts';
 import type { Emit, ParamsOf, SheetRects, surfaceCalls, surfaceEvents, View } from '../protocol/index.ts';
 import { setData } from './dom.ts';
 import { stepColumn } from './layout/aim.ts';
-import { anchoredOn, MAX_ZOOM, placePages, type Scene } from './layout/camera.ts';
+import { anchoredOn, MAX_ZOOM, layOutPages, type Scene } from './layout/camera.ts';
 import { Findings, Frames } from './layout/frames.ts';
 import { cameraFor, type Destination, pageOfDestination, positionOf } from './layout/position.ts';
-import type { Shot } from './motion/shot.ts';
-import { Steering } from './motion/steering.ts';
+import type { DrawState } from './motion/draw-state.ts';
+import { CameraMover } from './motion/camera-mover.ts';
 import { Overlays } from './overlay/overlays.ts';
-import { Cadence, type Chore } from './paint/cadence.ts';
 import { Painter } from './paint/painter.ts';
 import { planWork } from './paint/plan.ts';
+import { type Drawn, RenderScheduler } from './render-scheduler.ts';
 import { Reporter } from './reporter.ts';
 import { Stage } from './stage.ts';
 
@@ -21,11 +21,11 @@ const USUAL_VIEWPORT: Size = { width: 390, height: 844 };
 const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
 
 /** One book on show. Anything may change its state; `render` alone turns that into elements, work and events. */
-export class Session {
+export class ShownBook {
   readonly emit: Emit<typeof surfaceEvents>;
   readonly findings: Findings;
   readonly stage: Stage;
-  readonly steering: Steering;
+  readonly mover: CameraMover;
   readonly overlays: Overlays;
   readonly lifetime = new AbortController();
   view: View;
@@ -33,19 +33,24 @@ export class Session {
   scene: Scene;
   private readonly painter: Painter;
   private readonly reporter: Reporter;
-  private readonly cadence = new Cadence();
+  private readonly scheduler = new RenderScheduler({
+    draw: (now) => this.draw(now),
+    plan: () => this.plan(),
+    showNextStrip: () => this.painter.showNextStrip(),
+    hasStripsWaiting: () => this.painter.hasStripsWaiting,
+    isAnimating: () => this.mover.isAnimating,
+    idle: () => this.stage.prepareToTurn(),
+  });
   private destination: Destination | null;
-  private frameRequest = 0;
-  private isAtRest = true;
-  /** Tiles depend on just where the camera is, as whole pages do not. */
-  private plansTiles = false;
+  /** What was last drawn, and the page being read then. */
+  private drawn!: DrawState & { focus: number };
 
   constructor(
     root: HTMLElement,
     book: OpenBook,
     parallelism: number,
     opening: ParamsOf<typeof surfaceCalls.show>,
-    emit: Session['emit'],
+    emit: ShownBook['emit'],
   ) {
     const { view, text, place } = opening;
     const zoom = clamp(opening.zoom, 1, MAX_ZOOM);
@@ -57,11 +62,11 @@ export class Session {
     this.overlays = new Overlays(book, emit);
     this.reporter = new Reporter(emit, zoom);
     this.stage = new Stage(this.frames, text);
-    this.stage.dress(view);
+    this.stage.applyView(view);
     this.stage.node.append(...this.overlays.selection.handles);
     root.append(this.stage.node);
     this.scene = this.sceneFor(USUAL_VIEWPORT);
-    this.steering = new Steering(
+    this.mover = new CameraMover(
       { page: 0, x: 0, y: 0, zoom },
       {
         scene: () => this.scene,
@@ -76,11 +81,11 @@ export class Session {
         emit('pageFailed', { page: page.page, code });
       },
     });
-    this.arrive({ place });
+    this.goTo({ place });
   }
 
   get position(): { page: number; place: Place } {
-    const { camera, travel } = this.steering;
+    const { camera, travel } = this.mover;
     return positionOf(this.scene, this.frames, { camera, travel, destination: this.destination });
   }
 
@@ -89,8 +94,8 @@ export class Session {
     const old = this.view;
     const reframes = differs([old.split, old.crop], [view.split, view.crop]);
     this.view = view;
-    this.cadence.invalidate();
-    this.stage.dress(view);
+    this.scheduler.invalidatePlan();
+    this.stage.applyView(view);
     this.reporter.repeat();
     if (reframes) {
       this.painter.stop();
@@ -100,12 +105,12 @@ export class Session {
     }
     if (reframes || differs([old.turnMode, old.safeArea], [view.turnMode, view.safeArea])) {
       this.scene = this.sceneFor(this.scene.viewport);
-      this.aim(reframes ? { place } : (this.destination ?? { place }));
+      this.jumpTo(reframes ? { place } : (this.destination ?? { place }));
     }
     if (reframes)
       this.stage.repaginate(
         this.frames,
-        placePages(this.scene, this.steering.camera).map(({ page }) => page),
+        layOutPages(this.scene, this.mover.camera).map(({ page }) => page),
       );
   }
 
@@ -115,27 +120,27 @@ export class Session {
     if (!differs(scene.viewport, this.scene.viewport)) return;
     const destination = this.destination ?? { place: this.position.place };
     this.scene = scene;
-    this.aim(destination);
+    this.jumpTo(destination);
     this.render();
   }
 
-  arrive(destination: Destination): void {
+  goTo(destination: Destination): void {
     this.overlays.selection.clear();
     this.reporter.cause = 'jump';
-    this.steering.travel = 1;
-    this.aim(destination);
+    this.mover.travel = 1;
+    this.jumpTo(destination);
     this.render();
   }
 
   turn(by: 1 | -1): void {
-    const { steering, scene } = this;
+    const { mover, scene } = this;
     this.overlays.selection.clear();
     if (scene.continuous) {
-      const step = stepColumn(scene, steering.camera, this.position.page, by);
-      steering.glide(step.camera);
-      steering.travel = by;
+      const step = stepColumn(scene, mover.camera, this.position.page, by);
+      mover.glide(step.camera);
+      mover.travel = by;
       this.readerMoved(step.page === undefined ? null : { page: step.page });
-    } else if (steering.turn(by)) this.readerMoved();
+    } else if (mover.turn(by)) this.readerMoved();
   }
 
   spotlight(target: SheetRects | null): void {
@@ -146,9 +151,8 @@ export class Session {
     const area = all.w < 0.45 && all.h < 0.25 ? all : target.rects[0];
     const destination = { sheet: target.sheet, area };
     const page = pageOfDestination(this.frames, destination);
-    if (!placePages(this.scene, this.steering.camera).some((placed) => placed.page === page))
-      return this.arrive(destination);
-    this.steering.glide(cameraFor(this.scene, this.frames, destination, this.steering.camera));
+    if (!layOutPages(this.scene, this.mover.camera).some((laid) => laid.page === page)) return this.goTo(destination);
+    this.mover.glide(cameraFor(this.scene, this.frames, destination, this.mover.camera));
     this.destination = destination;
     this.reporter.cause = 'jump';
   }
@@ -162,46 +166,42 @@ export class Session {
 
   /** Ends any motion at once, so that the pages stay where they are now said to be. */
   halt(): void {
-    this.steering.release({ x: 0, y: 0 });
-    this.steering.jump(this.steering.camera);
+    this.mover.release({ x: 0, y: 0 });
+    this.mover.jump(this.mover.camera);
     this.render();
   }
 
+  render(): void {
+    this.scheduler.renderNow();
+  }
+
   requestRender(): void {
-    if (this.lifetime.signal.aborted) return;
-    this.frameRequest ||= requestAnimationFrame((now) => {
-      this.frameRequest = 0;
-      const chore = this.render(now);
-      const hasTime = chore === 'strip' || (chore === 'plan' && this.isAtRest);
-      if (hasTime && this.painter.showNextStrip()) this.cadence.invalidate();
-    });
+    this.scheduler.requestRender();
   }
 
   close(): void {
     this.lifetime.abort();
-    cancelAnimationFrame(this.frameRequest);
+    this.scheduler.stop();
     this.painter.stop();
     this.frames.close();
     this.stage.remove();
     this.findings.book.release();
   }
 
-  private aim(destination: Destination): void {
+  private jumpTo(destination: Destination): void {
     this.destination = destination;
-    const { camera } = this.steering;
+    const { camera } = this.mover;
     const page = Math.min(camera.page, this.scene.pageCount - 1);
-    this.steering.jump(
+    this.mover.jump(
       cameraFor(this.scene, this.frames, destination, { ...camera, page, zoom: clamp(camera.zoom, 1, MAX_ZOOM) }),
     );
   }
 
-  /** A frame may have settled. A viewer out of sight gets no animation frames, so at rest this does not wait for one. */
+  /** A frame may have settled. */
   private progress(): void {
-    const { steering, destination } = this;
-    this.cadence.invalidate();
-    steering.correct(destination ? cameraFor(this.scene, this.frames, destination, steering.camera) : steering.camera);
-    if (this.isAtRest && !steering.isAnimating) this.render();
-    else this.requestRender();
+    const { mover, destination } = this;
+    mover.correct(destination ? cameraFor(this.scene, this.frames, destination, mover.camera) : mover.camera);
+    this.scheduler.workFinished();
   }
 
   private sceneFor(fallback: Size): Scene {
@@ -217,47 +217,37 @@ export class Session {
     };
   }
 
-  render(now = performance.now()): Chore {
-    const { scene, frames, stage, steering } = this;
-    const shot = steering.shoot(now);
-    stage.show(scene, shot);
-    this.overlays.draw(stage, frames, this.view.colours, shot.turn !== null);
+  private draw(now: number): Drawn {
+    const { scene, frames, stage, mover } = this;
+    const state = mover.stateAt(now);
+    const isAtRest = state.motion === 'none';
+    stage.show(scene, state);
+    this.overlays.draw(stage, frames, this.view.colours, state.turn !== null);
     const position = this.position;
     const focus = this.anchor(position.page);
-    const pages = stage.visible.map(({ page }) => page);
-    const chore = this.cadence.next([shot.motion, steering.travel, focus, ...pages].join());
-    if (chore === 'plan' || shot.motion === 'none' || this.plansTiles) this.plan(shot, focus);
-    else if (chore === 'view') this.requestRender();
-    this.reporter.update(
-      { ...position, pageCount: scene.pageCount },
-      steering.camera.zoom,
-      shot.motion === 'none',
-      now,
-    );
+    this.drawn = { ...state, focus };
+    this.reporter.update({ ...position, pageCount: scene.pageCount }, mover.camera.zoom, isAtRest, now);
     setData(stage.node, 'currentPage', position.page + 1);
-    if (shot.motion !== 'zooming') setData(stage.node, 'zoom', steering.camera.zoom.toFixed(2));
-    if (this.isAtRest && shot.motion === 'none' && !this.painter.hasStripsWaiting) stage.prepareToTurn();
-    this.isAtRest = shot.motion === 'none';
-    if (steering.isAnimating || this.painter.hasStripsWaiting) this.requestRender();
-    return chore;
+    if (state.motion !== 'zooming') setData(stage.node, 'zoom', mover.camera.zoom.toFixed(2));
+    return { viewKey: [state.motion, mover.travel, focus, ...stage.visible.map(({ page }) => page)].join(), isAtRest };
   }
 
-  private plan(shot: Shot, focus: number): void {
-    const { scene, frames, stage, steering, view } = this;
+  private plan(): boolean {
+    const { scene, frames, stage, mover, view, drawn } = this;
     const isSettled = (page: number): boolean => frames.isSettled(page);
-    const outlook = { ...shot, scene, focus, visible: stage.visible, travel: steering.travel, isSettled };
-    const tasks = planWork({ ...outlook, pixelRatio: Math.max(devicePixelRatio, view.pixelRatio ?? 0) });
-    this.painter.follow(tasks, frames, view.originalColours ? null : view.colours, shot.motion);
-    this.plansTiles = tasks.some(({ kind }) => kind === 'tile');
+    const input = { ...drawn, scene, visible: stage.visible, travel: mover.travel, isSettled };
+    const tasks = planWork({ ...input, pixelRatio: Math.max(devicePixelRatio, view.pixelRatio ?? 0) });
+    this.painter.follow(tasks, frames, view.originalColours ? null : view.colours, drawn.motion);
+    return tasks.some(({ kind }) => kind === 'tile');
   }
 
   /** Measures the column from a page that has appeared, so that pages which settle later grow away from it. */
   private anchor(current: number): number {
-    const { scene, stage, steering } = this;
+    const { scene, stage, mover } = this;
     if (!scene.continuous || this.destination) return current;
     const appeared = stage.visible.filter(({ page }) => stage.viewOf(page).pictures.whole);
-    const page = (appeared.find((placed) => placed.page === current) ?? appeared[0])?.page ?? current;
-    steering.camera = anchoredOn(scene, steering.camera, page);
+    const page = (appeared.find((laid) => laid.page === current) ?? appeared[0])?.page ?? current;
+    mover.camera = anchoredOn(scene, mover.camera, page);
     return page;
   }
 }
