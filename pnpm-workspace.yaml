@@ -26,4 +26,3 @@ minimumReleaseAgeExclude:
 
 patchedDependencies:
   '@shopify/flash-list': patches/@shopify__flash-list.patch
-  pdfjs-dist: patches/pdfjs-dist.patch

@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{apps,packages,tools}/**/*.test.ts'],
     setupFiles: ['tools/seed-properties.ts'],
+    // Too large to transform for every test file.
+    server: { deps: { external: [/generated\/pdfjs/] } },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

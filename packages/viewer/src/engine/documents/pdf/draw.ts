@@ -1,5 +1,5 @@
 import { boundsOf, type Picture, type Rect } from '@reader/pages';
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy } from '#pdfjs';
 import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api.js';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';

@@ -1,5 +1,5 @@
 import { chain, type Matrix } from '@reader/pages';
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy } from '#pdfjs';
 
 /** From a page's own coordinates to fractions of the sheet, after its rotation and crop box. */
 export function toFractions(page: PDFPageProxy): Matrix {

@@ -1,5 +1,5 @@
 import type { Matrix } from '@reader/pages';
-import { ImageKind, OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { ImageKind, OPS, type PDFPageProxy } from '#pdfjs';
 import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api.js';
 import { SCAN_COVERAGE } from '../document.ts';
 

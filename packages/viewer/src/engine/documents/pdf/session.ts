@@ -6,9 +6,9 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
   VerbosityLevel,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+} from '#pdfjs';
 // With this loaded, pdf.js parses on the thread that calls it, which is already a worker.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import '#pdfjs-parser';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import { createRecent } from '../recent.ts';
 import type { PdfPlatform } from './platform.ts';

@@ -1,5 +1,5 @@
 import { boundsOf, clamp, type Place, transform } from '@reader/pages';
-import { AnnotationType, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { AnnotationType, type PDFDocumentProxy } from '#pdfjs';
 import type { LinkTarget, OutlineEntry } from '../../../protocol/index.ts';
 import type { Link } from '../../open-book.ts';
 import { toFractions } from './geometry.ts';
