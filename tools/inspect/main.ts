@@ -8,6 +8,7 @@ import { OPTIONS, type Verb } from './verb.ts';
 const VERBS = new Map<string, () => Promise<Verb>>([
   ['info', async () => (await import('./info.ts')).info],
   ['render', async () => (await import('./render.ts')).render],
+  ['show', async () => (await import('./show.ts')).show],
   ['spreads', async () => (await import('./spreads.ts')).spreads],
   ['search', async () => (await import('./search.ts')).search],
   ['words', async () => (await import('./words.ts')).words],

@@ -2,6 +2,7 @@ export const OPTIONS = {
   pages: { type: 'string' },
   width: { type: 'string' },
   out: { type: 'string' },
+  split: { type: 'boolean' },
   mode: { type: 'string' },
   password: { type: 'string' },
 } as const;
@@ -10,7 +11,7 @@ export interface Command {
   path: string;
   /** The words after the book's path. */
   rest: string[];
-  options: Partial<Record<keyof typeof OPTIONS, string>>;
+  options: { [Name in keyof typeof OPTIONS]?: (typeof OPTIONS)[Name]['type'] extends 'boolean' ? boolean : string };
 }
 
 /** Yields the objects to print. */

@@ -1,4 +1,4 @@
-import type { Insets } from './geometry.ts';
+import { type Insets, NO_INSETS } from './geometry.ts';
 import type { Side } from './pagination.ts';
 
 export const MAX_CROP_INSET = 0.4;
@@ -11,6 +11,14 @@ export interface CropSettings {
   oddInsets: Insets | null;
   evenInsets: Insets | null;
 }
+
+export const DEFAULT_CROP: CropSettings = {
+  mode: 'auto',
+  scope: 'all',
+  insets: NO_INSETS,
+  oddInsets: null,
+  evenInsets: null,
+};
 
 /** `page` counts from 0, so the first page is odd. Halves go by side, since a lone cover would flip their parity. */
 export const isOddPage = (page: number, side: Side): boolean => (side === 'whole' ? page % 2 === 0 : side === 'right');

@@ -1,3 +1,4 @@
+import { type Bend, bent, unbent } from './flatten/bend.ts';
 import {
   boundsOf,
   centreOf,
@@ -22,14 +23,25 @@ import { CENTRE_SPLIT, type Cut, type SheetSplit, type SplitSettings } from './s
 export const MIN_TILT = 0.3;
 export const MAX_TILT = 5;
 
-/** The one invertible mapping between a page as shown (split, straightened, cropped) and its sheet. */
+/** A bent edge is followed in this many straight pieces. */
+const EDGE_STEPS = 16;
+/** In fractions of the page: about half a word. */
+const NEARBY = 0.03;
+
+/**
+ * The one invertible mapping between a page as shown (split, flattened, cropped) and its sheet. It is plain data, and
+ * only the functions of this file read `toFlat` and `bend`.
+ */
 export interface PageFrame {
   sheet: number;
+  /** The whole sheet, in points. */
+  sheetSize: Size;
   /** The page as shown, in points. */
   size: Size;
-  /** From fractions of the page to fractions of the sheet. */
-  toSheet: Matrix;
-  toPage: Matrix;
+  /** From fractions of the page to fractions of the sheet, had the page lain flat. */
+  toFlat: Matrix;
+  /** From there to the sheet as it was scanned. */
+  bend?: Bend;
   /** The part of the sheet that belongs to this page, in fractions of the sheet. Outside it, paint paper. */
   outline: readonly Point[];
   /** What auto-crop leaves of `outline`, without the scan's borders. It is convex too. */
@@ -60,40 +72,77 @@ export function frameOf(page: Page, sheetSize: Size, split = CENTRE_SPLIT, inset
     straightening(page.side === 'whole' ? 0 : split.tilt[page.side]),
   );
   const box = boundsOf(outline.map((corner) => transform(toPoints, corner)));
-  const toSheet = chain(outOf(box), invert(toPoints));
+  const toFlat = chain(outOf(box), invert(toPoints));
   const size = { width: box.w, height: box.h };
-  return cropFrame({ sheet: page.sheet, size, toSheet, toPage: invert(toSheet), outline }, insets);
+  const { width, height } = sheetSize;
+  return cropFrame({ sheet: page.sheet, sheetSize: { width, height }, size, toFlat, outline }, insets);
 }
 
 export function cropFrame(frame: PageFrame, { top, right, bottom, left }: Insets): PageFrame {
   const kept = { x: left, y: top, w: 1 - left - right, h: 1 - top - bottom };
-  const toSheet = chain(outOf(kept), frame.toSheet);
   const size = { width: frame.size.width * kept.w, height: frame.size.height * kept.h };
-  return { ...frame, size, toSheet, toPage: invert(toSheet) };
+  return { ...frame, size, toFlat: chain(outOf(kept), frame.toFlat) };
 }
 
-export const pointOnPage = (frame: PageFrame, place: Point): Point => transform(frame.toPage, place);
+const keys = new WeakMap<PageFrame, string>();
 
-export const placeOnSheet = (frame: PageFrame, point: Point): Place => ({
-  sheet: frame.sheet,
-  ...transform(frame.toSheet, point),
-});
-
-function moveRect(matrix: Matrix, rect: Rect, scaleX: number, scaleY: number): Rect {
-  const { x, y } = transform(matrix, centreOf(rect));
-  const [w, h] = [rect.w * scaleX, rect.h * scaleY];
-  return { x: x - w / 2, y: y - h / 2, w, h };
+/** Equal for frames that show the same thing. It is asked for on every animation frame, so it is remembered. */
+export function frameKey(frame: PageFrame): string {
+  const key = keys.get(frame) ?? JSON.stringify(frame);
+  keys.set(frame, key);
+  return key;
 }
 
-/** The rectangle keeps its size and stays upright, so a mark lies level on a straightened line. */
-export const rectOnPage = ({ toPage }: PageFrame, rect: Rect): Rect => moveRect(toPage, rect, toPage[0], toPage[3]);
+/** Whether the page is a plain rectangle of its sheet, which can be drawn with no resampling. */
+export const isUpright = ({ toFlat, bend }: PageFrame): boolean =>
+  !bend && Math.abs(toFlat[1]) + Math.abs(toFlat[2]) < 1e-9;
 
-export const rectOnSheet = ({ toPage, toSheet }: PageFrame, rect: Rect): Rect =>
-  moveRect(toSheet, rect, 1 / toPage[0], 1 / toPage[3]);
+export const pointOnPage = ({ toFlat, bend }: PageFrame, place: Point): Point =>
+  transform(invert(toFlat), bend ? unbent(bend, place) : place);
+
+export function placeOnSheet({ sheet, toFlat, bend }: PageFrame, point: Point): Place {
+  const flat = transform(toFlat, point);
+  const { x, y } = bend ? bent(bend, flat) : flat;
+  return { sheet, x, y };
+}
+
+const around = ({ x, y }: Point, w: number, h: number): Rect => ({ x: x - w / 2, y: y - h / 2, w, h });
+
+/** How much of the sheet's width and height the page's would span, at the scale that it has around `point`. */
+function scaleAt(frame: PageFrame, { x, y }: Point): Point {
+  if (!frame.bend) return { x: frame.toFlat[0], y: frame.toFlat[3] };
+  const at = (across: number, down: number): Place => placeOnSheet(frame, { x: x + across, y: y + down });
+  return {
+    x: (at(NEARBY, 0).x - at(-NEARBY, 0).x) / (2 * NEARBY),
+    y: (at(0, NEARBY).y - at(0, -NEARBY).y) / (2 * NEARBY),
+  };
+}
+
+/** The rectangle stays upright, so a mark lies level on a straightened line. */
+export function rectOnPage(frame: PageFrame, rect: Rect): Rect {
+  const centre = pointOnPage(frame, centreOf(rect));
+  const scale = scaleAt(frame, centre);
+  return around(centre, rect.w / scale.x, rect.h / scale.y);
+}
+
+export function rectOnSheet(frame: PageFrame, rect: Rect): Rect {
+  const scale = scaleAt(frame, centreOf(rect));
+  return around(placeOnSheet(frame, centreOf(rect)), rect.w * scale.x, rect.h * scale.y);
+}
+
+/** A polygon's corners with points between them, so that its edges can follow a bend. */
+export const alongEdges = (corners: readonly Point[]): Point[] =>
+  corners.flatMap((from, corner) => {
+    const to = corners[(corner + 1) % corners.length]!;
+    return Array.from({ length: EDGE_STEPS }, (_, step) => ({
+      x: from.x + ((to.x - from.x) * step) / EDGE_STEPS,
+      y: from.y + ((to.y - from.y) * step) / EDGE_STEPS,
+    }));
+  });
 
 /** All of the sheet that painting `rect` of the page can touch. */
 export const regionOnSheet = (frame: PageFrame, rect: Rect): Rect =>
-  boundsOf(cornersOf(rect).map((corner) => transform(frame.toSheet, corner)));
+  boundsOf((frame.bend ? alongEdges(cornersOf(rect)) : cornersOf(rect)).map((point) => placeOnSheet(frame, point)));
 
 /** A word or a mark belongs to the half that holds its centre. */
 export const isOnSide = (rect: Rect, side: Side, cut: Cut): boolean =>

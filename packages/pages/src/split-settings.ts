@@ -26,3 +26,11 @@ export interface SplitSettings {
   /** By sheet. */
   overrides: Record<string, SheetOverride>;
 }
+
+export const DEFAULT_SPLIT: SplitSettings = {
+  enabled: false,
+  direction: 'ltr',
+  straighten: true,
+  cutForAll: null,
+  overrides: {},
+};

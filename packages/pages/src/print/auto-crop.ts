@@ -1,6 +1,6 @@
 import { isOddPage, MAX_CROP_INSET } from '../crop-settings.ts';
-import { cropFrame, type PageFrame, pointOnPage } from '../frame.ts';
-import { clamp, type Insets, type Rect, transform } from '../geometry.ts';
+import { cropFrame, type PageFrame, placeOnSheet, pointOnPage } from '../frame.ts';
+import { clamp, type Insets, type Rect } from '../geometry.ts';
 import type { Page } from '../pagination.ts';
 import { evenlySpaced, median } from '../statistics.ts';
 import { insideFence } from './borders.ts';
@@ -28,19 +28,19 @@ export function cropSamples(pages: readonly Page[], page: number): number[] {
 interface Axis {
   start: 'x' | 'y';
   length: 'w' | 'h';
-  /** Which entry of a frame's matrix scales this axis. */
-  scale: 0 | 3;
+  side: 'width' | 'height';
 }
 
-const ACROSS: Axis = { start: 'x', length: 'w', scale: 0 };
-const DOWN: Axis = { start: 'y', length: 'h', scale: 3 };
+const ACROSS: Axis = { start: 'x', length: 'w', side: 'width' };
+const DOWN: Axis = { start: 'y', length: 'h', side: 'height' };
 
 function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly MeasuredPage[]): [number, number] {
   const ends = (rect: Rect): [number, number] => [rect[axis.start], rect[axis.start] + rect[axis.length]];
   const { box, paper } = own.print;
+  const shareOfSheet = ({ size, sheetSize }: PageFrame): number => size[axis.side] / sheetSize[axis.side];
   // Halves differ in width with the gutter, so lengths are compared on the sheet.
   const votes = samples.flatMap(({ frame, print }) => {
-    const scale = frame.toSheet[axis.scale] / own.frame.toSheet[axis.scale];
+    const scale = shareOfSheet(frame) / shareOfSheet(own.frame);
     return print.box ? [{ start: print.box[axis.start], length: print.box[axis.length] * scale }] : [];
   });
   let [from, to] = ends(box ?? paper);
@@ -78,6 +78,6 @@ export function autoFrame(own: MeasuredPage, samples: readonly MeasuredPage[]): 
   const isHalf = frame.outline.some(({ x }) => x > 0 && x < 1);
   if (!isHalf || print.fences.length === 0) return cropped;
   const onPage = frame.outline.map((corner) => pointOnPage(frame, corner));
-  const trimmed = print.fences.reduce(insideFence, onPage).map((corner) => transform(frame.toSheet, corner));
+  const trimmed = print.fences.reduce(insideFence, onPage).map((corner) => placeOnSheet(frame, corner));
   return { ...cropped, trimmed };
 }

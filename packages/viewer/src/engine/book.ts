@@ -23,9 +23,11 @@ export interface Book extends Omit<OpenBook, 'release'> {
   close(): void;
 }
 
+type PaintingLane = Pick<BookLane, 'load' | 'run'>;
+
 export interface BookLanes {
   /** Shared with every other book of the format. */
-  painting: BookLane[];
+  painting: PaintingLane[];
   text: BookLane[];
 }
 
@@ -36,10 +38,10 @@ let nextId = 0;
 
 export async function openBook(file: BookFile, known: readonly Sheet[] | null, lanes: BookLanes): Promise<Book> {
   const book: BookRef = { id: nextId++, file };
-  const used = new Set<BookLane>();
-  const homes = new LRUCache<number, BookLane>({ max: SHEETS_REMEMBERED });
+  const used = new Set<PaintingLane>();
+  const homes = new LRUCache<number, PaintingLane>({ max: SHEETS_REMEMBERED });
 
-  function laneFor(sheet: number): BookLane {
+  function laneFor(sheet: number): PaintingLane {
     const lane = homes.get(sheet) ?? lanes.painting.reduce((best, other) => (other.load < best.load ? other : best));
     homes.set(sheet, lane);
     used.add(lane);

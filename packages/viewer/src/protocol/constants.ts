@@ -9,3 +9,6 @@ export const MAX_BATCH_BYTES = 1024 * 1024;
 export const MAX_BATCHES_IN_FLIGHT = 4;
 /** Room for the largest answer: a whole page as a base64 image. */
 export const MAX_MESSAGE_LENGTH = 48 * 1024 * 1024;
+
+/** The Day theme, in which `inspect` shows pages too. */
+export const DAY_COLOURS = { paper: '#FFFFFF', ink: '#1A1A1A' };

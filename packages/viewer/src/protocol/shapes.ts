@@ -20,11 +20,14 @@ export const sheetSplit = z.object({
 });
 
 const matrix = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]).readonly();
+const size = z.object({ width: z.number(), height: z.number() });
+const bend = z.object({ area: rect, columns: index, shifts: z.array(z.number()).readonly() });
 export const frame = z.object({
   sheet: index,
-  size: z.object({ width: z.number(), height: z.number() }),
-  toSheet: matrix,
-  toPage: matrix,
+  sheetSize: size,
+  size,
+  toFlat: matrix,
+  bend: bend.optional(),
   outline: z.array(point).readonly(),
 });
 

@@ -1,15 +1,12 @@
 import {
-  boundsOf,
-  chain,
   clamp,
-  cornersOf,
-  invert,
+  isUpright,
   type Matrix,
-  type PageFrame,
   type Picture,
+  placeOnSheet,
+  type Point,
   type Rect,
-  type Size,
-  transform,
+  regionOnSheet,
 } from '@reader/pages';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import { type BookDocument, type Drawing, type DrawnPicture, MAX_PICTURE_PIXELS } from '../documents/document.ts';
@@ -17,11 +14,13 @@ import type { PaintRequest } from '../open-book.ts';
 import { createThemes } from '../theme/themes.ts';
 import { fillOutside, WHITE } from './pixels.ts';
 import { createScratch } from './scratch.ts';
-import { warp } from './warp.ts';
+import { type PixelMap, warp } from './warp.ts';
 
 /** A page to be straightened is drawn this much finer, so that turning it costs no sharpness. */
 const OVERSAMPLING = 1.5;
 const MAX_OVERSAMPLED_PIXELS = 6e6;
+/** Pixels drawn beyond a tile's own, which resampling reads at its edges. */
+const SPARE = 2;
 
 export interface Painter {
   /** The picture is only lent to `take`. */
@@ -32,52 +31,63 @@ export interface Painter {
   ): Promise<Result>;
 }
 
-const scaling = ({ width, height }: Size): Matrix => [width, 0, 0, height, 0, 0];
-const moving = (x: number, y: number): Matrix => [1, 0, 0, 1, x, y];
+/** What to draw of the sheet for a tile, and the map from the tile's pixels to that drawing's unless they are the same. */
+function planOf({ frame, size, tile }: PaintRequest): { drawing: Drawing; toDrawing: PixelMap | null } {
+  const upright = isUpright(frame);
+  const fineness = upright ? 1 : clamp(Math.sqrt(MAX_OVERSAMPLED_PIXELS / (tile.w * tile.h)), 1, OVERSAMPLING);
+  const whole = (side: 'width' | 'height'): number =>
+    Math.max(1, Math.round((fineness * size[side] * frame.sheetSize[side]) / frame.size[side]));
+  const [width, height] = [whole('width'), whole('height')];
+  const origin = placeOnSheet(frame, { x: 0, y: 0 });
 
-const sheetSizeOf = ({ size, toSheet }: PageFrame): Size => ({
-  width: size.width / toSheet[0],
-  height: size.height / toSheet[3],
-});
-
-/** What to draw of the sheet for a tile, and the map from the tile's pixels to that drawing's. */
-function planOf({ frame, size, tile }: PaintRequest): { drawing: Drawing; toDrawing: Matrix | null } {
-  const [a, b, c, d, e, f] = frame.toSheet;
-  const isUpright = Math.abs(b) + Math.abs(c) < 1e-9;
-  const fineness = isUpright ? 1 : clamp(Math.sqrt(MAX_OVERSAMPLED_PIXELS / (tile.w * tile.h)), 1, OVERSAMPLING);
-  const whole = (pixels: number): number => Math.max(1, Math.round(pixels * fineness));
-  const sheetSize = { width: whole(size.width / a), height: whole(size.height / d) };
   // An upright page starts on a whole pixel of the sheet, so it is drawn once and never resampled.
-  const toSheet = isUpright
-    ? moving(Math.round(e * sheetSize.width) + tile.x, Math.round(f * sheetSize.height) + tile.y)
-    : chain(moving(tile.x, tile.y), invert(scaling(size)), frame.toSheet, scaling(sheetSize));
-  const needed = boundsOf(cornersOf({ ...tile, x: 0, y: 0 }).map((corner) => transform(toSheet, corner)));
-  const x = clamp(Math.floor(needed.x), 0, sheetSize.width - 1);
-  const y = clamp(Math.floor(needed.y), 0, sheetSize.height - 1);
-  const w = clamp(Math.ceil(needed.x + needed.w), x + 1, sheetSize.width) - x;
-  const h = clamp(Math.ceil(needed.y + needed.h), y + 1, sheetSize.height) - y;
-  const region: Rect = { x, y, w, h };
-  const isExact = isUpright && w === tile.w && h === tile.h;
+  function onSheet(x: number, y: number): Point {
+    if (upright) return { x: Math.round(origin.x * width) + tile.x + x, y: Math.round(origin.y * height) + tile.y + y };
+    const place = placeOnSheet(frame, { x: (tile.x + x) / size.width, y: (tile.y + y) / size.height });
+    return { x: place.x * width, y: place.y * height };
+  }
+
+  function needed(): Rect {
+    if (upright) return { ...tile, ...onSheet(0, 0) };
+    const area = { x: tile.x / size.width, y: tile.y / size.height, w: tile.w / size.width, h: tile.h / size.height };
+    const { x, y, w, h } = regionOnSheet(frame, area);
+    return { x: x * width - SPARE, y: y * height - SPARE, w: w * width + 2 * SPARE, h: h * height + 2 * SPARE };
+  }
+
+  const wanted = needed();
+  const x = clamp(Math.floor(wanted.x), 0, width - 1);
+  const y = clamp(Math.floor(wanted.y), 0, height - 1);
+  const w = clamp(Math.ceil(wanted.x + wanted.w), x + 1, width) - x;
+  const h = clamp(Math.ceil(wanted.y + wanted.h), y + 1, height) - y;
+  const toDrawing: PixelMap = (column, row) => {
+    const point = onSheet(column, row);
+    return { x: point.x - x, y: point.y - y };
+  };
   return {
-    drawing: { sheet: frame.sheet, size: sheetSize, region },
-    toDrawing: isExact ? null : chain(toSheet, moving(-x, -y)),
+    drawing: { sheet: frame.sheet, size: { width, height }, region: { x, y, w, h } },
+    toDrawing: upright && w === tile.w && h === tile.h ? null : toDrawing,
   };
 }
 
-/** Turns sheets into pages: cut, straightened, cropped and in the reader's colours. */
+/** Turns sheets into pages: cut, flattened, cropped and in the reader's colours. */
 export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' | 'isClean'>): Painter {
   const [forDrawing, forWarping] = [createScratch(), createScratch()];
   const themeOf = createThemes(document);
 
-  async function finish(picture: Picture, request: PaintRequest, signal: AbortSignal): Promise<Picture> {
-    const { frame, size, tile, colours } = request;
-    const tileToSheet = chain(moving(tile.x, tile.y), invert(scaling(size)), frame.toSheet);
-    const theme = colours && (await themeOf(frame.sheet, sheetSizeOf(frame), colours, signal));
-    theme?.apply(picture, tileToSheet);
-    const sheetToTile = invert(tileToSheet);
-    const outline = (frame.trimmed ?? frame.outline).map((corner) => transform(sheetToTile, corner));
-    fillOutside(picture, outline, theme?.paper ?? WHITE);
-    return picture;
+  /** Works on the piece of the sheet before it is resampled, so that themes need know nothing of frames. */
+  async function recolour(
+    drawn: Picture,
+    { size, region }: Drawing,
+    { frame, colours }: PaintRequest,
+    signal: AbortSignal,
+  ): Promise<{ paper: number }> {
+    const toSheet: Matrix = [1 / size.width, 0, 0, 1 / size.height, region.x / size.width, region.y / size.height];
+    const theme = colours && (await themeOf(frame.sheet, frame.sheetSize, colours, signal));
+    theme?.apply(drawn, toSheet);
+    const paper = theme?.paper ?? WHITE;
+    const inPixels = ({ x, y }: Point): Point => ({ x: x * size.width - region.x, y: y * size.height - region.y });
+    fillOutside(drawn, (frame.trimmed ?? frame.outline).map(inPixels), paper);
+    return { paper };
   }
 
   return {
@@ -87,11 +97,12 @@ export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' |
       const { drawing, toDrawing } = planOf(request);
       return forDrawing(drawing.region.w * drawing.region.h * 4, async (into) => {
         const drawn = await document.draw(drawing, signal, into);
-        if (!toDrawing) return take(await finish(drawn, request, signal));
+        const { paper } = await recolour(drawn, drawing, request, signal);
+        if (!toDrawing) return take(drawn);
         return forWarping(width * height * 4, async (data) => {
           const warped = { data, width, height };
-          warp(drawn, warped, toDrawing);
-          return take(await finish(warped, request, signal));
+          warp(drawn, warped, toDrawing, paper);
+          return take(warped);
         });
       });
     },

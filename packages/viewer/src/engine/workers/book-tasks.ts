@@ -128,6 +128,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       return bitmaps;
     }),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
+    pixels: task(({ painter }, request: PaintRequest, signal) =>
+      painter.paint(request, signal, ({ data, width, height }): Picture => ({ data: data.slice(), width, height })),
+    ),
     sheetImage: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
       encode(await document.draw(wholeSheet(sheet, size), signal)),
     ),

@@ -1,11 +1,12 @@
 import {
   centreOf,
-  chain,
   clamp,
   inkColour,
+  type InkStroke,
   isOnSide,
   type Cut,
   type PageFrame,
+  pointOnPage,
   type Rect,
   rectOnPage,
   type Side,
@@ -14,7 +15,7 @@ import {
   unionOf,
 } from '@reader/pages';
 import type { Mark, PageColours } from '../../protocol/index.ts';
-import { cover, cssMatrix, element } from '../dom.ts';
+import { cover, element } from '../dom.ts';
 
 const SVG = 'http://www.w3.org/2000/svg';
 
@@ -38,8 +39,18 @@ export function wash(className: string, rects: readonly Rect[]): HTMLElement[] {
   return [group];
 }
 
+/** In fractions of the page. Each point is moved by itself, so that ink stays on its print where the page was bent. */
+const strokeOnPage = (frame: PageFrame, { points, width, tool }: InkStroke): InkStroke => ({
+  tool,
+  width: (width * frame.sheetSize.width) / frame.size.width,
+  points: points.map(([x, y, pressure]) => {
+    const point = pointOnPage(frame, { x, y });
+    return [point.x, point.y, pressure];
+  }),
+});
+
 function inkLayer(
-  { frame, sheet }: Ground,
+  { frame }: Ground,
   marks: readonly Mark[],
   tool: 'pen' | 'highlighter',
   colours: PageColours,
@@ -48,17 +59,16 @@ function inkLayer(
   for (const mark of marks) {
     for (const stroke of mark.kind === 'ink' ? mark.strokes.filter((each) => each.tool === tool) : []) {
       const path = group.appendChild(document.createElementNS(SVG, 'path'));
-      path.setAttribute('d', strokePath(stroke, sheet));
+      path.setAttribute('d', strokePath(strokeOnPage(frame, stroke), frame.size));
       path.setAttribute('fill', tool === 'pen' ? inkColour(mark.colour, colours) : mark.colour);
       path.dataset.mark = mark.id;
     }
   }
   if (!group.firstChild) return [];
-  group.setAttribute('transform', cssMatrix(chain([1 / sheet.width, 0, 0, 1 / sheet.height, 0, 0], frame.toPage)));
   const svg = document.createElementNS(SVG, 'svg');
   const attributes = {
     class: tool === 'pen' ? 'ink' : 'ink wash',
-    viewBox: '0 0 1 1',
+    viewBox: `0 0 ${frame.size.width} ${frame.size.height}`,
     preserveAspectRatio: 'none',
     'aria-hidden': 'true',
   };

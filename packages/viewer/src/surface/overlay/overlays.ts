@@ -1,7 +1,7 @@
 import type { OpenBook, PageText } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, surfaceEvents } from '../../protocol/index.ts';
 import { cover, element, setData } from '../dom.ts';
-import type { Frames } from '../layout/frames.ts';
+import type { Frames } from '../../engine/frames.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
 import { drawMarks, type Ground, rectsOn, wash } from './marks.ts';

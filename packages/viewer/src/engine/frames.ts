@@ -1,0 +1,134 @@
+import {
+  appliedSplit,
+  autoFrame,
+  autoInsets,
+  chosenCut,
+  cropFrame,
+  cropSamples,
+  type Cut,
+  frameOf,
+  type Insets,
+  isOddPage,
+  manualInsets,
+  type MeasuredPage,
+  NO_INSETS,
+  type Page,
+  type PageFrame,
+  paginate,
+  type Pagination,
+  type Place,
+  type PrintLayout,
+  type SheetSplit,
+} from '@reader/pages';
+import type { View } from '../protocol/index.ts';
+import type { Findings } from './findings.ts';
+
+export interface PrintedPage extends MeasuredPage {
+  print: PrintLayout;
+}
+
+/**
+ * The frames of a book's pages under one choice of split and crop. A frame is an estimate until its gutter and print
+ * have been found. Then it is settled, and never changes again.
+ */
+export class Frames {
+  readonly pagination: Pagination;
+  private readonly findings: Findings;
+  private readonly view: Pick<View, 'split' | 'crop'>;
+  private readonly settled = new Map<number, PageFrame>();
+  private readonly samples = new Map<string, Promise<PrintedPage[]>>();
+  private readonly lifetime = new AbortController();
+  private firstAutoInsets: Insets | undefined;
+
+  constructor(findings: Findings, view: Frames['view']) {
+    this.findings = findings;
+    this.view = view;
+    this.pagination = paginate(findings.book.sheets, view.split);
+  }
+
+  pageAt(page: number): Page {
+    const found = this.pagination.pages[page];
+    if (!found) throw new RangeError(`The book has no page ${page + 1}`);
+    return found;
+  }
+
+  pageOf(place: Place): number {
+    return this.pagination.pageOf(place, this.findings.splits.get(place.sheet)?.cut);
+  }
+
+  cutOf(sheet: number): Cut {
+    return this.splitOf(sheet).cut;
+  }
+
+  isSettled(page: number): boolean {
+    return this.settled.has(page) || (this.view.crop.mode !== 'auto' && !this.lacksGutter(page));
+  }
+
+  at(page: number): PageFrame {
+    const known = this.settled.get(page);
+    if (known) return known;
+    const { crop } = this.view;
+    const insets = crop.mode === 'manual' ? manualInsets(crop, page, this.pageAt(page).side) : this.firstAutoInsets;
+    const frame = cropFrame(this.wholeFrame(page), insets ?? NO_INSETS);
+    if (this.isSettled(page)) this.settled.set(page, frame);
+    return frame;
+  }
+
+  /** A sheet that can't be examined keeps its estimate, and painting it then says what is wrong. */
+  async settle(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.isSettled(page)) return this.at(page);
+    const frame = await this.examine(page, signal).catch(() => this.at(page));
+    signal.throwIfAborted();
+    if (!this.settled.has(page)) this.settled.set(page, frame);
+    return this.at(page);
+  }
+
+  async uncropped(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.lacksGutter(page)) await this.findings.split(this.pageAt(page).sheet, signal);
+    return this.wholeFrame(page);
+  }
+
+  async printed(page: number, signal: AbortSignal): Promise<PrintedPage> {
+    const frame = await this.uncropped(page, signal);
+    return { frame, print: await this.findings.print(frame, signal) };
+  }
+
+  close(): void {
+    this.lifetime.abort();
+  }
+
+  private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
+    if (this.view.crop.mode !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
+    const [own, samples] = await Promise.all([this.printed(page, signal), this.samplesFor(page)]);
+    this.firstAutoInsets ??= autoInsets(own, samples);
+    return autoFrame(own, samples);
+  }
+
+  /** Many pages wait for the same samples, so no one page's cancellation stops them. */
+  private samplesFor(page: number): Promise<PrintedPage[]> {
+    const { side } = this.pageAt(page);
+    const kind = `${side} ${isOddPage(page, side)}`;
+    const examine = (sample: number): Promise<PrintedPage | never[]> =>
+      this.printed(sample, this.lifetime.signal).catch(() => []);
+    const samples =
+      this.samples.get(kind) ??
+      Promise.all(cropSamples(this.pagination.pages, page).map(examine)).then((found) => found.flat());
+    this.samples.set(kind, samples);
+    return samples;
+  }
+
+  private lacksGutter(page: number): boolean {
+    const { sheet, side } = this.pageAt(page);
+    const { split } = this.view;
+    return side !== 'whole' && !this.findings.splits.has(sheet) && (split.straighten || !chosenCut(sheet, split));
+  }
+
+  private splitOf(sheet: number): SheetSplit {
+    return appliedSplit(sheet, this.view.split, this.findings.splits.get(sheet));
+  }
+
+  private wholeFrame(page: number): PageFrame {
+    const found = this.pageAt(page);
+    return frameOf(found, this.findings.book.sheets[found.sheet]!, this.splitOf(found.sheet));
+  }
+}
