@@ -4,6 +4,7 @@ export * from './geometry.ts';
 export { outlineLines, type SheetLines } from './headings/lines.ts';
 export * from './headings/propose.ts';
 export * from './ink.ts';
+export * from './layout/reading-order.ts';
 export * from './pagination.ts';
 export * from './print/auto-crop.ts';
 export { columnAt } from './print/columns.ts';

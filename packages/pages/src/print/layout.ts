@@ -1,9 +1,9 @@
 import { type PageFrame, rectOnPage } from '../frame.ts';
 import { cornersOf, type Rect, type Size, unionOf, WHOLE, withArea } from '../geometry.ts';
+import { readingOrder } from '../layout/reading-order.ts';
 import type { Picture, Word } from '../sheet.ts';
 import { type Box, enclosing, heightOf, widthOf } from './blobs.ts';
 import { type Fence, fencesBetween, reachOf } from './borders.ts';
-import { findColumns } from './columns.ts';
 import { findMarks } from './marks.ts';
 import { findPaper } from './paper.ts';
 import { greysOf } from './strokes.ts';
@@ -41,7 +41,7 @@ export function findPrint(picture: Picture): PrintLayout {
     box: marks.length > 0 ? inFractions(enclosing(marks)) : null,
     paper: inFractions(paper.box),
     fences: fencesBetween([...marks, ...doubtful], borders, paper.box, picture),
-    columns: findColumns(sure.length > 0 ? sure : slight).map(inFractions),
+    columns: readingOrder(sure.length > 0 ? sure : slight).map(inFractions),
   };
 }
 

@@ -1,0 +1,139 @@
+import { type Box, enclosing, heightOf, widthOf } from '../print/blobs.ts';
+import { evidenceFor } from './column-evidence.ts';
+import { lineHeightOf, middleOf, type Run, runsOf, TALLEST_LETTERING } from './runs.ts';
+
+/** A part of a page that is read from top to bottom: a column, or what lies above, between or below columns. */
+export interface ReadingBlock<Item> extends Box {
+  /** In the order in which they were given. */
+  items: Item[];
+  /** Another block lies beside it. */
+  isColumn: boolean;
+}
+
+export interface ReadingOptions<Item> {
+  rightToLeft?: boolean;
+  /** About the size of the body type. It is measured if left out. */
+  lineHeight?: number;
+  /** Asked where shapes alone can't tell columns from a table, with the guess that they give. */
+  areColumns?(first: Item[], second: Item[], guess: boolean): boolean;
+}
+
+/** These are in line heights. Spaces between words line up too, but only for a few lines. */
+const NARROWEST_GUTTER = 0.7;
+const SHORTEST_GUTTER = 1.8;
+/** A running head or foot has up to two lines, and this much space between it and the columns. */
+const HEAD = { height: 2.6, space: 1.2 };
+/** A map or a large table has channels without end. Gutters are among the tallest. */
+const CHANNELS_TRIED = 24;
+
+type Division = [above: Run[], left: Run[], right: Run[], below: Run[]];
+
+/** Empty upright strips, `gap` wide, that have print against their right side. The tallest come first. */
+function channelsOf(runs: readonly Run[], gap: number, line: number): Box[] {
+  const area = enclosing(runs);
+  const channels: Box[] = [];
+  for (const run of runs.filter(({ left }) => left > area.left + 4 * line).sort((a, b) => a.left - b.left)) {
+    const [left, right, y] = [run.left - gap, run.left, middleOf(run)];
+    if (channels.some((known) => right - known.right < gap && y > known.top && y < known.bottom)) continue;
+    let { top, bottom } = area;
+    for (const other of runs) {
+      if (other.right <= left || other.left >= right) continue;
+      if (middleOf(other) < y) top = Math.max(top, other.bottom);
+      else bottom = Math.min(bottom, other.top);
+    }
+    if (bottom - top >= SHORTEST_GUTTER * line && top < y && y < bottom) channels.push({ left, top, right, bottom });
+  }
+  return channels.sort((a, b) => heightOf(b) - heightOf(a)).slice(0, CHANNELS_TRIED);
+}
+
+/** How many of `spans`, which are in order of their start, make a head that stands clear of the rest. */
+function headLength(spans: [start: number, end: number][], line: number): number {
+  let reach = spans[0]![1];
+  for (const [at, [start, end]] of spans.entries()) {
+    if (reach - spans[0]![0] > HEAD.height * line) break;
+    if (start - reach >= HEAD.space * line) return spans.at(-1)![1] - start > 2 * HEAD.height * line ? at : 0;
+    reach = Math.max(reach, end);
+  }
+  return 0;
+}
+
+/** A gutter often runs on through a running head or foot, whose two ends belong to neither column. */
+function divideAt(channel: Box, runs: readonly Run[], line: number): Division | null {
+  const above = runs.filter((run) => middleOf(run) <= channel.top);
+  const below = runs.filter((run) => middleOf(run) >= channel.bottom);
+  const beside = runs.filter((run) => middleOf(run) > channel.top && middleOf(run) < channel.bottom);
+  const downwards = beside.sort((a, b) => a.top - b.top).map((run): [number, number] => [run.top, run.bottom]);
+  above.push(...beside.splice(0, headLength(downwards, line)));
+  const upwards = beside.sort((a, b) => b.bottom - a.bottom).map((run): [number, number] => [-run.bottom, -run.top]);
+  below.push(...beside.splice(0, headLength(upwards, line)));
+  const left = beside.filter((run) => run.left < channel.left);
+  const right = beside.filter((run) => run.left >= channel.left);
+  return left.length > 0 && right.length > 0 ? [above, left, right, below] : null;
+}
+
+/** A rule between columns, or a frame round them, would hide the gutter. */
+function isRuling(run: Run, area: Box, line: number): boolean {
+  if (heightOf(run) <= 2 * TALLEST_LETTERING * line) return false;
+  return widthOf(run) < 0.5 * line || (widthOf(run) > 0.9 * widthOf(area) && heightOf(run) > 0.8 * heightOf(area));
+}
+
+const holds = (outer: Box, inner: Box): boolean =>
+  outer.left <= inner.left && outer.right >= inner.right && outer.top <= inner.top && outer.bottom >= inner.bottom;
+
+/**
+ * Divides a level page at its gutters, and gives the parts in the order in which they are read. Every item lands in
+ * exactly one. Items may be marks of ink, words or parts of lines, in any unit that is the same across and down.
+ */
+export function readingOrder<Item extends Box>(
+  items: readonly Item[],
+  options: ReadingOptions<Item> = {},
+): ReadingBlock<Item>[] {
+  if (items.length === 0) return [];
+  const line = options.lineHeight ?? lineHeightOf(items);
+  const gap = NARROWEST_GUTTER * line;
+  const inOrder = (left: Run[], right: Run[]): [Run[], Run[]] => (options.rightToLeft ? [right, left] : [left, right]);
+  const itemsOf = (runs: Run[]): Item[] =>
+    runs
+      .flatMap((run) => run.members)
+      .sort((a, b) => a - b)
+      .map((index) => items[index]!);
+
+  function isGutter([, left, right]: Division): boolean {
+    const evidence = evidenceFor(left, right, gap, line);
+    if (evidence === 'sure' || evidence === 'none') return evidence === 'sure';
+    const [first, second] = inOrder(left, right);
+    return options.areColumns?.(itemsOf(first), itemsOf(second), evidence === 'likely') ?? evidence === 'likely';
+  }
+
+  function divide(runs: Run[], isColumn: boolean): { runs: Run[]; isColumn: boolean }[] {
+    if (runs.length === 0) return [];
+    for (const channel of channelsOf(runs, gap, line)) {
+      const division = divideAt(channel, runs, line);
+      if (!division || !isGutter(division)) continue;
+      const [above, left, right, below] = division;
+      const columns = inOrder(left, right).flatMap((column) => divide(column, true));
+      return [...divide(above, isColumn), ...columns, ...divide(below, isColumn)];
+    }
+    return [{ runs, isColumn }];
+  }
+
+  const all = runsOf(items, gap, line);
+  const area = enclosing(all);
+  const rulings = new Set(all.filter((run) => isRuling(run, area, line)));
+  const parts = divide(
+    all.filter((run) => !rulings.has(run)),
+    false,
+  );
+  const boxes = parts.map(({ runs }) => enclosing(runs));
+  const loose: Run[] = [];
+  for (const ruling of rulings) (parts[boxes.findIndex((box) => holds(box, ruling))]?.runs ?? loose).push(ruling);
+  // Rules and frames that no column holds come last, by themselves.
+  const withRulings =
+    parts.length < 2
+      ? [{ runs: all, isColumn: false }]
+      : [...parts, ...loose.map((ruling) => ({ runs: [ruling], isColumn: false }))];
+  return withRulings.map(({ runs, isColumn }) => {
+    const { left, top, right, bottom } = enclosing(runs);
+    return { left, top, right, bottom, items: itemsOf(runs), isColumn };
+  });
+}
