@@ -1,13 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { type FileHandle, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MAX_DRIVE_FILE_BYTES, type PlatformFile } from '@reader/core';
 import { z } from 'zod';
 import { lockLibrary } from '../auth/libraries.ts';
 import type { Config } from '../config.ts';
 import type { Sql, Tables } from '../database/tables.ts';
+import { flush } from '../flush.ts';
 import { Refusal } from '../http/refusal.ts';
 
 const ABANDONED_AFTER_MS = 24 * 3_600_000;
@@ -24,6 +25,7 @@ const describe = ({ id, name, size, sha256, uploaded_at }: Tables['drive_file'])
 export class LibraryDrive {
   readonly #db: Sql;
   readonly #libraryId: string;
+  readonly #dataDir: string;
   readonly #folder: string;
   readonly #uploads: string;
   readonly #quota: number;
@@ -31,6 +33,7 @@ export class LibraryDrive {
   constructor(db: Sql, libraryId: string, { DATA_DIR, DRIVE_QUOTA_MB }: Config) {
     this.#db = db;
     this.#libraryId = libraryId;
+    this.#dataDir = DATA_DIR;
     this.#folder = join(DATA_DIR, 'drive', libraryId);
     this.#uploads = join(DATA_DIR, 'drive', 'uploads');
     this.#quota = DRIVE_QUOTA_MB * 1024 ** 2;
@@ -67,6 +70,8 @@ export class LibraryDrive {
         await this.#needRoom(transaction, size);
         await transaction.insertInto('drive_file').values(row).execute();
         await rename(partial, whole);
+        // The file's name, and its folders', reach the disk before the row that lists it.
+        for (const folder of [this.#folder, dirname(this.#folder), this.#dataDir]) await flush(folder);
       });
       return describe(row);
     } catch (error) {
