@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
@@ -23,6 +24,33 @@ const network = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 /** The parts of the viewer's package that the app itself runs. */
 const viewerInApp = 'packages/viewer/src/{client,protocol}/**';
 const domOrMissing = [...new Set([...dom, ...MISSING_GLOBALS])];
+
+/** Inside the app, each layer may import only those after it. */
+const layers = ['shell', 'features', 'reader', 'services', 'data', 'ui', 'platform'];
+const features = readdirSync(new URL('apps/mobile/src/features', import.meta.url));
+
+/** A folder names what lies outside it as `@/…`, so that this rule sees every crossing. */
+function layerRule(folder) {
+  const [layer] = folder.split('/');
+  const above = layers.slice(0, layers.indexOf(layer));
+  const patterns = [
+    ...above.map((other) => ({ regex: `^@/${other}(/|$)`, message: `Imports run one way: ${layers.join(' → ')}.` })),
+    ...(layer === 'features' ? [{ regex: '^@/features/', message: 'No feature imports another.' }] : []),
+    ...(layer === 'data'
+      ? []
+      : [{ regex: '^(@/data/(?!settings/)|expo-sqlite|redux-persist|.*async-storage)', message: 'Use @/data.' }]),
+  ];
+  return [0, 1, 2, 3].map((depth) => ({
+    files: [`apps/mobile/src/${folder}/${'*/'.repeat(depth)}*`],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...patterns, { regex: `^(\\.\\./){${depth + 1}}(?!\\.\\./generated/)`, message: 'Use @/.' }] },
+      ],
+    },
+  }));
+}
 
 export default defineConfig(
   { ignores: ['**/dist', '**/generated', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios', 'test-results'] },
@@ -76,6 +104,7 @@ export default defineConfig(
       'no-restricted-syntax': ['error', ...MISSING_SYNTAX],
     },
   },
+  layers.flatMap((layer) => (layer === 'features' ? features.map((name) => `features/${name}`) : layer)).map(layerRule),
   boundary('pages', [], domOrMissing),
   boundary('djvu', [], dom),
   boundary('storage', ['core'], domOrMissing),

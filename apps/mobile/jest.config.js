@@ -7,6 +7,8 @@ const TRANSPILED = [
   '@nodable',
   '@shopify',
   'immer',
+  'p-limit',
+  'yocto-queue',
   'react-redux',
   'standard-navigation',
 ];

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native/pure';
 import ExpoLinking from 'expo-linking/build/ExpoLinking';
@@ -40,7 +42,8 @@ test('“Open with” reaches the running app, which asks about a duplicate', as
   await findBook('first.djvu');
   openLink(placeFile(handedOver('second.djvu'), pages));
   await press('Keep both');
-  expect(await findBook('second.djvu')).toMatchObject({ format: 'djvu' });
+  const sha256 = createHash('sha256').update(readFileSync(pages)).digest('hex');
+  expect(await findBook('second.djvu')).toMatchObject({ format: 'djvu', sha256 });
 });
 
 if (Platform.OS === 'android') {

@@ -2,7 +2,7 @@ import { beforeAll, expect, jest, test } from '@jest/globals';
 import type { Book } from '@reader/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
-import { store } from '@/store';
+import { store } from '@/data';
 import { addSamples, launch, press } from './phone/app';
 import { openTool, place, read, select, showBars, viewerPage } from './phone/reader';
 

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/shell/settings-screen';
+export { SettingsScreen as default } from '@/shell/settings-screen';

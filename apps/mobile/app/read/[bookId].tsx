@@ -1,1 +1,1 @@
-export { ReadRoute as default } from '@/features/reader/read-route';
+export { ReadRoute as default } from '@/features/reading/read-route';

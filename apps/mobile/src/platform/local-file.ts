@@ -1,6 +1,6 @@
 import type { LocalFile } from '@reader/storage';
 import { files } from './files';
-import { hashFile } from './transfers';
+import { hashFile } from './hash-file';
 
 /** A path in the app's storage, as transfers take it. */
 export const localFile = (path: string): LocalFile => ({

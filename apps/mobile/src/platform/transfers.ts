@@ -1,7 +1,6 @@
 import { messageOf } from '@reader/core';
-import { fetchSend, type HashAlgorithm, type Http, type HttpReply, StorageError, transferError } from '@reader/storage';
+import { fetchSend, type Http, type HttpReply, StorageError, transferError } from '@reader/storage';
 import { DownloadTask, File, UploadTask } from 'expo-file-system';
-import BlobUtil from 'react-native-blob-util';
 import { files } from './files';
 
 /** A background session on iOS would wait days for a server that is not there. */
@@ -61,7 +60,3 @@ export const http: Http = {
     }
   },
 };
-
-/** Natively and off the JavaScript thread, which expo-file-system's `md5` would block. */
-export const hashFile = async (path: string, algorithm: HashAlgorithm): Promise<string> =>
-  BlobUtil.fs.hash(decodeURIComponent(new URL(await files.uri(path)).pathname), algorithm);

@@ -1,6 +1,6 @@
 import type { ViewerHost } from '@reader/viewer/client';
 import { PACK_PATH } from '@reader/viewer/protocol';
-import { fromByteArray } from 'base64-js';
+import { fromUint8Array } from 'js-base64';
 import { files } from './files';
 import { keptAsset } from './kept-asset';
 
@@ -12,7 +12,7 @@ async function readPack(offset: number, length: number): Promise<Uint8Array> {
 
 export const readForViewer: ViewerHost['read'] = async ({ path, offset, length }, encoding) => {
   const bytes = await (path === PACK_PATH ? readPack(offset, length) : files.readRange(path, offset, length));
-  return encoding === 'base64' ? fromByteArray(bytes) : bytes;
+  return encoding === 'base64' ? fromUint8Array(bytes) : bytes;
 };
 
 // Fetched at once, so that books still open if the network goes later.

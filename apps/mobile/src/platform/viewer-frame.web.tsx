@@ -23,7 +23,7 @@ export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactE
     };
   }, [attach]);
 
-  // Keys turn pages only while the frame has the focus, and no event tells when a closing sheet has dropped it.
+  // Keys turn pages only while the frame has the focus, and no event tells when a closing panel has dropped it.
   useEffect(() => {
     if (!active) return;
     frame.current?.focus();

@@ -95,7 +95,7 @@ function Dialog({ id, title, text, input, buttons, dismiss }: Question): ReactEl
   return (
     <Overlay label={title} onClose={() => finish(dismiss)} style={styles.window}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Text role="heading" variant="sheetTitle">
+        <Text role="heading" variant="panelTitle">
           {title}
         </Text>
         {text ? <Text tone="muted">{text}</Text> : null}
@@ -139,7 +139,7 @@ const useStyles = themedStyles((colours) => ({
     maxHeight: '90%',
     borderWidth: 1,
     borderColor: colours.border,
-    borderRadius: radii.sheet,
+    borderRadius: radii.panel,
     backgroundColor: colours.background,
   },
   content: { padding: 20, gap: 12 },

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from './button';
 import type { Choice } from './choices';
-import { Sheet } from './sheet';
+import { Panel } from './panel';
 import { Text } from './text';
 import { fonts, radii, themedStyles, TOUCH_TARGET, typeScale, useColours } from './theme';
 
@@ -14,7 +14,7 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
-/** The system's own picker. On iOS that is a tall wheel, so there it waits in a sheet. */
+/** The system's own picker. On iOS that is a tall wheel, so there it waits in a panel. */
 export function PickerField<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const styles = useStyles();
   const colours = useColours();
@@ -50,9 +50,9 @@ export function PickerField<Value extends string>({ label, options, value, onCha
         <View style={styles.box}>{picker}</View>
       )}
       {wheelOpen && (
-        <Sheet title={label} onClose={() => setWheelOpen(false)}>
+        <Panel title={label} onClose={() => setWheelOpen(false)}>
           {picker}
-        </Sheet>
+        </Panel>
       )}
     </View>
   );

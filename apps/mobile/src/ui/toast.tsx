@@ -30,7 +30,7 @@ export function toast(text: string, { tone = 'accent', action }: Partial<Omit<To
 
 const hosts = observable<string[]>([]);
 
-/** Every overlay holds a host, and only the topmost shows the toast, so that it is never under a sheet. */
+/** Every overlay holds a host, and only the topmost shows the toast, so that it is never under a panel. */
 export function ToastHost(): ReactElement | null {
   const id = useId();
   useEffect(() => {

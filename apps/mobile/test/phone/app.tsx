@@ -5,7 +5,7 @@ import { type Book, liveRecords } from '@reader/core';
 import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { ExpoRoot } from 'expo-router';
 import { Linking } from 'react-native';
-import { store } from '@/store';
+import { store } from '@/data';
 
 const ROUTES = join(__dirname, '../../app');
 

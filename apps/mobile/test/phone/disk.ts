@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import * as expoFake from 'expo-file-system/mocks/FileSystem';
@@ -38,6 +39,17 @@ export const legacyFileSystem = {
     return Buffer.from(bytesAt(uri).subarray(position, position + length)).toString('base64');
   },
   copyAsync: async ({ from, to }: { from: string; to: string }) => new FileSystemFile(to).write(bytesAt(from)),
+};
+
+export const blobUtil = {
+  fs: {
+    dirs: {},
+    unlink: async () => {},
+    hash: async (path: string, algorithm: string) =>
+      createHash(algorithm)
+        .update(bytesAt(`file://${encodeURI(path)}`))
+        .digest('hex'),
+  },
 };
 
 export const assetModule = {

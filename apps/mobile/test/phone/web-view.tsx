@@ -31,7 +31,6 @@ function startViewerPage(post: (text: string) => void): (text: string) => void {
       hasTextLayer: true,
       cover: { sheet: 0, image },
     }),
-    hash: ({ file }: { file: { size: number } }) => ({ sha256: String(file.size).padStart(64, '0') }),
     sheetImage: () => image,
     words: () => [],
     pagesOnScreen: () => [],

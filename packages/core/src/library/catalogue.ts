@@ -1,4 +1,4 @@
-import type { Book, CatalogueType, Metadata, RecordOf, Stamped, Typed } from '../records/index.ts';
+import type { Book, CatalogueType, Metadata, RecordOf, Stamped, TypedRecord } from '../records/index.ts';
 import { titleFromFileName } from './file-names.ts';
 
 /** Every record of the shelf by id, tombstones included. */
@@ -13,7 +13,7 @@ export const liveRecords = <T extends Stamped>(table: Readonly<Record<string, T>
   Object.values(table).filter((record) => !record.deleted);
 
 /** Copies only the tables that change. */
-export function withRecords(catalogue: Catalogue, records: readonly Typed<CatalogueType>[]): Catalogue {
+export function withRecords(catalogue: Catalogue, records: readonly TypedRecord<CatalogueType>[]): Catalogue {
   const copies: Partial<Record<CatalogueType, Record<string, Stamped>>> = {};
   for (const { type, record } of records) (copies[type] ??= { ...catalogue[type] })[record.id] = record;
   return { ...catalogue, ...copies } as Catalogue;

@@ -1,4 +1,4 @@
-import { type RecordOf, type RecordType, revised, type Typed } from '../records/index.ts';
+import { type RecordOf, type RecordType, revised, type TypedRecord } from '../records/index.ts';
 
 /** What a tombstone no longer holds: everything that the reader wrote or drew. */
 const ERASED: { [Type in RecordType]?: Partial<RecordOf<Type>> } = {
@@ -8,5 +8,5 @@ const ERASED: { [Type in RecordType]?: Partial<RecordOf<Type>> } = {
   tocEntry: { title: '' },
 };
 
-export const tombstoneOf = <Type extends RecordType>(type: Type, record: RecordOf<Type>): Typed =>
-  ({ type, record: revised(record, { ...ERASED[type], deleted: true } as Partial<RecordOf<Type>>) }) as Typed;
+export const tombstoneOf = <Type extends RecordType>(type: Type, record: RecordOf<Type>): TypedRecord =>
+  ({ type, record: revised(record, { ...ERASED[type], deleted: true } as Partial<RecordOf<Type>>) }) as TypedRecord;

@@ -1,4 +1,4 @@
-import { type Folder, folderSchema, newStamp, revised, type Typed } from '../records/index.ts';
+import { type Folder, folderSchema, newStamp, revised, type TypedRecord } from '../records/index.ts';
 import { type Catalogue, liveRecords } from './catalogue.ts';
 import { nameKey, tidyName } from './names.ts';
 import { flattenTree, type Nested, subtreeEnd } from './tree.ts';
@@ -44,12 +44,12 @@ export function nestFolder(folders: Folders, folder: Folder, parentId: string | 
 }
 
 /** Deletes a folder and the folders inside it, and moves their books to the root. */
-export function deleteFolder(catalogue: Catalogue, id: string): Typed[] {
+export function deleteFolder(catalogue: Catalogue, id: string): TypedRecord[] {
   const family = folderFamily(catalogue.folder, id);
   const books = liveRecords(catalogue.book).filter(({ folderId }) => folderId !== null && family.has(folderId));
   const folders = liveRecords(catalogue.folder).filter((folder) => family.has(folder.id));
   return [
-    ...books.map((book): Typed => ({ type: 'book', record: revised(book, { folderId: null }) })),
-    ...folders.map((folder): Typed => ({ type: 'folder', record: revised(folder, { deleted: true }) })),
+    ...books.map((book): TypedRecord => ({ type: 'book', record: revised(book, { folderId: null }) })),
+    ...folders.map((folder): TypedRecord => ({ type: 'folder', record: revised(folder, { deleted: true }) })),
   ];
 }

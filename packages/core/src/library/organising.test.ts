@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { newStamp, type Typed } from '../records/index.ts';
+import { newStamp, type TypedRecord } from '../records/index.ts';
 import { type Catalogue, liveRecords, withRecords } from './catalogue.ts';
 import { deleteFolder, folderNameProblem, folderTree, nestFolder } from './folders.ts';
 import { tagBook, tagNamesByBook } from './tags.ts';
 import { bookRecords, catalogueOf, type CatalogueRecord, folderRecord } from './test/library.ts';
 
-const after = (catalogue: Catalogue, records: Typed[]) => withRecords(catalogue, records as CatalogueRecord[]);
+const after = (catalogue: Catalogue, records: TypedRecord[]) => withRecords(catalogue, records as CatalogueRecord[]);
 
 describe('folders', () => {
   const catalogue = catalogueOf(

@@ -1,4 +1,4 @@
-import { newStamp, revised, type Typed } from '../records/index.ts';
+import { newStamp, revised, type TypedRecord } from '../records/index.ts';
 import { type Catalogue, live, liveRecords } from './catalogue.ts';
 import { distinctNames, nameKey } from './names.ts';
 
@@ -18,10 +18,15 @@ export function tagNamesByBook(catalogue: Catalogue): Map<string, string[]> {
 }
 
 /** The records that give a book exactly these tags. A name that exists in any letter case is reused. */
-export function tagBook(catalogue: Catalogue, bookId: string, names: readonly string[], newId: () => string): Typed[] {
+export function tagBook(
+  catalogue: Catalogue,
+  bookId: string,
+  names: readonly string[],
+  newId: () => string,
+): TypedRecord[] {
   const missing = new Map(distinctNames(names).map((name) => [nameKey(name), name]));
   const wanted = new Set(missing.keys());
-  const records: Typed[] = [];
+  const records: TypedRecord[] = [];
 
   for (const link of liveRecords(catalogue.bookTag).filter((other) => other.bookId === bookId)) {
     const key = nameKey(live(catalogue.tag[link.tagId])?.name ?? '');

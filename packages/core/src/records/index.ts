@@ -35,4 +35,4 @@ export type RecordType = keyof typeof recordSchemas;
 export type RecordOf<Type extends RecordType> = z.infer<(typeof recordSchemas)[Type]>;
 
 /** A record with its type. */
-export type Typed<Type extends RecordType = RecordType> = { [T in Type]: { type: T; record: RecordOf<T> } }[Type];
+export type TypedRecord<Type extends RecordType = RecordType> = { [T in Type]: { type: T; record: RecordOf<T> } }[Type];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, stamped, time } from '../records/fields.ts';
-import { recordSchemas, type Typed } from '../records/index.ts';
+import { recordSchemas, type TypedRecord } from '../records/index.ts';
 
 /** The text of a note or summary that lost to another device's version. The server makes these. */
 export const recoveredTextSchema = stamped.extend({
@@ -13,7 +13,7 @@ export const recoveredTextSchema = stamped.extend({
 export type RecoveredText = z.infer<typeof recoveredTextSchema>;
 
 /** Whatever travels by sync. */
-export type Synced = Typed | { type: 'recoveredText'; record: RecoveredText };
+export type Synced = TypedRecord | { type: 'recoveredText'; record: RecoveredText };
 export type SyncedType = Synced['type'];
 
 const variant = (type: string, record: z.ZodType) => z.object({ type: z.literal(type), record });

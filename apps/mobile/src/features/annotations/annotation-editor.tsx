@@ -1,13 +1,13 @@
 import { type Annotation, revised, tombstoneOf } from '@reader/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { onRecordsSaved, saveRecords, useAppDispatch } from '@/store';
-import { Button, Field, Sheet, Text } from '@/ui';
+import { onRecordsSaved, recordsAmong, saveRecords, useAppDispatch } from '@/data';
+import { markingChosen } from '@/data/settings/marking';
+import { deleteAnnotations, saveAnnotations } from '@/services/annotations';
+import { Button, Field, Panel, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { highlightColours, penColours } from '@/ui/theme/mark-colours';
 import { ColourDots } from './colour-dots';
-import { markingChosen } from './marking-slice';
-import { annotationsAmong, deleteAnnotations, saveAnnotations } from './records';
 
 const words = strings.annotations;
 
@@ -28,7 +28,7 @@ export function AnnotationEditor({ opened, isNew, onClose }: Props): ReactElemen
     if (latest?.deleted) onClose();
     else if (latest) setAnnotation(latest);
   });
-  useEffect(() => onRecordsSaved((saved) => follow(annotationsAmong(saved))), []);
+  useEffect(() => onRecordsSaved((saved) => follow(recordsAmong(saved, 'annotation'))), []);
 
   const change = (changes: Partial<Annotation>): void => saveAnnotations([revised(annotation, changes)]);
 
@@ -44,7 +44,7 @@ export function AnnotationEditor({ opened, isNew, onClose }: Props): ReactElemen
   }
 
   return (
-    <Sheet title={words.types[type]} onClose={close}>
+    <Panel title={words.types[type]} onClose={close}>
       {quote ? (
         <Text variant="quote" numberOfLines={4} style={[styles.quote, { borderColor: color }]}>
           {quote}
@@ -72,7 +72,7 @@ export function AnnotationEditor({ opened, isNew, onClose }: Props): ReactElemen
           onPress={() => void deleteAnnotations([id])}
         />
       </View>
-    </Sheet>
+    </Panel>
   );
 }
 

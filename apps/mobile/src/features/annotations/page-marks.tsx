@@ -1,13 +1,13 @@
 import type { Annotation } from '@reader/core';
 import type { Mark } from '@reader/viewer/protocol';
 import { useEffect, useRef } from 'react';
-import { useReading } from '@/features/reader/reading';
-import { useViewerEvent } from '@/features/reader/session/use-viewer-event';
-import { tellViewer } from '@/features/viewer/viewer';
-import { annotationsOnSheets, onRecordsSaved } from '@/store';
+import { annotationsOnSheets, onRecordsSaved, recordsAmong } from '@/data';
+import { useReading } from '@/reader/reading';
+import { reportLoadFailure, withAnnotation } from '@/services/annotations';
+import { useViewerEvent } from '@/services/viewer/use-viewer-event';
+import { tellViewer } from '@/services/viewer/viewer';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from './annotation-editor';
-import { annotationsAmong, reportLoadFailure, withAnnotation } from './records';
 
 /** The viewer gets the marks of this many sheets on either side of the current one. */
 const REACH = 4;
@@ -41,7 +41,9 @@ export function PageMarks(): null {
     }
     supply.current = (sheets) => send(sheets.filter((each) => !sent.has(each)));
     const stop = onRecordsSaved((saved) => {
-      const changed = annotationsAmong(saved).filter((each) => each.bookId === book.id && sent.has(each.sheet));
+      const changed = recordsAmong(saved, 'annotation').filter(
+        (each) => each.bookId === book.id && sent.has(each.sheet),
+      );
       send([...new Set(changed.map((each) => each.sheet))]);
     });
     return () => {

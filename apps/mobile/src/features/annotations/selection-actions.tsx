@@ -1,12 +1,12 @@
 import { newAnnotation } from '@reader/core';
 import type { ReactElement } from 'react';
-import type { SelectionAction } from '@/features/reader/action';
+import { store, useAppSelector } from '@/data';
 import { newId } from '@/platform/ids';
-import { store, useAppSelector } from '@/store';
+import type { SelectionAction } from '@/reader/plug-ins';
+import { saveAnnotations } from '@/services/annotations';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from './annotation-editor';
 import { Dot } from './colour-dots';
-import { saveAnnotations } from './records';
 import { typeIcons } from './type-icons';
 
 function NextColour(): ReactElement {

@@ -1,4 +1,4 @@
-import type { BookPages } from '@/features/reader/book-pages';
+import type { BookPages } from '@/services/pages/book-pages';
 import { askText } from '@/ui';
 import * as strings from '@/ui/strings';
 

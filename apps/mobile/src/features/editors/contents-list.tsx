@@ -2,9 +2,9 @@ import type { ContentsRow } from '@reader/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { indentOf } from '@/features/library/indent';
-import type { BookPages } from '@/features/reader/book-pages';
+import type { BookPages } from '@/services/pages/book-pages';
 import { GUTTER, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
+import { indentOf } from '@/ui/indent';
 import * as strings from '@/ui/strings';
 import { pageName } from './ask-page';
 

@@ -2,25 +2,25 @@ import { contentsChanges, type ContentsRow, contentsRows, insertRow, type TocEnt
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import type { BookPages } from '@/features/reader/book-pages';
-import { usePagination } from '@/features/reader/pagination';
+import { saveRecords, useRecords } from '@/data';
 import { newId } from '@/platform/ids';
-import { saveRecords, useBookRecords } from '@/store';
+import type { BookPages } from '@/services/pages/book-pages';
+import { usePagination } from '@/services/pages/pagination';
+import { BookScreen, type EditorProps } from '@/services/routes/book-screen';
 import { Button, CONTENT_WIDTH, EmptyState, goBack, GUTTER, Screen, Text, themedStyles, useDiscardGuard } from '@/ui';
 import * as strings from '@/ui/strings';
 import { askPage } from './ask-page';
-import { AutoBuildSheet } from './auto-build-sheet';
-import { BookRoute, type EditorProps } from './book-route';
+import { AutoBuildPanel } from './auto-build-panel';
 import { ContentsList } from './contents-list';
 import { askEntryTitle, EntryTools } from './entry-tools';
 
 const words = strings.editors.contents;
 
-export const ContentsScreen = (): ReactElement => <BookRoute title={words.title} Editor={LoadedContents} />;
+export const ContentsScreen = (): ReactElement => <BookScreen title={words.title} Editor={LoadedContents} />;
 
 function LoadedContents({ book }: EditorProps): ReactElement {
-  const entries = useBookRecords('tocEntry', book.id);
-  const pages = usePagination(book.id);
+  const entries = useRecords('tocEntry', book.id);
+  const pages = usePagination({ bookId: book.id }).value;
   if (entries && pages) return <ContentsEditor book={book} entries={entries} pages={pages} />;
   return (
     <Screen title={words.title} onBack={goBack}>
@@ -99,7 +99,7 @@ function ContentsEditor({ book, entries, pages }: Props): ReactElement {
         )}
       </View>
       {building && (
-        <AutoBuildSheet
+        <AutoBuildPanel
           book={book}
           pages={pages}
           replaces={rows.length > 0}

@@ -10,7 +10,7 @@ import {
 } from '@reader/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BookPages } from '@/features/reader/book-pages';
+import type { BookPages } from '@/services/pages/book-pages';
 import { askText, Icon, type IconName, Text, TOUCH_TARGET, TIGHT_TEXT_SCALE, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { askPage } from './ask-page';

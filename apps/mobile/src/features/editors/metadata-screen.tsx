@@ -13,21 +13,21 @@ import {
 } from '@reader/core';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
-import { causeText } from '@/features/import/cause-text';
-import { saveTags } from '@/features/library/book-actions';
-import { LETTERED_COVER, localCoverPath, removeCover } from '@/features/library/covers';
-import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/features/library/tag-editor';
-import { LookUpButton } from '@/features/online/look-up-button';
+import { currentCatalogue, saveRecords } from '@/data';
 import { files } from '@/platform/files';
-import { saveRecords, store } from '@/store';
+import { causeText } from '@/services/cause-text';
+import { LETTERED_COVER, localCoverPath, removeCover } from '@/services/covers/cover-files';
+import { BookScreen, type EditorProps } from '@/services/routes/book-screen';
+import { saveTags } from '@/services/tags/save-tags';
+import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/services/tags/tag-editor';
 import { Button, Field, goBack, Screen, Section, Text, toast, useDiscardGuard } from '@/ui';
 import * as strings from '@/ui/strings';
-import { BookRoute, type EditorProps } from './book-route';
 import { CoverField, type NewCover } from './cover-field';
+import { LookUpButton } from './look-up-button';
 
 const words = strings.editors.metadata;
 
-export const MetadataScreen = (): ReactElement => <BookRoute title={words.title} Editor={MetadataEditor} />;
+export const MetadataScreen = (): ReactElement => <BookScreen title={words.title} Editor={MetadataEditor} />;
 
 /** Changes only what was edited, on the record as it is by now. */
 async function saveMetadata(
@@ -36,7 +36,7 @@ async function saveMetadata(
   cover: NewCover | null | undefined,
 ): Promise<void> {
   if (cover) await files.move(cover.waitingAt, cover.coverPath);
-  const { catalogue } = store.getState();
+  const catalogue = currentCatalogue();
   const book = live(catalogue.book[bookId]);
   if (!book) return;
   const before = metadataOf(book, catalogue.metadata[bookId]);

@@ -1,23 +1,20 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { watchDrops } from '@/platform/outside-files';
-import { Icon, observable, radii, Text, themedStyles, useObservable } from '@/ui';
+import { addPanelOpen } from '@/services/import/add-panel';
+import { importAndShow } from '@/services/import/device-import';
+import { Icon, radii, Text, themedStyles, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
-import { importAndShow } from './device-import';
-import { AddSheet } from './import-sources';
+import { AddPanel } from './import-sources';
 
-const addSheetOpen = observable(false);
-
-export const openAddSheet = (): void => addSheetOpen.set(true);
-
-/** Mounted once: it holds the add sheet, and takes files dropped on any screen. */
+/** Mounted once: it holds the add panel, and takes files dropped on any screen. */
 export function ImportHost(): ReactElement {
   const styles = useStyles();
   const [hovering, setHovering] = useState(false);
   useEffect(() => watchDrops({ onHover: setHovering, onDrop: importAndShow }), []);
   return (
     <>
-      {useObservable(addSheetOpen) && <AddSheet onClose={() => addSheetOpen.set(false)} />}
+      {useObservable(addPanelOpen) && <AddPanel onClose={() => addPanelOpen.set(false)} />}
       {hovering && (
         <View style={[StyleSheet.absoluteFill, styles.target]}>
           <Icon name="download-outline" size={44} tone="accentText" />
@@ -37,7 +34,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colours.accent,
-    borderRadius: radii.sheet,
+    borderRadius: radii.panel,
     backgroundColor: colours.accentTint,
   },
 }));

@@ -1,10 +1,10 @@
 import { formatSize } from '@reader/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { openBook } from '@/features/library/book-routes';
+import { type ImportJob, isFinished } from '@/services/import/import-files';
+import { openBook } from '@/services/routes/book-routes';
 import { type Colours, Icon, IconButton, type IconName, ProgressBar, Text, themedStyles } from '@/ui';
 import * as strings from '@/ui/strings';
-import { type ImportJob, isFinished } from './import-files';
 
 const words = strings.importing;
 

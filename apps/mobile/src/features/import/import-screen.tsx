@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shelfScope } from '@/features/library/shelf-scope';
+import { importJobs, isFinished } from '@/services/import/import-files';
+import { shelfScope } from '@/services/routes/shelf-scope';
 import { Button, CONTENT_WIDTH, goBack, GUTTER, Screen, Section, Text, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
-import { importJobs, isFinished } from './import-files';
 import { ImportRow } from './import-row';
 import { ImportSources } from './import-sources';
 

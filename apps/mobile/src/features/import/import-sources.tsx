@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RemoteSourceRows } from '@/features/storage/source-rows';
-import { ListRow, Sheet } from '@/ui';
+import { importFromDevice } from '@/services/import/device-import';
+import { ListRow, Panel } from '@/ui';
 import * as strings from '@/ui/strings';
-import { importFromDevice } from './device-import';
+import { RemoteSourceRows } from './remote-source-rows';
 
 interface Props {
-  /** Each row calls this before it acts, so that a sheet around the rows can close. */
+  /** Each row calls this before it acts, so that a panel around the rows can close. */
   onChosen?(): void;
 }
 
@@ -27,10 +27,10 @@ export function ImportSources({ onChosen }: Props): ReactElement {
   );
 }
 
-export function AddSheet({ onClose }: { onClose(): void }): ReactElement {
+export function AddPanel({ onClose }: { onClose(): void }): ReactElement {
   return (
-    <Sheet title={strings.importing.from} onClose={onClose}>
+    <Panel title={strings.importing.from} onClose={onClose}>
       <ImportSources onChosen={onClose} />
-    </Sheet>
+    </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { openedFile } from '@/platform/outside-files';
+import { importFiles } from '@/services/import/import-files';
 import * as strings from '@/ui/strings';
-import { importFiles } from './import-files';
 
 /** "Open with": the system starts the app with a file's address, where the router expects a screen's. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string {

@@ -1,21 +1,17 @@
-import { type Book, BOOK_MIME_TYPES, live, messageOf, tagBook } from '@reader/core';
-import { removeFromDrive } from '@/features/storage/books/book-moves';
-import { discardRecoveredTexts } from '@/features/sync/recovered-texts';
-import { newId } from '@/platform/ids';
+import { type Book, BOOK_MIME_TYPES, live, messageOf } from '@reader/core';
+import { currentCatalogue, updateBook } from '@/data';
 import { bookPath } from '@/platform/paths';
 import { shareFile } from '@/platform/share';
-import { saveRecords, store, updateBook } from '@/store';
+import { removeFromDrive } from '@/services/book-files/book-moves';
+import { discardRecoveredTexts } from '@/services/sync/recovered-texts';
 import { confirmLoss, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 
 const { menu, folders } = strings.library;
 
-export const saveTags = (bookId: string, names: readonly string[]): void =>
-  saveRecords(tagBook(store.getState().catalogue, bookId, names, newId));
-
 export function moveBook(bookId: string, folderId: string | null): void {
   updateBook(bookId, { folderId });
-  toast(folders.moved(live(store.getState().catalogue.folder[folderId ?? ''])?.name ?? folders.root));
+  toast(folders.moved(live(currentCatalogue().folder[folderId ?? ''])?.name ?? folders.root));
 }
 
 export const exportBook = (book: Book): Promise<void> =>
@@ -27,7 +23,7 @@ export const exportBook = (book: Book): Promise<void> =>
 export async function deleteBook(bookId: string, title: string): Promise<void> {
   const question = { title: menu.deleteTitle(title), text: menu.deleteText, action: strings.common.delete };
   if (!(await confirmLoss(question))) return;
-  const book = store.getState().catalogue.book[bookId];
+  const book = currentCatalogue().book[bookId];
   updateBook(bookId, { deleted: true });
   // Only those known by now: one that arrives later holds words that the reader never agreed to lose.
   await discardRecoveredTexts((text) => text.bookId === bookId).catch(console.warn);

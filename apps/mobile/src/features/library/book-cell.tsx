@@ -1,7 +1,8 @@
 import { type Book, progressOf, type ShelfBook } from '@reader/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOnDevice } from '@/store';
+import { useIsOnDevice } from '@/data';
+import { BookCover, COVER_SHAPE } from '@/services/covers/book-cover';
 import {
   fonts,
   GUTTER,
@@ -15,7 +16,6 @@ import {
   Touchable,
 } from '@/ui';
 import * as strings from '@/ui/strings';
-import { BookCover, COVER_SHAPE } from './book-cover';
 
 const words = strings.library.book;
 

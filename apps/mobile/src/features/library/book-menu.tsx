@@ -1,14 +1,15 @@
 import type { ShelfBook } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { BookStorageRow, BookStorageSheet } from '@/features/storage/books/book-storage-sheet';
-import { updateBook, useIsOnDevice } from '@/store';
-import { Choices, ListRow, optionsOf, Sheet } from '@/ui';
+import { updateBook, useIsOnDevice } from '@/data';
+import { editContents, editMetadata, editSummary } from '@/services/routes/book-routes';
+import { saveTags } from '@/services/tags/save-tags';
+import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from '@/services/tags/tag-editor';
+import { Choices, ListRow, optionsOf, Panel } from '@/ui';
 import * as strings from '@/ui/strings';
-import { deleteBook, exportBook, moveBook, saveTags } from './book-actions';
-import { editContents, editMetadata, editSummary } from './book-routes';
+import { deleteBook, exportBook, moveBook } from './book-actions';
+import { BookStorageRow, BookStoragePanel } from './book-storage-panel';
 import { FolderPicker } from './folder-picker';
-import { type TagDraft, tagDraftOf, TagEditor, tagsOf } from './tag-editor';
 
 const { menu, book: bookWords, tags } = strings.library;
 
@@ -27,12 +28,12 @@ export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose 
     action(book.id);
   }
 
-  if (page === 'tags') return <TagSheet bookId={book.id} onClose={onClose} />;
-  if (page === 'storage') return <BookStorageSheet bookId={book.id} onClose={onClose} />;
+  if (page === 'tags') return <TagPanel bookId={book.id} onClose={onClose} />;
+  if (page === 'storage') return <BookStoragePanel bookId={book.id} onClose={onClose} />;
   if (page === 'move')
     return <FolderPicker current={folderId} onPick={(to) => moveBook(book.id, to)} onClose={onClose} />;
   return (
-    <Sheet title={metadata.title} onClose={onClose}>
+    <Panel title={metadata.title} onClose={onClose}>
       <Choices
         label={menu.status}
         options={optionsOf(bookWords.statuses)}
@@ -62,12 +63,12 @@ export function BookMenu({ entry: { book, metadata, folderId }, onStep, onClose 
           onPress={() => leaveFor((id) => deleteBook(id, metadata.title))}
         />
       </View>
-    </Sheet>
+    </Panel>
   );
 }
 
 /** Saves each change at once, and on closing keeps a tag that was typed but not yet added. */
-function TagSheet({ bookId, onClose }: { bookId: string; onClose(): void }): ReactElement {
+function TagPanel({ bookId, onClose }: { bookId: string; onClose(): void }): ReactElement {
   const [draft, setDraft] = useState(() => tagDraftOf(bookId));
   function change(next: TagDraft): void {
     setDraft(next);
@@ -78,8 +79,8 @@ function TagSheet({ bookId, onClose }: { bookId: string; onClose(): void }): Rea
     onClose();
   }
   return (
-    <Sheet title={tags.title} onClose={close}>
+    <Panel title={tags.title} onClose={close}>
       <TagEditor draft={draft} onChange={change} />
-    </Sheet>
+    </Panel>
   );
 }

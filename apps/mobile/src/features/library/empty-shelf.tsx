@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { importSamples } from '@/features/import/device-import';
-import { openAddSheet } from '@/features/import/import-host';
+import { openAddPanel } from '@/services/import/add-panel';
+import { importSamples } from '@/services/import/device-import';
+import { ALL_BOOKS, shelfScope } from '@/services/routes/shelf-scope';
 import { Button, EmptyState } from '@/ui';
 import * as strings from '@/ui/strings';
-import { ALL_BOOKS, shelfScope } from './shelf-scope';
-import { UnreadableNotice } from './storage-notices';
+import { UnreadableNotice } from './unreadable-notice';
 import type { Shelf } from './use-shelf';
 
 const { empty, emptyScope, search } = strings.library;
@@ -14,7 +14,7 @@ export function EmptyLibrary(): ReactElement {
     <>
       <UnreadableNotice />
       <EmptyState icon="book-outline" title={empty.title} text={empty.text}>
-        <Button kind="primary" icon="add" label={strings.importing.title} onPress={openAddSheet} />
+        <Button kind="primary" icon="add" label={strings.importing.title} onPress={openAddPanel} />
         <Button kind="plain" label={empty.samples} onPress={importSamples} />
       </EmptyState>
     </>

@@ -8,14 +8,14 @@ import {
   revised,
   tidyName,
 } from '@reader/core';
+import { currentCatalogue, saveRecords } from '@/data';
 import { newId } from '@/platform/ids';
-import { saveRecords, store } from '@/store';
 import { askText, confirmLoss } from '@/ui';
 import * as strings from '@/ui/strings';
 
 const words = strings.library.folders;
 
-const folders = () => store.getState().catalogue.folder;
+const folders = () => currentCatalogue().folder;
 
 function askName(
   title: string,
@@ -51,5 +51,5 @@ export function moveFolder(folder: Folder, parentId: string | null): void {
 
 export async function removeFolder({ id, name }: Folder): Promise<void> {
   const question = { title: words.deleteTitle(name), text: words.deleteText, action: strings.common.delete };
-  if (await confirmLoss(question)) saveRecords(deleteFolder(store.getState().catalogue, id));
+  if (await confirmLoss(question)) saveRecords(deleteFolder(currentCatalogue(), id));
 }

@@ -1,8 +1,8 @@
 import { type Folder, folderFamily } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '@/store';
-import { ListRow, Sheet } from '@/ui';
+import { useCatalogue } from '@/data';
+import { ListRow, Panel } from '@/ui';
 import * as strings from '@/ui/strings';
 import { createFolder, moveFolder, removeFolder, renameFolder } from './folder-actions';
 import { FolderPicker } from './folder-picker';
@@ -10,7 +10,7 @@ import { FolderPicker } from './folder-picker';
 const words = strings.library.folders;
 
 export function FolderMenu({ folder, onClose }: { folder: Folder; onClose(): void }): ReactElement {
-  const folders = useAppSelector((state) => state.catalogue.folder);
+  const folders = useCatalogue(({ folder }) => folder);
   const [moving, setMoving] = useState(false);
   const closingFirst = (action: () => unknown) => () => {
     onClose();
@@ -27,7 +27,7 @@ export function FolderMenu({ folder, onClose }: { folder: Folder; onClose(): voi
     );
   }
   return (
-    <Sheet title={folder.name} onClose={onClose}>
+    <Panel title={folder.name} onClose={onClose}>
       <View>
         <ListRow icon="add" label={words.createInside} onPress={closingFirst(() => createFolder(folder.id))} />
         <ListRow icon="create-outline" label={words.rename} onPress={closingFirst(() => renameFolder(folder))} />
@@ -39,6 +39,6 @@ export function FolderMenu({ folder, onClose }: { folder: Folder; onClose(): voi
           onPress={closingFirst(() => removeFolder(folder))}
         />
       </View>
-    </Sheet>
+    </Panel>
   );
 }

@@ -1,11 +1,11 @@
 import { folderTree } from '@reader/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '@/store';
-import { Button, ListRow, Sheet } from '@/ui';
+import { useCatalogue } from '@/data';
+import { Button, ListRow, Panel } from '@/ui';
+import { indentOf } from '@/ui/indent';
 import * as strings from '@/ui/strings';
 import { createFolder } from './folder-actions';
-import { indentOf } from './indent';
 
 const words = strings.library.folders;
 
@@ -18,13 +18,13 @@ interface Props {
 }
 
 export function FolderPicker({ current, excluded, onPick, onClose }: Props): ReactElement {
-  const tree = folderTree(useAppSelector((state) => state.catalogue.folder));
+  const tree = folderTree(useCatalogue(({ folder }) => folder));
   function pick(folderId: string | null): void {
     onClose();
     if (folderId !== current) onPick(folderId);
   }
   return (
-    <Sheet title={words.moveTo} onClose={onClose}>
+    <Panel title={words.moveTo} onClose={onClose}>
       <View role="radiogroup" aria-label={words.title}>
         <ListRow icon="home-outline" label={words.root} selected={current === null} onPress={() => pick(null)} />
         {tree
@@ -41,6 +41,6 @@ export function FolderPicker({ current, excluded, onPick, onClose }: Props): Rea
           ))}
       </View>
       <Button icon="add" label={words.create} onPress={() => void createFolder(null).then((id) => id && pick(id))} />
-    </Sheet>
+    </Panel>
   );
 }

@@ -2,18 +2,18 @@ import { hasOwnOrder, type LibraryQuery, reorderShelf, type Scope } from '@reade
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openAddSheet } from '@/features/import/import-host';
-import { saveRecords, useAppSelector } from '@/store';
+import { saveRecords, useAppSelector } from '@/data';
+import { openAddPanel } from '@/services/import/add-panel';
+import { scopeKey, shelfScope } from '@/services/routes/shelf-scope';
 import { IconButton, Screen, themedStyles } from '@/ui';
 import * as strings from '@/ui/strings';
 import { BookMenu } from './book-menu';
 import { EmptyLibrary, EmptyShelf } from './empty-shelf';
 import { ShelfHeader } from './shelf-header';
 import { ShelfList } from './shelf-list';
-import { scopeKey, shelfScope } from './shelf-scope';
 import { Sidebar, SIDEBAR_WIDTH, SidebarDrawer } from './sidebar';
 import { useShelf } from './use-shelf';
-import { ViewSheet } from './view-sheet';
+import { ViewPanel } from './view-panel';
 
 const { groups, view } = strings.library;
 
@@ -62,7 +62,7 @@ export function LibraryScreen(): ReactElement {
       actions={
         books.length > 0 && (
           <>
-            <IconButton icon="download-outline" label={strings.importing.title} onPress={openAddSheet} />
+            <IconButton icon="download-outline" label={strings.importing.title} onPress={openAddPanel} />
             <IconButton icon="options-outline" label={view.title} onPress={() => setPanel('view')} />
           </>
         )
@@ -91,7 +91,7 @@ export function LibraryScreen(): ReactElement {
         </View>
       </View>
       {panel === 'groups' && <SidebarDrawer shelf={shelf} onChoose={choose} onClose={() => setPanel(null)} />}
-      {panel === 'view' && <ViewSheet onClose={() => setPanel(null)} />}
+      {panel === 'view' && <ViewPanel onClose={() => setPanel(null)} />}
       {menuEntry && (
         <BookMenu entry={menuEntry} onStep={canDrag ? stepMenuBook : undefined} onClose={() => setMenuBookId(null)} />
       )}

@@ -1,10 +1,10 @@
 import { progressOf, type ShelfBook } from '@reader/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BookCover } from '@/services/covers/book-cover';
+import { openBook } from '@/services/routes/book-routes';
 import { Icon, ProgressBar, radii, Text, themedStyles, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
-import { BookCover } from './book-cover';
-import { openBook } from './book-routes';
 
 const { resume, book: words } = strings.library;
 

@@ -1,6 +1,7 @@
 import { bookToResume, type LibraryQuery } from '@reader/core';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ALL_BOOKS, scopeName, shelfScope } from '@/services/routes/shelf-scope';
 import {
   Field,
   GUTTER,
@@ -16,8 +17,7 @@ import {
 } from '@/ui';
 import * as strings from '@/ui/strings';
 import { ResumeCard } from './resume-card';
-import { ALL_BOOKS, scopeName, shelfScope } from './shelf-scope';
-import { UnreadableNotice } from './storage-notices';
+import { UnreadableNotice } from './unreadable-notice';
 import type { Shelf } from './use-shelf';
 
 const { search, groups, view } = strings.library;

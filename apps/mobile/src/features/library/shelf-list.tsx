@@ -2,10 +2,10 @@ import type { ShelfBook } from '@reader/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ComponentType, memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useAppSelector } from '@/store';
+import { useAppSelector } from '@/data';
+import { openBook } from '@/services/routes/book-routes';
 import { GUTTER, shadows, TOUCH_TARGET } from '@/ui';
 import { BookRow, BookTile, type CellProps, GRID_GAP } from './book-cell';
-import { openBook } from './book-routes';
 import { DraggableCell } from './draggable-cell';
 import { type DragControls, useShelfDrag } from './use-shelf-drag';
 

@@ -8,9 +8,9 @@ import {
   RULE_GROUPS,
   type Scope,
 } from '@reader/core';
+import { scopeKey } from '@/services/routes/shelf-scope';
 import type { IconName } from '@/ui';
 import * as strings from '@/ui/strings';
-import { scopeKey } from './shelf-scope';
 import type { Shelf } from './use-shelf';
 
 const { groups, folders: folderWords } = strings.library;

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scopeKey } from '@/services/routes/shelf-scope';
 import {
   Icon,
   IconButton,
@@ -16,11 +17,10 @@ import {
   type TouchableProps,
   useTransition,
 } from '@/ui';
+import { indentOf } from '@/ui/indent';
 import * as strings from '@/ui/strings';
 import { createFolder } from './folder-actions';
 import { FolderMenu } from './folder-menu';
-import { indentOf } from './indent';
-import { scopeKey } from './shelf-scope';
 import { GROUP_ICONS, type SidebarRow, sidebarRows } from './sidebar-rows';
 import type { Shelf } from './use-shelf';
 
@@ -158,7 +158,7 @@ export function SidebarDrawer({ onClose, ...props }: Props & { onClose(): void }
         ]}
       >
         <View style={[styles.row, styles.drawerBar]}>
-          <Text role="heading" variant="sheetTitle" style={styles.label}>
+          <Text role="heading" variant="panelTitle" style={styles.label}>
             {groups.title}
           </Text>
           <IconButton icon="close" tone="muted" label={strings.common.close} onPress={onClose} />

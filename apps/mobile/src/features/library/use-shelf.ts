@@ -11,9 +11,9 @@ import {
 } from '@reader/core';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { useAppSelector } from '@/store';
+import { useAppSelector, useCatalogue } from '@/data';
+import { ALL_BOOKS, shelfScope } from '@/services/routes/shelf-scope';
 import { useObservable } from '@/ui';
-import { ALL_BOOKS, shelfScope } from './shelf-scope';
 
 export interface Shelf {
   folders: Catalogue['folder'];
@@ -28,8 +28,8 @@ export interface Shelf {
 export function useShelf(query: LibraryQuery): Shelf {
   // Under another screen the shelf stands still, so that a page turn never sorts the library.
   const isFocused = useIsFocused();
-  const catalogue = useAppSelector(
-    (state) => state.catalogue,
+  const catalogue = useCatalogue(
+    (whole) => whole,
     (before, after) => !isFocused || before === after,
   );
   const sort = useAppSelector((state) => state.shelf.sort);

@@ -2,11 +2,11 @@ import { define, type DictionaryEntry, messageOf, termOf } from '@reader/core';
 import { strFromU8, unzipSync } from 'fflate';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import type { SelectionAction } from '@/features/reader/action';
 import { readBundledDictionary } from '@/platform/bundled-dictionary';
 import { showInDeviceDictionary } from '@/platform/device-dictionary';
 import { isOnline } from '@/platform/online';
-import { Sheet, Text, toast } from '@/ui';
+import type { SelectionAction } from '@/reader/plug-ins';
+import { Panel, Text, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 
 const words = strings.lookup.define;
@@ -49,7 +49,7 @@ interface Props {
 
 function Definitions({ term, entries, onClose }: Props): ReactElement {
   return (
-    <Sheet title={term} onClose={onClose}>
+    <Panel title={term} onClose={onClose}>
       {entries.length === 0 && <Text>{words.missing(term)}</Text>}
       {entries.map(([headword, part, meanings]) => (
         <View key={`${headword} ${part}`} tabIndex={0} style={styles.entry}>
@@ -71,7 +71,7 @@ function Definitions({ term, entries, onClose }: Props): ReactElement {
       <Text variant="caption" tone="muted">
         {words.credit}
       </Text>
-    </Sheet>
+    </Panel>
   );
 }
 

@@ -1,11 +1,11 @@
 import { DEFAULT_SEARCHES, isSearchAddress, searchAddress, type SearchKind } from '@reader/core';
 import type { ReactElement } from 'react';
-import { openInBrowser } from '@/features/online/open-in-browser';
-import type { SelectionAction } from '@/features/reader/action';
-import { store, useAppSelector } from '@/store';
+import { store, useAppSelector } from '@/data';
+import { searchesSet } from '@/data/settings/searches';
+import type { SelectionAction } from '@/reader/plug-ins';
+import { openInBrowser } from '@/services/online/open-in-browser';
 import { askText, type IconName, ListRow, Section } from '@/ui';
 import * as strings from '@/ui/strings';
-import { searchesSet } from './searches-slice';
 
 const { searches: labels, settings } = strings.lookup;
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as BrowserScreen } from '@/features/shell/fallback-screens';
+export { NotFoundScreen as BrowserScreen } from '@/ui/not-found-screen';

@@ -1,10 +1,10 @@
 import { type BookProvider, MAX_ONLINE_QUERY_LENGTH } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { requireOnline } from '@/platform/online';
+import { OnlineButton } from '@/services/online/online-button';
+import { requireOnline } from '@/services/online/require-online';
 import { Choices, CONTENT_WIDTH, EmptyState, Field, GUTTER, Screen } from '@/ui';
 import * as strings from '@/ui/strings';
-import { OnlineButton } from './online-button';
 import { type BookSearch, SearchResults } from './search-results';
 
 const words = strings.online.discover;
@@ -17,7 +17,7 @@ export function DiscoverScreen(): ReactElement {
   const query = typed.trim();
 
   async function run(where: BookProvider, submitted: boolean): Promise<void> {
-    if (query !== '' && (await requireOnline())) setSearch({ provider: where, query, submitted });
+    if (query !== '' && (await requireOnline())) setSearch({ provider: where, query, submitted, askedAt: Date.now() });
   }
 
   function changeProvider(next: BookProvider): void {

@@ -1,10 +1,10 @@
 import { fileNameInUrl, formatByName, isWebAddress } from '@reader/core';
-import { importAndShow } from '@/features/import/device-import';
-import type { ImportSource } from '@/features/import/import-files';
-import { explainAs } from '@/features/storage/failure-text';
-import { paced } from '@/features/storage/paced';
 import { localFile } from '@/platform/local-file';
 import { http } from '@/platform/transfers';
+import { importAndShow } from '@/services/import/device-import';
+import type { ImportSource } from '@/services/import/import-files';
+import { explainAs } from '@/services/storage/failure-text';
+import { paced } from '@/services/storage/paced';
 import { toast } from '@/ui';
 import * as strings from '@/ui/strings';
 

@@ -1,14 +1,15 @@
 import { type BookProvider, failedWith, type FoundBook, searchPageUrl } from '@reader/core';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { requireOnline } from '@/platform/online';
+import { defineQuery } from '@/data';
+import { Awaited } from '@/services/backend/awaited';
+import { onlineHelpers } from '@/services/backend/calls';
+import { OnlineButton } from '@/services/online/online-button';
+import { openInBrowser } from '@/services/online/open-in-browser';
+import { requireOnline } from '@/services/online/require-online';
 import { CONTENT_WIDTH, EmptyState, IconButton, ListRow } from '@/ui';
 import * as strings from '@/ui/strings';
-import { Awaited } from './awaited';
 import { importFromWeb } from './import-from-web';
-import { OnlineButton } from './online-button';
-import { openInBrowser } from './open-in-browser';
-import { onlineHelpers, useBackendAnswer } from './use-backend-answer';
 
 const words = strings.online.discover;
 
@@ -17,6 +18,8 @@ export interface BookSearch {
   query: string;
   /** False when the reader only changed tabs, which should not open a browser. */
   submitted: boolean;
+  /** Makes the same words, asked again, a new search. */
+  askedAt: number;
 }
 
 /** Null where only the provider's own site can be searched. */
@@ -30,14 +33,16 @@ async function find({ provider, query, submitted }: BookSearch, signal: AbortSig
   return null;
 }
 
+const useFoundBooks = defineQuery({ name: 'foundBooks', load: find });
+
 export function SearchResults({ search }: { search: BookSearch }): ReactElement {
   const { provider, query } = search;
-  const answer = useBackendAnswer(useCallback((signal: AbortSignal) => find(search, signal), [search]));
+  const found = useFoundBooks(search);
   const openSite = (
     <OnlineButton label={words.openSite[provider]} onPress={() => void openInBrowser(searchPageUrl(provider, query))} />
   );
   return (
-    <Awaited answer={answer}>
+    <Awaited query={found}>
       {(books) =>
         books === null ? (
           <EmptyState

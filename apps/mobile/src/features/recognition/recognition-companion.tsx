@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { useReading } from '@/features/reader/reading';
+import { useReading } from '@/reader/reading';
 import { useObservable } from '@/ui';
 import { RunProgress } from './run-progress';
 import { useRecognition } from './use-recognition';

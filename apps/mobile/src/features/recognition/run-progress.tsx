@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import type { Run } from '@/services/recognition/recognition';
 import { Button, CONTENT_WIDTH, ProgressBar, radii, shadows, Text, themedStyles, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
-import type { Run } from './recognition';
 
 export function RunProgress({ run, floating }: { run: Run; floating?: boolean }): ReactElement {
   const styles = useStyles();

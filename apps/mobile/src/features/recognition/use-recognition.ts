@@ -1,5 +1,5 @@
-import { useReading } from '@/features/reader/reading';
-import { createRecognition, type Recognition } from './recognition';
+import { useReading } from '@/reader/reading';
+import { createRecognition, type Recognition } from '@/services/recognition/recognition';
 
 const byOpening = new WeakMap<object, Recognition>();
 

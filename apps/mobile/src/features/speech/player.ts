@@ -1,8 +1,8 @@
 import type { SheetRects } from '@reader/viewer/protocol';
 import * as Speech from 'expo-speech';
-import { failureText } from '@/features/viewer/failure-text';
-import { tellViewer } from '@/features/viewer/viewer';
-import { store } from '@/store';
+import { currentCatalogue, store } from '@/data';
+import { failureText } from '@/services/viewer/failure-text';
+import { tellViewer } from '@/services/viewer/viewer';
 import { observable, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 
@@ -83,7 +83,7 @@ export function resume(): void {
 
 export function play(bookId: string, script: Script): void {
   // Android's engine takes a bare language code, and `en-GB` would be none to it.
-  const language = /^[a-z]{2,3}(?=$|[-_])/i.exec(store.getState().catalogue.metadata[bookId]?.language ?? '')?.[0];
+  const language = /^[a-z]{2,3}(?=$|[-_])/i.exec(currentCatalogue().metadata[bookId]?.language ?? '')?.[0];
   recital = { script, language: language?.toLowerCase(), sentence: script(), hasBegun: false };
   resume();
 }

@@ -1,7 +1,7 @@
 import { appliedSplit, copyText, lineRects, placeOnSheet, sentencesOf, wordsOnSide } from '@reader/pages';
-import { splitSettingsOf } from '@/features/reader/choices';
-import type { Reading } from '@/features/reader/reading';
-import { viewer } from '@/features/viewer/viewer';
+import type { Reading } from '@/reader/reading';
+import { splitSettingsOf } from '@/services/pages/choices';
+import { viewer } from '@/services/viewer/viewer';
 import type { Script, Sentence } from './player';
 
 /** Up to 400 characters, ending with a sentence or else with a word. Android refuses a long text outright. */

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SelectionAction, Tool } from '@/features/reader/action';
-import { useBarStyles } from '@/features/reader/chrome/bar-styles';
-import { useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/data';
+import { rateStepped } from '@/data/settings/speech';
+import { useBarStyles } from '@/reader/bar-styles';
+import type { SelectionAction, Tool } from '@/reader/plug-ins';
 import { Button, IconButton, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { pause, play, playback, resume, stop } from './player';
 import { bookScript, textScript } from './scripts';
-import { rateStepped } from './speech-slice';
 
 const words = strings.lookup.speech;
 

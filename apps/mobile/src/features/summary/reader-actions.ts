@@ -1,7 +1,7 @@
 import { messageOf, withQuote } from '@reader/core';
-import { editSummary } from '@/features/library/book-routes';
-import type { SelectionAction, Tool } from '@/features/reader/action';
-import { loadBookRecords } from '@/store';
+import { loadRecords } from '@/data';
+import type { SelectionAction, Tool } from '@/reader/plug-ins';
+import { editSummary } from '@/services/routes/book-routes';
 import { toast } from '@/ui';
 import * as strings from '@/ui/strings';
 import { saveSummary } from './summary-record';
@@ -19,7 +19,7 @@ export const quoteAction: SelectionAction = {
   icon: 'document-text-outline',
   onPress({ text, place, rects: [firstLine] }, { book, pages, clearSelection }) {
     const page = firstLine ? pages.pageOfRect(place.sheet, firstLine) : pages.pageOf(place);
-    loadBookRecords('summary', { bookId: book.id }).then(
+    loadRecords('summary', { bookId: book.id }).then(
       ([held]) => {
         saveSummary(book.id, held, withQuote(held?.markdown ?? '', text, words.source(page + 1)));
         clearSelection();

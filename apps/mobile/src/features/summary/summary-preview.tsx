@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Markdown, { type ASTNode, parser, type RenderFunction, renderRules } from 'react-native-markdown-display';
-import { openInBrowser } from '@/features/online/open-in-browser';
+import { openInBrowser } from '@/services/online/open-in-browser';
 import { type Colours, fonts, GUTTER, radii, typeScale, useColours } from '@/ui';
 
 const HEADINGS = [typeScale.title, typeScale.heading, typeScale.bookTitle, ...Array(3).fill(typeScale.strong)];

@@ -1,9 +1,9 @@
 import { withQuote } from '@reader/core';
 import { type ReactElement, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { BookRoute, type EditorProps } from '@/features/editors/book-route';
-import { ExportSheet } from '@/features/exports/export-sheet';
-import { useBookRecords } from '@/store';
+import { useRecords } from '@/data';
+import { ExportPanel } from '@/services/export-panel';
+import { BookScreen, type EditorProps } from '@/services/routes/book-screen';
 import {
   Button,
   Choices,
@@ -20,41 +20,41 @@ import {
   useColours,
 } from '@/ui';
 import * as strings from '@/ui/strings';
-import { QuoteSheet } from './quote-sheet';
+import { QuotePanel } from './quote-panel';
 import { SummaryPreview } from './summary-preview';
 import { saveSummary } from './summary-record';
 
 const words = strings.summary;
 
-export const SummaryScreen = (): ReactElement => <BookRoute title={words.title} Editor={SummaryEditor} />;
+export const SummaryScreen = (): ReactElement => <BookScreen title={words.title} Editor={SummaryEditor} />;
 
 /** It holds no draft: each keystroke is saved, and the field shows what was saved last, here or by a sync. */
 function SummaryEditor({ book, metadata }: EditorProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
-  const held = useBookRecords('summary', book.id);
+  const held = useRecords('summary', book.id);
   const markdown = held?.[0]?.markdown ?? '';
   const isBlank = markdown.trim() === '';
   const [view, setView] = useState<keyof typeof words.views>('write');
-  const [sheet, setSheet] = useState<'quote' | 'export' | null>(null);
+  const [panel, setPanel] = useState<'quote' | 'export' | null>(null);
   const caret = useRef<number>(undefined);
   const save = (text: string): void => saveSummary(book.id, held?.[0], text);
-  const closeSheet = (): void => setSheet(null);
+  const closePanel = (): void => setPanel(null);
 
   function insert(quote: string, page: number): void {
     const lineEnd = markdown.indexOf('\n', caret.current ?? markdown.length);
     save(withQuote(markdown, quote, words.source(page + 1), lineEnd < 0 ? undefined : lineEnd));
-    closeSheet();
+    closePanel();
   }
 
   const actions = (
     <>
-      <Button kind="plain" label={words.insertQuote} disabled={!held} onPress={() => setSheet('quote')} />
+      <Button kind="plain" label={words.insertQuote} disabled={!held} onPress={() => setPanel('quote')} />
       <IconButton
         icon="share-outline"
         label={strings.annotations.exports.title}
         disabled={isBlank}
-        onPress={() => setSheet('export')}
+        onPress={() => setPanel('export')}
       />
     </>
   );
@@ -87,9 +87,9 @@ function SummaryEditor({ book, metadata }: EditorProps): ReactElement {
             <SummaryPreview markdown={markdown} />
           ))}
       </View>
-      {sheet === 'quote' && <QuoteSheet bookId={book.id} onPick={insert} onClose={closeSheet} />}
-      {sheet === 'export' && (
-        <ExportSheet load={() => ({ title: words.fileTitle(metadata.title), markdown })} onClose={closeSheet} />
+      {panel === 'quote' && <QuotePanel bookId={book.id} onPick={insert} onClose={closePanel} />}
+      {panel === 'export' && (
+        <ExportPanel load={() => ({ title: words.fileTitle(metadata.title), markdown })} onClose={closePanel} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { syncNow } from './run-sync';
+import { syncNow } from '@/services/sync/run-sync';
 
 /** Syncs at the start, on coming to the foreground, and on leaving it, so that the next device finds the changes. */
 export function AutoSync(): null {

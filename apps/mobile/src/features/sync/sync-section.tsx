@@ -1,18 +1,17 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '@/store';
+import { type ReactElement, useState } from 'react';
+import { forgetSyncProgress, useAppDispatch, useAppSelector, useRecords } from '@/data';
+import { syncSettingsChanged } from '@/data/settings/sync';
+import { selectBackendAddress } from '@/services/backend/address';
+import { askServerAddress } from '@/services/backend/ask-address';
+import { showBackendFailure } from '@/services/backend/calls';
+import { forgetMembership } from '@/services/backend/membership';
+import { useSignIn } from '@/services/backend/use-sign-in';
+import { syncNow, type SyncStatus, syncStatus } from '@/services/sync/run-sync';
 import { confirmLoss, ListRow, Section, SwitchRow, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
-import { selectBackendAddress } from './address';
-import { showBackendFailure } from './backend';
-import { RecoveredSheet } from './recovered-sheet';
-import { loadRecoveredTexts, recoveredTexts } from './recovered-texts';
-import { syncNow, type SyncStatus, syncStatus } from './run-sync';
-import { SecretSheet } from './secret-sheet';
-import { askServerAddress, ServerRow } from './server-row';
-import { forgetSession } from './session';
-import { syncSettingsChanged } from './sync-slice';
-import { forgetSyncProgress } from './sync-store';
-import { useSignIn } from './use-sign-in';
+import { RecoveredPanel } from './recovered-panel';
+import { SecretPanel } from './secret-panel';
+import { ServerRow } from './server-row';
 
 const words = strings.sync;
 
@@ -28,19 +27,18 @@ export function SyncSection(): ReactElement {
   const dispatch = useAppDispatch();
   const { enabled, lastSyncedAt } = useAppSelector((state) => state.sync);
   const address = useAppSelector(selectBackendAddress);
-  const { session, signedIn, signIn } = useSignIn();
+  const { membership, signedIn, signIn } = useSignIn();
   const status = useObservable(syncStatus);
-  const recovered = useObservable(recoveredTexts);
-  const [sheet, setSheet] = useState<'secret' | 'recovered' | null>(null);
-  const close = (): void => setSheet(null);
-  useEffect(() => void loadRecoveredTexts().catch(console.warn), []);
-  if (sheet === 'recovered' && recovered.length === 0) close();
+  const recovered = useRecords('recoveredText') ?? [];
+  const [panel, setPanel] = useState<'secret' | 'recovered' | null>(null);
+  const close = (): void => setPanel(null);
+  if (panel === 'recovered' && recovered.length === 0) close();
 
   async function turnOn(): Promise<void> {
     if (address === '' && !(await askServerAddress())) return;
     if (!signedIn) {
       if (!(await signIn())) return;
-      setSheet('secret');
+      setPanel('secret');
     }
     dispatch(syncSettingsChanged({ enabled: true }));
     await syncNow();
@@ -50,7 +48,7 @@ export function SyncSection(): ReactElement {
     close();
     if (!(await confirmLoss(words.leave))) return;
     dispatch(syncSettingsChanged({ enabled: false, lastSyncedAt: null }));
-    await forgetSession().then(forgetSyncProgress).catch(showBackendFailure);
+    await forgetMembership().then(forgetSyncProgress).catch(showBackendFailure);
   }
 
   return (
@@ -70,20 +68,20 @@ export function SyncSection(): ReactElement {
           onPress={() => void turnOn()}
         />
       )}
-      {session && <ListRow icon="key-outline" label={words.secret.title} onPress={() => setSheet('secret')} />}
+      {membership && <ListRow icon="key-outline" label={words.secret.title} onPress={() => setPanel('secret')} />}
       {recovered.length > 0 && (
         <ListRow
           icon="document-text-outline"
           label={words.recovered.title}
           detail={words.recovered.count(recovered.length)}
-          onPress={() => setSheet('recovered')}
+          onPress={() => setPanel('recovered')}
         />
       )}
       <ServerRow />
-      {sheet === 'secret' && session && (
-        <SecretSheet secret={session.secret} onLeave={() => void leave()} onClose={close} />
+      {panel === 'secret' && membership && (
+        <SecretPanel secret={membership.secret} onLeave={() => void leave()} onClose={close} />
       )}
-      {sheet === 'recovered' && <RecoveredSheet texts={recovered} onClose={close} />}
+      {panel === 'recovered' && <RecoveredPanel texts={recovered} onClose={close} />}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import type { StorageFailure } from '@reader/storage';
 const phoneOnly = 'Only in the phone app';
 
 export const storage = {
-  places: { local: 'This device', icloud: 'Platform drive', gdrive: 'Google Drive', yadisk: 'Yandex Disk' },
+  storageNames: { local: 'This device', icloud: 'Platform drive', gdrive: 'Google Drive', yadisk: 'Yandex Disk' },
   phoneOnly,
   drives: {
     title: 'Cloud drives',

@@ -6,7 +6,7 @@ export const CONTENT_WIDTH = 640;
 /** The most that large text grows where its box can't: bars, tiles and tool labels. */
 export const TIGHT_TEXT_SCALE = 1.3;
 
-export const radii = { cover: 6, field: 8, button: 10, card: 12, sheet: 20, round: 999 } as const;
+export const radii = { cover: 6, field: 8, button: 10, card: 12, panel: 20, round: 999 } as const;
 
 export const shadows = {
   bar: '0 1px 4px rgba(0, 0, 0, 0.06)',

@@ -11,7 +11,7 @@ export const fonts = {
 export const typeScale = {
   title: { fontFamily: fonts.serifBold, fontSize: 28, lineHeight: 36 },
   heading: { fontFamily: fonts.serifBold, fontSize: 22, lineHeight: 28 },
-  sheetTitle: { fontFamily: fonts.serifBold, fontSize: 20, lineHeight: 26 },
+  panelTitle: { fontFamily: fonts.serifBold, fontSize: 20, lineHeight: 26 },
   bookTitle: { fontFamily: fonts.serifBold, fontSize: 18, lineHeight: 24 },
   quote: { fontFamily: fonts.serif, fontSize: 15, lineHeight: 22 },
   header: { fontFamily: fonts.sansBold, fontSize: 17, lineHeight: 22 },

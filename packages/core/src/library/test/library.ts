@@ -1,7 +1,7 @@
-import { type Book, type CatalogueType, type Metadata, newStamp, type Typed } from '../../records/index.ts';
+import { type Book, type CatalogueType, type Metadata, newStamp, type TypedRecord } from '../../records/index.ts';
 import { type Catalogue, EMPTY_CATALOGUE, metadataOf, withRecords } from '../catalogue.ts';
 
-export type CatalogueRecord = Typed<CatalogueType>;
+export type CatalogueRecord = TypedRecord<CatalogueType>;
 
 export const DAY = 24 * 60 * 60 * 1000;
 

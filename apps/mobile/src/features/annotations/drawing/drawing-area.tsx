@@ -9,7 +9,7 @@ import {
   PointerType,
 } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
-import { viewer } from '@/features/viewer/viewer';
+import { viewer } from '@/services/viewer/viewer';
 import { useColours } from '@/ui';
 import * as strings from '@/ui/strings';
 import type { Sketch } from './sketch';

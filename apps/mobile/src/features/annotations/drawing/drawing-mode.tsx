@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tool } from '@/features/reader/action';
-import { useBarStyles } from '@/features/reader/chrome/bar-styles';
-import { ToolButton } from '@/features/reader/chrome/tool-button';
-import { useReading } from '@/features/reader/reading';
-import { useSteadyInsets } from '@/features/reader/session/use-view';
-import { useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/data';
+import { type Marking, markingChosen } from '@/data/settings/marking';
+import { useBarStyles } from '@/reader/bar-styles';
+import type { Tool } from '@/reader/plug-ins';
+import { useReading } from '@/reader/reading';
+import { ToolButton } from '@/reader/tool-button';
+import { useSteadyInsets } from '@/reader/use-view';
 import {
   Button,
   CONTENT_WIDTH,
@@ -21,7 +22,6 @@ import {
 import * as strings from '@/ui/strings';
 import { highlightColours, penColours } from '@/ui/theme/mark-colours';
 import { ColourDots } from '../colour-dots';
-import { type Marking, markingChosen } from '../marking-slice';
 import { typeIcons } from '../type-icons';
 import { DrawingArea, type Nib } from './drawing-area';
 import { createSketch } from './sketch';

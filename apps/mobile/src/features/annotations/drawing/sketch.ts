@@ -11,12 +11,13 @@ import {
 } from '@reader/core';
 import type { Size } from '@reader/pages';
 import type { CallResult } from '@reader/viewer/client';
-import { failureText } from '@/features/viewer/failure-text';
+import pLimit from 'p-limit';
+import { annotationsOnSheets, loadRecords } from '@/data';
 import { newId } from '@/platform/ids';
-import { annotationsOnSheets, loadBookRecords } from '@/store';
+import { saveAnnotations } from '@/services/annotations';
+import { failureText } from '@/services/viewer/failure-text';
 import { type Observable, observable, toast } from '@/ui';
 import * as strings from '@/ui/strings';
-import { saveAnnotations } from '../records';
 
 const MAX_UNDOS = 50;
 
@@ -38,12 +39,12 @@ export function createSketch(bookId: string, sheets: readonly Size[]): Sketch {
   const steps = observable<Step[]>([]);
   /** Strokes of one page, tool and colour go into one drawing. */
   const drawingIds = new Map<string, string>();
-  let last = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   const inTurn = (task: () => Promise<void>): Promise<void> =>
-    (last = last
-      .then(task)
-      .catch((error: unknown) => toast(strings.annotations.drawing.notSaved(failureText(error)), { tone: 'error' })));
+    oneAtATime(task).catch((error: unknown) =>
+      toast(strings.annotations.drawing.notSaved(failureText(error)), { tone: 'error' }),
+    );
 
   function change(step: Step, drawing: Annotation, strokes: Stroke[]): void {
     if (step.size === 0) steps.set([...steps.get(), step].slice(-MAX_UNDOS));
@@ -56,7 +57,7 @@ export function createSketch(bookId: string, sheets: readonly Size[]): Sketch {
     const sheet = page && sheets[page.frame.sheet];
     if (!sheet) return;
     const key = `${page.page} ${stroke.tool} ${color}`;
-    const [begun] = await loadBookRecords('annotation', { ids: [drawingIds.get(key) ?? ''] });
+    const [begun] = await loadRecords('annotation', { ids: [drawingIds.get(key) ?? ''] });
     const place = { sheet: page.frame.sheet, x: 0, y: 0 };
     const drawing =
       begun && hasRoom(begun)
@@ -89,7 +90,7 @@ export function createSketch(bookId: string, sheets: readonly Size[]): Sketch {
   async function undo(): Promise<void> {
     const step = steps.get().at(-1);
     if (!step) return;
-    const drawings = await loadBookRecords('annotation', { ids: [...step.keys()], withTombstones: true });
+    const drawings = await loadRecords('annotation', { ids: [...step.keys()], withTombstones: true });
     saveAnnotations(drawings.map((drawing) => withStrokes(drawing, step.get(drawing.id) ?? [])));
     steps.set(steps.get().slice(0, -1));
   }

@@ -1,10 +1,10 @@
 import { type Annotation, drawingPicture, type ListedAnnotation } from '@reader/core';
 import { inkColour, type Size, strokePath } from '@reader/pages';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { defineQuery, loadRecords } from '@/data';
 import { useColours } from '@/ui';
-import { withAnnotation } from '../records';
 
 const HEIGHT = 72;
 
@@ -25,10 +25,14 @@ const Strokes = memo(function Strokes({ drawing, width, height }: { drawing: Ann
   );
 });
 
+const useDrawing = defineQuery({
+  name: 'drawing',
+  load: async ({ id }: Pick<Annotation, 'id' | 'updatedAt'>) => (await loadRecords('annotation', { ids: [id] }))[0],
+});
+
 /** Loads the strokes of this one drawing. Its height is fixed, so the list stays still when they arrive. */
 export function DrawingThumbnail({ listed, sheet }: { listed: ListedAnnotation; sheet: Size }): ReactElement {
-  const [drawing, setDrawing] = useState<Annotation>();
-  useEffect(() => withAnnotation(listed.id, setDrawing), [listed.id, listed.updatedAt]);
+  const drawing = useDrawing({ id: listed.id, updatedAt: listed.updatedAt }).latest;
   return (
     <View aria-hidden style={styles.frame}>
       {drawing?.id === listed.id && drawing.strokes.length > 0 && (

@@ -1,17 +1,17 @@
 import { type Annotation, type ExportContent, type ExportedBook, inReadingOrder, live, metadataOf } from '@reader/core';
-import { loadPagination } from '@/features/reader/pagination';
-import { loadBookRecords, store } from '@/store';
+import { currentCatalogue, loadRecords } from '@/data';
+import { captionOf } from '@/services/annotations';
+import { loadPagination } from '@/services/pages/pagination';
 import * as strings from '@/ui/strings';
-import { captionOf } from '../records';
 
 export async function loadExport(ids: readonly string[]): Promise<ExportContent> {
   const byBook = new Map<string, Annotation[]>();
-  for (const annotation of await loadBookRecords('annotation', { ids })) {
+  for (const annotation of await loadRecords('annotation', { ids })) {
     const group = byBook.get(annotation.bookId) ?? [];
     byBook.set(annotation.bookId, group);
     group.push(annotation);
   }
-  const { catalogue } = store.getState();
+  const catalogue = currentCatalogue();
   const books: ExportedBook[] = [];
   for (const [bookId, group] of byBook) {
     const book = live(catalogue.book[bookId]);

@@ -1,12 +1,11 @@
 import { compareNames, metadataOf } from '@reader/core';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { countAnnotations, store } from '@/store';
-import { Button, type Choice, Choices, GUTTER, optionsOf, PickerField, Section, Sheet, Text } from '@/ui';
+import { countAnnotations, currentCatalogue, defineQuery } from '@/data';
+import { Button, type Choice, Choices, GUTTER, optionsOf, PickerField, Section, Panel, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { highlightColours, penColours } from '@/ui/theme/mark-colours';
 import { ColourDots } from '../colour-dots';
-import { reportLoadFailure } from '../records';
 import { type Filters, NO_FILTERS } from './filters';
 
 const words = strings.annotations.hub;
@@ -45,18 +44,19 @@ export function FilterBar({ filters, onChange, total }: Props & { total: number 
 
 async function annotatedBooks(): Promise<Choice<string>[]> {
   const counts = await countAnnotations({});
-  const { book: books, metadata } = store.getState().catalogue;
+  const { book: books, metadata } = currentCatalogue();
   return counts
     .flatMap(({ bookId }) => books[bookId] ?? [])
     .map((book) => ({ value: book.id, label: metadataOf(book, metadata[book.id]).title }))
     .sort((a, b) => compareNames(a.label, b.label));
 }
 
-export function FilterSheet({ filters, onChange, onClose }: Props & { onClose(): void }): ReactElement {
-  const [books, setBooks] = useState<Choice<string>[]>([]);
-  useEffect(() => void annotatedBooks().then(setBooks, reportLoadFailure), []);
+const useAnnotatedBooks = defineQuery({ name: 'annotatedBooks', load: annotatedBooks });
+
+export function FilterPanel({ filters, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+  const books = useAnnotatedBooks({}).value ?? [];
   return (
-    <Sheet title={words.filters} onClose={onClose}>
+    <Panel title={words.filters} onClose={onClose}>
       <View style={styles.book}>
         <PickerField
           label={words.book}
@@ -74,7 +74,7 @@ export function FilterSheet({ filters, onChange, onClose }: Props & { onClose():
         />
       </Section>
       <Button label={words.clearFilters} onPress={() => onChange(NO_FILTERS)} />
-    </Sheet>
+    </Panel>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { AnnotationType } from '@reader/core';
-import type { AnnotationFilter } from '@/store';
+import type { AnnotationFilter } from '@/data';
 import { highlightColours, type MarkColourName, penColours } from '@/ui/theme/mark-colours';
 
 export interface Filters {

@@ -1,16 +1,16 @@
-import type { Annotation } from '@reader/core';
+import { type Annotation, messageOf } from '@reader/core';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ExportSheet } from '@/features/exports/export-sheet';
-import { findAnnotations } from '@/store';
+import { findAnnotations } from '@/data';
+import { deleteAnnotations, reportLoadFailure, withAnnotation } from '@/services/annotations';
+import { ExportPanel } from '@/services/export-panel';
 import { Button, CONTENT_WIDTH, EmptyState, IconButton, Screen, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from '../annotation-editor';
-import { deleteAnnotations, reportLoadFailure, withAnnotation } from '../records';
 import { loadExport } from './exported';
-import { FilterBar, FilterSheet } from './filter-controls';
+import { FilterBar, FilterPanel } from './filter-controls';
 import { type Filters, NO_FILTERS, queryOf } from './filters';
 import { AnnotationCard, BookHeading } from './rows';
 import { isInLibrary, useListing } from './use-listing';
@@ -29,12 +29,12 @@ export function HubScreen(): ReactElement {
   const [folded, setFolded] = useState<ReadonlySet<string>>(new Set());
   const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
   const [edited, setEdited] = useState<Annotation | null>(null);
-  const [sheet, setSheet] = useState<'filters' | 'export' | null>(null);
+  const [panel, setPanel] = useState<'filters' | 'export' | null>(null);
   const query = useMemo(() => queryOf(filters), [filters]);
-  const { listing, failure, more, retry } = useListing(query, folded, edited !== null);
+  const { latest: listing, error, more, retry } = useListing(query, folded, edited !== null);
   const total = listing?.total ?? 0;
   const isFiltered = Object.values(query).some((value) => value !== undefined);
-  const isSheetFiltering = filters.bookId !== '' || filters.date !== 'any';
+  const isPanelFiltering = filters.bookId !== '' || filters.date !== 'any';
 
   const select = useCallback((id: string) => setSelected((now) => toggled(now, id)), []);
   const edit = useCallback((id: string) => withAnnotation(id, setEdited), []);
@@ -71,10 +71,10 @@ export function HubScreen(): ReactElement {
         <>
           <Button kind="plain" label={words.select} disabled={total === 0} onPress={() => setSelected(new Set())} />
           <IconButton
-            icon={isSheetFiltering ? 'funnel' : 'funnel-outline'}
-            tone={isSheetFiltering ? 'accentText' : undefined}
+            icon={isPanelFiltering ? 'funnel' : 'funnel-outline'}
+            tone={isPanelFiltering ? 'accentText' : undefined}
             label={words.filters}
-            onPress={() => setSheet('filters')}
+            onPress={() => setPanel('filters')}
           />
         </>
       )}
@@ -82,15 +82,15 @@ export function HubScreen(): ReactElement {
         icon="share-outline"
         label={strings.annotations.exports.title}
         disabled={(selected?.size ?? total) === 0}
-        onPress={() => setSheet('export')}
+        onPress={() => setPanel('export')}
       />
     </>
   );
 
   function body(): ReactElement {
-    if (failure) {
+    if (error !== undefined) {
       return (
-        <EmptyState icon="alert-circle-outline" title={words.failed} text={failure}>
+        <EmptyState icon="alert-circle-outline" title={words.failed} text={messageOf(error)}>
           <Button kind="primary" label={strings.common.retry} onPress={retry} />
         </EmptyState>
       );
@@ -139,11 +139,11 @@ export function HubScreen(): ReactElement {
     >
       <View style={styles.column}>{body()}</View>
       {edited && <AnnotationEditor key={edited.id} opened={edited} onClose={() => setEdited(null)} />}
-      {sheet === 'filters' && <FilterSheet filters={filters} onChange={filterBy} onClose={() => setSheet(null)} />}
-      {sheet === 'export' && (
-        <ExportSheet
+      {panel === 'filters' && <FilterPanel filters={filters} onChange={filterBy} onClose={() => setPanel(null)} />}
+      {panel === 'export' && (
+        <ExportPanel
           load={async () => loadExport(selected ? [...selected] : await matchingIds())}
-          onClose={() => setSheet(null)}
+          onClose={() => setPanel(null)}
         />
       )}
     </Screen>

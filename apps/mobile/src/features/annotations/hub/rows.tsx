@@ -1,12 +1,12 @@
 import { type ListedAnnotation, placeToShow } from '@reader/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BookCover } from '@/features/library/book-cover';
-import { openBookAt } from '@/features/library/book-routes';
-import { useMetadata } from '@/store';
+import { useMetadata } from '@/data';
+import { captionOf } from '@/services/annotations';
+import { BookCover } from '@/services/covers/book-cover';
+import { openBookAt } from '@/services/routes/book-routes';
 import { GUTTER, Icon, IconButton, radii, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
-import { captionOf } from '../records';
 import { typeIcons } from '../type-icons';
 import { DrawingThumbnail } from './drawing-thumbnail';
 import type { AnnotationRow, BookRow } from './use-listing';

@@ -1,17 +1,24 @@
 import { compareNames, formatByName } from '@reader/core';
 import type { RemoteEntry, RemoteSource } from '@reader/storage';
-import { useEffect, useState } from 'react';
+import { defineQuery, store } from '@/data';
+import { DRIVE_IDS, openDrive } from '@/services/storage/drives';
+import { openShare, passwordFor } from '@/services/storage/shares';
+import * as strings from '@/ui/strings';
 
-export interface Place {
+/** A drive or a share. */
+export interface Remote {
+  id: string;
   name: string;
   /** May ask for a password. */
   open(): Promise<RemoteSource>;
 }
 
-export type Listing =
-  | { kind: 'loading' }
-  | { kind: 'listed'; source: RemoteSource; entries: RemoteEntry[] }
-  | { kind: 'failed'; error: unknown };
+export function findRemote(id: string): Remote | undefined {
+  const drive = DRIVE_IDS.find((driveId) => driveId === id);
+  if (drive) return { id, name: strings.storage.storageNames[drive], open: async () => openDrive(drive) };
+  const share = store.getState().storage.shares.find((candidate) => candidate.id === id);
+  return share && { id, name: share.name, open: async () => openShare(share, await passwordFor(share)) };
+}
 
 /** Macs leave a hidden `._name.pdf` beside each book on a share. */
 const isShown = ({ name, kind }: RemoteEntry): boolean =>
@@ -20,22 +27,13 @@ const isShown = ({ name, kind }: RemoteEntry): boolean =>
 const foldersFirst = (a: RemoteEntry, b: RemoteEntry): number =>
   Number(b.kind === 'folder') - Number(a.kind === 'folder') || compareNames(a.name, b.name);
 
-/** The folders and books in one folder, and a way to ask again. */
-export function useFolder(place: Place, path: string): [Listing, reload: () => void] {
-  const [listing, setListing] = useState<Listing>({ kind: 'loading' });
-  const [attempt, setAttempt] = useState(0);
-  useEffect(() => {
-    const control = new AbortController();
-    async function list(): Promise<Listing> {
-      const source = await place.open();
-      const entries = await source.listFiles(path, control.signal);
-      return { kind: 'listed', source, entries: entries.filter(isShown).sort(foldersFirst) };
-    }
-    setListing({ kind: 'loading' });
-    void list()
-      .catch((error: unknown): Listing => ({ kind: 'failed', error }))
-      .then((result) => control.signal.aborted || setListing(result));
-    return () => control.abort();
-  }, [place, path, attempt]);
-  return [listing, () => setAttempt(attempt + 1)];
-}
+/** The folders and books in one folder. */
+export const useFolder = defineQuery({
+  name: 'remoteFolder',
+  async load({ remoteId, path }: { remoteId: string; path: string }, signal) {
+    const source = await findRemote(remoteId)?.open();
+    if (!source) throw new Error(strings.storage.browser.gone);
+    const entries = await source.listFiles(path, signal);
+    return { source, entries: entries.filter(isShown).sort(foldersFirst) };
+  },
+});

@@ -1,21 +1,21 @@
 import { compareNames, liveRecords, metadataOf } from '@reader/core';
 import type { Shelf } from '@reader/storage';
-import { importFiles, type ImportSource } from '@/features/import/import-files';
+import { currentCatalogue, isOnDevice } from '@/data';
 import { localFile } from '@/platform/local-file';
 import { bookPath } from '@/platform/paths';
-import { store } from '@/store';
+import { importFiles, type ImportSource } from '@/services/import/import-files';
+import { explainAs } from '@/services/storage/failure-text';
+import { paced } from '@/services/storage/paced';
 import { toast } from '@/ui';
 import * as strings from '@/ui/strings';
-import { explainAs } from '../failure-text';
-import { paced } from '../paced';
 
 const words = strings.storage.server;
 
 export const libraryShelf: Shelf = {
   books() {
-    const { catalogue, device } = store.getState();
+    const catalogue = currentCatalogue();
     return liveRecords(catalogue.book)
-      .filter(({ id }) => id in device.bookFiles)
+      .filter(({ id }) => isOnDevice(id))
       .map((book) => ({
         id: book.id,
         title: metadataOf(book, catalogue.metadata[book.id]).title,

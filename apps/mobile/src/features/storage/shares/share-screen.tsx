@@ -1,11 +1,11 @@
 import { messageOf } from '@reader/core';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { store } from '@/data';
 import { network } from '@/platform/sockets';
-import { store } from '@/store';
+import { removeShare } from '@/services/storage/shares';
 import { Button, Choices, confirmLoss, Field, goBack, optionsOf, Screen, Text, toast, useDiscardGuard } from '@/ui';
 import * as strings from '@/ui/strings';
-import { removeShare } from './shares';
 import { useShareForm } from './use-share-form';
 
 const words = strings.storage.shares;

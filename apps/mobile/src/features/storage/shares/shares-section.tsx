@@ -1,14 +1,11 @@
-import { type NetworkShare, shareAddress } from '@reader/storage';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '@/store';
+import { useAppSelector } from '@/data';
+import { browse, editShare } from '@/services/routes/storage-routes';
+import { shareDetail } from '@/services/storage/shares';
 import { IconButton, ListRow, Section } from '@/ui';
 import * as strings from '@/ui/strings';
-import { browse, editShare } from '../routes';
 
 const words = strings.storage.shares;
-
-export const shareDetail = (share: NetworkShare): string =>
-  `${words.protocols[share.protocol]} · ${shareAddress(share)}`;
 
 export function SharesSection(): ReactElement {
   const shares = useAppSelector((state) => state.storage.shares);

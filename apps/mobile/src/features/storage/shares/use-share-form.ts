@@ -2,9 +2,9 @@ import { failedWith, type NetworkShare, parseShareAddress, shareAddress } from '
 import { useEffect, useState } from 'react';
 import { newId } from '@/platform/ids';
 import { network } from '@/platform/sockets';
+import { storageFailureText } from '@/services/storage/failure-text';
+import { checkAndSaveShare, keptPassword } from '@/services/storage/shares';
 import * as strings from '@/ui/strings';
-import { storageFailureText } from '../failure-text';
-import { checkAndSaveShare, keptPassword } from './shares';
 
 const words = strings.storage.shares;
 
@@ -49,19 +49,19 @@ export function useShareForm(existing?: NetworkShare): ShareForm {
   useEffect(() => () => check?.abort(), [check]);
 
   async function save(): Promise<boolean> {
-    const place = parseShareAddress(draft.protocol, draft.address);
-    if (typeof place === 'string') {
-      setErrors({ address: words.problems[place](words.examples[draft.protocol]) });
+    const storageName = parseShareAddress(draft.protocol, draft.address);
+    if (typeof storageName === 'string') {
+      setErrors({ address: words.problems[storageName](words.examples[draft.protocol]) });
       return false;
     }
-    const host = place.host.replace(/^\w+:\/\//, '');
-    const name = draft.name.trim() || place.path.split('/').pop() || host;
+    const host = storageName.host.replace(/^\w+:\/\//, '');
+    const name = draft.name.trim() || storageName.path.split('/').pop() || host;
     const control = new AbortController();
     setErrors({});
     setCheck(control);
     try {
       await checkAndSaveShare(
-        { ...place, id, name, username: draft.username.trim() || null },
+        { ...storageName, id, name, username: draft.username.trim() || null },
         draft.password,
         control.signal,
       );

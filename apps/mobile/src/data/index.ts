@@ -1,0 +1,10 @@
+export * from './annotation-index';
+export { type BookCache, bookCache, loadSheets, saveSheets } from './book-cache';
+export { attachBookFile, bookFileOf, isOnDevice, keepBookPassword, listBookFiles, removeBookFile } from './book-files';
+export { removeBelongings, watchDeletions } from './book-removal';
+export * from './hooks';
+export { flushStore, openStore, unreadableRowsAsJson } from './lifecycle';
+export { defineQuery, type Query } from './query';
+export * from './records';
+export { type AppDispatch, type AppState, store, useAppDispatch, useAppSelector } from './store';
+export * from './sync-progress';

@@ -1,0 +1,101 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Pressable, StatusBar, StyleSheet, View } from 'react-native';
+import { usePlugIns } from '@/reader/plug-ins';
+import { useReading } from '@/reader/reading';
+import { useSteadyInsets } from '@/reader/use-view';
+import { useViewerEvent } from '@/services/viewer/use-viewer-event';
+import { useTransition } from '@/ui';
+import * as strings from '@/ui/strings';
+import { BottomBar } from './bottom-bar';
+import { SelectionBar } from './selection-bar';
+import { TopBar } from './top-bar';
+
+const GREETING_MS = 3000;
+const FADE_MS = 200;
+
+interface FadingProps {
+  shown: boolean;
+  onUse(): void;
+  children: ReactNode;
+}
+
+function Fading({ shown, onUse, children }: FadingProps): ReactElement {
+  const opacity = useTransition(shown, FADE_MS);
+  const [faded, setFaded] = useState(!shown);
+  useEffect(() => {
+    const timer = setTimeout(() => setFaded(!shown), shown ? 0 : FADE_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  return (
+    <Animated.View
+      aria-hidden={!shown}
+      onTouchStart={onUse}
+      onPointerEnter={onUse}
+      onFocus={onUse}
+      style={[{ opacity }, !shown && (faded ? styles.gone : styles.inert)]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** The bars greet the reader and leave. A tap in the middle brings them back until the page is moved. */
+export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: boolean }): ReactElement {
+  const { selection } = useReading();
+  const { companions } = usePlugIns();
+  const insets = useSteadyInsets();
+  const [bars, setBars] = useState<'greeting' | 'shown' | 'hidden'>('greeting');
+  if (bars !== 'hidden' && (panelOpen || selection)) setBars('hidden');
+  const shown = bars !== 'hidden';
+  const show = (): void => setBars('shown');
+  const keep = (): void => setBars((now) => (now === 'greeting' ? 'shown' : now));
+
+  useEffect(() => {
+    if (bars !== 'greeting') return;
+    const timer = setTimeout(() => setBars((now) => (now === 'greeting' ? 'hidden' : now)), GREETING_MS);
+    return () => clearTimeout(timer);
+  }, [bars]);
+  useViewerEvent('centreTapped', () => setBars(shown ? 'hidden' : 'shown'));
+  useViewerEvent('moved', ({ cause }) => cause === 'reader' && setBars('hidden'));
+
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overPages]}>
+      {focused && <StatusBar hidden={!shown && !panelOpen} />}
+      <Pressable
+        role="button"
+        aria-label={strings.reader.showControls}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={show}
+        onPress={show}
+        style={[styles.forScreenReaders, { top: insets.top }]}
+      />
+      <Fading shown={shown} onUse={keep}>
+        <TopBar style={[sides, { paddingTop: insets.top }]} />
+      </Fading>
+      <View style={[styles.dock, sides, !shown && !selection && { paddingBottom: insets.bottom }]}>
+        <View style={[styles.companions, panelOpen && styles.gone]}>
+          {companions.map((Companion, index) => (
+            <Companion key={index} />
+          ))}
+        </View>
+      </View>
+      {selection ? (
+        !panelOpen && <SelectionBar selection={selection} style={[sides, { paddingBottom: insets.bottom }]} />
+      ) : (
+        <Fading shown={shown} onUse={keep}>
+          <BottomBar style={[sides, { paddingBottom: insets.bottom }]} />
+        </Fading>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overPages: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+  gone: { display: 'none' },
+  forScreenReaders: { position: 'absolute', alignSelf: 'center', width: 44, height: 44, pointerEvents: 'none' },
+  dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  companions: { alignItems: 'center', padding: 12, gap: 8, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,95 @@
+import type { ContentsRow } from '@reader/core';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useReading } from '@/reader/reading';
+import { editContents } from '@/services/routes/book-routes';
+import { Button, EmptyState, GUTTER, Panel, Text, themedStyles, Touchable } from '@/ui';
+import * as strings from '@/ui/strings';
+import { useContents } from './use-contents';
+
+const INDENT = 16;
+const MAX_INDENTS = 6;
+const ROWS_ABOVE_CURRENT = 3;
+
+function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow; current: boolean }): ReactElement {
+  const styles = useStyles();
+  const { pages, jump, close } = useReading();
+  const name = title.trim() || strings.reader.contents.untitled;
+  const page = place && pages.nameOf(pages.pageOf(place));
+  return (
+    <Touchable
+      aria-current={current ? 'location' : undefined}
+      accessibilityState={{ selected: current }}
+      disabled={!place}
+      style={[styles.entry, current && styles.current, { paddingLeft: GUTTER + INDENT * Math.min(depth, MAX_INDENTS) }]}
+      onPress={() => {
+        close();
+        if (place) jump({ place });
+      }}
+    >
+      <Text
+        variant={depth === 0 ? 'strong' : 'body'}
+        tone={current ? 'accentText' : 'text'}
+        numberOfLines={3}
+        style={styles.title}
+      >
+        {name}
+      </Text>
+      <Text
+        aria-label={page ? strings.reader.page(page) : undefined}
+        variant="caption"
+        tone={current ? 'accentText' : 'muted'}
+        numberOfLines={1}
+        style={styles.page}
+      >
+        {page}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ContentsPanel(): ReactElement {
+  const { book, close } = useReading();
+  const { entries, current } = useContents();
+  const { title, edit, empty } = strings.reader.contents;
+  const openEditor = (): void => editContents(book.id);
+  const actions = (
+    <>
+      <Button kind="plain" label={edit} onPress={openEditor} />
+      <Button kind="plain" label={strings.common.done} onPress={close} />
+    </>
+  );
+  return (
+    <Panel tall title={title} actions={actions} onClose={close}>
+      {entries?.length === 0 ? (
+        <EmptyState icon="list-outline" title={empty.title} text={empty.text}>
+          <Button kind="primary" label={empty.action} onPress={openEditor} />
+        </EmptyState>
+      ) : (
+        entries && (
+          <FlashList
+            data={entries}
+            extraData={current}
+            initialScrollIndex={current > ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => <Entry entry={item} current={index === current} />}
+          />
+        )
+      )}
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  entry: {
+    minHeight: 52,
+    paddingVertical: 8,
+    paddingRight: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  current: { backgroundColor: colours.accentTint },
+  title: { flex: 1 },
+  page: { maxWidth: 90 },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useReading } from '@/reader/reading';
+import { Choices, optionsOf, Section, Panel } from '@/ui';
+import * as strings from '@/ui/strings';
+import { CropChoices } from './crop-choices';
+import { ScanSection } from './scan-section';
+import { mostlySpreads } from './split-rules';
+import { OriginalColours, ThemeChoices } from './theme-choices';
+
+const { display, theme, crop } = strings.reader;
+
+export function DisplayPanel(): ReactElement {
+  const { book, pages, choices, choose, close } = useReading();
+  const scan = book.format === 'djvu' && <ScanSection />;
+  // In a book of spreads, splitting is what the reader has come for.
+  const scanFirst = mostlySpreads(pages.sheets);
+  return (
+    <Panel clear title={display.title} onClose={close}>
+      {scanFirst && scan}
+      <Section title={theme.title}>
+        <ThemeChoices />
+      </Section>
+      <Section title={display.turnMode}>
+        <Choices
+          label={display.turnMode}
+          options={optionsOf(display.turnModes)}
+          value={choices.turnMode}
+          onChange={(turnMode) => choose({ turnMode })}
+        />
+      </Section>
+      <Section title={crop.title}>
+        <CropChoices />
+      </Section>
+      {!scanFirst && scan}
+      <Section title={display.direction}>
+        <Choices
+          label={display.direction}
+          options={optionsOf(display.directions)}
+          value={choices.direction}
+          onChange={(direction) => choose({ direction })}
+        />
+      </Section>
+    </Panel>
+  );
+}
+
+export function ThemePanel(): ReactElement {
+  return (
+    <Panel clear title={theme.title} onClose={useReading().close}>
+      <ThemeChoices />
+      <OriginalColours />
+    </Panel>
+  );
+}
+
+export function CropPanel(): ReactElement {
+  return (
+    <Panel clear title={crop.title} onClose={useReading().close}>
+      <CropChoices />
+    </Panel>
+  );
+}

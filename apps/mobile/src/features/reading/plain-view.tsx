@@ -1,0 +1,68 @@
+import { type Book, messageOf } from '@reader/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { bookFileOf, defineQuery, updateBook } from '@/data';
+import { files } from '@/platform/files';
+import { PlainPdf } from '@/platform/plain-pdf';
+import { progressChanges } from '@/reader/progress';
+import { Button, Text } from '@/ui';
+import * as strings from '@/ui/strings';
+import { openOutsideLink } from './links';
+import { StatusScreen, Failure } from './status-screens';
+
+const usePlainFile = defineQuery({
+  name: 'plainFile',
+  async load(book: Book) {
+    const { path, password } = await bookFileOf(book);
+    return { uri: await files.uri(path), password };
+  },
+});
+
+/** A PDF in the system's own view: the way out when the viewer can't show it. */
+export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): ReactElement {
+  const [opened, setOpened] = useState(book);
+  const [refusal, setRefusal] = useState<unknown>();
+  const { value: file, error = refusal, retry } = usePlainFile(opened);
+
+  function tryAgain(): void {
+    setRefusal(undefined);
+    setOpened(book);
+    retry();
+  }
+
+  function turned(pageFromOne: number, pageCount: number): void {
+    const page = pageFromOne - 1;
+    if (page === book.place.sheet) return;
+    updateBook(book.id, (now) => progressChanges(now, { place: { sheet: page, x: 0.5, y: 0 }, page, pageCount }));
+  }
+
+  const actions = (
+    <>
+      <Text variant="caption" tone="muted">
+        {strings.reader.counter(book.currentPage, book.pageCount)}
+      </Text>
+      <Button kind="plain" label={strings.reader.plain.leave} onPress={onLeave} />
+    </>
+  );
+  return (
+    <StatusScreen bookId={book.id} actions={actions}>
+      {error !== undefined && <Failure cause={messageOf(error)} onRetry={tryAgain} />}
+      {error === undefined && file && PlainPdf && (
+        <PlainPdf
+          source={{ uri: file.uri }}
+          password={file.password}
+          page={opened.place.sheet + 1}
+          maxScale={8}
+          fitPolicy={0}
+          trustAllCerts={false}
+          style={styles.pages}
+          onPageChanged={turned}
+          onPressLink={(url) => void openOutsideLink(url)}
+          onError={setRefusal}
+        />
+      )}
+    </StatusScreen>
+  );
+}
+
+const styles = StyleSheet.create({ pages: { flex: 1 } });

@@ -1,0 +1,74 @@
+import { type ReactElement, useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { type Reading, ReadingContext, type Selection } from '@/reader/reading';
+import { takeWantedPlace, wantedPlace } from '@/reader/request';
+import { createSearch } from '@/reader/search';
+import { useJumps } from '@/reader/use-jumps';
+import type { Shown } from '@/reader/viewed-book';
+import { bookPagesOf } from '@/services/pages/book-pages';
+import { useViewerEvent } from '@/services/viewer/use-viewer-event';
+import { tellViewer } from '@/services/viewer/viewer';
+import { useObservable } from '@/ui';
+import { Chrome } from './chrome/chrome';
+import { openOutsideLink } from './links';
+import type { ViewedBookProps } from './open-book';
+
+export function ReadingProvider(props: ViewedBookProps & { shown: Shown }): ReactElement {
+  const { viewed, shown, cameFrom, focused, ...given } = props;
+  const { file, sheets, splits, showing } = shown;
+  const { position } = viewed;
+  const { book, choices } = given;
+  const pages = useMemo(() => bookPagesOf(sheets, splits, choices), [sheets, splits, choices]);
+  const page = useSyncExternalStore(position.subscribe, () => Math.min(position.get().page, pages.count - 1));
+  const jumps = useJumps(pages, position, cameFrom);
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [panel, setPanel] = useState<ReactElement | null>(null);
+  const [search] = useState(() => createSearch(file));
+  const close = useCallback(() => setPanel(null), []);
+  const clearSelection = useCallback(() => {
+    setSelection(null);
+    tellViewer('clearSelection', null);
+  }, []);
+
+  useViewerEvent('selected', setSelection);
+  useViewerEvent('stopped', () => setSelection(null));
+  useViewerEvent('linkTapped', (link) => ('url' in link ? void openOutsideLink(link.url) : jumps.jump(link)));
+  useEffect(() => search.cancel, [search]);
+
+  const wanted = useObservable(wantedPlace);
+  const { jump } = jumps;
+  useEffect(() => {
+    const place = wanted && takeWantedPlace(book.id);
+    if (place) jump({ place });
+  }, [wanted, book.id, jump]);
+
+  // A panel is a window of its own, and would stay over a screen pushed from it.
+  if (!focused && panel) setPanel(null);
+
+  const undo = panel ? close : selection ? clearSelection : null;
+  useEffect(() => {
+    if (!focused || !undo || Platform.OS !== 'android') return;
+    return BackHandler.addEventListener('hardwareBackPress', () => (undo(), true)).remove;
+  }, [focused, undo]);
+
+  const reading: Reading = {
+    ...given,
+    ...jumps,
+    file,
+    pages,
+    page,
+    position,
+    showing,
+    selection,
+    clearSelection,
+    search,
+    open: setPanel,
+    close,
+  };
+  return (
+    <ReadingContext value={reading}>
+      <Chrome focused={focused} panelOpen={panel !== null} />
+      {panel}
+    </ReadingContext>
+  );
+}

@@ -1,0 +1,161 @@
+import type { SearchQuery } from '@reader/pages';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useReading } from '@/reader/reading';
+import type { SearchState } from '@/reader/search';
+import {
+  Choices,
+  Field,
+  fonts,
+  GUTTER,
+  optionsOf,
+  ProgressBar,
+  radii,
+  Panel,
+  Text,
+  themedStyles,
+  TOUCH_TARGET,
+  Touchable,
+} from '@/ui';
+import * as strings from '@/ui/strings';
+import { type Result, useResults } from './use-results';
+
+const text = strings.reader.search;
+const modes = optionsOf<SearchQuery['mode']>(text.modes);
+
+function Status({ query, outcome, hits }: SearchState): ReactElement {
+  const { book, pages } = useReading();
+  const sheets = pages.sheets.length;
+
+  function words(): [status: string, hint?: string] {
+    if (outcome.name === 'idle') return ['', text.hints[query.mode]];
+    if (outcome.name === 'running') return [text.searching(hits.length)];
+    if (outcome.name === 'failed') return [outcome.cause];
+    if (outcome.stoppedAtLimit) return [text.stopped];
+    if (outcome.sheetsWithText === 0) return [text.noText, text.noTextHint[book.format]];
+    const hint = outcome.sheetsWithText < sheets / 2 ? text.partlyText(outcome.sheetsWithText, sheets) : undefined;
+    return [hits.length > 0 ? text.found(hits.length) : text.none, hint];
+  }
+
+  const [status, hint] = words();
+  return (
+    <View role="status" aria-live="polite">
+      {status ? (
+        <Text variant="button" tone={outcome.name === 'failed' ? 'error' : 'text'}>
+          {status}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function ResultRow({ result: { hit, page }, current }: { result: Result; current: boolean }): ReactElement {
+  const styles = useStyles();
+  const { pages, search, leaveFor, close } = useReading();
+  function show(): void {
+    close();
+    leaveFor(page);
+    search.mark(hit);
+  }
+  return (
+    <Touchable testID="search-result" style={[styles.result, current && styles.current]} onPress={show}>
+      <Text variant="section" tone="muted">
+        {strings.reader.page(pages.nameOf(page))}
+      </Text>
+      <Text variant="quote" numberOfLines={3}>
+        {hit.before}
+        <Text variant="quote" tone="accentText" style={styles.match}>
+          {hit.match}
+        </Text>
+        {hit.after}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SearchPanel(): ReactElement {
+  const styles = useStyles();
+  const { search, pages, close } = useReading();
+  const { results, ...state } = useResults();
+  const { query, outcome, current } = state;
+  // Pages may have been recognised since a search came up empty.
+  useEffect(() => {
+    if (search.state.get().hits.length === 0) search.run();
+  }, [search]);
+  const currentIndex = results.findIndex(({ hit }) => hit === current);
+  return (
+    <Panel tall title={text.title} onClose={close}>
+      <View style={styles.form}>
+        <View style={styles.row}>
+          <Field
+            hideLabel
+            autoFocus={results.length === 0}
+            icon="search-outline"
+            label={text.label}
+            value={query.text}
+            maxLength={500}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            containerStyle={styles.field}
+            onChangeText={(typed) => search.edit({ text: typed })}
+            onSubmitEditing={search.run}
+          />
+          <Touchable
+            role="switch"
+            aria-label={text.matchCase}
+            aria-checked={query.matchCase}
+            style={[styles.toggle, query.matchCase && styles.toggled]}
+            onPress={() => search.edit({ matchCase: !query.matchCase })}
+          >
+            <Text variant="strong" tone={query.matchCase ? 'accentText' : 'muted'}>
+              {text.matchCaseSign}
+            </Text>
+          </Touchable>
+        </View>
+        <Choices label={text.mode} options={modes} value={query.mode} onChange={(mode) => search.edit({ mode })} />
+        <Status {...state} />
+      </View>
+      <View style={styles.progress}>
+        {outcome.name === 'running' && (
+          <ProgressBar height={2} label={text.searching(0)} value={outcome.sheetsSearched / pages.sheets.length} />
+        )}
+      </View>
+      {results.length > 0 && (
+        <FlashList
+          data={results}
+          extraData={current}
+          initialScrollIndex={currentIndex > 2 ? currentIndex - 1 : undefined}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <ResultRow result={item} current={item.hit === current} />}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  form: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, gap: 10 },
+  row: { flexDirection: 'row', gap: 8 },
+  field: { flex: 1 },
+  toggle: {
+    minWidth: TOUCH_TARGET + 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: radii.field,
+  },
+  toggled: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  progress: { height: 2 },
+  result: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 2, borderTopWidth: 1, borderColor: colours.border },
+  current: { backgroundColor: colours.accentTint },
+  match: { fontFamily: fonts.serifBold },
+}));

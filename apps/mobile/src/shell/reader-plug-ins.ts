@@ -1,0 +1,32 @@
+import { drawTool } from '@/features/annotations/drawing/drawing-mode';
+import { PageMarks } from '@/features/annotations/page-marks';
+import { noteAction, scrapAction, stickerAction } from '@/features/annotations/selection-actions';
+import { defineAction } from '@/features/lookup/define';
+import { searchActions } from '@/features/lookup/searches';
+import { translateAction } from '@/features/online/translate-panel';
+import { ReturnChip } from '@/features/reading/chrome/return-chip';
+import { SplitOffer } from '@/features/reading/display/split-offer';
+import { SearchBar } from '@/features/reading/search/search-bar';
+import { readingTools } from '@/features/reading/tools';
+import { RecogniseRow } from '@/features/recognition/recognise-panel';
+import { RecognitionCompanion } from '@/features/recognition/recognition-companion';
+import { listenTool, speakAction, SpeechBar } from '@/features/speech/speech-bar';
+import { quoteAction, summaryTool } from '@/features/summary/reader-actions';
+import type { PlugIns } from '@/reader/plug-ins';
+
+export const readerPlugIns: PlugIns = {
+  // Six fit across the narrowest phone.
+  tools: [...readingTools, drawTool, listenTool, summaryTool],
+  selectionActions: [
+    noteAction,
+    scrapAction,
+    stickerAction,
+    quoteAction,
+    speakAction,
+    translateAction,
+    defineAction,
+    ...searchActions,
+  ],
+  companions: [PageMarks, RecognitionCompanion, ReturnChip, SplitOffer, SearchBar, SpeechBar],
+  scanRows: [RecogniseRow],
+};

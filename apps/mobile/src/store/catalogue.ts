@@ -1,8 +1,0 @@
-import { type Catalogue, type CatalogueType, EMPTY_CATALOGUE, type Typed, withRecords } from '@reader/core';
-import { createAction, type Reducer } from '@reduxjs/toolkit';
-
-export const catalogueRecordsSaved = createAction<Typed<CatalogueType>[]>('catalogue/recordsSaved');
-
-/** A plain reducer, since Immer would walk and freeze thousands of records. */
-export const catalogueReducer: Reducer<Catalogue> = (catalogue = EMPTY_CATALOGUE, action) =>
-  catalogueRecordsSaved.match(action) ? withRecords(catalogue, action.payload) : catalogue;
