@@ -96,8 +96,6 @@ test('marks on the right half of a spread stay on their print without the split,
   const [wash, ink] = [centreOf(await boxIn('.box[data-mark]')), centreOf(await boxIn('svg.ink path'))];
   expect(wash.x).toBeGreaterThan(page.viewportSize()!.width / 2);
   expect(Math.hypot(wash.x - ink.x, wash.y - ink.y)).toBeLessThan(2);
-  // At this size the note's badge would take the touch that is meant for its word.
-  await noteBadge(page, 'Here').evaluate((badge) => badge.remove());
   const sheet = await boxIn('.page[data-page="2"]');
   await selectAt(page, 2, { x: (ink.x - sheet.x) / sheet.w, y: (ink.y - sheet.y) / sheet.h });
   await expect(page.getByTestId('selected-text')).toHaveText(word);

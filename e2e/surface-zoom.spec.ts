@@ -68,6 +68,10 @@ for (const edition of EDITIONS) {
     const { x, w } = await boxOf(bookPage(page, 3));
     expect(x + w).toBeCloseTo(390, 0);
     await drag(page, { x: 330, y: 400 }, { x: 90, y: 400 });
+    // The page's foot comes first, from the start of its lines.
+    await expect.poll(async () => (await boxOf(bookPage(page, 3))).x).toBe(0);
+    await expectSharp(page, 3);
+    for (let times = 0; times < 2; times++) await drag(page, { x: 385, y: 400 }, { x: 5, y: 400 });
     await expectSharp(page, 4);
     expect(await boxOf(bookPage(page, 4))).toMatchObject({ x: 0, y: 0, w: 780 });
   });

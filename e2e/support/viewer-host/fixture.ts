@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { outOf, type Picture, type Rect, rectOnPage, transform, type Word } from '@reader/pages';
+import { centreOf, outOf, type Picture, type Rect, rectOnPage, transform, type Word } from '@reader/pages';
 import type { BookFile } from '@reader/viewer/protocol';
 import { SAMPLES } from '../../../tools/paths.ts';
 import { expectSharp } from '../surface.ts';
@@ -61,6 +61,33 @@ export async function findWord(
   const word = (await callViewer(page, 'words', { file, sheet: frame.sheet })).find((each) => each.text === text)!;
   const area = rectOnPage(frame, word.rect);
   return { ...word, sheet: frame.sheet, box: { ...transform(outOf(box), area), w: area.w * box.w, h: area.h * box.h } };
+}
+
+export interface WordOnScreen extends Word {
+  id: string;
+  sheet: number;
+  box: Rect;
+  /** All of it is on the screen. */
+  isWhole: boolean;
+}
+
+/** The words of the pages in view. */
+export async function wordsOnScreen(page: Page, file: BookFile): Promise<WordOnScreen[]> {
+  const { width, height } = page.viewportSize()!;
+  const found: WordOnScreen[] = [];
+  for (const { frame, box: face } of await callViewer(page, 'pagesOnScreen', null)) {
+    const { sheet } = frame;
+    for (const [at, word] of (await callViewer(page, 'words', { file, sheet })).entries()) {
+      const area = rectOnPage(frame, word.rect);
+      if (Object.values(centreOf(area)).some((share) => share < 0 || share > 1)) continue;
+      const box = { ...transform(outOf(face), area), w: area.w * face.w, h: area.h * face.h };
+      // A word's box has room for accents and descenders that it may not have.
+      const slack = 0.25 * box.h;
+      const isWhole = Math.min(box.x, box.y, width - box.x - box.w, height - box.y - box.h) > -slack;
+      found.push({ ...word, id: `${sheet} ${at}`, sheet, box, isWhole });
+    }
+  }
+  return found;
 }
 
 /** The difference between the lightest and the darkest pixel, out of 255: high wherever there is print. */

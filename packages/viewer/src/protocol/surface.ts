@@ -62,10 +62,15 @@ export const surfaceCalls = {
   goTo: call<{ place: Place } | { page: number }>()(z.null()),
   /** Forward or back in reading order. */
   turn: call<{ by: 1 | -1 }>()(z.null()),
+  /**
+   * How much of the screen's top and bottom the app's bars hide, in CSS pixels. A selection or the spotlight is brought
+   * clear of them, and so can any part of a page be. `movesPage` also shifts the page out from under the top bar.
+   */
+  setCovered: call<{ top: number; bottom: number; movesPage?: boolean }>()(z.null()),
   /** Replaces the marks of the sheets named. */
   setMarks: call<{ sheets: number[]; marks: Mark[] }>()(z.null()),
-  /** Paints a search hit or a spoken sentence, and brings it into view. Null clears it. */
-  spotlight: call<SheetRects | null>()(z.null()),
+  /** Paints a search hit or a spoken sentence, and brings it into view unless `follow` is false. Null clears it. */
+  spotlight: call<(SheetRects & { follow?: boolean }) | null>()(z.null()),
   clearSelection: call<null>()(z.null()),
   /** Reads the words of the pages on show again. `supplyWords` does this by itself. */
   rereadText: call<null>()(z.null()),
@@ -73,6 +78,8 @@ export const surfaceCalls = {
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
   /** The gutter that is found on a sheet, whether or not it is split. */
   findSplit: call<{ sheet: number }>()(sheetSplit),
+  /** Where reading would start: the top of what shows of the column in view. */
+  firstPlaceInView: call<null>()(place),
   /** Ends any motion, and says where the visible pages lie, in CSS pixels: for drawing over them. */
   pagesOnScreen: call<null>()(z.array(z.object({ page: index, box: rect, frame }))),
 };

@@ -59,12 +59,14 @@ export function createSurface(
     setView: order((open, view) => open.setView(view)),
     goTo: order((open, destination) => open.goTo(destination)),
     turn: order((open, { by }) => open.turn(by)),
+    setCovered: order((open, covered) => open.setCovered(covered)),
     setMarks: order((open, { sheets, marks }) => open.overlays.setMarks(sheets, marks)),
     spotlight: order((open, target) => open.spotlight(target)),
     clearSelection: order((open) => open.overlays.selection.clear()),
     rereadText: order((open) => open.stage.forgetWords()),
     pageImage: (params, signal) => pageImage(required(), params, signal),
     findSplit: ({ sheet }, signal) => required().findings.split(sheet, signal),
+    firstPlaceInView: () => required().firstPlaceInView,
     pagesOnScreen() {
       const open = required();
       open.halt();

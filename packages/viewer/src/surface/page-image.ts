@@ -12,7 +12,9 @@ export async function pageImage(
   { page, width, style }: ParamsOf<PageImageCall>,
   signal: AbortSignal,
 ): Promise<ResultOf<PageImageCall>> {
-  const frame = await (style === 'shown' ? frames.settle(page, signal) : frames.uncropped(page, signal));
+  const frame = await (style === 'shown'
+    ? frames.printed.settle(page, signal)
+    : frames.printed.uncropped(page, signal));
   const size = scaled(frame.size, width / frame.size.width);
   const tile = { x: 0, y: 0, w: size.width, h: size.height };
   const colours = style === 'plain' ? BLACK_ON_WHITE : view.colours;

@@ -1,11 +1,22 @@
-import { clamp, type Place, type Size, unionOf } from '@reader/pages';
+import { clamp, type Place, type Point, rectOnPage, type Size, unionOf } from '@reader/pages';
+import { Findings } from '../engine/findings.ts';
 import type { OpenBook } from '../engine/open-book.ts';
-import type { Emit, ParamsOf, SheetRects, surfaceCalls, surfaceEvents, View } from '../protocol/index.ts';
+import type { Emit, ParamsOf, surfaceCalls, surfaceEvents, View } from '../protocol/index.ts';
 import { setData } from './dom.ts';
-import { stepColumn } from './layout/aim.ts';
-import { anchoredOn, MAX_ZOOM, layOutPages, type Scene } from './layout/camera.ts';
-import { Findings, Frames } from './layout/frames.ts';
-import { cameraFor, type Destination, pageOfDestination, positionOf } from './layout/position.ts';
+import { bringClear } from './layout/aim.ts';
+import {
+  anchoredOn,
+  type Camera,
+  clearBox,
+  constrain,
+  layOutPages,
+  MAX_ZOOM,
+  type Scene,
+  shifted,
+} from './layout/camera.ts';
+import { cameraFor, type Destination, pageOfDestination, placeWithin, positionOf } from './layout/position.ts';
+import { ShownPages } from './layout/shown-pages.ts';
+import { type Origin, type Step, Stepper } from './layout/stepper.ts';
 import type { DrawState } from './motion/draw-state.ts';
 import { CameraMover } from './motion/camera-mover.ts';
 import { Overlays } from './overlay/overlays.ts';
@@ -26,10 +37,11 @@ export class ShownBook {
   readonly findings: Findings;
   readonly stage: Stage;
   readonly mover: CameraMover;
+  readonly stepper: Stepper;
   readonly overlays: Overlays;
   readonly lifetime = new AbortController();
   view: View;
-  frames: Frames;
+  frames: ShownPages;
   scene: Scene;
   private readonly painter: Painter;
   private readonly reporter: Reporter;
@@ -42,6 +54,10 @@ export class ShownBook {
     idle: () => this.stage.prepareToTurn(),
   });
   private destination: Destination | null;
+  private covered: Scene['covered'] = { top: 0, bottom: 0 };
+  /** Steps that wait until the page's print has been found, so that they pass over none. */
+  private waitingSteps = 0;
+  private aimedWith = '';
   /** What was last drawn, and the page being read then. */
   private drawn!: DrawState & { focus: number };
 
@@ -58,7 +74,7 @@ export class ShownBook {
     this.view = view;
     this.destination = { place };
     this.findings = new Findings(book, opening.known.splits, (sheet, split) => emit('splitFound', { sheet, split }));
-    this.frames = new Frames(this.findings, view);
+    this.frames = new ShownPages(this.findings, view);
     this.overlays = new Overlays(book, emit);
     this.reporter = new Reporter(emit, zoom);
     this.stage = new Stage(this.frames, text);
@@ -66,11 +82,13 @@ export class ShownBook {
     this.stage.node.append(...this.overlays.selection.handles);
     root.append(this.stage.node);
     this.scene = this.sceneFor(USUAL_VIEWPORT);
+    this.stepper = new Stepper(zoom);
     this.mover = new CameraMover(
       { page: 0, x: 0, y: 0, zoom },
       {
         scene: () => this.scene,
         style: () => (this.view.reducedMotion ? 'instant' : this.view.turnMode === 'curl' ? 'curl' : 'slide'),
+        swipeTarget: (by) => this.swipeStep(by)?.camera ?? null,
       },
     );
     this.painter = new Painter(book, parallelism, this.stage, {
@@ -89,6 +107,11 @@ export class ShownBook {
     return positionOf(this.scene, this.frames, { camera, travel, destination: this.destination });
   }
 
+  get firstPlaceInView(): Place {
+    const { page, ...point } = this.stepper.firstSpotInView(this.scene, this.origin);
+    return placeWithin(this.frames.at(page), point);
+  }
+
   setView(view: View): void {
     const { place } = this.position;
     const old = this.view;
@@ -101,7 +124,7 @@ export class ShownBook {
       this.painter.stop();
       this.overlays.selection.clear();
       this.frames.close();
-      this.frames = new Frames(this.findings, view);
+      this.frames = new ShownPages(this.findings, view);
     }
     if (reframes || differs([old.turnMode, old.safeArea], [view.turnMode, view.safeArea])) {
       this.scene = this.sceneFor(this.scene.viewport);
@@ -133,26 +156,61 @@ export class ShownBook {
   }
 
   turn(by: 1 | -1): void {
-    const { mover, scene } = this;
+    const { scene, stepper, origin } = this;
     this.overlays.selection.clear();
-    if (scene.continuous) {
-      const step = stepColumn(scene, mover.camera, this.position.page, by);
-      mover.glide(step.camera);
-      mover.travel = by;
-      this.readerMoved(step.page === undefined ? null : { page: step.page });
-    } else if (mover.turn(by)) this.readerMoved();
+    if (!stepper.isReady(scene, origin)) return void (this.waitingSteps += by);
+    const step = stepper.peek(scene, origin, by);
+    if (!step) return;
+    stepper.take(scene, origin, by, step);
+    this.mover.step(by, step.camera);
+    this.readerMoved(step.destination);
   }
 
-  spotlight(target: SheetRects | null): void {
+  /** Ends a drag or a pinch. */
+  release(velocity: Point): void {
+    const { scene, mover, stepper, origin, overlays } = this;
+    const wasPinching = mover.isPinching;
+    const steps = { onward: this.swipeStep(1), back: this.swipeStep(-1) };
+    const by = mover.release(velocity);
+    if (wasPinching) stepper.zoomedTo(mover.camera.zoom);
+    if (by !== 0) {
+      const step = (by > 0 ? steps.onward : steps.back)!;
+      stepper.take(scene, origin, by, step);
+      overlays.selection.clear();
+      this.readerMoved(step.destination);
+    }
+    this.requestRender();
+  }
+
+  /** The app's bars have changed. What the reader works on is brought clear of them. */
+  setCovered({ movesPage, ...covered }: ParamsOf<typeof surfaceCalls.setCovered>): void {
+    const { mover, destination } = this;
+    const before = clearBox(this.scene).y;
+    this.scene = { ...this.scene, covered: (this.covered = covered) };
+    if (mover.isHeld) return;
+    const { scene } = this;
+    const wanted =
+      this.selectionBroughtClear() ??
+      (destination && 'area' in destination && this.overlays.spotlight
+        ? this.cameraFor(destination)
+        : constrain(scene, shifted(mover.camera, { x: 0, y: movesPage ? clearBox(scene).y - before : 0 })));
+    const now = anchoredOn(scene, mover.camera, wanted.page);
+    if (Math.hypot(wanted.x - now.x, wanted.y - now.y) >= 0.5) {
+      if (mover.isAnimating) mover.correct(wanted);
+      else mover.glide(wanted);
+    }
+  }
+
+  spotlight(target: ParamsOf<typeof surfaceCalls.spotlight>): void {
     this.overlays.spotlight = target;
-    if (!target?.rects[0]) return;
+    if (!target?.rects[0] || target.follow === false) return;
     // A hit that runs on to the next column or half is shown from its start.
     const all = unionOf(target.rects);
     const area = all.w < 0.45 && all.h < 0.25 ? all : target.rects[0];
     const destination = { sheet: target.sheet, area };
     const page = pageOfDestination(this.frames, destination);
     if (!layOutPages(this.scene, this.mover.camera).some((laid) => laid.page === page)) return this.goTo(destination);
-    this.mover.glide(cameraFor(this.scene, this.frames, destination, this.mover.camera));
+    this.mover.glide(this.cameraFor(destination));
     this.destination = destination;
     this.reporter.cause = 'jump';
   }
@@ -160,6 +218,7 @@ export class ShownBook {
   /** The reader moved the camera, so wherever they were last sent no longer holds. */
   readerMoved(destination: Destination | null = null): void {
     this.destination = destination;
+    this.aimedWith = destination ? this.knowledgeOf(destination) : '';
     this.reporter.cause = 'reader';
     this.requestRender();
   }
@@ -188,19 +247,56 @@ export class ShownBook {
     this.findings.book.release();
   }
 
-  private jumpTo(destination: Destination): void {
-    this.destination = destination;
-    const { camera } = this.mover;
-    const page = Math.min(camera.page, this.scene.pageCount - 1);
-    this.mover.jump(
-      cameraFor(this.scene, this.frames, destination, { ...camera, page, zoom: clamp(camera.zoom, 1, MAX_ZOOM) }),
-    );
+  private get origin(): Origin {
+    return { camera: this.mover.camera, page: this.position.page, destination: this.destination };
   }
 
-  /** A frame may have settled. */
+  private swipeStep(by: 1 | -1): Step | null {
+    const { scene, stepper, origin } = this;
+    return stepper.isReady(scene, origin) ? stepper.peek(scene, origin, by, true) : null;
+  }
+
+  private selectionBroughtClear(): Camera | null {
+    const { page, rects, bareSpot } = this.overlays.selection;
+    if (page === null || !this.stage.visible.some((laid) => laid.page === page)) return null;
+    const frame = this.frames.at(page);
+    const area = bareSpot ? { ...bareSpot, w: 0, h: 0 } : unionOf(rects.map((rect) => rectOnPage(frame, rect)));
+    return bringClear(this.scene, anchoredOn(this.scene, this.mover.camera, page), area);
+  }
+
+  private cameraFor(destination: Destination, from = this.mover.camera): Camera {
+    return cameraFor(this.scene, this.frames, this.stepper, destination, from);
+  }
+
+  private jumpTo(destination: Destination): void {
+    const { camera } = this.mover;
+    const page = Math.min(camera.page, this.scene.pageCount - 1);
+    this.destination = destination;
+    this.waitingSteps = 0;
+    this.stepper.forget();
+    this.mover.jump(this.cameraFor(destination, { ...camera, page, zoom: clamp(camera.zoom, 1, MAX_ZOOM) }));
+    this.aimedWith = this.knowledgeOf(destination);
+  }
+
+  /** What the view of a destination depends on, of all that is found out over time. */
+  private knowledgeOf(destination: Destination): string {
+    const page = pageOfDestination(this.frames, destination);
+    const { width, height } = this.frames.at(page).size;
+    const hasBlocks = this.stepper.followsColumns && this.frames.blocksOf(page) !== null;
+    return [page, width, height, this.frames.isSettled(page), hasBlocks].join();
+  }
+
+  /** Some work has ended, so a page may have settled. */
   private progress(): void {
     const { mover, destination } = this;
-    mover.correct(destination ? cameraFor(this.scene, this.frames, destination, mover.camera) : mover.camera);
+    const known = destination ? this.knowledgeOf(destination) : '';
+    mover.correct(destination && known !== this.aimedWith ? this.cameraFor(destination) : mover.camera);
+    this.aimedWith = known;
+    while (this.waitingSteps !== 0 && this.stepper.isReady(this.scene, this.origin)) {
+      const by = this.waitingSteps > 0 ? 1 : -1;
+      this.waitingSteps -= by;
+      this.turn(by);
+    }
     this.scheduler.workFinished();
   }
 
@@ -210,10 +306,13 @@ export class ShownBook {
     return {
       viewport: measured.width > 0 && measured.height > 0 ? measured : fallback,
       safeArea: view.safeArea,
+      covered: this.covered,
       continuous: view.turnMode === 'scroll',
       direction: view.split.direction,
-      pageCount: frames.pagination.pages.length,
+      pageCount: frames.count,
       shapeOf: (page) => frames.at(page).size,
+      blocksOf: (page) => frames.blocksOf(page),
+      beside: (page, by) => (page + by >= 0 && page + by < frames.count ? page + by : null),
     };
   }
 
@@ -235,7 +334,9 @@ export class ShownBook {
   private plan(): boolean {
     const { scene, frames, stage, mover, view, drawn } = this;
     const isSettled = (page: number): boolean => frames.isSettled(page);
-    const input = { ...drawn, scene, visible: stage.visible, travel: mover.travel, isSettled };
+    const { followsColumns } = this.stepper;
+    const next = this.stepper.peek(scene, this.origin, mover.travel)?.camera ?? null;
+    const input = { ...drawn, scene, visible: stage.visible, travel: mover.travel, isSettled, next, followsColumns };
     const tasks = planWork({ ...input, pixelRatio: Math.max(devicePixelRatio, view.pixelRatio ?? 0) });
     this.painter.follow(tasks, frames, view.originalColours ? null : view.colours, drawn.motion);
     return tasks.some(({ kind }) => kind === 'tile');

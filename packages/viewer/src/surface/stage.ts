@@ -2,7 +2,7 @@ import { isDarkPaper, type Size } from '@reader/pages';
 import type { SurfaceText, View } from '../protocol/index.ts';
 import { element, setData } from './dom.ts';
 import { boxOf, PAGE_GAP, type PageBox, layOutPages, type Scene } from './layout/camera.ts';
-import type { Frames } from './layout/frames.ts';
+import type { ShownPages } from './layout/shown-pages.ts';
 import { CurlView } from './motion/curl-view.ts';
 import type { DrawState, Turn } from './motion/draw-state.ts';
 import { PageView } from './page-view.ts';
@@ -19,10 +19,10 @@ export class Stage {
   private readonly curl = new CurlView();
   private readonly text: SurfaceText;
   private views = new Map<number, PageView>();
-  private frames: Frames;
+  private frames: ShownPages;
   private curls = false;
 
-  constructor(frames: Frames, text: SurfaceText) {
+  constructor(frames: ShownPages, text: SurfaceText) {
     this.frames = frames;
     this.text = text;
     this.thumb.style.height = `${THUMB_LENGTH}px`;
@@ -38,7 +38,7 @@ export class Stage {
   }
 
   /** The pages in view hand their pictures on, to show until those for the new split or crop are ready. */
-  repaginate(frames: Frames, inView: number[]): void {
+  repaginate(frames: ShownPages, inView: number[]): void {
     const old = this.views;
     const previous = new Set(this.visible.flatMap(({ page }) => old.get(page) ?? []));
     this.frames = frames;
@@ -71,12 +71,12 @@ export class Stage {
   }
 
   show(scene: Scene, { camera, turn, motion }: DrawState): void {
-    const cameras = turn ? [turn.from, turn.to].filter((each) => each !== null) : [];
+    const cameras = turn ? [turn.from, turn.to] : [];
     this.visible = turn
       ? cameras.map((each) => ({ page: each.page, box: boxOf(scene, each) }))
       : layOutPages(scene, camera);
     for (const { page, box } of this.visible) this.viewOf(page).setBox(box, this.frames.at(page), motion === 'zooming');
-    const curling = turn?.to && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
+    const curling = turn && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
       if (view.leaf.hidden !== hidden) view.setHidden(hidden);
@@ -120,7 +120,7 @@ export class Stage {
   }
 
   private create(page: number, predecessor?: PageView): PageView {
-    const count = this.frames.pagination.pages.length;
+    const count = this.frames.count;
     const name = this.text.pageName.replace('{page}', String(page + 1)).replace('{count}', String(count));
     const view = new PageView(page, this.frames.pageAt(page), name, predecessor?.pictures);
     // Screen readers follow the order of the elements.

@@ -164,20 +164,23 @@
   width: 100%;
   height: 100%;
 }
+.spot {
+  position: absolute;
+  margin: -11px;
+  padding: 11px;
+  border-radius: 50%;
+  background: var(--colour);
+}
 .badge {
-  width: 44px;
-  height: 44px;
-  margin: -22px;
+  width: 16px;
+  height: 26px;
   background: none;
   z-index: 3;
-}
-.badge.beside {
-  margin: -24px 0 0 -16px;
 }
 .badge::before {
   content: '';
   position: absolute;
-  inset: 12px;
+  inset: 5px 0;
   box-shadow:
     0 0 0 1px #0005,
     0 1px 3px #0005;
@@ -185,11 +188,14 @@
     repeating-linear-gradient(#000a 0 1.5px, #0000 0 3.5px) center / 50% 8.5px no-repeat,
     var(--colour);
 }
-.badge.beside::before {
-  inset: 15px;
+/* What a finger can hit. */
+.badge::after {
+  content: '';
+  position: absolute;
+  inset: -9px calc(50% - 22px);
 }
 .badge.note::before {
-  border-radius: 50% 50% 50% 2px;
+  border-radius: 8px 8px 8px 2px;
 }
 .badge.sticker::before {
   border-radius: 2px 2px 7px 2px;

@@ -1,7 +1,7 @@
 import { centreOf, clamp, type Point } from '@reader/pages';
 import type { SurfaceText } from '../../protocol/index.ts';
 import { element } from '../dom.ts';
-import { constrain, isAtLimit, MAX_ZOOM, safeBox, shifted, zoomedAbout } from '../layout/camera.ts';
+import { constrain, constrainCentred, isAtLimit, MAX_ZOOM, safeBox, shifted, zoomedAbout } from '../layout/camera.ts';
 import type { ShownBook } from '../shown-book.ts';
 
 const LINE_PIXELS = 16;
@@ -25,7 +25,8 @@ export function listenToKeys(shown: ShownBook): void {
   function zoomBy(factor: number): void {
     const { scene } = shown;
     const zoom = clamp(mover.camera.zoom * factor, 1, MAX_ZOOM);
-    mover.glide(constrain(scene, zoomedAbout(mover.camera, centreOf(safeBox(scene)), zoom)));
+    mover.glide(constrainCentred(scene, zoomedAbout(mover.camera, centreOf(safeBox(scene)), zoom)));
+    shown.stepper.zoomedTo(zoom);
     shown.readerMoved();
   }
 
@@ -83,10 +84,7 @@ export function listenToWheel(shown: ShownBook): void {
     mover.pinch(centre, Math.exp(-clamp(delta, -30, 30) / 100), { x: 0, y: 0 });
     shown.readerMoved();
     clearTimeout(pinchEnd);
-    pinchEnd = setTimeout(() => {
-      mover.release({ x: 0, y: 0 });
-      shown.requestRender();
-    }, WHEEL_QUIET_MS);
+    pinchEnd = setTimeout(() => shown.release({ x: 0, y: 0 }), WHEEL_QUIET_MS);
   }
 
   function scroll(delta: Point, time: number): void {

@@ -1,7 +1,6 @@
-import { columnAt, type Point, rectOnPage, rectOnSheet, placeOnSheet, pointOnPage } from '@reader/pages';
+import { type Point, type Rect, unionOf } from '@reader/pages';
 import { setData } from '../dom.ts';
-import { fitColumn } from '../layout/aim.ts';
-import { anchoredOn, constrain, fractionIn, type PageBox, zoomedAbout } from '../layout/camera.ts';
+import { anchoredOn, constrainCentred, layOutPages, type PageBox, rectIn, zoomedAbout } from '../layout/camera.ts';
 import { Selection } from '../overlay/selection.ts';
 import { distanceTo } from '../overlay/word-picking.ts';
 import type { PageView } from '../page-view.ts';
@@ -10,9 +9,8 @@ import type { GestureListener } from './recogniser.ts';
 
 /** Taps within this share of either side turn the page. */
 const EDGE_SHARE = 0.25;
-/** Nearer the side than this, or this soon after a turn, a tap does not wait to see if it is a double tap. */
-const MARGIN_SHARE = 0.12;
-const LEAFING_MS = 700;
+/** Where a page's print is taken to be until it has been found. */
+const USUAL_PRINT: Rect = { x: 0.06, y: 0, w: 0.88, h: 1 };
 /** How far from a word, in CSS pixels, a finger or a mouse still takes it. */
 const FINGER_REACH = 14;
 const MOUSE_REACH = 4;
@@ -22,7 +20,6 @@ export class TouchControls implements GestureListener {
   /** Set as each touch begins. */
   contact: { isMouse: boolean; tappable: HTMLElement | null } = { isMouse: false, tappable: null };
   private readonly shown: ShownBook;
-  private lastTurn = -Infinity;
   /** Where a selecting finger is, and null when none is down. */
   private selecting: Point | null = null;
 
@@ -43,46 +40,40 @@ export class TouchControls implements GestureListener {
       return true;
     }
     const { tappable } = this.contact;
-    const isLeafing = performance.now() - this.lastTurn < LEAFING_MS;
-    // A highlight may well be double-tapped for its column; a link or a badge answers at once.
+    // Print, links included, may be double-tapped for its column. Nobody aims at a page that is still turning.
     const isSure = tappable
-      ? tappable.tagName === 'BUTTON'
-      : this.turnAt(at, isLeafing ? EDGE_SHARE : MARGIN_SHARE) !== 0;
+      ? tappable.classList.contains('badge')
+      : this.turnAt(at) !== 0 && (this.shown.mover.isAnimating || !this.isOnPrint(at));
     if (isSure) this.tap(at);
     return isSure;
   }
 
   tap(at: Point): void {
     if (this.contact.tappable) return this.contact.tappable.click();
-    const by = this.turnAt(at, EDGE_SHARE);
+    const by = this.turnAt(at);
     if (by === 0) return this.shown.emit('centreTapped', null);
-    this.lastTurn = performance.now();
     this.shown.turn(by);
   }
 
   async doubleTap(at: Point): Promise<void> {
     const { shown } = this;
-    const { mover, frames } = shown;
+    const { mover, frames, stepper } = shown;
     if (mover.camera.zoom > 1) {
-      mover.glide(constrain(shown.scene, zoomedAbout(mover.camera, at, 1)));
+      mover.glide(constrainCentred(shown.scene, zoomedAbout(mover.camera, at, 1)));
+      stepper.zoomedTo(1);
       return shown.readerMoved();
     }
-    const { page, box } = this.pageNear(at);
-    const found = await frames.printed(page, shown.lifetime.signal).catch(() => null);
+    const { page } = this.pageNear(at);
+    await frames.findBlocks(page, shown.lifetime.signal).catch(() => null);
     // The reader may have gone elsewhere while the columns were being found.
-    if (frames !== shown.frames || !shown.stage.visible.some((laid) => laid.page === page)) return;
-    if (!shown.scene.continuous && mover.camera.page !== page) return;
-    const frame = frames.at(page);
-    const column =
-      found && columnAt(found.print.columns, pointOnPage(found.frame, placeOnSheet(frame, fractionIn(box, at))));
-    const area = column && rectOnPage(frame, rectOnSheet(found.frame, column));
-    mover.glide(fitColumn(shown.scene, anchoredOn(shown.scene, mover.camera, page), at, area));
+    if (frames !== shown.frames || !layOutPages(shown.scene, mover.camera).some((laid) => laid.page === page)) return;
+    mover.glide(stepper.zoomIn(shown.scene, anchoredOn(shown.scene, mover.camera, page), at));
     shown.readerMoved();
   }
 
   dragStart(from: Point, travel: Point): void {
     if (this.contact.isMouse && this.select(from, MOUSE_REACH, false)) this.selecting = from;
-    else this.shown.mover.startDrag(from, travel);
+    else this.shown.mover.startDrag(from, travel, this.shown.stepper.isFitted);
   }
 
   drag(by: Point, to: Point): void {
@@ -93,10 +84,7 @@ export class TouchControls implements GestureListener {
 
   release(velocity: Point): void {
     if (this.selecting) return this.holdEnd();
-    const { mover, overlays, scene } = this.shown;
-    mover.release(velocity);
-    if (!scene.continuous && overlays.selection.page !== mover.camera.page) overlays.selection.clear();
-    this.shown.requestRender();
+    this.shown.release(velocity);
   }
 
   pinch(centre: Point, factor: number, by: Point): void {
@@ -150,9 +138,15 @@ export class TouchControls implements GestureListener {
     );
   }
 
-  private turnAt({ x }: Point, share: number): 1 | 0 | -1 {
+  private isOnPrint(at: Point): boolean {
+    const { page, box } = this.pageNear(at);
+    const blocks = this.shown.frames.blocksOf(page) ?? [USUAL_PRINT];
+    return blocks.length > 0 && distanceTo(rectIn(box, unionOf(blocks)), at) === 0;
+  }
+
+  private turnAt({ x }: Point): 1 | 0 | -1 {
     const { viewport, direction } = this.shown.scene;
-    if (x > share * viewport.width && x < (1 - share) * viewport.width) return 0;
+    if (x > EDGE_SHARE * viewport.width && x < (1 - EDGE_SHARE) * viewport.width) return 0;
     return x > viewport.width / 2 === (direction === 'ltr') ? 1 : -1;
   }
 }

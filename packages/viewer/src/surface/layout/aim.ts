@@ -4,26 +4,26 @@ import {
   anchoredOn,
   boxOf,
   type Camera,
+  clearBox,
   constrain,
+  constrainCentred,
   fractionIn,
   isAtLimit,
-  MAX_ZOOM,
+  PAGE_GAP,
   pointIn,
   rectIn,
   safeBox,
   type Scene,
   shifted,
-  zoomedAbout,
 } from './camera.ts';
 
 /** How far in from the top, and from the side where lines begin, the reader's place is taken. */
 const READING_SHARE = 0.25;
-/** A step through a page longer than the screen repeats a line or two. */
-const SCREENFUL = 0.88;
-const COLUMN_MARGIN = 8;
-/** Below this, fitting a column would hardly be noticed, and a double tap enlarges by `PLAIN_ZOOM` instead. */
-const MIN_COLUMN_ZOOM = 1.08;
-const PLAIN_ZOOM = 2;
+/** A step through a long page repeats this share of the screen, or a line of a usual page at its width if that is more. */
+const REPEATED_SHARE = 0.12;
+const LINE_TO_WIDTH = 0.03;
+/** Between a bar and what is brought clear of it: room for a selection's handle. */
+const BAR_CLEARANCE = 24;
 
 /** A page and a point on it, in fractions of the page as shown. */
 export interface Spot extends Point {
@@ -56,46 +56,64 @@ export function aimAt(scene: Scene, spot: Spot, zoom: number): Camera {
   const origin: Camera = { page: spot.page, x: 0, y: 0, zoom };
   const within = pointIn(boxOf(scene, origin), spot);
   const { x, y } = readingPoint(scene);
-  return constrain(scene, { ...origin, x: x - within.x, y: spot.y > 0 ? y - within.y : safeBox(scene).y });
+  return constrainCentred(scene, { ...origin, x: x - within.x, y: spot.y > 0 ? y - within.y : clearBox(scene).y });
 }
 
 /** A page's head or foot, at the same zoom and the same distance across. */
 export function openPage(scene: Scene, camera: Camera, page: number, end: 'head' | 'foot' = 'head'): Camera {
-  const safe = safeBox(scene);
+  const clear = clearBox(scene);
   const box = boxOf(scene, { ...camera, page });
-  return constrain(scene, { ...camera, page, y: end === 'head' ? safe.y : safe.y + safe.h - box.h });
+  return constrainCentred(scene, { ...camera, page, y: end === 'head' ? clear.y : clear.y + clear.h - box.h });
 }
 
-/** One turn in a column: the head of the next page, or one screenful where that would skip print. */
-export function stepColumn(scene: Scene, camera: Camera, page: number, by: 1 | -1): { camera: Camera; page?: number } {
-  const safe = safeBox(scene);
-  const target = clamp(page + by, 0, scene.pageCount - 1);
+export function screenfulAt(scene: Scene, camera: Camera): number {
+  const { h } = clearBox(scene);
+  return h - clamp(LINE_TO_WIDTH * boxOf(scene, camera).w, REPEATED_SHARE * h, h / 2);
+}
+
+export interface PageStep {
+  camera: Camera;
+  entered?: { page: number; end: 'head' | 'foot' };
+}
+
+/** One step that takes no notice of columns: to the next page, or by one screenful where that would skip print. */
+export function stepThroughPages(scene: Scene, camera: Camera, page: number, by: 1 | -1): PageStep | null {
+  const clear = clearBox(scene);
+  const target = scene.beside(page, by);
+  const screenful = { camera: constrain(scene, shifted(camera, { x: 0, y: -by * screenfulAt(scene, camera) })) };
+  const enter = (to: number, end: 'head' | 'foot'): PageStep => ({
+    camera: openPage(scene, camera, to, end),
+    entered: { page: to, end },
+  });
+  if (!scene.continuous) {
+    const isLong = boxOf(scene, camera).h > safeBox(scene).h + 1;
+    if (isLong && !isAtLimit(scene, camera, by)) return screenful;
+    return target === null ? null : enter(target, by > 0 ? 'head' : 'foot');
+  }
+  if (target === null) return screenful;
   const head = anchoredOn(scene, camera, target);
-  const isNear = by > 0 ? head.y <= safe.y + safe.h : head.y + boxOf(scene, head).h >= 0 || head.y >= -safe.h;
-  const fits = by > 0 || boxOf(scene, head).h <= safe.h;
-  if (target !== page && isNear && fits) return { camera: openPage(scene, camera, target), page: target };
-  return { camera: constrain(scene, shifted(camera, { x: 0, y: -by * safe.h * SCREENFUL })) };
+  const { h } = boxOf(scene, head);
+  const isNear =
+    by > 0 ? head.y <= clear.y + clear.h : h <= clear.h && head.y + h >= clear.y - PAGE_GAP * camera.zoom - 1;
+  return isNear || (by < 0 && head.y >= clear.y - clear.h) ? enter(target, 'head') : screenful;
 }
 
 /** Moves no more than it must: an area of the camera's page that is in plain view stays put. */
 export function reveal(scene: Scene, camera: Camera, area: Rect): Camera {
-  const safe = safeBox(scene);
+  const [safe, clear] = [safeBox(scene), clearBox(scene)];
   const shown = rectIn(boxOf(scene, camera), area);
-  // The app's bars cover the top and the bottom.
-  const clear = rectIn(safe, { x: 0, y: 0.12, w: 1, h: 0.7 });
-  const fitsAcross = shown.x >= clear.x && shown.x + shown.w <= clear.x + clear.w;
-  const fitsDown = shown.y >= clear.y && shown.y + shown.h <= clear.y + clear.h;
+  const fitsAcross = shown.x >= safe.x && shown.x + shown.w <= safe.x + safe.w;
+  const fitsDown = shown.y >= clear.y + BAR_CLEARANCE && shown.y + shown.h <= clear.y + clear.h - BAR_CLEARANCE;
   const x = fitsAcross ? 0 : shown.w > safe.w ? 0 : centreOf(safe).x - centreOf(shown).x;
-  return constrain(scene, shifted(camera, { x, y: fitsDown ? 0 : readingPoint(scene).y - shown.y }));
+  // Where pages turn, one that fits the screen moves only to get out from under a bar.
+  const staysPut = fitsDown || (!scene.continuous && boxOf(scene, camera).h <= safe.h);
+  return bringClear(scene, shifted(camera, { x, y: staysPut ? 0 : readingPoint(scene).y - shown.y }), area);
 }
 
-/** Fits a column of the camera's page to the screen's width. The line under the finger stays there. */
-export function fitColumn(scene: Scene, camera: Camera, finger: Point, column: Rect | null): Camera {
-  const safe = safeBox(scene);
-  const width = column ? rectIn(boxOf(scene, camera), column).w / camera.zoom : Infinity;
-  const zoom = Math.min(MAX_ZOOM, (safe.w - 2 * COLUMN_MARGIN) / width);
-  if (!column || zoom < MIN_COLUMN_ZOOM) return constrain(scene, zoomedAbout(camera, finger, PLAIN_ZOOM));
-  const zoomed = zoomedAbout(camera, finger, zoom);
-  const x = centreOf(safe).x - centreOf(rectIn(boxOf(scene, zoomed), column)).x;
-  return constrain(scene, shifted(zoomed, { x, y: 0 }));
+/** The least move up or down that shows an area of the camera's page between the bars. Of a tall one, its top. */
+export function bringClear(scene: Scene, camera: Camera, area: Rect): Camera {
+  const clear = clearBox(scene);
+  const shown = rectIn(boxOf(scene, camera), area);
+  const up = Math.min(0, clear.y + clear.h - BAR_CLEARANCE - shown.y - shown.h);
+  return constrain(scene, shifted(camera, { x: 0, y: Math.max(up, clear.y + BAR_CLEARANCE - shown.y) }));
 }

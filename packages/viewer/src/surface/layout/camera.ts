@@ -9,17 +9,28 @@ const END_ROOM = 104;
 /** However odd a sheet's shape, a screen holds few pages and a page is no longer than a browser can lay out. */
 const MIN_PAGE_HEIGHT = 48;
 const MAX_PAGE_HEIGHT = 50_000;
+/** On a screen lower than this, a page that would fill less than this share of its width is fitted to the width. */
+const SIDEWAYS_HEIGHT = 500;
+const SIDEWAYS_SHARE = 0.65;
+/** Bars that leave less than this are taken no notice of. */
+const MIN_CLEAR_HEIGHT = 60;
 
 /** All that layout needs to know. Screen lengths are CSS pixels. */
 export interface Scene {
   viewport: Size;
   safeArea: Insets;
+  /** How much of the screen's top and bottom the app's bars hide. It changes no page's size. */
+  covered: Pick<Insets, 'top' | 'bottom'>;
   /** One column of pages, as opposed to one page at a time. */
   continuous: boolean;
   direction: Direction;
   pageCount: number;
   /** Only its proportions count. It may be an estimate that changes later. */
   shapeOf(page: number): Size;
+  /** A page's print in reading order, in fractions of the page. Null until it has been found. */
+  blocksOf(page: number): readonly Rect[] | null;
+  /** The next page or the one before, and null at the book's ends. */
+  beside(page: number, by: 1 | -1): number | null;
 }
 
 /**
@@ -42,12 +53,22 @@ export function safeBox({ viewport, safeArea }: Scene): Rect {
   return { x: left, y: top, w: Math.max(1, w), h: Math.max(1, h) };
 }
 
+/** The part of the safe area that no bar hides. */
+export function clearBox(scene: Scene): Rect {
+  const safe = safeBox(scene);
+  const top = Math.max(safe.y, scene.covered.top);
+  const bottom = Math.min(safe.y + safe.h, scene.viewport.height - scene.covered.bottom);
+  return bottom - top < MIN_CLEAR_HEIGHT ? safe : { ...safe, y: top, h: bottom - top };
+}
+
 /** In whole pixels, so that a picture's pixels meet the screen's. */
 export function fittedSize(scene: Scene, page: number): Size {
   const shape = scene.shapeOf(page);
   const safe = safeBox(scene);
   const ratio = shape.height / shape.width;
-  const width = Math.max(1, Math.floor(Math.min(safe.w, scene.continuous ? MAX_COLUMN_WIDTH : safe.h / ratio)));
+  const isSideways = safe.h < SIDEWAYS_HEIGHT && safe.w > safe.h && safe.h / ratio < SIDEWAYS_SHARE * safe.w;
+  const widest = scene.continuous || isSideways ? MAX_COLUMN_WIDTH : safe.h / ratio;
+  const width = Math.max(1, Math.floor(Math.min(safe.w, widest)));
   return { width, height: clamp(Math.round(width * ratio), scene.continuous ? MIN_PAGE_HEIGHT : 1, MAX_PAGE_HEIGHT) };
 }
 
@@ -95,21 +116,34 @@ function confine(position: number, length: number, start: number, room: number):
   return length <= room ? start + (room - length) / 2 : clamp(position, start + room - length, start);
 }
 
-/** The nearest view that shows nothing beyond the page's edges or the book's ends. */
+/** The nearest view that shows nothing beyond the page's edges or the book's ends, but what the bars hide. */
 export function constrain(scene: Scene, camera: Camera): Camera {
-  const safe = safeBox(scene);
+  const [safe, clear] = [safeBox(scene), clearBox(scene)];
   const { w, h } = boxOf(scene, camera);
   const x = confine(camera.x, w, safe.x, safe.w);
-  if (!scene.continuous) return { ...camera, x, y: confine(camera.y, h, safe.y, safe.h) };
-  const floor = safe.y + safe.h - END_ROOM;
+  if (!scene.continuous) {
+    const usual = confine(camera.y, h, safe.y, safe.h);
+    return { ...camera, x, y: clamp(camera.y, Math.min(usual, clear.y + clear.h - h), Math.max(usual, clear.y)) };
+  }
+  const floor = Math.min(safe.y + safe.h - END_ROOM, clear.y + clear.h);
   const last = anchoredAt(scene, camera, floor);
   const shortfall = last.page === scene.pageCount - 1 ? Math.max(0, floor - last.y - boxOf(scene, last).h) : 0;
-  const first = anchoredAt(scene, { ...camera, y: camera.y + shortfall }, safe.y);
-  const excess = first.page === 0 ? Math.max(0, first.y - safe.y) : 0;
+  const first = anchoredAt(scene, { ...camera, y: camera.y + shortfall }, clear.y);
+  const excess = first.page === 0 ? Math.max(0, first.y - clear.y) : 0;
   return { ...camera, x, y: camera.y + shortfall - excess };
 }
 
+/** As `constrain`, but a single page that fits the screen lies in the middle, whatever the bars hide. */
+export function constrainCentred(scene: Scene, camera: Camera): Camera {
+  const fits = !scene.continuous && boxOf(scene, camera).h <= safeBox(scene).h;
+  return constrain(fits ? { ...scene, covered: { top: 0, bottom: 0 } } : scene, camera);
+}
+
 export const shifted = (camera: Camera, by: Point): Camera => ({ ...camera, x: camera.x + by.x, y: camera.y + by.y });
+
+/** Whether the way from one view to another is a slide or a curl, as opposed to a move across the same paper. */
+export const turnsLeaf = (scene: Scene, from: Camera, to: Camera): boolean =>
+  !scene.continuous && from.page !== to.page;
 
 /** Whether the view has no room left to move this way: 1 is down the page or the book. */
 export function isAtLimit(scene: Scene, camera: Camera, way: 1 | -1): boolean {

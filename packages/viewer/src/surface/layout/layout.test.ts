@@ -2,7 +2,7 @@ import { NO_INSETS } from '@reader/pages';
 import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { anyView, between, BOOK_PAGE, pagesOf, sceneOf } from '../test/scenes.ts';
-import { aimAt, currentPage, fitColumn, openPage, readingPoint, reveal, spotOn, stepColumn } from './aim.ts';
+import { aimAt, currentPage, openPage, readingPoint, reveal, spotOn, stepThroughPages } from './aim.ts';
 import {
   anchoredAt,
   anchoredOn,
@@ -48,10 +48,13 @@ describe('the column', () => {
   });
 
   test('turns to the next page, but by screenfuls through a page longer than the screen', () => {
-    expect(stepColumn(sceneOf(pagesOf(9)), START, 0, 1)).toEqual({ page: 1, camera: { ...START, page: 1 } });
+    expect(stepThroughPages(sceneOf(pagesOf(9)), START, 0, 1)).toEqual({
+      entered: { page: 1, end: 'head' },
+      camera: { ...START, page: 1 },
+    });
     const long = sceneOf(pagesOf(9, { width: 400, height: 2000 }));
-    expect(stepColumn(long, START, 0, 1)).toEqual({ camera: { ...START, y: -704 } });
-    expect(stepColumn(long, { ...START, page: 3 }, 3, -1)).toEqual({ camera: { ...START, page: 3, y: 704 } });
+    expect(stepThroughPages(long, START, 0, 1)).toEqual({ camera: { ...START, y: -704 } });
+    expect(stepThroughPages(long, { ...START, page: 3 }, 3, -1)).toEqual({ camera: { ...START, page: 3, y: 704 } });
   });
 });
 
@@ -96,21 +99,8 @@ test('zooming keeps the print under the fingers', async () => {
 
 test('a single page fits inside the safe area, centred', () => {
   const safeArea = { ...NO_INSETS, left: 50, bottom: 20 };
-  const scene = sceneOf(pagesOf(3), { continuous: false, viewport: { width: 850, height: 320 }, safeArea });
-  expect(boxOf(scene, constrain(scene, START))).toEqual({ x: 350, y: 0, w: 200, h: 300 });
-});
-
-test('a column is fitted to the screen, and where there is none the page is simply enlarged', () => {
-  const scene = sceneOf(pagesOf(9));
-  const column = { x: 0.52, y: 0.1, w: 0.4, h: 0.8 };
-  const [camera, finger] = [
-    { ...START, page: 4 },
-    { x: 300, y: 300 },
-  ];
-  const shown = rectIn(boxOf(scene, fitColumn(scene, camera, finger, column)), column);
-  expect([shown.x, shown.w]).toEqual([expect.closeTo(8), expect.closeTo(384)]);
-  expect(fitColumn(scene, camera, finger, null).zoom).toBe(2);
-  expect(fitColumn(scene, camera, finger, { ...column, x: 0, w: 1 }).zoom).toBe(2);
+  const scene = sceneOf(pagesOf(3), { continuous: false, viewport: { width: 850, height: 620 }, safeArea });
+  expect(boxOf(scene, constrain(scene, START))).toEqual({ x: 250, y: 0, w: 400, h: 600 });
 });
 
 test('revealing moves the view only for what is out of sight', () => {

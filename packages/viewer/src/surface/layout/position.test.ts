@@ -1,9 +1,11 @@
 import { NO_INSETS, type SheetSplit } from '@reader/pages';
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { Findings } from '../../engine/findings.ts';
 import type { OpenBook } from '../../engine/open-book.ts';
 import { between, sceneOf } from '../test/scenes.ts';
-import { Findings, Frames } from './frames.ts';
+import { ShownPages } from './shown-pages.ts';
+import { Stepper } from './stepper.ts';
 import { cameraFor, positionOf } from './position.ts';
 
 const { signal } = new AbortController();
@@ -14,7 +16,7 @@ function setUp(mode: 'off' | 'auto', direction: 'ltr' | 'rtl' = 'ltr', findSplit
   const sheets = Array.from({ length: 12 }, () => ({ width: 900, height: 600 }));
   const book = { sheets, findSplit, findPrint: async () => PRINT } as unknown as OpenBook;
   const onSplit = vi.fn();
-  const frames = new Frames(new Findings(book, { 3: LEANING }, onSplit), {
+  const frames = new ShownPages(new Findings(book, { 3: LEANING }, onSplit), {
     split: { enabled: true, direction, straighten: true, cutForAll: null, overrides: {} },
     crop: { mode, scope: 'all', insets: NO_INSETS, oddInsets: null, evenInsets: null },
   });
@@ -67,8 +69,12 @@ test('the place reported for any view lies on the page reported', async () => {
 test('a jump reports the page or the place that was asked for', () => {
   const { frames, scene } = setUp('off');
   const start = { page: 0, x: 0, y: 0, zoom: 1 };
-  const goTo = (destination: Parameters<typeof cameraFor>[2]) =>
-    positionOf(scene, frames, { camera: cameraFor(scene, frames, destination, start), travel: 1, destination });
+  const goTo = (destination: Parameters<typeof cameraFor>[3]) =>
+    positionOf(scene, frames, {
+      camera: cameraFor(scene, frames, new Stepper(1), destination, start),
+      travel: 1,
+      destination,
+    });
   for (const page of [0, 9, 22, 23]) expect(goTo({ page }).page).toBe(page);
   const place = { sheet: 3, x: 0.48, y: 0.5 };
   expect(goTo({ place })).toEqual({ page: 7, place });

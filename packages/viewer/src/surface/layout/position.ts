@@ -9,9 +9,10 @@ import {
   rectOnPage,
   centreOf,
 } from '@reader/pages';
-import { aimAt, currentPage, openPage, reveal, spotOn } from './aim.ts';
-import { anchoredOn, type Camera, layOutPages, type Scene } from './camera.ts';
-import type { Frames } from './frames.ts';
+import { aimAt, currentPage, openPage, readingPoint, reveal, spotOn } from './aim.ts';
+import { anchoredOn, boxOf, type Camera, layOutPages, rectIn, type Scene } from './camera.ts';
+import type { ShownPages } from './shown-pages.ts';
+import type { Stepper } from './stepper.ts';
 
 /** Keeps a place off the cut itself, where either half could claim it. */
 const CLEARANCE = 0.001;
@@ -20,27 +21,49 @@ const CLEARANCE = 0.001;
  * Where the reader was sent. It holds until they move by themselves, so that a jump reports the page asked for, and
  * a new layout or a frame that settles late finds the same spot again.
  */
-export type Destination = { place: Place } | { page: number } | { sheet: number; area: Rect };
+export type Destination =
+  { place: Place } | { page: number; end?: 'head' | 'foot'; byColumns?: boolean } | { sheet: number; area: Rect };
 
-export function pageOfDestination(frames: Frames, destination: Destination): number {
-  if ('page' in destination) return clamp(destination.page, 0, frames.pagination.pages.length - 1);
+export function pageOfDestination(frames: ShownPages, destination: Destination): number {
+  if ('page' in destination) return clamp(destination.page, 0, frames.count - 1);
   return frames.pageOf(
     'place' in destination ? destination.place : { sheet: destination.sheet, ...centreOf(destination.area) },
   );
 }
 
-export function cameraFor(scene: Scene, frames: Frames, destination: Destination, camera: Camera): Camera {
+/** The view of a destination. It keeps the zoom, or the fit if the stepper has a column fitted. */
+export function cameraFor(
+  scene: Scene,
+  frames: ShownPages,
+  stepper: Stepper,
+  destination: Destination,
+  camera: Camera,
+): Camera {
   const page = pageOfDestination(frames, destination);
-  if ('page' in destination) return openPage(scene, camera, page);
+  function enter(end: 'head' | 'foot'): Camera {
+    const step = stepper.enter(scene, camera, page, end);
+    stepper.correct(step);
+    return step.camera;
+  }
+  if ('page' in destination) {
+    const { end = 'head', byColumns = stepper.isFitted } = destination;
+    return byColumns ? enter(end) : openPage(scene, camera, page, end);
+  }
   const frame = frames.at(page);
   if ('area' in destination) {
+    const area = rectOnPage(frame, destination.area);
     const isInView = layOutPages(scene, camera).some((laid) => laid.page === page);
     const from = isInView ? anchoredOn(scene, camera, page) : openPage(scene, camera, page);
-    return reveal(scene, from, rectOnPage(frame, destination.area));
+    return reveal(scene, stepper.fitAround(scene, from, area, rectIn(boxOf(scene, from), area).y) ?? from, area);
   }
   const { x, y } = pointOnPage(frame, destination.place);
   const isHead = destination.place.y <= 0 || y < 2 * CLEARANCE;
-  return aimAt(scene, { page, x: clamp(x, 0, 1), y: isHead ? 0 : Math.min(y, 1) }, camera.zoom);
+  if (isHead && stepper.isFitted) return enter('head');
+  const spot = { page, x: clamp(x, 0, 1), y: isHead ? 0 : Math.min(y, 1) };
+  const aimed = aimAt(scene, spot, camera.zoom);
+  const area = { ...spot, w: 0, h: 0 };
+  const level = { ...aimed, y: readingPoint(scene).y - spot.y * boxOf(scene, aimed).h };
+  return stepper.fitAround(scene, level, area, readingPoint(scene).y) ?? aimed;
 }
 
 /** A straightened or leaning half's frame overhangs the other half, and the sheet's edges. */
@@ -54,7 +77,7 @@ export function placeWithin(frame: PageFrame, point: { x: number; y: number }): 
 
 export function positionOf(
   scene: Scene,
-  frames: Frames,
+  frames: ShownPages,
   { camera, travel, destination }: { camera: Camera; travel: 1 | -1; destination: Destination | null },
 ): { page: number; place: Place } {
   const page = destination ? pageOfDestination(frames, destination) : currentPage(scene, camera, travel);

@@ -5,14 +5,16 @@ import {
   blend,
   type Camera,
   constrain,
+  constrainCentred,
   MAX_ZOOM,
   type Scene,
   shifted,
+  turnsLeaf,
   zoomedAbout,
 } from '../layout/camera.ts';
 import { Drag } from './drag.ts';
 import { coast, easeInOut, easeOut, stretch } from './physics.ts';
-import { moving, type DrawState, type Turn, turnFrom } from './draw-state.ts';
+import { moving, type DrawState, type Turn } from './draw-state.ts';
 
 const GLIDE_MS = 280;
 const CURL_MS = 480;
@@ -28,6 +30,8 @@ type Animation = (elapsed: number) => DrawState | null;
 export interface MoverContext {
   scene(): Scene;
   style(): 'curl' | 'slide' | 'instant';
+  /** Where a swipe this way leads, if anywhere. */
+  swipeTarget(by: 1 | -1): Camera | null;
 }
 
 /** Moves the camera. `camera` is where the reader is; an animation only shows the way there. */
@@ -48,6 +52,10 @@ export class CameraMover {
 
   get isPinching(): boolean {
     return this.pinchCentre !== null;
+  }
+
+  get isHeld(): boolean {
+    return this.drag !== null || this.isPinching;
   }
 
   get isAnimating(): boolean {
@@ -87,12 +95,13 @@ export class CameraMover {
     }));
   }
 
-  /** Turns one page at a time. False at the book's ends. */
-  turn(by: 1 | -1): boolean {
+  /** One step onward or back: a turn of the leaf, or a glide on it. */
+  step(by: 1 | -1, to: Camera): void {
     const scene = this.context.scene();
-    const turn = turnFrom(scene, this.camera, by, 0.85 * scene.viewport.height);
-    if (turn.to) this.finishTurn(turn, true, this.context.style() === 'curl' ? easeInOut : easeOut);
-    return turn.to !== null;
+    const turn = { by, from: this.camera, to, progress: 0, gripY: 0.85 * scene.viewport.height, sway: 0 };
+    this.travel = by;
+    if (!turnsLeaf(scene, this.camera, to)) this.glide(to);
+    else this.finishTurn(turn, true, this.context.style() === 'curl' ? easeInOut : easeOut);
   }
 
   /** Stops a fling under the finger. True if it was going fast enough for that to be the touch's purpose. */
@@ -112,10 +121,12 @@ export class CameraMover {
     return { x: wanted.x - allowed.x, y: wanted.y - allowed.y };
   }
 
-  startDrag(from: Point, travel: Point): void {
+  startDrag(from: Point, travel: Point, keepsColumn = false): void {
     const state = this.animation && this.lastState;
-    this.jump(state && !state.turn && state.motion === 'moving' ? state.camera : this.camera);
-    this.drag = new Drag(this.context.scene(), from, travel);
+    // A swipe in the middle of a step goes on from where that step ends.
+    const isCaught = state && !state.turn && state.motion === 'moving' && Math.abs(travel.y) > Math.abs(travel.x);
+    this.jump(isCaught ? state.camera : this.camera);
+    this.drag = new Drag(this.context.scene(), from, travel, keepsColumn);
   }
 
   dragBy(by: Point): void {
@@ -131,27 +142,33 @@ export class CameraMover {
     this.pinchCentre = centre;
   }
 
-  release(velocity: Point): void {
+  /** Gives the way in which the drag has stepped, if it has. */
+  release(velocity: Point): 1 | 0 | -1 {
     const scene = this.context.scene();
     const { drag, pinchCentre, camera } = this;
     const { turn } = this.heldState();
+    const by = drag?.completesTurn(scene, velocity) ? drag.wayIn(scene) : 0;
+    const to = by === 0 ? null : this.context.swipeTarget(by);
     if (pinchCentre) {
       const zoom = camera.zoom < 1.04 ? 1 : Math.min(camera.zoom, MAX_ZOOM);
-      this.glide(constrain(scene, zoomedAbout(camera, pinchCentre, zoom)));
-    } else if (drag && turn) {
-      this.finishTurn(turn, turn.to !== null && drag.completesTurn(scene, velocity), easeOut);
-    } else if (drag?.isStretching) this.glide(camera);
+      this.glide(constrainCentred(scene, zoomedAbout(camera, pinchCentre, zoom)));
+    } else if (turn) this.finishTurn(turn, to !== null, easeOut);
+    else if (by !== 0 && to) this.step(by, to);
+    else if (drag?.isStretching) this.glide(camera);
     else if (drag) this.fling({ x: drag.isRailed ? 0 : velocity.x, y: velocity.y });
+    return to ? by : 0;
   }
 
   private heldState(): DrawState {
     const { camera, drag, context } = this;
-    if (drag) return drag.drawState(context.scene(), camera, context.style() === 'curl');
-    return { camera, turn: null, motion: this.isPinching ? 'zooming' : 'none' };
+    if (!drag) return { camera, turn: null, motion: this.isPinching ? 'zooming' : 'none' };
+    const by = drag.wayIn(context.scene());
+    const to = by === 0 ? null : context.swipeTarget(by);
+    return drag.drawState(context.scene(), camera, to, context.style() === 'curl');
   }
 
   private finishTurn(turn: Turn, completes: boolean, ease: (share: number) => number): void {
-    this.jump(completes && turn.to ? turn.to : turn.from);
+    this.jump(completes ? turn.to : turn.from);
     if (completes) this.travel = turn.by;
     const distance = (completes ? 1 : 0) - turn.progress;
     const duration = (this.context.style() === 'curl' ? CURL_MS : GLIDE_MS) * (0.5 + 0.5 * Math.abs(distance));

@@ -1,7 +1,7 @@
 import type { Point } from '@reader/pages';
-import { type Camera, PAGE_GAP, type Scene, shifted } from '../layout/camera.ts';
+import { type Camera, PAGE_GAP, type Scene, shifted, turnsLeaf } from '../layout/camera.ts';
 import { stretch } from './physics.ts';
-import { moving, type DrawState, turnFrom } from './draw-state.ts';
+import { moving, type DrawState } from './draw-state.ts';
 
 /** A let-go leaf turns if it was pulled this share of the screen (up to a limit), or flicked this fast. */
 const TURN_SHARE = 0.35;
@@ -17,22 +17,31 @@ export class Drag {
   readonly isRailed: boolean;
   private readonly gripY: number;
   private readonly mayTurn: boolean;
+  /** A fitted column keeps its place across the screen. */
+  private readonly keepsColumn: boolean;
   private hasPanned = false;
   private pull: Point = { x: 0, y: 0 };
 
-  constructor(scene: Scene, from: Point, travel: Point) {
+  constructor(scene: Scene, from: Point, travel: Point, keepsColumn: boolean) {
     const [across, down] = [Math.abs(travel.x), Math.abs(travel.y)];
     this.gripY = from.y;
-    this.isRailed = across < RAIL_SLOPE * down;
-    this.mayTurn = !scene.continuous && across > TURN_SLOPE * down;
+    this.keepsColumn = keepsColumn;
+    this.mayTurn = (keepsColumn || !scene.continuous) && across > TURN_SLOPE * down;
+    this.isRailed = keepsColumn ? !this.mayTurn : across < RAIL_SLOPE * down;
   }
 
   get isStretching(): boolean {
-    return Math.abs(this.pull.y) > 0.5;
+    return this.pull.x !== 0 || Math.abs(this.pull.y) > 0.5;
+  }
+
+  /** The way in which the page is being pulled: 1 is onward. */
+  wayIn({ direction }: Scene): 1 | 0 | -1 {
+    return this.pull.x === 0 ? 0 : this.pull.x < 0 === (direction === 'ltr') ? 1 : -1;
   }
 
   /** `pan` moves the camera, and gives what it had no room for. */
   follow({ continuous }: Scene, by: Point, pan: (by: Point) => Point): void {
+    if (this.keepsColumn && this.mayTurn) return void (this.pull = { x: this.pull.x + by.x, y: this.pull.y + by.y });
     const isTurning = this.pull.x !== 0;
     const x = this.isRailed ? 0 : by.x + this.pull.x;
     const left = pan({ x, y: isTurning ? 0 : by.y + this.pull.y });
@@ -41,16 +50,17 @@ export class Drag {
     this.pull = { x: pullX, y: continuous ? left.y : pullX === 0 ? 0 : this.pull.y + by.y };
   }
 
-  drawState(scene: Scene, camera: Camera, curls: boolean): DrawState {
+  /** `to` is where the pull leads. If that is on another leaf it turns, and otherwise the page only gives. */
+  drawState(scene: Scene, camera: Camera, to: Camera | null, curls: boolean): DrawState {
     const { width, height } = scene.viewport;
     const { x, y } = this.pull;
-    if (x === 0) return moving(shifted(camera, { x: 0, y: stretch(y, height) }));
-    // The drag has left this page by its far edge, and meets the next at its near one.
-    const turn = turnFrom(scene, camera, x < 0 === (scene.direction === 'ltr') ? 1 : -1, this.gripY, -x * Infinity);
-    const pulled = Math.abs(turn.to ? x : stretch(x, width / 2));
+    const by = this.wayIn(scene);
+    if (by === 0) return moving(shifted(camera, { x: 0, y: stretch(y, height) }));
+    if (!to || !turnsLeaf(scene, camera, to)) return moving(shifted(camera, { x: stretch(x, width / 2), y: 0 }));
     // The edge of a curling leaf travels two widths: across its own page, and across the one opposite.
-    const span = curls && turn.to && turn.by > 0 ? 2 * width : width + PAGE_GAP;
-    return moving(camera, { ...turn, progress: Math.min(1, pulled / span), sway: y });
+    const span = curls && by > 0 ? 2 * width : width + PAGE_GAP;
+    const progress = Math.min(1, Math.abs(x) / span);
+    return moving(camera, { by, from: camera, to, progress, gripY: this.gripY, sway: y });
   }
 
   /** A drag that was panning must pull far, or a brisk pan would lose the page. */

@@ -1,7 +1,8 @@
 import { type Point, transform } from '@reader/pages';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { constrain, type Scene } from '../layout/camera.ts';
+import { stepThroughPages } from '../layout/aim.ts';
+import { type Camera, constrain, type Scene } from '../layout/camera.ts';
 import { between, pagesOf, sceneOf } from '../test/scenes.ts';
 import { curlLeaf } from './curl.ts';
 import type { DrawState } from './draw-state.ts';
@@ -46,6 +47,7 @@ function steer(scene: Scene, page: number, zoom = 1, style: 'curl' | 'slide' | '
   const mover = new CameraMover(constrain(scene, { page, x: 0, y: 0, zoom }), {
     scene: () => scene,
     style: () => style,
+    swipeTarget: (by): Camera | null => stepThroughPages(scene, mover.camera, mover.camera.page, by)?.camera ?? null,
   });
   let now = 0;
   function rest(): DrawState[] {
@@ -82,16 +84,16 @@ describe('turning by hand', () => {
   });
 
   test('zoomed in, a drag pans to the edge first, and the zoom is kept', () => {
-    const { mover, swipe } = steer(PAGED, 2, 2);
+    const { mover, swipe } = steer({ ...PAGED, shapeOf: () => ({ width: 400, height: 400 }) }, 2, 2);
     swipe({ x: -430, y: 0 }, { x: -2, y: 0 });
     expect(mover.camera).toMatchObject({ page: 2, x: -400 });
     swipe({ x: -60, y: 0 }, { x: -2, y: 0 });
-    expect(mover.camera).toEqual({ page: 3, x: 0, y: 0, zoom: 2 });
+    expect(mover.camera).toEqual({ page: 3, x: -400, y: 0, zoom: 2 });
   });
 
   test('with reduced motion the page is there at once', () => {
     const { mover, rest } = steer(PAGED, 2, 1, 'instant');
-    mover.turn(1);
+    mover.step(1, { ...mover.camera, page: 3 });
     expect(rest()).toMatchObject([{ camera: { page: 3 }, turn: null, motion: 'none' }]);
   });
 });

@@ -1,6 +1,4 @@
 import {
-  centreOf,
-  clamp,
   inkColour,
   type InkStroke,
   isOnSide,
@@ -12,10 +10,10 @@ import {
   type Side,
   type Size,
   strokePath,
-  unionOf,
 } from '@reader/pages';
 import type { Mark, PageColours } from '../../protocol/index.ts';
 import { cover, element } from '../dom.ts';
+import { type Badge, badgeButtons } from './badges.ts';
 
 const SVG = 'http://www.w3.org/2000/svg';
 
@@ -77,44 +75,31 @@ function inkLayer(
   return [svg];
 }
 
-/** A note on words hangs at the end of their first line, clear of the print. One on a bare spot sits on that spot. */
-function badge(kind: 'note' | 'sticker', label: string, rects: Rect[]): HTMLElement {
-  const button = element('button', `badge ${kind}`, { type: 'button', 'aria-label': label });
-  const first = rects[0]!;
-  const isOnWords = first.w > 0 && first.h > 0;
-  const { x, y } = isOnWords ? { x: first.x + first.w, y: first.y } : centreOf(unionOf(rects));
-  button.classList.toggle('beside', isOnWords);
-  // However the page is cropped, the badge stays whole on it.
-  const keptIn = (share: number): string => `clamp(20px, ${clamp(share, 0, 1) * 100}%, 100% - 20px)`;
-  Object.assign(button.style, { left: keptIn(x), top: keptIn(y) });
-  return button;
-}
-
 export function drawMarks(
   ground: Ground,
   marks: readonly Mark[],
+  blocks: readonly Rect[] | null,
   colours: PageColours,
   onTap: (id: string) => void,
 ): Node[] {
   const washes = element('div', 'wash');
-  const badges: HTMLElement[] = [];
+  const badges: (Badge & { mark: Mark })[] = [];
+  function belongsTo<Part extends HTMLElement>(mark: Mark, node: Part): Part {
+    node.style.setProperty('--colour', mark.colour);
+    Object.assign(node.dataset, { mark: mark.id, tappable: '' });
+    node.addEventListener('click', () => onTap(mark.id));
+    return node;
+  }
   for (const mark of marks) {
     if (mark.kind === 'ink') continue;
     const rects = rectsOn(ground, mark.rects);
-    const boxes = rects.filter(({ w }) => w > 0).map((rect) => cover(element('div', 'box'), rect));
-    const buttons = mark.kind === 'highlight' || rects.length === 0 ? [] : [badge(mark.kind, mark.label, rects)];
-    for (const node of [...boxes, ...buttons]) {
-      node.style.setProperty('--colour', mark.colour);
-      Object.assign(node.dataset, { mark: mark.id, tappable: '' });
-      node.addEventListener('click', () => onTap(mark.id));
-    }
-    washes.append(...boxes);
-    badges.push(...buttons);
+    washes.append(...rects.map((rect) => belongsTo(mark, cover(element('div', rect.w > 0 ? 'box' : 'spot'), rect))));
+    if (mark.kind !== 'highlight' && rects[0]) badges.push({ mark, kind: mark.kind, label: mark.label, at: rects[0] });
   }
   return [
     ...(washes.firstChild ? [washes] : []),
     ...inkLayer(ground, marks, 'highlighter', colours),
     ...inkLayer(ground, marks, 'pen', colours),
-    ...badges,
+    ...badgeButtons(badges, blocks).map((button, at) => belongsTo(badges[at]!.mark, button)),
   ];
 }

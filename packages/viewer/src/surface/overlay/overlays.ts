@@ -1,7 +1,7 @@
 import type { OpenBook, PageText } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, surfaceEvents } from '../../protocol/index.ts';
 import { cover, element, setData } from '../dom.ts';
-import type { Frames } from '../../engine/frames.ts';
+import type { ShownPages } from '../layout/shown-pages.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
 import { drawMarks, type Ground, rectsOn, wash } from './marks.ts';
@@ -29,7 +29,7 @@ export class Overlays {
     for (const mark of marks) this.marks.get(mark.sheet)?.push(mark);
   }
 
-  draw(stage: Stage, frames: Frames, colours: PageColours, isTurning: boolean): void {
+  draw(stage: Stage, frames: ShownPages, colours: PageColours, isTurning: boolean): void {
     const { selection } = this;
     for (const { page } of stage.visible) {
       if (!frames.isSettled(page)) continue;
@@ -39,7 +39,10 @@ export class Overlays {
       const lit = this.spotlight?.sheet === view.source.sheet ? this.spotlight.rects : null;
       const selected = selection.page === page ? selection.rects : null;
       const onTap = (id: string): void => this.emit('markTapped', { id });
-      view.draw('marks', [marks, colours.paper, colours.ink], () => drawMarks(ground, marks ?? [], colours, onTap));
+      const blocks = frames.blocksOf(page);
+      view.draw('marks', [marks, blocks, colours.paper, colours.ink], () =>
+        drawMarks(ground, marks ?? [], blocks, colours, onTap),
+      );
       view.draw('spotlight', [lit], () => wash('lit', rectsOn(ground, lit ?? [])));
       view.draw('selection', [selected], () =>
         selected && selection.bareSpot
@@ -51,7 +54,7 @@ export class Overlays {
   }
 
   /** Bad text never hides the picture: a page whose words or links can't be read simply has none. */
-  async readText(view: PageView, frames: Frames, signal: AbortSignal): Promise<void> {
+  async readText(view: PageView, frames: ShownPages, signal: AbortSignal): Promise<void> {
     await frames.settle(view.page, signal);
     const ground = this.groundOf(view, frames);
     const text = await this.book.pageText({ ...view.source, cut: ground.cut }, signal).catch(() => NO_TEXT);
@@ -61,7 +64,7 @@ export class Overlays {
     setData(view.face, 'words', text.words.length);
   }
 
-  private groundOf({ page, source }: PageView, frames: Frames): Ground {
+  private groundOf({ page, source }: PageView, frames: ShownPages): Ground {
     return {
       frame: frames.at(page),
       sheet: this.book.sheets[source.sheet]!,

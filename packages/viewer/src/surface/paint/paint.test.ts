@@ -21,6 +21,8 @@ function plan(scene: Scene, camera: Camera, changes: Partial<PlanInput> = {}) {
     motion: 'moving',
     pixelRatio: 3,
     isSettled: () => true,
+    next: { ...camera, page: Math.min(camera.page + 1, scene.pageCount - 1) },
+    followsColumns: false,
     ...changes,
   });
 }

@@ -1,8 +1,9 @@
+import { frameKey } from '@reader/pages';
 import type { OpenBook, PaintRequest } from '../../engine/open-book.ts';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import type { FailureCode, PageColours } from '../../protocol/index.ts';
 import { setData } from '../dom.ts';
-import { frameKey, type Frames } from '../layout/frames.ts';
+import type { ShownPages } from '../layout/shown-pages.ts';
 import type { DrawState } from '../motion/draw-state.ts';
 import type { PageView } from '../page-view.ts';
 import type { Stage } from '../stage.ts';
@@ -38,7 +39,7 @@ export class Painter {
     this.runner = new Runner(parallelism, listener.progress);
   }
 
-  follow(plan: readonly Task[], frames: Frames, colours: PageColours | null, motion: DrawState['motion']): void {
+  follow(plan: readonly Task[], frames: ShownPages, colours: PageColours | null, motion: DrawState['motion']): void {
     const jobs: Job[] = [];
     const wanted = new Map(plan.map(({ page }) => [page, new Set<string>()]));
     const unfinished = new Set<number>();
@@ -69,6 +70,9 @@ export class Painter {
         unfinished.add(task.page);
         if (frames.isSettled(task.page)) continue;
         jobs.push({ key: taskKey(task), run: async (signal) => void (await frames.settle(task.page, signal)) });
+      } else if (task.kind === 'blocks') {
+        if (frames.blocksOf(task.page)) continue;
+        jobs.push({ key: taskKey(task), run: (signal) => frames.findBlocks(task.page, signal) });
       } else if (!view.words) {
         jobs.push({ key: taskKey(task), run: (signal) => this.listener.readText(view, signal) });
       }

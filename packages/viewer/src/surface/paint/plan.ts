@@ -1,6 +1,5 @@
 import type { Rect, Size } from '@reader/pages';
-import { openPage } from '../layout/aim.ts';
-import { boxOf, type Camera, fittedSize, type PageBox, layOutPages, type Scene, shifted } from '../layout/camera.ts';
+import { type Camera, fittedSize, type PageBox, layOutPages, type Scene, shifted } from '../layout/camera.ts';
 import { cappedSize, scaled, tilesInView } from './tiles.ts';
 
 /** Pictures out of sight are planned only while all the pictures together stay under this. */
@@ -22,7 +21,7 @@ export interface PictureTask {
   need: Need;
 }
 
-export type Task = PictureTask | { kind: 'frame' | 'text'; page: number };
+export type Task = PictureTask | { kind: 'frame' | 'text' | 'blocks'; page: number };
 
 export interface PlanInput {
   scene: Scene;
@@ -35,13 +34,18 @@ export interface PlanInput {
   /** While zooming, tiles would be out of date before they were made. Text waits for rest. */
   motion: 'none' | 'moving' | 'zooming';
   pixelRatio: number;
+  /** Where a step in the direction of travel leads. */
+  next: Camera | null;
+  /** Steps go from column to column, so they can't be taken before a page's blocks are found. */
+  followsColumns: boolean;
   isSettled(page: number): boolean;
 }
 
 export const bytesOf = ({ tile }: PictureTask): number => 4 * tile.w * tile.h;
 
 /** Everything that should exist for this view, most urgent first. Whatever is not listed can be cancelled or dropped. */
-export function planWork({ scene, camera, focus, visible, travel, motion, pixelRatio, isSettled }: PlanInput): Task[] {
+export function planWork(input: PlanInput): Task[] {
+  const { scene, camera, focus, visible, travel, motion, pixelRatio, isSettled, next, followsColumns } = input;
   const screen = { x: 0, y: 0, w: scene.viewport.width, h: scene.viewport.height };
   const wholeSize = (page: number): Size => cappedSize(scaled(fittedSize(scene, page), pixelRatio));
 
@@ -73,20 +77,28 @@ export function planWork({ scene, camera, focus, visible, travel, motion, pixelR
   const ahead = beyond(travel, scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime);
   const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));
 
+  /** Tiles for another zoom are not made ahead on a page in view, where they would cover the right ones. */
   function nextView(): PageBox[] {
-    if (scene.continuous) return layOutPages(scene, shifted(camera, { x: 0, y: -travel * SCREENS_AHEAD * screen.h }));
-    const page = ahead[0]!;
-    if (page < 0 || page >= scene.pageCount) return [];
-    return [{ page, box: boxOf(scene, openPage(scene, camera, page, travel > 0 ? 'head' : 'foot')) }];
+    if (scene.continuous && (!followsColumns || motion !== 'none'))
+      return layOutPages(scene, shifted(camera, { x: 0, y: -travel * SCREENS_AHEAD * screen.h }));
+    return next
+      ? layOutPages(scene, next).filter(({ page }) => next.zoom === camera.zoom || !pages.includes(page))
+      : [];
   }
+
+  const blocks = (wanted: boolean, ...of: number[]): Task[] =>
+    of.flatMap((page) => (wanted && page >= 0 && page < scene.pageCount ? [{ kind: 'blocks' as const, page }] : []));
 
   const candidates: Task[] = [
     ...inView.flatMap(({ page }) => whole(page, 'now')),
     ...inView.flatMap((laid) => tiles(laid, 'now')),
+    ...blocks(followsColumns, ...pages, ahead[0]!),
     ...whole(ahead[0]!, 'next'),
     ...inView.flatMap(({ page }) => (motion === 'none' && isFixed(page) ? [{ kind: 'text' as const, page }] : [])),
     ...nextView().flatMap((laid) => tiles(laid, 'next')),
     ...[ahead[1]!, ...beyond(-travel, 1), ...ahead.slice(2)].flatMap((page) => whole(page, 'later')),
+    ...blocks(followsColumns, ...beyond(-travel, 1)),
+    ...blocks(motion === 'none', ...pages),
   ];
   return withinBudget(candidates);
 }

@@ -7,10 +7,13 @@ export const BOOK_PAGE: Size = { width: 400, height: 600 };
 export const sceneOf = (shapes: Size[], changes: Partial<Scene> = {}): Scene => ({
   viewport: { width: 400, height: 800 },
   safeArea: NO_INSETS,
+  covered: { top: 0, bottom: 0 },
   continuous: true,
   direction: 'ltr',
   pageCount: shapes.length,
   shapeOf: (page) => shapes[page] ?? BOOK_PAGE,
+  blocksOf: () => null,
+  beside: (page, by) => (page + by >= 0 && page + by < (changes.pageCount ?? shapes.length) ? page + by : null),
   ...changes,
 });
 

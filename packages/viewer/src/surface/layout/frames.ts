@@ -1,3 +1,0 @@
-export { frameKey } from '@reader/pages';
-export { Findings } from '../../engine/findings.ts';
-export { Frames } from '../../engine/frames.ts';
