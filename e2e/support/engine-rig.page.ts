@@ -32,7 +32,7 @@ export interface PageView {
   width: number;
   colours?: PageColours;
   side?: pages.Side;
-  split?: pages.SheetSplit;
+  split?: Partial<pages.SheetSplit & pages.PageShape>;
   insets?: pages.Insets;
   tile?: pages.Rect;
 }

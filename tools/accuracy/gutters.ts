@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { clamp, createSplitFinder, cutAt, type Picture, surveySize, surveySpread } from '@reader/pages';
+import { clamp, createSplitFinder, cutAt, findGutter, type Picture, surveySize } from '@reader/pages';
 import { sheetsOf, wholeSheet } from '@reader/viewer/engine/documents/document.ts';
 import { NEVER_CANCELLED } from '../inspect/open.ts';
 import { CORPUS } from '../paths.ts';
@@ -66,7 +66,7 @@ export async function scoreGutters(variant: Variant, step = 1): Promise<GutterSc
     const book = await open(join(FOLDER, name));
     const sheets = await sheetsOf(book, NEVER_CANCELLED);
     const findSplit = createSplitFinder(sheets, async (sheet) =>
-      surveySpread(rescan(await book.draw(wholeSheet(sheet, surveySize(sheets[sheet]!)), NEVER_CANCELLED), variant)),
+      findGutter(rescan(await book.draw(wholeSheet(sheet, surveySize(sheets[sheet]!)), NEVER_CANCELLED), variant)),
     );
     const spreads = bookLabels.filter(({ spread, crossing }) => spread && !crossing);
     for (const { page, lo, hi, fold } of spreads.filter((_, i) => i % step === 0)) {

@@ -1,5 +1,6 @@
-import { type Bend, bent, unbent } from './flatten/bend.ts';
+import { type Bend, bent, type PageShape, unbent } from './flatten/bend.ts';
 import {
+  alongEdges,
   boundsOf,
   centreOf,
   chain,
@@ -19,12 +20,6 @@ import { chosenCut, type Page, type Side, sideOf } from './pagination.ts';
 import type { Place, Word } from './sheet.ts';
 import { CENTRE_SPLIT, type Cut, type SheetSplit, type SplitSettings } from './split-settings.ts';
 
-/** In degrees. Less is not worth the blur of resampling; more is likelier a slanted figure than a slanted page. */
-export const MIN_TILT = 0.3;
-export const MAX_TILT = 5;
-
-/** A bent edge is followed in this many straight pieces. */
-const EDGE_STEPS = 16;
 /** In fractions of the page: about half a word. */
 const NEARBY = 0.03;
 
@@ -48,10 +43,9 @@ export interface PageFrame {
   trimmed?: readonly Point[];
 }
 
-/** What was found on a sheet, with the reader's own cut and straightening switch applied. */
+/** What was found on a sheet, with the reader's own cut applied. */
 export const appliedSplit = (sheet: number, settings: SplitSettings, found = CENTRE_SPLIT): SheetSplit => ({
   cut: chosenCut(sheet, settings) ?? found.cut,
-  tilt: settings.straighten ? found.tilt : CENTRE_SPLIT.tilt,
 });
 
 function outlineOf(side: Side, cut: Cut): Point[] {
@@ -59,23 +53,29 @@ function outlineOf(side: Side, cut: Cut): Point[] {
   return cornersOf(WHOLE).map(({ x, y }) => ({ x: movesToCut(x) ? (y === 0 ? cut.top : cut.bottom) : x, y }));
 }
 
-function straightening(tilt: number): Matrix {
-  const angle = Math.abs(tilt) >= MIN_TILT && Math.abs(tilt) <= MAX_TILT ? (-tilt * Math.PI) / 180 : 0;
+function turning(degrees: number): Matrix {
+  const angle = (degrees * Math.PI) / 180;
   return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), 0, 0];
 }
 
-/** Uncropped, the frame holds all of its half. A whole page takes no notice of `split`. */
-export function frameOf(page: Page, sheetSize: Size, split = CENTRE_SPLIT, insets = NO_INSETS): PageFrame {
-  const outline = outlineOf(page.side, split.cut);
-  const toPoints = chain(
-    [sheetSize.width, 0, 0, sheetSize.height, 0, 0],
-    straightening(page.side === 'whole' ? 0 : split.tilt[page.side]),
-  );
-  const box = boundsOf(outline.map((corner) => transform(toPoints, corner)));
+/** Uncropped, the frame holds all of its half. A whole page takes no notice of `cut`. */
+export function frameOf(
+  page: Page,
+  sheetSize: Size,
+  { cut = CENTRE_SPLIT.cut, tilt = 0, bend }: Partial<SheetSplit & PageShape> = {},
+  insets = NO_INSETS,
+): PageFrame {
+  const outline = outlineOf(page.side, cut);
+  const toPoints = chain([sheetSize.width, 0, 0, sheetSize.height, 0, 0], turning(-tilt));
+  const flatOutline = bend ? alongEdges(outline).map((point) => unbent(bend, point)) : outline;
+  const box = boundsOf(flatOutline.map((point) => transform(toPoints, point)));
   const toFlat = chain(outOf(box), invert(toPoints));
   const size = { width: box.w, height: box.h };
   const { width, height } = sheetSize;
-  return cropFrame({ sheet: page.sheet, sheetSize: { width, height }, size, toFlat, outline }, insets);
+  return cropFrame(
+    { sheet: page.sheet, sheetSize: { width, height }, size, toFlat, ...(bend && { bend }), outline },
+    insets,
+  );
 }
 
 export function cropFrame(frame: PageFrame, { top, right, bottom, left }: Insets): PageFrame {
@@ -88,7 +88,8 @@ const keys = new WeakMap<PageFrame, string>();
 
 /** Equal for frames that show the same thing. It is asked for on every animation frame, so it is remembered. */
 export function frameKey(frame: PageFrame): string {
-  const key = keys.get(frame) ?? JSON.stringify(frame);
+  // A mesh is long, and the rest of its frame tells it from any other.
+  const key = keys.get(frame) ?? JSON.stringify(frame, (name, value: unknown) => (name === 'shifts' ? 0 : value));
   keys.set(frame, key);
   return key;
 }
@@ -129,16 +130,6 @@ export function rectOnSheet(frame: PageFrame, rect: Rect): Rect {
   const scale = scaleAt(frame, centreOf(rect));
   return around(placeOnSheet(frame, centreOf(rect)), rect.w * scale.x, rect.h * scale.y);
 }
-
-/** A polygon's corners with points between them, so that its edges can follow a bend. */
-export const alongEdges = (corners: readonly Point[]): Point[] =>
-  corners.flatMap((from, corner) => {
-    const to = corners[(corner + 1) % corners.length]!;
-    return Array.from({ length: EDGE_STEPS }, (_, step) => ({
-      x: from.x + ((to.x - from.x) * step) / EDGE_STEPS,
-      y: from.y + ((to.y - from.y) * step) / EDGE_STEPS,
-    }));
-  });
 
 /** All of the sheet that painting `rect` of the page can touch. */
 export const regionOnSheet = (frame: PageFrame, rect: Rect): Rect =>

@@ -83,3 +83,15 @@ export function withArea({ width, height }: Size, area: number): Size {
   const side = (length: number): number => clamp(Math.round(length * scale), 1, area);
   return { width: side(width), height: side(height) };
 }
+
+const EDGE_STEPS = 16;
+
+/** A polygon's corners with points between them, so that its edges can follow a bend. */
+export const alongEdges = (corners: readonly Point[]): Point[] =>
+  corners.flatMap((from, corner) => {
+    const to = corners[(corner + 1) % corners.length]!;
+    return Array.from({ length: EDGE_STEPS }, (_, step) => ({
+      x: from.x + ((to.x - from.x) * step) / EDGE_STEPS,
+      y: from.y + ((to.y - from.y) * step) / EDGE_STEPS,
+    }));
+  });

@@ -1,4 +1,6 @@
 export * from './crop-settings.ts';
+export { AS_SCANNED, type Bend, type PageShape } from './flatten/bend.ts';
+export * from './flatten/shape.ts';
 export * from './frame.ts';
 export * from './geometry.ts';
 export { outlineLines, type SheetLines } from './headings/lines.ts';
@@ -15,6 +17,7 @@ export { isInvalidPattern } from './search/patterns.ts';
 export * from './search/query.ts';
 export * from './sheet.ts';
 export * from './split-settings.ts';
+export * from './spread/gutter.ts';
 export * from './spread/split-finder.ts';
 export * from './statistics.ts';
 export * from './text/join.ts';

@@ -12,6 +12,9 @@ export interface Page {
   side: Side;
 }
 
+/** Names a page in a way that outlasts any change to the split of other sheets. */
+export const pageKey = ({ sheet, side }: Page): string => `${sheet}:${side}`;
+
 /** Pages are numbered from 0 here, and shown from 1. */
 export interface Pagination {
   pages: readonly Page[];

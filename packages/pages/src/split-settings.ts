@@ -4,13 +4,15 @@ export interface Cut {
   bottom: number;
 }
 
-/** What was found on a spread. Tilts are the clockwise slope of each half's lines, in degrees. */
+/** What was found on a spread. */
 export interface SheetSplit {
   cut: Cut;
-  tilt: { left: number; right: number };
 }
 
-export const CENTRE_SPLIT: SheetSplit = { cut: { top: 0.5, bottom: 0.5 }, tilt: { left: 0, right: 0 } };
+export const CENTRE_SPLIT: SheetSplit = { cut: { top: 0.5, bottom: 0.5 } };
+
+/** In degrees. More is likelier a slanted figure than a slanted page. */
+export const MAX_TILT = 10;
 
 /** The reader's ruling on one sheet. A split with no cut is made at the gutter that is found. */
 export type SheetOverride = { kind: 'whole' } | { kind: 'split'; cut: Cut | null };
@@ -25,6 +27,8 @@ export interface SplitSettings {
   cutForAll: Cut | null;
   /** By sheet. */
   overrides: Record<string, SheetOverride>;
+  /** The tilts that the reader set, by `pageKey`. Each takes the place of all that was found on its page. */
+  tilts?: Record<string, number>;
 }
 
 export const DEFAULT_SPLIT: SplitSettings = {

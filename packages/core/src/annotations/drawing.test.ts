@@ -27,7 +27,7 @@ test.each([
 });
 
 test('a point drawn on a split, straightened, cropped page is shown where it was drawn', async () => {
-  const split = { cut: { top: 0.52, bottom: 0.49 }, tilt: { left: 0, right: 2 } };
+  const split = { cut: { top: 0.52, bottom: 0.49 }, tilt: 2 };
   const frame = frameOf({ sheet: 3, side: 'right' }, SHEET, split, { top: 0.1, right: 0.05, bottom: 0, left: 0.2 });
   const box = { x: -40, y: 100, w: 500, h: 700 };
   const share = fc.double({ min: 0, max: 1, noNaN: true });

@@ -1,7 +1,8 @@
-import { clamp, type Point, type Rect } from '../geometry.ts';
+import type { Point, Rect } from '../geometry.ts';
+import { splineAt } from './spline.ts';
 
 /**
- * How a page lies on its sheet: a cubic B-spline mesh that moves each point of the flat page to where it was scanned.
+ * How a page lies on its sheet: a smooth mesh that moves each point of the flat page to where it was scanned.
  * Everything is in fractions of the sheet.
  */
 export interface Bend {
@@ -13,21 +14,23 @@ export interface Bend {
   shifts: readonly number[];
 }
 
+/** A page that lay flat has only a tilt: the clockwise slope of its lines, in degrees. */
+export interface PageShape {
+  tilt: number;
+  bend?: Bend;
+}
+
+export const AS_SCANNED: PageShape = { tilt: 0 };
+
 const MAX_STEPS = 20;
 const PRECISION = 1e-11;
 const NUDGE = 1e-6;
 
-/** The first of the four control points that reach `share` of the way along `count` of them, and their weights. */
-export function splineAt(share: number, count: number): [first: number, weights: number[]] {
-  const at = clamp(share, 0, 1) * (count - 3);
-  const first = Math.min(Math.floor(at), count - 4);
-  const [t, s] = [at - first, 1 - at + first];
-  return [first, [(s * s * s) / 6, 2 / 3 - t * t * (1 - t / 2), 2 / 3 - s * s * (1 - s / 2), (t * t * t) / 6]];
-}
+const [across, down] = [new Float64Array(4), new Float64Array(4)];
 
 export function bent({ area, columns, shifts }: Bend, { x, y }: Point): Point {
-  const [column, across] = splineAt((x - area.x) / area.w, columns);
-  const [row, down] = splineAt((y - area.y) / area.h, shifts.length / 2 / columns);
+  const column = splineAt((x - area.x) / area.w, columns, across);
+  const row = splineAt((y - area.y) / area.h, shifts.length / 2 / columns, down);
   for (let j = 0; j < 4; j++) {
     for (let i = 0, at = 2 * ((row + j) * columns + column); i < 4; i++, at += 2) {
       const weight = across[i]! * down[j]!;

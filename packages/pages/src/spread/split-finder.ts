@@ -1,28 +1,15 @@
 import { clamp, type Size, withArea } from '../geometry.ts';
 import { cutAt, isSpreadShaped } from '../pagination.ts';
-import type { Picture } from '../sheet.ts';
 import type { SheetSplit } from '../split-settings.ts';
 import { evenlySpaced, median } from '../statistics.ts';
-import { findGutter, type Gutter } from './gutter.ts';
-import { findTilt } from './tilt.ts';
+import type { Gutter } from './gutter.ts';
 
 const SURVEY_PIXELS = 360_000;
 const USUAL_GUTTER_SAMPLES = 5;
 
-/** What one sheet's own picture says. Plain data, so it can come from a worker. */
-export interface SpreadSurvey {
-  gutter: Gutter;
-  tilt: SheetSplit['tilt'];
-}
-
-/** The size in pixels at which `surveySpread` wants a sheet: about 720 wide for a usual spread. */
-export const surveySize = (sheet: Size): Size => withArea(sheet, SURVEY_PIXELS);
-
-export function surveySpread(picture: Picture): SpreadSurvey {
-  const gutter = findGutter(picture);
-  const middle = cutAt(gutter.cut, 0.5);
-  return { gutter, tilt: { left: findTilt(picture, 0, middle), right: findTilt(picture, middle, 1) } };
-}
+/** The size in pixels at which `findGutter` and `findShape` want a sheet: about 720 wide for a usual spread. */
+export const surveySize = (sheet: Size): Size =>
+  withArea(sheet, sheet.width > sheet.height ? SURVEY_PIXELS : 0.6 * SURVEY_PIXELS);
 
 /**
  * Gives each sheet its split. One whose picture shows no gutter gets the book's usual one, moved clear of its print.
@@ -30,12 +17,12 @@ export function surveySpread(picture: Picture): SpreadSurvey {
  */
 export function createSplitFinder<Signal extends { readonly aborted: boolean }>(
   sheets: readonly Size[],
-  survey: (sheet: number, signal: Signal) => Promise<SpreadSurvey>,
+  survey: (sheet: number, signal: Signal) => Promise<Gutter>,
 ): (sheet: number, signal: Signal) => Promise<SheetSplit> {
   // Results are kept rather than promises, so that one caller's cancelling never fails another.
-  const surveys = new Map<number, SpreadSurvey>();
+  const surveys = new Map<number, Gutter>();
 
-  async function surveyOnce(sheet: number, signal: Signal): Promise<SpreadSurvey> {
+  async function surveyOnce(sheet: number, signal: Signal): Promise<Gutter> {
     const found = surveys.get(sheet) ?? (await survey(sheet, signal));
     surveys.set(sheet, found);
     return found;
@@ -46,7 +33,7 @@ export function createSplitFinder<Signal extends { readonly aborted: boolean }>(
     const middles: number[] = [];
     for (const sheet of evenlySpaced(spreads, USUAL_GUTTER_SAMPLES)) {
       try {
-        const { gutter } = await surveyOnce(sheet, signal);
+        const gutter = await surveyOnce(sheet, signal);
         if (gutter.evidence !== 'none') middles.push(cutAt(gutter.cut, 0.5));
       } catch (error) {
         // A damaged sample has no vote.
@@ -57,9 +44,9 @@ export function createSplitFinder<Signal extends { readonly aborted: boolean }>(
   }
 
   return async (sheet, signal) => {
-    const { gutter, tilt } = await surveyOnce(sheet, signal);
-    if (gutter.evidence !== 'none') return { cut: gutter.cut, tilt };
+    const gutter = await surveyOnce(sheet, signal);
+    if (gutter.evidence !== 'none') return { cut: gutter.cut };
     const middle = clamp(await usualGutter(signal), gutter.clear.from, gutter.clear.to);
-    return { cut: { top: middle, bottom: middle }, tilt };
+    return { cut: { top: middle, bottom: middle } };
   };
 }

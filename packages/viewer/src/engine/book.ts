@@ -74,8 +74,10 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
     findSplit: createSplitFinder(sheets, (sheet, signal) =>
-      run('surveySpread', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),
+      run('findGutter', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),
     ),
+    findShape: (request, signal) =>
+      run('findShape', request.sheet, { ...request, size: surveySize(sheets[request.sheet]!) }, signal),
     findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
     words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
     pageText: (request, signal) =>

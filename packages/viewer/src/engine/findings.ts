@@ -1,10 +1,14 @@
-import { frameKey, type PageFrame, type PrintLayout, type SheetSplit } from '@reader/pages';
-import type { OpenBook } from './open-book.ts';
+import { frameKey, type PageFrame, pageKey, type PageShape, type PrintLayout, type SheetSplit } from '@reader/pages';
+import type { OpenBook, ShapeRequest } from './open-book.ts';
+
+const shapeKey = ({ cut, ...page }: ShapeRequest): string =>
+  page.side === 'whole' ? pageKey(page) : `${pageKey(page)}:${cut.top}:${cut.bottom}`;
 
 /** What the pixels of one book have told so far. It outlives any change of view. */
 export class Findings {
   readonly book: OpenBook;
   readonly splits = new Map<number, SheetSplit>();
+  private readonly shapes = new Map<string, PageShape>();
   private readonly prints = new Map<string, PrintLayout>();
   private readonly onSplit: (sheet: number, split: SheetSplit) => void;
 
@@ -21,6 +25,14 @@ export class Findings {
       this.onSplit(sheet, split);
     }
     return split;
+  }
+
+  knownShape(request: ShapeRequest): PageShape | undefined {
+    return this.shapes.get(shapeKey(request));
+  }
+
+  async findShape(request: ShapeRequest, signal: AbortSignal): Promise<void> {
+    if (!this.knownShape(request)) this.shapes.set(shapeKey(request), await this.book.findShape(request, signal));
   }
 
   async print(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout> {

@@ -1,5 +1,6 @@
 import {
   appliedSplit,
+  AS_SCANNED,
   autoFrame,
   autoInsets,
   chosenCut,
@@ -14,11 +15,12 @@ import {
   NO_INSETS,
   type Page,
   type PageFrame,
+  pageKey,
+  type PageShape,
   paginate,
   type Pagination,
   type Place,
   type PrintLayout,
-  type SheetSplit,
 } from '@reader/pages';
 import type { View } from '../protocol/index.ts';
 import type { Findings } from './findings.ts';
@@ -28,8 +30,8 @@ export interface PrintedPage extends MeasuredPage {
 }
 
 /**
- * The frames of a book's pages under one choice of split and crop. A frame is an estimate until its gutter and print
- * have been found. Then it is settled, and never changes again.
+ * The frames of a book's pages under one choice of split and crop. A frame is an estimate until its gutter, shape and
+ * print have been found. Then it is settled, and never changes again.
  */
 export class Frames {
   readonly pagination: Pagination;
@@ -57,11 +59,13 @@ export class Frames {
   }
 
   cutOf(sheet: number): Cut {
-    return this.splitOf(sheet).cut;
+    return appliedSplit(sheet, this.view.split, this.findings.splits.get(sheet)).cut;
   }
 
   isSettled(page: number): boolean {
-    return this.settled.has(page) || (this.view.crop.mode !== 'auto' && !this.lacksGutter(page));
+    return (
+      this.settled.has(page) || (this.view.crop.mode !== 'auto' && !this.lacksGutter(page) && !!this.shapeOf(page))
+    );
   }
 
   at(page: number): PageFrame {
@@ -84,7 +88,9 @@ export class Frames {
   }
 
   async uncropped(page: number, signal: AbortSignal): Promise<PageFrame> {
-    if (this.lacksGutter(page)) await this.findings.split(this.pageAt(page).sheet, signal);
+    const { sheet, side } = this.pageAt(page);
+    if (this.lacksGutter(page)) await this.findings.split(sheet, signal);
+    if (!this.shapeOf(page)) await this.findings.findShape({ sheet, side, cut: this.cutOf(sheet) }, signal);
     return this.wholeFrame(page);
   }
 
@@ -119,16 +125,21 @@ export class Frames {
 
   private lacksGutter(page: number): boolean {
     const { sheet, side } = this.pageAt(page);
-    const { split } = this.view;
-    return side !== 'whole' && !this.findings.splits.has(sheet) && (split.straighten || !chosenCut(sheet, split));
+    return side !== 'whole' && !this.findings.splits.has(sheet) && !chosenCut(sheet, this.view.split);
   }
 
-  private splitOf(sheet: number): SheetSplit {
-    return appliedSplit(sheet, this.view.split, this.findings.splits.get(sheet));
+  /** Undefined until it has been found. */
+  private shapeOf(page: number): PageShape | undefined {
+    const found = this.pageAt(page);
+    const { straighten, tilts } = this.view.split;
+    const tilt = tilts?.[pageKey(found)];
+    if (tilt !== undefined) return { tilt };
+    return straighten ? this.findings.knownShape({ ...found, cut: this.cutOf(found.sheet) }) : AS_SCANNED;
   }
 
   private wholeFrame(page: number): PageFrame {
     const found = this.pageAt(page);
-    return frameOf(found, this.findings.book.sheets[found.sheet]!, this.splitOf(found.sheet));
+    const size = this.findings.book.sheets[found.sheet]!;
+    return frameOf(found, size, { cut: this.cutOf(found.sheet), ...this.shapeOf(page) });
   }
 }

@@ -1,4 +1,16 @@
-import type { Cut, PageFrame, PrintLayout, Rect, Sheet, SheetSplit, Side, Size, Word } from '@reader/pages';
+import type {
+  Cut,
+  Page,
+  PageFrame,
+  PageShape,
+  PrintLayout,
+  Rect,
+  Sheet,
+  SheetSplit,
+  Side,
+  Size,
+  Word,
+} from '@reader/pages';
 import type { BookFile, EncodedImage, LinkTarget, PageColours } from '../protocol/index.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
@@ -25,6 +37,10 @@ export interface PageTextRequest {
   cut: Cut;
 }
 
+export interface ShapeRequest extends Page {
+  cut: Cut;
+}
+
 export interface PaintRequest {
   frame: PageFrame;
   /** The whole page at this zoom, in device pixels. */
@@ -44,6 +60,7 @@ export interface OpenBook {
   image(request: PaintRequest, signal: AbortSignal): Promise<EncodedImage>;
   /** The same sheet always gives the same answer. */
   findSplit(sheet: number, signal: AbortSignal): Promise<SheetSplit>;
+  findShape(request: ShapeRequest, signal: AbortSignal): Promise<PageShape>;
   findPrint(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout>;
   pageText(request: PageTextRequest, signal: AbortSignal): Promise<PageText>;
   /** The book closes when its last user has released it. */

@@ -16,7 +16,6 @@ export const hit = z.object({
 });
 export const sheetSplit = z.object({
   cut: z.object({ top: z.number(), bottom: z.number() }),
-  tilt: z.object({ left: z.number(), right: z.number() }),
 });
 
 const matrix = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]).readonly();

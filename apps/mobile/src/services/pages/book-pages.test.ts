@@ -31,7 +31,7 @@ test('the top of a page lies on that page, wherever the gutter is', async () => 
   const direction = fc.constantFrom('ltr' as const, 'rtl' as const);
   await fc.assert(
     fc.property(books, fc.record({ top: edge, bottom: edge }), direction, (sheets, cut, direction) => {
-      const splits = new Map(sheets.map((_, sheet) => [sheet, { cut, tilt: { left: 2, right: -2 } }]));
+      const splits = new Map(sheets.map((_, sheet) => [sheet, { cut }]));
       const pages = bookPagesOf(sheets, splits, { ...choicesOf(undefined), splitSpreads: true, direction });
       pages.pages.forEach((_, page) => expect(pages.pageOf(pages.placeOf(page))).toBe(page));
     }),

@@ -75,6 +75,7 @@ export async function openDjvuDocument(source: ByteSource): Promise<BookDocument
       picture: await draw(wholeSheet(sheet, size), signal),
       images: [WHOLE],
     }),
+    isScan: async () => true,
     isClean: (sheet) => bitonal.has(sheet),
     close: decoded.clear,
   };

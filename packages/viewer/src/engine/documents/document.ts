@@ -49,6 +49,8 @@ export interface BookDocument {
   /** In the file's own colours. It may use `into`, which has room for the region, for the pixels. */
   draw(drawing: Drawing, signal: AbortSignal, into?: Uint8ClampedArray<ArrayBuffer>): Promise<DrawnPicture>;
   overview(sheet: number, size: Size, signal: AbortSignal): Promise<Overview>;
+  /** Whether a sheet may be a picture of a page, rather than type and drawings. */
+  isScan(sheet: number, signal: AbortSignal): Promise<boolean>;
   /** True once a sheet is known to hold no scanned paper, so that there is nothing to whiten. */
   isClean(sheet: number): boolean;
   /** No more of the last sheet is expected, so it need not stay decoded if it is large. */

@@ -16,7 +16,7 @@ const pages = fc
     width: fc.integer({ min: 150, max: 300 }),
   })
   .map(({ side, tilt, inset, width }) => {
-    const split = { cut: { top: 0.48, bottom: 0.52 }, tilt: { left: tilt, right: tilt } };
+    const split = { cut: { top: 0.48, bottom: 0.52 }, tilt };
     const frame = frameOf({ sheet: 0, side }, SHEET, split, { top: inset, right: inset / 2, bottom: 0, left: inset });
     const size = { width, height: Math.round((width * frame.size.height) / frame.size.width) };
     return { side, request: { frame, size, tile: wholeOf(size), colours: null } };
@@ -66,7 +66,6 @@ it('paints a tile as the same part of the whole page', async () => {
 it('shows the theme’s paper beyond a slanted cut', async () => {
   const frame = frameOf({ sheet: 0, side: 'left' }, SHEET, {
     cut: { top: 0.4, bottom: 0.6 },
-    tilt: { left: 0, right: 0 },
   });
   const size = { width: 240, height: 600 };
   const page = await drawnBook([fill('#c00000')]).paint({ frame, size, tile: wholeOf(size), colours: NIGHT });

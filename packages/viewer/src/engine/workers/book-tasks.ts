@@ -9,7 +9,6 @@ import {
   printSize,
   type Rect,
   type Size,
-  surveySpread,
   withWords,
   type Word,
 } from '@reader/pages';
@@ -18,10 +17,11 @@ import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
 import { type BookDocument, type DrawnPicture, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
-import type { PageTextRequest, PaintRequest, ReadRange } from '../open-book.ts';
+import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
 import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
+import { createSheetGeometry, type SizedSheet } from '../sheet-geometry.ts';
 
 /** Every task names its book, so that a new worker can take up where a dead one left off. */
 export interface BookRef {
@@ -67,6 +67,7 @@ async function hasTextLayer(document: BookDocument, signal: AbortSignal): Promis
 const withParts = (document: BookDocument) => ({
   document,
   painter: createPainter(document),
+  geometry: createSheetGeometry(document),
   index: createTextIndex(document),
   // The page asks for the most urgent first, and sharing the thread would only make that one later.
   inTurn: pLimit(1),
@@ -138,9 +139,8 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       const picture = await document.draw(wholeSheet(sheet, size), signal);
       return isNearlyBlank(picture) ? null : encode(picture);
     }),
-    surveySpread: task(async ({ document }, { sheet, size }: { sheet: number; size: Size }, signal) =>
-      surveySpread(await document.draw(wholeSheet(sheet, size), signal)),
-    ),
+    findGutter: task(({ geometry }, request: SizedSheet, signal) => geometry.findGutter(request, signal)),
+    findShape: task(({ geometry }, request: SizedSheet & ShapeRequest, signal) => geometry.findShape(request, signal)),
     findPrint: task(async ({ document, painter }, { frame }: { frame: PageFrame }, signal) => {
       const size = printSize(frame.size);
       const print = await painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);

@@ -21,6 +21,8 @@ const SMALL_FILE_BYTES = 512 * 1024;
 const LARGE_FILE_BYTES = 16 * 2 ** 20;
 const SPARSE_CHUNK_BYTES = 4 * 1024;
 
+const DRY_RUN_SIZE = { width: 1000, height: 1000 };
+
 /** A damaged part leaves the rest of the book; a file that can't be read fails the whole job. */
 const unlessDamaged = <Value>(work: Promise<Value>, otherwise: Value): Promise<Value> =>
   work.catch((error: unknown) => {
@@ -52,6 +54,7 @@ export async function openPdfDocument(
     throw error;
   });
   const clean = new Set<number>();
+  const scans = new Map<number, boolean>();
 
   const words = (sheet: number): Promise<Word[]> =>
     unlessDamaged(
@@ -120,6 +123,14 @@ export async function openPdfDocument(
           return { picture, images: imagesOf(page) };
         }),
       ),
+    async isScan(sheet, signal) {
+      const drawing = { sheet, size: DRY_RUN_SIZE, region: { x: 0, y: 0, w: 1, h: 1 }, dryRun: true };
+      const isScan =
+        scans.get(sheet) ??
+        (await use(({ withPage }) => withPage(sheet, (page) => drawPage(page, drawing, platform, signal)))).isScan();
+      scans.set(sheet, isScan);
+      return isScan;
+    },
     isClean: (sheet) => clean.has(sheet),
     trim,
     close,

@@ -4,13 +4,14 @@ import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api.js';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import type { PdfPlatform } from './platform.ts';
-import { mayShowScannedPaper } from './scanned.ts';
+import { isScan, mayShowScannedPaper } from './scanned.ts';
 
 const BAND_PIXELS = 60_000;
 
 export interface Drawn {
   picture: DrawnPicture;
   isClean: boolean;
+  isScan(): boolean;
 }
 
 /** pdf.js skips an image that it can't decode, which would show a damaged scan as an empty page. */
@@ -51,10 +52,16 @@ function pictureOn(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8C
   };
 }
 
-/** `recordImages` fills in what `imagesOf` reads. */
+/** `recordImages` fills in what `imagesOf` reads. `dryRun` reads the page's instructions and follows none. */
 export async function drawPage(
   page: PDFPageProxy,
-  { size, region, into, recordImages = false }: Drawing & { into?: Uint8ClampedArray; recordImages?: boolean },
+  {
+    size,
+    region,
+    into,
+    recordImages = false,
+    dryRun = false,
+  }: Drawing & { into?: Uint8ClampedArray; recordImages?: boolean; dryRun?: boolean },
   platform: PdfPlatform,
   signal: AbortSignal,
 ): Promise<Drawn> {
@@ -73,7 +80,7 @@ export async function drawPage(
     // The one way to see the instructions without having the page interpreted again.
     operationsFilter(_: number, all: PDFOperatorList) {
       operators = all;
-      return true;
+      return !dryRun;
     },
   });
   task.onContinue = platform.pause;
@@ -84,7 +91,7 @@ export async function drawPage(
     const picture = pictureOn(canvas, platform, into);
     const isWhole = region.w === size.width && region.h === size.height;
     if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
-    return { picture, isClean: !mayShowScannedPaper(page, operators) };
+    return { picture, isClean: !mayShowScannedPaper(page, operators), isScan: () => isScan(page, operators) };
   } finally {
     signal.removeEventListener('abort', cancel);
   }

@@ -1,0 +1,47 @@
+import {
+  AS_SCANNED,
+  findGutter,
+  findShape,
+  type Gutter,
+  isSpreadShaped,
+  type PageShape,
+  type Picture,
+  type Size,
+} from '@reader/pages';
+import { type BookDocument, wholeSheet } from './documents/document.ts';
+import { createRecent } from './documents/recent.ts';
+import type { ShapeRequest } from './open-book.ts';
+
+/** Room for two sheets. */
+const DRAWN_BYTES = 3 * 2 ** 20;
+
+/** A sheet and the size in pixels at which to examine it. */
+export interface SizedSheet {
+  sheet: number;
+  size: Size;
+}
+
+export interface SheetGeometry {
+  findGutter(request: SizedSheet, signal: AbortSignal): Promise<Gutter>;
+  findShape(request: SizedSheet & ShapeRequest, signal: AbortSignal): Promise<PageShape>;
+}
+
+/** Finds where pages lie on their sheets. One small picture serves for a sheet's gutter and for both its halves. */
+export function createSheetGeometry(document: Pick<BookDocument, 'draw' | 'isScan'>): SheetGeometry {
+  const drawn = createRecent<Picture>({ maxBytes: DRAWN_BYTES, bytesOf: ({ data }) => data.length });
+  const examine = <Found>({ sheet, size }: SizedSheet, signal: AbortSignal, find: (picture: Picture) => Found) =>
+    drawn.use(sheet, () => document.draw(wholeSheet(sheet, size), signal), find);
+
+  return {
+    findGutter: (request, signal) => examine(request, signal, findGutter),
+    async findShape(request, signal) {
+      const { sheet, side, cut } = request;
+      if (!(await document.isScan(sheet, signal))) return AS_SCANNED;
+      return examine(request, signal, (picture) => {
+        // The two pages of a spread that is left whole lie each in its own way.
+        const holdsTwo = side === 'whole' && isSpreadShaped(picture) && findGutter(picture).evidence !== 'none';
+        return holdsTwo ? AS_SCANNED : findShape(picture, side, cut);
+      });
+    },
+  };
+}
