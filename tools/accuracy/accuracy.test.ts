@@ -6,6 +6,7 @@ import { allBooks, hasCorpus } from './books.ts';
 import { scoreCrop } from './crop.ts';
 import { scoreGutters } from './gutters.ts';
 import { scoreHeadings } from './headings.ts';
+import { scoreReferences } from './references.ts';
 import { scoreSearch } from './search.ts';
 
 if (!hasCorpus) console.warn('The corpus is absent, so only the sample books are checked.');
@@ -32,6 +33,12 @@ describe('on a sample of real pages', () => {
       expect(slack).toBeLessThan(0.04);
     },
   );
+
+  it.skipIf(!hasCorpus)('references found in the text lead where a textbook’s own links do', async () => {
+    const { numbered, right, wrong } = await scoreReferences(join(CORPUS, 'pdf/maths-textbook.pdf'));
+    expect(right / numbered).toBeGreaterThanOrEqual(0.85);
+    expect(wrong.length / numbered).toBeLessThan(0.02);
+  });
 
   it.each(withCorpus(SAMPLES.pdf, 'djvu/manual-palette-outline.djvu', 'djvu/manual-russian.djvu'))(
     'Auto-build agrees with the outline: %s',

@@ -4,6 +4,7 @@ import { allBooks, hasCorpus } from './books.ts';
 import { scoreCrop } from './crop.ts';
 import { scoreGutters, VARIANTS } from './gutters.ts';
 import { scoreHeadings } from './headings.ts';
+import { scoreReferences } from './references.ts';
 import { scoreSearch } from './search.ts';
 
 const WORDS_A_BOOK = 200;
@@ -39,6 +40,14 @@ const CHECKS: Record<string, () => Promise<void>> = {
         score &&
         `${score.topLevelFound} of ${score.topLevel} top-level entries found; ${score.listed} of ${score.proposed} proposals in the outline`
       );
+    }),
+  references: () =>
+    forEachBook(async (path) => {
+      const listed = process.env['LIST'] === basename(path);
+      const { found, numbered, right, wrong } = await scoreReferences(path, listed ? console.log : undefined);
+      const againstLinks =
+        numbered > 0 ? `; of ${numbered} numbered links, ${right} right, wrong ${counted(wrong)}` : '';
+      return found > 0 ? `${found} found${againstLinks}` : null;
     }),
   search: () =>
     forEachBook(async (path) => {

@@ -10,6 +10,11 @@ const surface = createSurface(document.body, engine, bridge.emit);
 bridge.serve({
   ...jobs,
   ...surface,
+  async readLabels(params, signal) {
+    const answer = await jobs.readLabels(params, signal);
+    await surface.rereadText(null, signal);
+    return answer;
+  },
   async supplyWords(params, signal) {
     await jobs.supplyWords(params, signal);
     return surface.rereadText(null, signal);

@@ -1,6 +1,7 @@
 import { createSplitFinder, type Sheet, surveySize, type Word } from '@reader/pages';
 import { LRUCache } from 'lru-cache';
 import { type BookFile, ViewerFailure } from '../protocol/index.ts';
+import { createLabelIndex, type LabelIndex } from './labels.ts';
 import type { OpenBook } from './open-book.ts';
 import { type BookText, createBookText } from './search/book-text.ts';
 import type { BookRef, BookTasks } from './workers/book-tasks.ts';
@@ -11,6 +12,7 @@ type Task = Exclude<keyof BookTasks, 'wake' | 'close'>;
 /** An open book, with what the jobs need of it besides. */
 export interface Book extends Omit<OpenBook, 'release'> {
   readonly text: BookText;
+  readonly labels: LabelIndex;
   /** The file's words in its own order, or the recognised ones. */
   words(sheet: number, signal: AbortSignal): Promise<Word[]>;
   /** Work on one sheet goes to the worker that has decoded it. */
@@ -66,10 +68,15 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     throw error;
   });
   const text = createBookText(book, sheets.length, lanes.text);
+  const labels = createLabelIndex(sheets, lanes.text.at(-1), (lane, some, signal) => {
+    const recognised = new Map([...text.recognised].filter(([sheet]) => some.includes(sheet)));
+    return lane.run('sheetLabels', { book, sheets: some, recognised }, signal);
+  });
 
   return {
     sheets,
     text,
+    labels,
     run,
     paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
@@ -81,7 +88,9 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
     words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
     pageText: (request, signal) =>
-      run('pageText', request.sheet, { ...request, recognised: text.recognised.get(request.sheet) }, signal),
+      run('pageText', request.sheet, { ...request, recognised: text.recognised.get(request.sheet) }, signal).then(
+        (found) => labels.withReferences(request.sheet, found),
+      ),
     close() {
       closeInWorkers();
       text.close();

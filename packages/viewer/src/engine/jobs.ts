@@ -69,6 +69,7 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
       );
       return book.text.search(query, add, signal).finally(flush);
     }),
+    readLabels: onBook((book, { known }, signal) => book.labels.read(known, signal)),
     proposeContents: onBook((book, _, signal) => book.text.proposeContents(signal)),
   };
 }

@@ -26,6 +26,13 @@ export const jobCalls = {
   search: call<{ file: BookFile; query: SearchQuery; searchId: number }>()(
     z.object({ stoppedAtLimit: z.boolean(), sheetsWithText: index }),
   ),
+  /**
+   * Reads the labels of the sheets that `known` lacks, and gives them back to be kept. From then on, references in the
+   * text are links. `pageNumbers` has, for each sheet, its printed number or those of its two halves.
+   */
+  readLabels: call<{ file: BookFile; known: Record<string, string> }>()(
+    z.object({ added: z.record(z.string(), z.string()), pageNumbers: z.array(z.array(z.string())).nullable() }),
+  ),
   proposeContents: call<{ file: BookFile }>()(z.array(outlineEntry)),
 };
 

@@ -1,4 +1,13 @@
-import type { CropSettings, Insets, Place, Rect, Sheet, SheetSplit, SplitSettings } from '@reader/pages';
+import type {
+  CropSettings,
+  Insets,
+  Place,
+  Rect,
+  ReferenceTarget,
+  Sheet,
+  SheetSplit,
+  SplitSettings,
+} from '@reader/pages';
 import { z } from 'zod';
 import { call } from './call.ts';
 import { type BookFile, failureCode, frame, image, index, place, rect, sheet, sheetSplit } from './shapes.ts';
@@ -76,6 +85,15 @@ export const surfaceCalls = {
   rereadText: call<null>()(z.null()),
   /** A page as shown. `plain` is black on white, for recognition; `uncropped` is for setting the crop. */
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
+  /**
+   * A picture of what an inside link leads to, `width` CSS pixels wide. `marks` are its label, in fractions of the picture.
+   * `label` and `area` are in fractions of the sheet of `place`.
+   */
+  excerpt: call<{ target: ReferenceTarget; width: number; pixelRatio: number }>()(
+    z.object({ image, marks: z.array(rect), place, label: rect.nullable(), area: rect }),
+  ),
+  /** What each page is called, and the number that they count up to. */
+  setPageNames: call<{ names: string[]; last: string }>()(z.null()),
   /** The gutter that is found on a sheet, whether or not it is split. */
   findSplit: call<{ sheet: number }>()(sheetSplit),
   /** Where reading would start: the top of what shows of the column in view. */
@@ -93,7 +111,7 @@ export const surfaceEvents = {
   /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */
   selected: z.object({ text: z.string(), place, rects: z.array(rect) }).nullable(),
   /** The surface follows no link by itself. */
-  linkTapped: z.union([z.object({ place }), z.object({ url: z.string() })]),
+  linkTapped: z.union([z.object({ place, label: rect.optional() }), z.object({ url: z.string() })]),
   markTapped: z.object({ id: z.string() }),
   pageFailed: z.object({ page: index, code: failureCode }),
 };

@@ -1,6 +1,7 @@
 import type { Engine } from '../engine/open-book.ts';
 import { ViewerFailure } from '../protocol/failure.ts';
 import type { Emit, Handlers, surfaceCalls, surfaceEvents } from '../protocol/index.ts';
+import { excerptImage } from './excerpt.ts';
 import { addTurningButtons, listenToKeys, listenToWheel } from './input/keys-and-wheel.ts';
 import { listenToPointers } from './input/pointers.ts';
 import { pageImage } from './page-image.ts';
@@ -65,6 +66,8 @@ export function createSurface(
     clearSelection: order((open) => open.overlays.selection.clear()),
     rereadText: order((open) => open.stage.forgetWords()),
     pageImage: (params, signal) => pageImage(required(), params, signal),
+    excerpt: (params, signal) => excerptImage(required(), params, signal),
+    setPageNames: order((open, names) => open.stage.setPageNames(names)),
     findSplit: ({ sheet }, signal) => required().findings.split(sheet, signal),
     firstPlaceInView: () => required().firstPlaceInView,
     pagesOnScreen() {

@@ -17,23 +17,26 @@ export class PageView {
   /** The keys of pictures that could not be made. */
   readonly failed = new Set<string>();
   private readonly layers = new Map<LayerName, { node: HTMLElement | null; inputs: unknown[] }>();
+  private readonly folio = element('span', 'folio', { 'aria-hidden': 'true' });
   private readonly notice = element('p', 'notice');
   private transform = '';
   private offset = 0;
   private laid = { width: 0, height: 0 };
 
-  constructor(page: number, source: Page, name: string, pictures = new Pictures()) {
+  constructor(page: number, source: Page, pictures = new Pictures()) {
     this.page = page;
     this.source = source;
     this.pictures = pictures;
-    this.face = element('div', 'page', { role: 'group', 'aria-label': name });
+    this.face = element('div', 'page', { role: 'group' });
     Object.assign(this.face.dataset, { page: page + 1, sheet: source.sheet + 1, side: source.side, sharp: false });
-    this.face.append(
-      element('span', 'folio', { 'aria-hidden': 'true', 'data-number': String(page + 1) }),
-      pictures.layer,
-    );
+    this.face.append(this.folio, pictures.layer);
     this.leaf.append(this.face);
     this.leaf.hidden = true;
+  }
+
+  setName(number: string, name: string): void {
+    setData(this.folio, 'number', number);
+    this.face.setAttribute('aria-label', name);
   }
 
   get isLaid(): boolean {

@@ -21,6 +21,7 @@ export class Stage {
   private views = new Map<number, PageView>();
   private frames: ShownPages;
   private curls = false;
+  private pageNames = { names: [] as string[], last: '' };
 
   constructor(frames: ShownPages, text: SurfaceText) {
     this.frames = frames;
@@ -99,6 +100,11 @@ export class Stage {
     if (this.curls) this.curl.copyPrint(this.viewOf(this.visible[0]!.page));
   }
 
+  setPageNames(pageNames: Stage['pageNames']): void {
+    this.pageNames = pageNames;
+    for (const view of this.views.values()) this.name(view);
+  }
+
   forgetWords(): void {
     for (const view of this.views.values()) view.words = null;
   }
@@ -119,10 +125,20 @@ export class Stage {
     this.thumb.style.transform = `translate(${-safeArea.right}px,${Math.round(safeArea.top + share * track)}px)`;
   }
 
+  /** Until the names of this pagination have come, pages go by their positions. */
+  private name(view: PageView): void {
+    const { names, last } = this.pageNames;
+    const { count } = this.frames;
+    const [number, of] = names.length === count ? [names[view.page]!, last] : [`${view.page + 1}`, `${count}`];
+    view.setName(
+      number,
+      this.text.pageName.replace('{page}', () => number).replace('{count}', () => of),
+    );
+  }
+
   private create(page: number, predecessor?: PageView): PageView {
-    const count = this.frames.count;
-    const name = this.text.pageName.replace('{page}', String(page + 1)).replace('{count}', String(count));
-    const view = new PageView(page, this.frames.pageAt(page), name, predecessor?.pictures);
+    const view = new PageView(page, this.frames.pageAt(page), predecessor?.pictures);
+    this.name(view);
     // Screen readers follow the order of the elements.
     const next = Math.min(...[...this.views.keys()].filter((other) => other > page));
     this.leaves.insertBefore(view.leaf, this.views.get(next)?.leaf ?? null);

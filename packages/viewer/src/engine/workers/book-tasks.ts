@@ -8,6 +8,7 @@ import {
   type Picture,
   printSize,
   type Rect,
+  sheetLabelsOf,
   type Size,
   withWords,
   type Word,
@@ -149,6 +150,13 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
     outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>
       Promise.all(sheets.map(async (sheet) => outlineLines(recognised.get(sheet) ?? (await document.words(sheet))))),
+    ),
+    sheetLabels: task(({ document }, { sheets, recognised }: TextBlock) =>
+      Promise.all(
+        sheets.map(async (sheet) =>
+          sheetLabelsOf(recognised.get(sheet) ?? (await document.words(sheet).catch(() => []))),
+        ),
+      ),
     ),
     rehearse: task(({ index }, search: TextSearch, signal) => index.rehearse(search, signal)),
     findHits: task(({ index }, search: TextSearch, signal) => index.findHits(search, signal)),

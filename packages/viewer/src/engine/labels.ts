@@ -1,0 +1,65 @@
+import {
+  type BookLabels,
+  bookLabelsOf,
+  centreOf,
+  type FoundNumbers,
+  type Rect,
+  type Sheet,
+  type SheetLabels,
+} from '@reader/pages';
+import type { PageText } from './open-book.ts';
+import type { BookLane } from './workers/lanes.ts';
+
+/** Sheets in one task: few enough that a search never waits long for the worker. */
+const SHEETS_AT_ONCE = 8;
+
+/** By sheet, as JSON, for the host to keep. */
+export type StoredLabels = Record<string, string>;
+
+export interface LabelIndex {
+  /** Reads the sheets that `known` lacks, and answers with those alone. */
+  read(known: StoredLabels, signal: AbortSignal): Promise<{ added: StoredLabels; pageNumbers: FoundNumbers | null }>;
+  /** Makes a link of each reference that has none. Until the book has been read, it adds nothing. */
+  withReferences(sheet: number, text: PageText): PageText;
+}
+
+type ReadSheets = (lane: BookLane, sheets: number[], signal: AbortSignal) => Promise<(SheetLabels | null)[]>;
+
+function overlap(a: Rect, b: Rect): boolean {
+  const { y } = centreOf(a);
+  return y > b.y && y < b.y + b.h && a.x < b.x + b.w && b.x < a.x + a.w;
+}
+
+/** The labels of a whole book: its page numbers, and where each theorem, figure and formula is. */
+export function createLabelIndex(
+  sheets: readonly Sheet[],
+  lane: BookLane | undefined,
+  readSheets: ReadSheets,
+): LabelIndex {
+  let book: BookLabels | null = null;
+  return {
+    async read(known, signal) {
+      const unread = [...sheets.keys()].filter((sheet) => !(sheet in known));
+      const wasStarted = lane?.isStarted;
+      const added: StoredLabels = {};
+      try {
+        while (unread.length > 0) {
+          const some = unread.splice(0, SHEETS_AT_ONCE);
+          (await readSheets(lane!, some, signal)).forEach((labels, i) => (added[some[i]!] = JSON.stringify(labels)));
+        }
+      } finally {
+        // A worker holds tens of megabytes, and most visits need no other work on the whole text.
+        if (lane?.load === 0 && !wasStarted) lane.stop();
+      }
+      const labels = sheets.map((_, sheet) => JSON.parse(added[sheet] ?? known[sheet]!) as SheetLabels | null);
+      book = bookLabelsOf(sheets, labels);
+      return { added, pageNumbers: book.pageNumbers };
+    },
+    withReferences(sheet, text) {
+      const references = (book?.referencesOn(sheet, text.words) ?? [])
+        .filter(({ rect }) => !text.links.some((link) => overlap(rect, link.rect)))
+        .map(({ text: name, ...reference }) => ({ ...reference, name }));
+      return references.length > 0 ? { ...text, links: [...text.links, ...references] } : text;
+    },
+  };
+}
