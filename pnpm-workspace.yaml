@@ -26,3 +26,4 @@ minimumReleaseAgeExclude:
 
 patchedDependencies:
   '@shopify/flash-list': patches/@shopify__flash-list.patch
+  expo-sqlite: patches/expo-sqlite.patch

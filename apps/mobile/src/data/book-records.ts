@@ -1,6 +1,7 @@
 import type { CatalogueType, RecordRef, Synced } from '@reader/core';
 import { inTransaction, putRows, withDatabase } from './database';
 import { reportWrite } from './store';
+import { dropUnwritten, keepUnwritten } from './unwritten-records';
 import { createWriteQueue } from './write-queue';
 
 export type TypedBookRecord = Exclude<Synced, { type: CatalogueType }>;
@@ -11,7 +12,14 @@ async function write(batch: [string, TypedBookRecord][]): Promise<void> {
     const { id, bookId, updatedAt, deleted } = record;
     return [type, id, bookId, updatedAt, Number(deleted), JSON.stringify(record)];
   });
-  await inTransaction((db) => putRows(db, 'book_records (type, id, book_id, updated_at, deleted, json)', rows));
+  try {
+    await inTransaction((db) => putRows(db, 'book_records (type, id, book_id, updated_at, deleted, json)', rows));
+  } catch (error) {
+    // The reader is told of the first failure, which is the one that matters.
+    await keepUnwritten(batch.map(([, saved]) => saved)).catch(() => {});
+    throw error;
+  }
+  await dropUnwritten();
 }
 
 export const bookRecordQueue = createWriteQueue(write, reportWrite('database'));

@@ -6,7 +6,9 @@ import { TEMPORARY_FOLDER } from '@/platform/paths';
 import { bookRecordQueue } from './book-records';
 import { withDatabase } from './database';
 import { unreadableRowsFound } from './device';
+import { loadRecords, saveRecords } from './records';
 import { persistence, rows, store } from './store';
+import { loadUnwritten } from './unwritten-records';
 
 let persistor: Persistor | undefined;
 
@@ -21,6 +23,16 @@ export async function unreadableRowsAsJson(): Promise<string> {
   return JSON.stringify(Object.fromEntries(await AsyncStorage.multiGet(await rows.setAside())), null, 2);
 }
 
+/** Takes up the writes that had failed when the app last stopped. */
+async function resumeUnwritten(): Promise<void> {
+  const newer = [];
+  for (const saved of await loadUnwritten()) {
+    const [stored] = await loadRecords(saved.type, { ids: [saved.record.id], withTombstones: true });
+    if (!stored || stored.updatedAt < saved.record.updatedAt) newer.push(saved);
+  }
+  saveRecords(newer);
+}
+
 /** Loads everything that the first screen needs. If it rejects, nothing saved has been touched. */
 export async function openStore(): Promise<void> {
   await Promise.all([
@@ -30,6 +42,7 @@ export async function openStore(): Promise<void> {
     files.remove(TEMPORARY_FOLDER).catch(console.warn),
   ]);
   if (persistence.loadFailures.length > 0) throw persistence.loadFailures[0];
+  await resumeUnwritten();
   store.dispatch(unreadableRowsFound(await rows.setAside()));
   // A failure here is already shown to the reader.
   AppState.addEventListener('change', () => void flushStore().catch(() => {}));

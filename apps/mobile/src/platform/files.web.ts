@@ -59,14 +59,18 @@ export const files: FileStore = {
 
   async openWriter(path) {
     const stream = await (await handleAt(path, true)).createWritable();
-    let failed = false;
+    let [failed, size] = [false, 0];
     return {
-      // Given bare bytes, Chromium reports a full disk as a broken pipe.
-      write: (chunk) =>
-        stream.write(new Blob([chunk as Uint8Array<ArrayBuffer>])).catch((error: unknown) => {
+      async write(chunk) {
+        try {
+          // Room is taken first. Chromium may report a disk that fills in mid-write as a fault of permissions.
+          await stream.truncate((size += chunk.length));
+          await stream.write(chunk as Uint8Array<ArrayBuffer>);
+        } catch (error) {
           failed = true;
           throw error;
-        }),
+        }
+      },
       async close() {
         // A failed stream has closed itself, and closing it again would hide the cause.
         if (!failed) await stream.close();

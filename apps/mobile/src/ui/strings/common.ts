@@ -18,5 +18,9 @@ export const common = {
     settings: 'Settings',
   },
   notFound: { title: 'Nothing here', text: 'That address leads to no screen.', action: 'Go to the library' },
-  crashed: { title: 'Something went wrong', text: 'Your books and notes are safe.' },
+  crashed: {
+    title: 'Something went wrong',
+    saved: 'Your books and notes are safe.',
+    unsaved: 'Some changes aren’t saved yet. Keep the app open, and retry.',
+  },
 } as const;
