@@ -7,12 +7,12 @@ import {
   MAX_CROP_INSET,
   type MeasuredPage,
   type Page,
-  printSize,
+  paperSurveySize,
+  surveyPaper,
   type Rect,
   unionOf,
-  withWords,
 } from '@reader/pages';
-import { sheetsOf, wholeSheet } from '@reader/viewer/engine/documents/document.ts';
+import { sheetsOf } from '@reader/viewer/engine/documents/document.ts';
 import { median } from '../bench/support/figures.ts';
 import { NEVER_CANCELLED } from '../inspect/open.ts';
 import { open } from './books.ts';
@@ -44,8 +44,10 @@ export async function scoreCrop(path: string, step = 1): Promise<CropScore> {
   async function measure(sheet: number): Promise<(typeof measured)[number]> {
     if (measured[sheet]) return measured[sheet];
     const frame = frameOf(pages[sheet]!, sheets[sheet]!);
-    const print = findPrint(await book.draw(wholeSheet(sheet, printSize(frame.size)), NEVER_CANCELLED));
-    const withText = { frame, print: withWords(print, frame, await book.words(sheet)) };
+    const { picture, images } = await book.overview(sheet, paperSurveySize(frame.size), NEVER_CANCELLED);
+    const survey = surveyPaper(picture, images);
+    const print = findPrint(survey, frame);
+    const withText = { frame, print: findPrint(survey, frame, await book.words(sheet)) };
     return (measured[sheet] = { byPixels: { frame, print }, withText });
   }
 

@@ -12,7 +12,7 @@ import {
 } from '../index.ts';
 
 const frame = frameOf({ sheet: 0, side: 'whole' }, { width: 600, height: 840 });
-const measured = (box: Rect | null, paper = WHOLE) => ({ frame, print: { box, paper, fences: [] } });
+const measured = (box: Rect | null, ...outliers: Rect[]) => ({ frame, print: { box, outliers } });
 const USUAL = { x: 0.2, y: 0.1, w: 0.6, h: 0.8 };
 const samples = [USUAL, USUAL, null, USUAL, WHOLE].map((box) => measured(box));
 const percent = ({ top, right, bottom, left }: Insets) =>
@@ -28,17 +28,22 @@ it.each<[string, Rect | null, number[]]>([
   expect(percent(autoInsets(measured(box), samples))).toEqual(expected);
 });
 
-it('stops the margin at a dark border', () => {
-  expect(autoInsets(measured(USUAL, { ...WHOLE, x: 0.19, w: 0.81 }), samples).left).toBeCloseTo(0.19);
+it('drops a stamp that the samples repeat, and keeps a note that they do not', () => {
+  const stamp = { x: 0.96, y: 0.03, w: 0.01, h: 0.94 };
+  const note = { x: 0.03, y: 0.3, w: 0.04, h: 0.2 };
+  const stamped = [USUAL, USUAL, USUAL].map((box) => measured(box, stamp));
+  expect(percent(autoInsets(measured(USUAL, stamp), stamped))).toEqual([8, 18, 8, 18]);
+  expect(percent(autoInsets(measured(USUAL, stamp, note), stamped))).toEqual([8, 18, 8, 1]);
+  expect(percent(autoInsets(stamped[0]!, stamped.slice(0, 1)))).toEqual([1, 1, 1, 18]);
 });
 
 it('never clips print or passes the cap', async () => {
   const share = fc.integer({ min: 0, max: 100 }).map((n) => n / 100);
   const rect = fc.tuple(share, share, share, share).map(([x, y, w, h]) => ({ x, y, w: w * (1 - x), h: h * (1 - y) }));
   await fc.assert(
-    fc.property(rect, rect, fc.array(fc.option(rect), { maxLength: 5 }), (box, paper, others) => {
+    fc.property(rect, fc.array(fc.option(rect), { maxLength: 5 }), (box, others) => {
       const { top, right, bottom, left } = autoInsets(
-        measured(box, paper),
+        measured(box),
         others.map((other) => measured(other)),
       );
       expect(

@@ -1,18 +1,19 @@
 import { isOddPage, MAX_CROP_INSET } from '../crop-settings.ts';
-import { cropFrame, type PageFrame, placeOnSheet, pointOnPage } from '../frame.ts';
-import { clamp, type Insets, type Rect } from '../geometry.ts';
+import { cropFrame, type PageFrame } from '../frame.ts';
+import { clamp, type Insets, type Rect, unionOf, WHOLE } from '../geometry.ts';
 import type { Page } from '../pagination.ts';
 import { evenlySpaced, median } from '../statistics.ts';
-import { insideFence } from './borders.ts';
 import type { PrintLayout } from './layout.ts';
 
 const SAMPLES = 5;
 const MARGIN = 0.02;
+/** Of the page: a stamp lies this exactly where it does on other pages, and no handwriting does. */
+const SAME_PLACE = 0.01;
 
 /** An uncropped page and the print found on it. */
 export interface MeasuredPage {
   frame: PageFrame;
-  print: Pick<PrintLayout, 'box' | 'paper' | 'fences'>;
+  print: Pick<PrintLayout, 'box' | 'outliers' | 'extent'>;
 }
 
 /** The pages whose print steadies the crop of `page`: the same few for every page on its side of the book. */
@@ -34,16 +35,28 @@ interface Axis {
 const ACROSS: Axis = { start: 'x', length: 'w', side: 'width' };
 const DOWN: Axis = { start: 'y', length: 'h', side: 'height' };
 
+const isSame = (a: Rect, b: Rect): boolean =>
+  Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y), Math.abs(a.w - b.w), Math.abs(a.h - b.h)) < SAME_PLACE;
+
+/** All of a page's print, but for a stamp that most of the samples repeat. */
+function keptBox({ print }: MeasuredPage, samples: readonly MeasuredPage[]): Rect | null {
+  const isStamp = (strip: Rect): boolean =>
+    samples.filter((sample) => sample.print.outliers.some((other) => isSame(strip, other))).length >
+    Math.max(1, samples.length / 2);
+  const kept = [...(print.box ? [print.box] : []), ...print.outliers.filter((strip) => !isStamp(strip))];
+  return kept.length > 0 ? unionOf(kept) : null;
+}
+
 function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly MeasuredPage[]): [number, number] {
   const ends = (rect: Rect): [number, number] => [rect[axis.start], rect[axis.start] + rect[axis.length]];
-  const { box, paper } = own.print;
+  const box = keptBox(own, samples);
   const shareOfSheet = ({ size, sheetSize }: PageFrame): number => size[axis.side] / sheetSize[axis.side];
   // Halves differ in width with the gutter, so lengths are compared on the sheet.
-  const votes = samples.flatMap(({ frame, print }) => {
-    const scale = shareOfSheet(frame) / shareOfSheet(own.frame);
-    return print.box ? [{ start: print.box[axis.start], length: print.box[axis.length] * scale }] : [];
+  const votes = samples.flatMap((sample) => {
+    const [vote, scale] = [keptBox(sample, samples), shareOfSheet(sample.frame) / shareOfSheet(own.frame)];
+    return vote ? [{ start: vote[axis.start], length: vote[axis.length] * scale }] : [];
   });
-  let [from, to] = ends(box ?? paper);
+  let [from, to] = ends(box ?? WHOLE);
   if (votes.length > 0) {
     const length = Math.max(box?.[axis.length] ?? 0, median(votes.map((vote) => vote.length)));
     const usualStart = median(votes.map((vote) => vote.start));
@@ -51,15 +64,11 @@ function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly MeasuredPa
     from = box ? clamp(usualStart, to - length, from) : usualStart;
     to = from + length;
   }
-  const [paperFrom, paperTo] = ends(paper);
-  const [printFrom, printTo] = box ? ends(box) : [1, 0];
-  from = Math.max(from - MARGIN, Math.min(paperFrom, printFrom - MARGIN / 4));
-  to = Math.min(to + MARGIN, Math.max(paperTo, printTo + MARGIN / 4));
-  return [clamp(from, 0, MAX_CROP_INSET), clamp(1 - to, 0, MAX_CROP_INSET)];
+  return [clamp(from - MARGIN, 0, MAX_CROP_INSET), clamp(1 - to - MARGIN, 0, MAX_CROP_INSET)];
 }
 
 /**
- * The samples' usual print box, widened to hold this page's own print, plus a margin that stops at dark borders.
+ * The samples' usual print box, widened to hold this page's own print, plus a margin.
  * Blank samples have no vote.
  */
 export function autoInsets(own: MeasuredPage, samples: readonly MeasuredPage[]): Insets {
@@ -68,16 +77,8 @@ export function autoInsets(own: MeasuredPage, samples: readonly MeasuredPage[]):
   return { top, right, bottom, left };
 }
 
-/**
- * The page as auto-crop shows it. What the crop leaves of a half's borders is painted over with paper. A whole page is
- * spared that, since it may be no scan, and a dark area at its edge then is part of its design.
- */
+/** The page as auto-crop shows it. An upright crop can't remove a clamp or a leaning edge, so those are painted over. */
 export function autoFrame(own: MeasuredPage, samples: readonly MeasuredPage[]): PageFrame {
-  const { frame, print } = own;
-  const cropped = cropFrame(frame, autoInsets(own, samples));
-  const isHalf = frame.outline.some(({ x }) => x > 0 && x < 1);
-  if (!isHalf || print.fences.length === 0) return cropped;
-  const onPage = frame.outline.map((corner) => pointOnPage(frame, corner));
-  const trimmed = print.fences.reduce(insideFence, onPage).map((corner) => placeOnSheet(frame, corner));
-  return { ...cropped, trimmed };
+  const cropped = cropFrame(own.frame, autoInsets(own, samples));
+  return own.print.extent ? { ...cropped, trimmed: own.print.extent } : cropped;
 }

@@ -83,3 +83,12 @@ export const distanceBetween = (a: Box, b: Box): number =>
 
 export const lengthOf = (box: Box): number => Math.max(widthOf(box), heightOf(box));
 export const breadthOf = (box: Box): number => Math.min(widthOf(box), heightOf(box));
+export const areaOf = (box: Box): number => widthOf(box) * heightOf(box);
+
+/** Smaller by `by` on every side, or larger if that is negative. */
+export const inset = ({ left, top, right, bottom }: Box, by: number): Box => ({
+  left: left + by,
+  top: top + by,
+  right: right - by,
+  bottom: bottom - by,
+});

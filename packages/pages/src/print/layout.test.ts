@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { fill, type Layer, pictureOf, shadow, text } from '../../test/pictures.ts';
 import { typeset } from '../../test/words.ts';
-import { columnAt, findPrint, frameOf, type Rect, unionOf, WHOLE, withWords } from '../index.ts';
+import { columnAt, findPrint, frameOf, type Rect, surveyPaper, unionOf, WHOLE } from '../index.ts';
 
 const PAGE = { width: 600, height: 840 };
 const BODY = { x: 100, y: 120, w: 400, h: 572 };
-const layoutOf = (...layers: Layer[]) => findPrint(pictureOf(PAGE, ...layers));
+const FRAME = frameOf({ sheet: 0, side: 'whole' }, PAGE);
+const layoutOf = (...layers: Layer[]) => findPrint(surveyPaper(pictureOf(PAGE, ...layers), [WHOLE]), FRAME);
 
 function expectAt(found: Rect | null, pixels: Rect): void {
   const { x, y, w, h } = found!;
@@ -21,7 +22,7 @@ function expectAt(found: Rect | null, pixels: Rect): void {
 describe('the print box', () => {
   it.each<[string, Layer[]]>([
     ['specks', [fill({ x: 30, y: 40, w: 2, h: 2 }, 0), fill({ x: 560, y: 790, w: 3, h: 2 }, 0)]],
-    ['a smudge at the side', [text({ x: 5, y: 590, w: 15, h: 8 })]],
+    ['a smudge at the side', [fill({ x: 8, y: 590, w: 9, h: 8 }, 0.2)]],
     ['a black border', [fill({ x: 0, y: 0, w: 600, h: 30 }, 0.05), fill({ x: 0, y: 0, w: 40, h: 840 }, 0.05)]],
     ['the binding shadow on tan paper', [shadow(600, 30, 0.8), () => 0.75]],
     [
@@ -89,11 +90,7 @@ describe('the print box', () => {
 
   it('takes in words that the text layer knows', () => {
     const words = typeset('a faint heading');
-    const print = withWords(
-      { box: null, paper: WHOLE, fences: [], columns: [] },
-      frameOf({ sheet: 0, side: 'whole' }, PAGE),
-      words,
-    );
+    const print = findPrint(surveyPaper(pictureOf(PAGE), [WHOLE]), FRAME, words);
     expectAt(print.box, { x: 72, y: 42, w: 78, h: 13 });
   });
 });

@@ -1,4 +1,6 @@
+import { grown, shrunk } from '../paper/cells.ts';
 import {
+  areaOf,
   type Blob,
   blobsOf,
   type Box,
@@ -8,149 +10,170 @@ import {
   enclosing,
   groupsOf,
   heightOf,
+  inset,
   lengthOf,
   widthOf,
 } from './blobs.ts';
-import { findBorders } from './borders.ts';
-import { edgeTest, isEdge, isGrain, isRule, reachesMiddle, takeFringes, withoutRim } from './edges.ts';
-import type { Paper } from './paper.ts';
-import { type Greys, strokesOf } from './strokes.ts';
-import { NEAR, type Patch, patchOf, SHORT_WORD, SMALLEST_LETTER, TEXTURE, WORD_SPACE } from './texture.ts';
+import { facingCells } from './facing-page.ts';
+import { cellOf, holds, type PageMarks, shareIn, shareWhere, touches } from './page-marks.ts';
+import { NEAR, type Patch, patchOf, SHORT_WORD, SMALLEST_LETTER, WORD_SPACE } from './patches.ts';
 
+/** The texture above which a patch is lettering, and which proves it so beside an edge. */
+const TEXTURE = { lettering: 0.6, wideByEdge: 1.1, tallByEdge: 2.2 };
 /** With fewer level strokes than this for each upright one, tall marks are streaks. */
 const STREAKS = 0.3;
+/** Of the nearby ink. A small mark paler than this is print only among other print. */
+const PALE = 0.55;
+/** The share of a page, all round, in which its edges, the fold and the facing page lie. */
+const RIM = 0.15;
 
-export interface Marks {
-  /** What is surely print: words, paragraphs, figures. */
-  sure: Box[];
-  /** Small or plain marks that belong to the page too: its number, a rule, a bullet. */
-  slight: Box[];
-  /** Whatever else could be print. It widens no crop, but is never painted over. */
-  doubtful: Box[];
-  /** What is surely no part of the page. */
-  borders: Blob[];
+export interface Sorted {
+  /** Words, paragraphs and figures. */
+  sure: Blob[];
+  /** Small or plain marks that belong to the page too: its number, a rule, a frame. */
+  slight: Blob[];
+  /** Specks and pale marks on the paper. They widen no crop, but are not painted over within one. */
+  doubtful: Blob[];
 }
 
-/** What a patch is judged against. */
+/** What a mark is judged against. */
 interface Surroundings {
-  page: Box;
-  /** The contrast of the main text. */
-  contrast: number;
-  isByAnEdge(box: Box): boolean;
+  page: PageMarks;
+  /** The page without its rim. */
+  inner: Box;
+  /** What is surely print: the lettering and figures that reach in from the rim. */
+  body: Box;
+  /** Cells that show no paper, or lie next to one. */
+  byOff: Uint8Array;
 }
 
-const isInRim = (box: Box, page: Box): boolean => distanceBetween(withoutRim(page), box) >= 0;
-
-const isStrip = (box: Box): boolean => heightOf(box) > 2 * Math.max(SHORT_WORD, widthOf(box));
-
-function isSure(patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean {
-  if (lengthOf(patch) < SHORT_WORD || patch.contrast < contrast / 4) return false;
-  if (isStrip(patch) && (patch.levelShare < STREAKS || (isInRim(patch, page) && widthOf(patch) < NEAR))) return false;
-  if (isByAnEdge(patch))
-    return patch.texture >= (heightOf(patch) > widthOf(patch) ? TEXTURE.tallByEdge : TEXTURE.wideByEdge);
-  return patch.texture >= TEXTURE.lettering;
-}
-
-const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthOf(box) < SHORT_WORD;
-
-const isWordShaped = (box: Box): boolean =>
-  heightOf(box) > SMALLEST_LETTER && heightOf(box) < SHORT_WORD && widthOf(box) < 2 * SHORT_WORD;
-
-function mayBePrint(patch: Patch, { page, contrast, isByAnEdge }: Surroundings): boolean {
-  if (isSpeck(patch) || patch.contrast < contrast / 4 || clearanceIn(page, patch) <= 0) return false;
-  const isLettering = patch.texture >= TEXTURE.lettering && patch.levelShare > STREAKS;
-  return isLettering ? breadthOf(patch) > SMALLEST_LETTER : !isStrip(patch) && !isByAnEdge(patch);
-}
-
-/** A lone 1 has no texture and a small figure looks faint, but a page's number stands just above or below its text. */
-const standsAsNumber = (patch: Patch, body: Box, { contrast, isByAnEdge }: Surroundings): boolean =>
-  isWordShaped(patch) &&
-  patch.contrast >= contrast / 3 &&
-  patch.left > body.left - NEAR &&
-  patch.right < body.right + NEAR &&
-  distanceBetween(body, patch) < 2 * SHORT_WORD &&
-  !isByAnEdge(patch);
-
-/** A plotted curve is no lettering and may touch its frame, but no edge or streak wanders over the middle of a page. */
-const isFigure = (patch: Patch, { page, contrast }: Surroundings, width: number): boolean =>
-  breadthOf(patch) > 2 * SHORT_WORD &&
-  patch.contrast >= contrast / 2 &&
-  patch.blobs.some((blob) => reachesMiddle(blob, page, width));
-
+const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthOf(box) < SHORT_WORD / 2;
 const sidewaysFrom = (body: Box, box: Box): number => Math.max(body.left - box.right, box.left - body.right);
 
-/** A punched hole or dirt on the glass can have the texture of a number, but none is set so far out and so near the side. */
-const isSmudge = (box: Box, body: Box, page: Box): boolean =>
-  Math.min(box.left - page.left, page.right - box.right) < NEAR && sidewaysFrom(body, box) > 2 * SHORT_WORD;
-
-/** On a typeset or cleanly trimmed page, nearly any mark is print. */
-function belongsOnCleanPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
-  if (patch.contrast < contrast / 3 || (isStrip(patch) && widthOf(patch) < SHORT_WORD)) return false;
-  if (isSmudge(patch, body, page)) return false;
-  if (isByAnEdge(patch)) return clearanceIn(page, patch) > 1 && patch.texture >= TEXTURE.line;
-  return distanceBetween(body, patch) < NEAR || patch.texture >= TEXTURE.line || !isInRim(patch, page);
+function withoutRim(page: Box): Box {
+  const [x, y] = [RIM * widthOf(page), RIM * heightOf(page)];
+  return { left: page.left + x, top: page.top + y, right: page.right - x, bottom: page.bottom - y };
 }
 
-/** Where a scan shows the book's edges, a mark must look like a number or a word, and stand where one would. */
-function belongsOnRoughPage(patch: Patch, body: Box, { page, contrast, isByAnEdge }: Surroundings): boolean {
-  if (patch.contrast < contrast / 2) return false;
-  const distance = distanceBetween(body, patch);
-  const sideways = sidewaysFrom(body, patch);
-  if (isByAnEdge(patch))
-    return isWordShaped(patch) && patch.texture >= TEXTURE.wideByEdge && sideways < NEAR && distance < 2 * SHORT_WORD;
-  if (distance < NEAR || (!isInRim(patch, page) && lengthOf(patch) >= SHORT_WORD)) return true;
-  return isWordShaped(patch) && patch.texture >= TEXTURE.line && sideways < 2 * SHORT_WORD;
+/** A rule, a frame, a drawing or an edge, as against a letter or a word whose letters touch. */
+function isLine(page: PageMarks, blob: Blob, byOff: Uint8Array): boolean {
+  if (lengthOf(blob) <= SHORT_WORD) return false;
+  const isThin = lengthOf(blob) > 5 * breadthOf(blob);
+  if (isThin && shareIn(page, [blob], byOff) > 0.7) return true;
+  if (lengthOf(blob) < 3 * SHORT_WORD && !(isThin && heightOf(blob) > widthOf(blob))) return false;
+  return breadthOf(blob) > 2 * SHORT_WORD || !isLettering(patchOf([blob], page));
 }
 
-/** Everything printed on a page, without specks, page edges, the fold or what lies beside the book. */
-export function findMarks(greys: Greys, paper: Paper): Marks {
-  const page = paper.box;
-  const strokes = strokesOf(greys);
-  const dark = findBorders(greys, strokes, paper);
-  const borders = [...dark, ...takeFringes(dark, page, greys, strokes)];
-  const lines: Blob[] = [];
-  const blobs: Blob[] = [];
-  for (const blob of blobsOf(strokes, greys)) {
-    if (isEdge(blob, page, greys, strokes)) lines.push(blob);
-    else if (!isGrain(blob, page, greys, strokes)) blobs.push(blob);
+const isLettering = (patch: Patch): boolean =>
+  lengthOf(patch) >= SHORT_WORD &&
+  breadthOf(patch) >= SMALLEST_LETTER &&
+  patch.texture >= TEXTURE.lettering &&
+  patch.levelShare >= STREAKS;
+
+/** The pixels of a line that were printed. The rest are the book's edges or its fold. */
+function printedPart(
+  line: Blob,
+  isFigure: boolean,
+  byEdge: Uint8Array,
+  { page, inner, body, byOff }: Surroundings,
+): Int32Array {
+  const isLoose = !touches(page, [line], page.isEnd) && shareIn(page, [line], byOff) < 0.1;
+  const around = inset(body, -1.5 * SHORT_WORD);
+  const isInMargin = (at: number): boolean => holds(page, around, at) && !byEdge[cellOf(page, at)];
+  const hugging = shareWhere([line], isInMargin);
+  function isPrinted(): boolean {
+    if (heightOf(line) > 8 * widthOf(line)) return sidewaysFrom(body, line) < -NEAR || (isLoose && hugging > 0.9);
+    if (isFigure || hugging > 0.6) return true;
+    if (widthOf(line) > 8 * heightOf(line)) return isLoose && line.left > around.left && line.right < around.right;
+    return isLoose && clearanceIn(page.bounds, line) > NEAR;
   }
-  const isOnPaper = (box: Box): boolean => !paper.liesOnBed || distanceBetween(page, box) < -breadthOf(box) / 2;
-  const patches = groupsOf(blobs, greys, WORD_SPACE)
-    .map((group) => patchOf(group, greys, strokes))
-    .filter(isOnPaper);
-  const main = patches.reduce<Patch | null>(
-    (most, patch) => (most && most.blobs.length >= patch.blobs.length ? most : patch),
-    null,
-  );
-  const text = patches.filter((patch) => patch.texture >= TEXTURE.lettering && !isInRim(patch, page));
-  const textBox = text.length > 0 ? enclosing(text) : null;
-  const rules = lines.filter((line) => textBox && isRule(line, textBox, page));
-  const edges = [...borders, ...lines.filter((line) => !rules.includes(line))];
-  const around = { page, contrast: main?.contrast ?? 0, isByAnEdge: edgeTest(edges, page, greys.width) };
+  if (!isPrinted()) return new Int32Array();
+  if (isFigure && shareIn(page, [line], byEdge) < 0.05) return line.pixels;
+  // A frame or a table can run into the fold, and then only its part by the text is kept.
+  return isLoose
+    ? line.pixels
+    : line.pixels.filter((at) => isInMargin(at) || holds(page, body, at) || holds(page, inner, at));
+}
 
-  const lettered = patches.filter((patch) => isSure(patch, around));
-  const isOutlying = (box: Box): boolean => isInRim(box, page) && around.isByAnEdge(box);
-  const core = lettered.filter((patch) => !isOutlying(patch));
-  const coreBox = core.length > 0 ? enclosing(core) : withoutRim(page);
-  // A printed box or rule can look like an edge too, but the book's own edges run down much of the page.
-  const outerEdges = edges.filter((edge) => clearanceIn(coreBox, edge) < -NEAR);
-  const showsEdges = paper.liesOnBed || outerEdges.reduce((sum, edge) => sum + heightOf(edge), 0) > greys.height / 2;
-  // A frayed corner can pass for lettering, but it is small. So can a ruler, but it runs off the picture.
-  const isFraying = (patch: Patch): boolean =>
-    showsEdges &&
-    (widthOf(patch) < 4 * SHORT_WORD || Math.min(patch.left, greys.width - patch.right) < NEAR / 2) &&
-    distanceBetween(coreBox, patch) > 1.5 * SHORT_WORD;
-  const sure = lettered.filter((patch) => !isFraying(patch));
-  const body = enclosing([coreBox, ...sure, ...rules]);
-  const belongs = (patch: Patch): boolean =>
-    standsAsNumber(patch, body, around) ||
-    isFigure(patch, around, greys.width) ||
-    (showsEdges ? belongsOnRoughPage : belongsOnCleanPage)(patch, body, around);
-  const solids = paper.solids.filter((solid) => isOnPaper(solid) && !isOutlying(solid));
-  return {
-    borders,
-    doubtful: patches.filter((patch) => mayBePrint(patch, around)),
-    sure: [...solids, ...sure.flatMap((patch) => patch.blobs.filter((blob) => lengthOf(blob) >= SMALLEST_LETTER))],
-    slight: [...rules, ...patches.filter((patch) => !isSpeck(patch) && !isSure(patch, around) && belongs(patch))],
-  };
+/** Whether an edge lies between a patch and the body. */
+function isBeyond(isEdge: Uint8Array, patch: Patch, { page, body }: Surroundings): boolean {
+  let [x, y] = [(patch.left + patch.right) >> 1, (patch.top + patch.bottom) >> 1];
+  while (x < body.left - 1 || x > body.right + 1 || y < body.top - 1 || y > body.bottom + 1) {
+    if (isEdge[cellOf(page, y * page.width + x)]) return true;
+    x += x < body.left ? 1 : x > body.right ? -1 : 0;
+    y += y < body.top ? 1 : y > body.bottom ? -1 : 0;
+  }
+  return false;
+}
+
+function kindOf(patch: Patch, isClear: boolean, { body }: Surroundings): keyof Sorted | null {
+  const distance = distanceBetween(body, patch);
+  const isInLine = sidewaysFrom(body, patch) < NEAR;
+  const isTall = heightOf(patch) > 1.5 * widthOf(patch);
+  if (!isClear) {
+    // A frayed edge has some texture too, so beside one it takes more.
+    const isWriting =
+      patch.texture >= (isTall ? TEXTURE.tallByEdge : TEXTURE.wideByEdge) && patch.levelShare >= STREAKS;
+    return isWriting && patch.depth >= PALE && !isSpeck(patch) && (isInLine || isLettering(patch)) ? 'slight' : null;
+  }
+  if (isLettering(patch) && (patch.depth >= PALE || patch.texture >= TEXTURE.wideByEdge)) return 'sure';
+  if (patch.depth < PALE || (isSpeck(patch) && distance > WORD_SPACE)) return 'doubtful';
+  if (heightOf(patch) > Math.max(SHORT_WORD, 4 * widthOf(patch)) && !isInLine) return null;
+  return isInLine || distance < SHORT_WORD || patch.texture >= TEXTURE.lettering ? 'slight' : 'doubtful';
+}
+
+/** Parts a scanned page's print from its edges, the fold, dirt, the facing page and whatever lies beside the book. */
+export function sortMarks(page: PageMarks): Sorted {
+  const { grid, isOff, isEnd } = page;
+  const blobs = blobsOf(page.marks, page);
+  // Letters may run a little way into the binding's shadow, but no further from the paper.
+  const isFar = shrunk(isOff, grid, 3);
+  for (const side of ['left', 'right'] as const)
+    for (const cell of facingCells(page, blobs, side)) isFar[cell] = isOff[cell] = 1;
+  const byOff = grown(isOff, grid);
+  const [lines, letters]: [Blob[], Blob[]] = [[], []];
+  for (const blob of blobs) {
+    if (isLine(page, blob, byOff)) lines.push(blob);
+    else if (!isFar[cellOf(page, blob.pixels[blob.pixels.length >> 1]!)]) letters.push(blob);
+  }
+  const patches = groupsOf(letters, page, WORD_SPACE).map((group) => patchOf(group, page));
+
+  const inner = withoutRim(page.bounds);
+  const isWellIn = (at: number): boolean => holds(page, inner, at) && !byOff[cellOf(page, at)];
+  const core = new Set(
+    patches.filter((patch) => isLettering(patch) && patch.depth >= PALE && shareWhere(patch.blobs, isWellIn) > 0.2),
+  );
+  const figures = lines.filter((line) => breadthOf(line) > SHORT_WORD && shareWhere([line], isWellIn) > 0.4);
+  // A sparse figure that runs into an edge may be a frame and that edge in one.
+  const standsAlone = (figure: Blob): boolean =>
+    !touches(page, [figure], isOff) &&
+    (figure.pixels.length > 0.06 * areaOf(figure) || !touches(page, [figure], isEnd));
+  const coreBoxes = [...core, ...page.photos, ...figures.filter(standsAlone)];
+  const around = { page, inner, byOff, body: coreBoxes.length > 0 ? enclosing(coreBoxes) : inner };
+
+  const sorted: Sorted = { sure: [...core].flatMap((patch) => patch.blobs), slight: [], doubtful: [] };
+  const byEnd = grown(isEnd, grid).map((flag, cell) => flag | byOff[cell]!);
+  const isEdge = isOff.slice();
+  for (const line of lines) {
+    const pixels = printedPart(line, figures.includes(line), byEnd, around);
+    if (pixels.length > 0) sorted.slight.push({ ...line, pixels });
+    if (pixels.length === line.pixels.length) continue;
+    const printed = new Set(pixels);
+    for (const at of line.pixels) if (!printed.has(at) && !holds(page, around.body, at)) isEdge[cellOf(page, at)] = 1;
+  }
+
+  const byEdge = grown(isEdge, grid, 2);
+  for (const patch of patches) {
+    if (core.has(patch)) continue;
+    const isClear = shareIn(page, patch.blobs, byEdge) < 0.3 && !touches(page, patch.blobs, isEnd);
+    const isInBody = clearanceIn(around.body, patch) >= 0 && shareIn(page, patch.blobs, isOff) < 0.5;
+    const kind =
+      isInBody && (isClear || !isSpeck(patch))
+        ? 'slight'
+        : isBeyond(isEdge, patch, around)
+          ? null
+          : kindOf(patch, isClear, around);
+    if (kind) sorted[kind].push(...patch.blobs);
+  }
+  return sorted;
 }

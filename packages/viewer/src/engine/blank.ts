@@ -1,6 +1,4 @@
-import { median, type Picture } from '@reader/pages';
-import { cellsIn, cellsOf } from './theme/cells.ts';
-import { luma } from './theme/colour.ts';
+import { cellsIn, cellsOf, lightOf, median, type Picture } from '@reader/pages';
 
 /** Left out on every side, where a scan shows the scanner's bed. */
 const BORDER = 0.08;
@@ -12,8 +10,8 @@ const MARKED_SHARE = 0.02;
 export function isNearlyBlank(picture: Picture): boolean {
   const cells = cellsOf(picture);
   const [x, y] = [Math.floor(BORDER * cells.width), Math.floor(BORDER * cells.height)];
-  const inner = cellsIn(cells, { x, y, w: cells.width - 2 * x, h: cells.height - 2 * y });
-  const lightest = (cell: number): number => luma(cells.lightest[cell]!);
+  const inner = cellsIn(cells, { left: x, top: y, right: cells.width - x, bottom: cells.height - y });
+  const lightest = (cell: number): number => lightOf(cells.behind[cell]!);
   const ground = median(inner.map(lightest));
   const marked = inner.filter(
     (cell) => Math.max(ground - cells.darkest[cell]!, lightest(cell) - ground) > MARK_CONTRAST,

@@ -15,6 +15,8 @@ import { type BookFile, failureCode, frame, image, index, place, rect, sheet, sh
 export interface PageColours {
   paper: string;
   ink: string;
+  /** Steps by which strokes are made bolder, or lighter if negative. */
+  weight?: number;
 }
 
 export interface View {

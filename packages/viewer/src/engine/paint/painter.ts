@@ -11,7 +11,7 @@ import {
 import { ViewerFailure } from '../../protocol/failure.ts';
 import { type BookDocument, type Drawing, type DrawnPicture, MAX_PICTURE_PIXELS } from '../documents/document.ts';
 import type { PaintRequest } from '../open-book.ts';
-import { createThemes } from '../theme/themes.ts';
+import { createThemes, type Themes } from '../theme/themes.ts';
 import { fillOutside, WHITE } from './pixels.ts';
 import { createScratch } from './scratch.ts';
 import { type PixelMap, warp } from './warp.ts';
@@ -22,7 +22,7 @@ const MAX_OVERSAMPLED_PIXELS = 6e6;
 /** Pixels drawn beyond a tile's own, which resampling reads at its edges. */
 const SPARE = 2;
 
-export interface Painter {
+export interface Painter extends Pick<Themes, 'surveyOf'> {
   /** The picture is only lent to `take`. */
   paint<Result>(
     request: PaintRequest,
@@ -72,7 +72,7 @@ function planOf({ frame, size, tile }: PaintRequest): { drawing: Drawing; toDraw
 /** Turns sheets into pages: cut, flattened, cropped and in the reader's colours. */
 export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' | 'isClean'>): Painter {
   const [forDrawing, forWarping] = [createScratch(), createScratch()];
-  const themeOf = createThemes(document);
+  const { surveyOf, themeOf } = createThemes(document);
 
   /** Works on the piece of the sheet before it is resampled, so that themes need know nothing of frames. */
   async function recolour(
@@ -91,6 +91,7 @@ export function createPainter(document: Pick<BookDocument, 'draw' | 'overview' |
   }
 
   return {
+    surveyOf,
     async paint(request, signal, take) {
       const { w: width, h: height } = request.tile;
       if (width * height > MAX_PICTURE_PIXELS) throw new ViewerFailure('over-limit', 'The picture is too large');

@@ -33,7 +33,12 @@ export const photograph =
     for (let row = 0; row < h; row += 2) {
       for (let column = 0; column < w; column += 2) {
         const tone = 40 + (150 * row) / h + 30 * Math.sin(column / 9) * Math.sin(row / 7);
-        fill(`rgb(${tone}, ${tone}, ${tone})`, { x: x + column, y: y + row, w: 2, h: 2 })(context);
+        fill(`rgb(${tone}, ${tone}, ${tone})`, {
+          x: x + column,
+          y: y + row,
+          w: Math.min(3, w - column),
+          h: Math.min(3, h - row),
+        })(context);
       }
     }
   };

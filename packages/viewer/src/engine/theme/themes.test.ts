@@ -1,8 +1,7 @@
-import { type Picture, WHOLE } from '@reader/pages';
+import { type Picture, surveyPaper, WHOLE } from '@reader/pages';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type Art, colourAt, drawnBook, fill, photograph, print, SHEET } from '../test/drawn-book.ts';
-import { surveySheet } from './survey.ts';
 
 const DAY = { paper: '#FFFFFF', ink: '#1A1A1A' };
 const NIGHT = { paper: '#1A1A1A', ink: '#E0E0E0' };
@@ -109,10 +108,10 @@ it('surveys a sheet of any shape and content', async () => {
         { length: 4 * width * height },
         (_, at) => pattern[(at >> 5) % pattern.length]!,
       );
-      const survey = surveySheet({ picture: { data, width, height }, images: isScan ? [WHOLE] : [] });
-      if (survey.kind === 'picture') return;
-      expect(survey.ground.map).toHaveLength(width * height);
-      expect(survey.ground.white).toBeGreaterThan(survey.ground.black);
+      const survey = surveyPaper({ data, width, height }, isScan ? [WHOLE] : []);
+      if (!survey) return;
+      expect(survey.marks).toHaveLength(width * height);
+      expect(survey.ink.every((depth) => depth > 0)).toBe(true);
     }),
   );
 });

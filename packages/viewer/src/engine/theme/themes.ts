@@ -1,47 +1,55 @@
-import { type Matrix, type Picture, type Size, withArea } from '@reader/pages';
+import { type Matrix, type PaperSurvey, paperSurveySize, type Picture, type Size, surveyPaper } from '@reader/pages';
 import type { PageColours } from '../../protocol/index.ts';
 import type { BookDocument } from '../documents/document.ts';
 import { createRecent } from '../documents/recent.ts';
-import { WHITE } from '../paint/pixels.ts';
-import { blue, green, parseColour, red } from './colour.ts';
-import { type Palette, recolourPicture, recolourPrint } from './recolour.ts';
-import { type Survey, surveySheet } from './survey.ts';
+import { isAsPrinted, paletteOf } from './palette.ts';
+import { recolourPicture, recolourPrint } from './recolour.ts';
 
 export interface SheetTheme {
   paper: number;
-  /** `toSheet` maps the picture's pixels to fractions of the sheet. */
+  /** `toSheet` maps the picture's pixels, upright, to fractions of the sheet. */
   apply(picture: Picture, toSheet: Matrix): void;
 }
 
-export type ThemeOf = (sheet: number, size: Size, colours: PageColours, signal: AbortSignal) => Promise<SheetTheme>;
+export interface Themes {
+  /** Null for a sheet with no paper, such as a cover. Auto-crop and every theme share it. */
+  surveyOf(sheet: number, size: Size, signal: AbortSignal): Promise<PaperSurvey | null>;
+  themeOf(sheet: number, size: Size, colours: PageColours, signal: AbortSignal): Promise<SheetTheme>;
+}
 
-const OVERVIEW_PIXELS = 160_000;
-const SURVEYED_BYTES = 2 * 2 ** 20;
-const NEARLY_BLACK = 40;
+const SURVEYED_BYTES = 4 * 2 ** 20;
 
-export const overviewSize = (sheet: Size): Size => withArea(sheet, OVERVIEW_PIXELS);
-
-/** Black on white is how a clean sheet looks already. */
-const isDay = ({ paper, ink }: Palette): boolean =>
-  paper === WHITE && Math.max(red(ink), green(ink), blue(ink)) <= NEARLY_BLACK;
-
-export function createThemes(document: Pick<BookDocument, 'overview' | 'isClean'>): ThemeOf {
-  const surveys = createRecent<Survey>({
+export function createThemes(document: Pick<BookDocument, 'overview' | 'isClean'>): Themes {
+  const surveys = createRecent<{ survey: PaperSurvey | null }>({
     maxBytes: SURVEYED_BYTES,
-    bytesOf: (survey) => ('ground' in survey ? survey.ground.map.byteLength : 1024),
+    bytesOf: ({ survey }) => (survey ? survey.marks.length + 6 * survey.zones.length : 1024),
   });
 
-  return async (sheet, size, colours, signal) => {
-    const palette = { paper: parseColour(colours.paper), ink: parseColour(colours.ink) };
-    const unchanged = { paper: palette.paper, apply() {} };
-    if (isDay(palette) && document.isClean(sheet)) return unchanged;
+  const surveyOf: Themes['surveyOf'] = (sheet, size, signal) => {
     signal.throwIfAborted();
     // A survey is shared between pages and tiles, so no one of them may cancel it.
-    const load = async (): Promise<Survey> =>
-      surveySheet(await document.overview(sheet, overviewSize(size), new AbortController().signal));
-    const survey = await surveys.use(sheet, load, (found) => found);
-    if (survey.kind === 'picture') return { ...unchanged, apply: (picture) => recolourPicture(picture, palette) };
-    if (survey.kind === 'clean' && isDay(palette)) return unchanged;
-    return { ...unchanged, apply: (picture, toSheet) => recolourPrint(picture, toSheet, survey.ground, palette) };
+    const load = async (): Promise<{ survey: PaperSurvey | null }> => {
+      const { picture, images } = await document.overview(sheet, paperSurveySize(size), new AbortController().signal);
+      return { survey: surveyPaper(picture, images) };
+    };
+    return surveys.use(sheet, load, ({ survey }) => survey);
+  };
+
+  return {
+    surveyOf,
+    async themeOf(sheet, size, colours, signal) {
+      const palette = paletteOf(colours);
+      const unchanged = { paper: palette.paper, apply() {} };
+      if (isAsPrinted(palette) && document.isClean(sheet)) return unchanged;
+      const survey = await surveyOf(sheet, size, signal);
+      if (!survey) return { ...unchanged, apply: (picture) => recolourPicture(picture, palette) };
+      // A black-and-white scan looks grey only because the survey is small.
+      const kind = survey.kind === 'toned' && document.isClean(sheet) ? 'clean' : survey.kind;
+      if (kind !== 'toned' && isAsPrinted(palette)) return unchanged;
+      return {
+        ...unchanged,
+        apply: (picture, toSheet) => recolourPrint(picture, toSheet, { ...survey, kind }, palette),
+      };
+    },
   };
 }

@@ -6,18 +6,16 @@ import {
   outlineLines,
   type PageFrame,
   type Picture,
-  printSize,
   type Rect,
   sheetLabelsOf,
   type Size,
-  withWords,
   type Word,
 } from '@reader/pages';
 import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
-import { type BookDocument, type DrawnPicture, sheetsOf, wholeOf, wholeSheet } from '../documents/document.ts';
+import { type BookDocument, type DrawnPicture, sheetsOf, wholeSheet } from '../documents/document.ts';
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -143,9 +141,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     findGutter: task(({ geometry }, request: SizedSheet, signal) => geometry.findGutter(request, signal)),
     findShape: task(({ geometry }, request: SizedSheet & ShapeRequest, signal) => geometry.findShape(request, signal)),
     findPrint: task(async ({ document, painter }, { frame }: { frame: PageFrame }, signal) => {
-      const size = printSize(frame.size);
-      const print = await painter.paint({ frame, size, tile: wholeOf(size), colours: null }, signal, findPrint);
-      return withWords(print, frame, await document.words(frame.sheet));
+      const survey = await painter.surveyOf(frame.sheet, frame.sheetSize, signal);
+      // All of a typeset page's words show in its pixels.
+      return findPrint(survey, frame, survey && survey.kind !== 'typeset' ? await document.words(frame.sheet) : []);
     }),
     sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
     outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>

@@ -10,7 +10,7 @@ import { cameraFor, positionOf } from './position.ts';
 
 const { signal } = new AbortController();
 const LEANING: SheetSplit = { cut: { top: 0.42, bottom: 0.47 } };
-const PRINT = { box: { x: 0.2, y: 0.1, w: 0.6, h: 0.8 }, paper: { x: 0, y: 0, w: 1, h: 1 }, fences: [], columns: [] };
+const PRINT = { box: { x: 0.2, y: 0.1, w: 0.6, h: 0.8 }, outliers: [], columns: [] };
 
 function setUp(mode: 'off' | 'auto', direction: 'ltr' | 'rtl' = 'ltr', findSplit = vi.fn(async () => LEANING)) {
   const sheets = Array.from({ length: 12 }, () => ({ width: 900, height: 600 }));

@@ -1,0 +1,48 @@
+import { type Blob, type Box, enclosing, heightOf, widthOf } from './blobs.ts';
+import type { PageMarks } from './page-marks.ts';
+
+/** Lengths in pixels of a page about 500 wide. */
+export const WORD_SPACE = 4;
+export const SMALLEST_LETTER = 4;
+export const SHORT_WORD = 20;
+export const NEAR = 8;
+
+/** How far a stroke's middle stands out from its sides, where the nearby ink is 128. */
+const RIDGE = 12;
+
+/** Marks that stand together: a word, a paragraph, a figure, or a patch of dirt. */
+export interface Patch extends Box {
+  blobs: Blob[];
+  /** Its deepest stroke, as a share of the nearby ink. */
+  depth: number;
+  /** Strokes crossed for each pixel of its length, in the direction that crosses fewer. Letters give 1 or more. */
+  texture: number;
+  /** Level strokes for each upright one. Letters have both; the side of a stack of leaves has only upright ones. */
+  levelShare: number;
+}
+
+/** Whether a walk in steps of `step` crosses the middle of a stroke at this pixel. */
+function isCrossing(marks: Uint8Array, at: number, step: number): boolean {
+  const depth = marks[at]!;
+  const before = marks[at - step] ?? 0;
+  const after = marks[at + step] ?? 0;
+  if (before >= depth || after > depth) return false;
+  return (
+    depth - RIDGE > Math.max(Math.min(before, marks[at - 2 * step] ?? 0), Math.min(after, marks[at + 2 * step] ?? 0))
+  );
+}
+
+export function patchOf(blobs: Blob[], { marks, width }: PageMarks): Patch {
+  const box = enclosing(blobs);
+  let [deepest, upright, level] = [0, 0, 0];
+  for (const { pixels } of blobs) {
+    for (let i = 0; i < pixels.length; i++) {
+      const at = pixels[i]!;
+      if (marks[at]! > deepest) deepest = marks[at]!;
+      if (isCrossing(marks, at, 1)) upright++;
+      if (isCrossing(marks, at, width)) level++;
+    }
+  }
+  const texture = Math.min(upright / widthOf(box), level / heightOf(box));
+  return { ...box, blobs, depth: deepest / 128, texture, levelShare: level / Math.max(1, upright) };
+}
