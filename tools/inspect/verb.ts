@@ -3,6 +3,7 @@ export const OPTIONS = {
   width: { type: 'string' },
   out: { type: 'string' },
   split: { type: 'boolean' },
+  reflow: { type: 'string' },
   mode: { type: 'string' },
   password: { type: 'string' },
 } as const;

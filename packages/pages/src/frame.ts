@@ -14,9 +14,11 @@ import {
   type Rect,
   type Size,
   transform,
+  unionOf,
   WHOLE,
 } from './geometry.ts';
 import { chosenCut, type Page, type Side, sideOf } from './pagination.ts';
+import { carried, carriedRects, patchAt, type Reflow } from './reflow/patches.ts';
 import type { Place, Word } from './sheet.ts';
 import { CENTRE_SPLIT, type Cut, type SheetSplit, type SplitSettings } from './split-settings.ts';
 
@@ -41,6 +43,8 @@ export interface PageFrame {
   outline: readonly Point[];
   /** What auto-crop leaves of `outline`, without the scan's borders. It is convex too. */
   trimmed?: readonly Point[];
+  /** The page is rewrapped: it shows patches of a printed frame, and `size` is in CSS pixels. */
+  reflow?: Reflow;
 }
 
 /** What was found on a sheet, with the reader's own cut applied. */
@@ -88,6 +92,7 @@ const keys = new WeakMap<PageFrame, string>();
 
 /** Equal for frames that show the same thing. It is asked for on every animation frame, so it is remembered. */
 export function frameKey(frame: PageFrame): string {
+  if (frame.reflow) return `${frameKey(frame.reflow.printed)} ${frame.reflow.key}`;
   // A mesh is long, and the rest of its frame tells it from any other.
   const key = keys.get(frame) ?? JSON.stringify(frame, (name, value: unknown) => (name === 'shifts' ? 0 : value));
   keys.set(frame, key);
@@ -98,10 +103,22 @@ export function frameKey(frame: PageFrame): string {
 export const isUpright = ({ toFlat, bend }: PageFrame): boolean =>
   !bend && Math.abs(toFlat[1]) + Math.abs(toFlat[2]) < 1e-9;
 
-export const pointOnPage = ({ toFlat, bend }: PageFrame, place: Point): Point =>
-  transform(invert(toFlat), bend ? unbent(bend, place) : place);
+const tallnessOf = ({ size }: PageFrame): number => size.height / size.width;
 
-export function placeOnSheet({ sheet, toFlat, bend }: PageFrame, point: Point): Place {
+/** On a reflowed page, a place beside the print goes to the edge of the nearest word. */
+export function pointOnPage({ toFlat, bend, reflow }: PageFrame, place: Point): Point {
+  if (!reflow) return transform(invert(toFlat), bend ? unbent(bend, place) : place);
+  const point = pointOnPage(reflow.printed, place);
+  const { from, to } = patchAt(reflow.patches, 'from', point, tallnessOf(reflow.printed));
+  return carried(from, to, point);
+}
+
+export function placeOnSheet(frame: PageFrame, point: Point): Place {
+  const { sheet, toFlat, bend, reflow } = frame;
+  if (reflow) {
+    const { from, to } = patchAt(reflow.patches, 'to', point, tallnessOf(frame));
+    return placeOnSheet(reflow.printed, carried(to, from, point));
+  }
   const flat = transform(toFlat, point);
   const { x, y } = bend ? bent(bend, flat) : flat;
   return { sheet, x, y };
@@ -121,12 +138,24 @@ function scaleAt(frame: PageFrame, { x, y }: Point): Point {
 
 /** The rectangle stays upright, so a mark lies level on a straightened line. */
 export function rectOnPage(frame: PageFrame, rect: Rect): Rect {
+  if (frame.reflow) return unionOf(rectsOnPage(frame, rect));
   const centre = pointOnPage(frame, centreOf(rect));
   const scale = scaleAt(frame, centre);
   return around(centre, rect.w / scale.x, rect.h / scale.y);
 }
 
+/** One rectangle for each line that the print in `rect` is rewrapped to, or just one on a printed page. */
+export function rectsOnPage(frame: PageFrame, rect: Rect): Rect[] {
+  if (!frame.reflow) return [rectOnPage(frame, rect)];
+  const { printed, patches } = frame.reflow;
+  return carriedRects(patches, 'from', rectOnPage(printed, rect), tallnessOf(printed));
+}
+
 export function rectOnSheet(frame: PageFrame, rect: Rect): Rect {
+  if (frame.reflow) {
+    const { printed, patches } = frame.reflow;
+    return rectOnSheet(printed, unionOf(carriedRects(patches, 'to', rect, tallnessOf(frame))));
+  }
   const scale = scaleAt(frame, centreOf(rect));
   return around(placeOnSheet(frame, centreOf(rect)), rect.w * scale.x, rect.h * scale.y);
 }

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { type BookFile, ViewerFailure } from '../protocol/index.ts';
 import { createLabelIndex, type LabelIndex } from './labels.ts';
 import type { OpenBook } from './open-book.ts';
+import { forItsTile } from './reflow/drawings.ts';
 import { type BookText, createBookText } from './search/book-text.ts';
 import type { BookRef, BookTasks } from './workers/book-tasks.ts';
 import type { BookLane } from './workers/lanes.ts';
@@ -78,7 +79,7 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     text,
     labels,
     run,
-    paint: (request, signal) => run('paint', request.frame.sheet, request, signal),
+    paint: (request, signal) => run('paint', request.frame.sheet, forItsTile(request), signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
     findSplit: createSplitFinder(sheets, (sheet, signal) =>
       run('findGutter', sheet, { sheet, size: surveySize(sheets[sheet]!) }, signal),
@@ -86,6 +87,7 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     findShape: (request, signal) =>
       run('findShape', request.sheet, { ...request, size: surveySize(sheets[request.sheet]!) }, signal),
     findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
+    analyse: (frame, signal) => run('analyse', frame.sheet, { frame }, signal),
     words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
     pageText: (request, signal) =>
       run('pageText', request.sheet, { ...request, recognised: text.recognised.get(request.sheet) }, signal).then(

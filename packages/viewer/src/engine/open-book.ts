@@ -2,6 +2,7 @@ import type {
   Cut,
   Page,
   PageFrame,
+  PageLayout,
   PageShape,
   PrintLayout,
   Rect,
@@ -62,6 +63,8 @@ export interface OpenBook {
   findSplit(sheet: number, signal: AbortSignal): Promise<SheetSplit>;
   findShape(request: ShapeRequest, signal: AbortSignal): Promise<PageShape>;
   findPrint(frame: PageFrame, signal: AbortSignal): Promise<PrintLayout>;
+  /** What `reflowPage` needs of a printed page, which need not be cropped. */
+  analyse(frame: PageFrame, signal: AbortSignal): Promise<PageLayout>;
   pageText(request: PageTextRequest, signal: AbortSignal): Promise<PageText>;
   /** The book closes when its last user has released it. */
   release(): void;

@@ -19,6 +19,8 @@ import { type BookDocument, type DrawnPicture, sheetsOf, wholeSheet } from '../d
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
+import { analyse } from '../reflow/analysis.ts';
+import { withReflow } from '../reflow/painter.ts';
 import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
 import { createSheetGeometry, type SizedSheet } from '../sheet-geometry.ts';
 
@@ -65,7 +67,7 @@ async function hasTextLayer(document: BookDocument, signal: AbortSignal): Promis
 
 const withParts = (document: BookDocument) => ({
   document,
-  painter: createPainter(document),
+  painter: withReflow(createPainter(document)),
   geometry: createSheetGeometry(document),
   index: createTextIndex(document),
   // The page asks for the most urgent first, and sharing the thread would only make that one later.
@@ -145,6 +147,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       // All of a typeset page's words show in its pixels.
       return findPrint(survey, frame, survey && survey.kind !== 'typeset' ? await document.words(frame.sheet) : []);
     }),
+    analyse: task(({ document, painter }, { frame }: { frame: PageFrame }, signal) =>
+      analyse(document, painter, frame, signal),
+    ),
     sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
     outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>
       Promise.all(sheets.map(async (sheet) => outlineLines(recognised.get(sheet) ?? (await document.words(sheet))))),

@@ -1,0 +1,66 @@
+import type { Box } from '../print/blobs.ts';
+import { centreX, sumOf } from './boxes.ts';
+
+/** The height at which a line's letters stand, at any point along it. */
+export type Baseline = (x: number) => number;
+
+const FEWEST_FOR_SLOPE = 8;
+const FEWEST_FOR_BEND = 20;
+const STEEPEST = 0.08;
+
+/** The middle of the densest cluster of values. */
+function commonest(values: readonly number[], reach: number): number {
+  const sorted = Float64Array.from(values).sort();
+  let [best, most] = [0, 0];
+  for (let from = 0, to = 0; from < sorted.length; from++) {
+    while (to < sorted.length && sorted[to]! - sorted[from]! <= reach) to++;
+    if (to - from > most) [best, most] = [from, to - from];
+  }
+  let sum = 0;
+  for (let at = best; at < best + most; at++) sum += sorted[at]!;
+  return sum / most;
+}
+
+/** Least squares through the letters' feet, on polynomials that are orthogonal over them. */
+function curveThrough(letters: readonly Box[], mayBend: boolean): Baseline {
+  const mean = (valueOf: (letter: Box) => number): number => sumOf(letters, valueOf) / letters.length;
+  const middle = mean(centreX);
+  const spread = mean((letter) => (centreX(letter) - middle) ** 2) || 1;
+  const lean = mean((letter) => (centreX(letter) - middle) ** 3) / spread;
+  const bow = (x: number): number => (x - middle) * (x - middle - lean) - spread;
+  const level = mean((letter) => letter.bottom);
+  const slope = mean((letter) => letter.bottom * (centreX(letter) - middle)) / spread;
+  const bend = mayBend
+    ? mean((letter) => letter.bottom * bow(centreX(letter))) / (mean((letter) => bow(centreX(letter)) ** 2) || 1)
+    : 0;
+  if (Math.abs(slope) > STEEPEST) return () => level;
+  const [first, last] = [letters[0]!.left, letters.at(-1)!.right];
+  return (anyX) => {
+    const x = Math.min(last, Math.max(first, anyX));
+    return level + slope * (x - middle) + bend * bow(x);
+  };
+}
+
+/** Level unless the letters, which are in order, clearly follow a slope or a bend. Hanging letters have no say. */
+export function fitBaseline(letters: readonly Box[], em: number): Baseline {
+  const slack = Math.max(1, 0.06 * em);
+  const height = commonest(
+    letters.map((letter) => letter.bottom),
+    slack,
+  );
+  const level: Baseline = () => height;
+  const miss = (curve: Baseline, letter: Box): number => letter.bottom - curve(centreX(letter));
+  const isLevel = letters.filter((letter) => Math.abs(letter.bottom - height) < slack).length > 0.8 * letters.length;
+  if (letters.length < FEWEST_FOR_SLOPE || isLevel) return level;
+
+  let curve = curveThrough(letters, letters.length >= FEWEST_FOR_BEND);
+  for (const reach of [2 * slack, slack]) {
+    const misses = letters.map((letter) => miss(curve, letter));
+    const usual = commonest(misses, 2 * slack);
+    const standing = letters.filter((_, at) => Math.abs(misses[at]! - usual) <= reach);
+    if (standing.length < FEWEST_FOR_SLOPE - 2) return level;
+    curve = curveThrough(standing, standing.length >= FEWEST_FOR_BEND);
+  }
+  const cost = (line: Baseline): number => sumOf(letters, (letter) => Math.min(2, (miss(line, letter) / slack) ** 2));
+  return cost(level) - cost(curve) > 0.15 * letters.length ? curve : level;
+}

@@ -1,0 +1,93 @@
+import { widthOf } from '../print/blobs.ts';
+import { median } from '../statistics.ts';
+import { stretchesOf } from './boxes.ts';
+import { areClose, type Column, FLUSH, isCentred, isFull, wideGapsOf } from './column.ts';
+import { endsSentence, hyphenAt, startsSmall, startsWithBullet, startsWithLabel } from './line-ends.ts';
+import type { Line } from './lines.ts';
+
+/** A quotation or an abstract is set narrower than its column. */
+function rightMarginOf(lines: readonly Line[], column: Column): number {
+  const long = lines.filter((line) => widthOf(line) > 0.4 * (column.right - column.left));
+  const usual = median(long.map((line) => line.right));
+  const flush = long.filter((line) => Math.abs(line.right - usual) < 0.3 * column.em);
+  const isInset = lines.length > 1 && isCentred({ left: lines[1]!.left, right: lines[0]!.right }, column);
+  if (flush.length >= Math.max(2, 0.6 * long.length)) return Math.min(usual, column.right);
+  return isInset ? Math.min(lines[0]!.right, column.right) : column.right;
+}
+
+/** Where the text starts in a line that has a term or a label before it, with a wide gap. */
+export function tabOf(line: Line, em: number): number | null {
+  const [gap] = wideGapsOf(line, 0.75 * em);
+  return gap &&
+    gap.right - line.left < 9 * em &&
+    gap.right - gap.left > 1.7 * Math.min(line.space, 0.45 * em) &&
+    line.space < 0.6 * em
+    ? gap.right
+    : null;
+}
+
+/** Whether `next` goes on with the paragraph that has `lines` so far. */
+function continues(
+  lines: readonly Line[],
+  next: Line,
+  after: Line | undefined,
+  right: number,
+  column: Column,
+): boolean {
+  const { em } = column;
+  const last = lines.at(-1)!;
+  const isSure = startsSmall(next) && !endsSentence(last);
+  if (
+    startsWithBullet(next) &&
+    next.left < last.left + em &&
+    (endsSentence(last) || next.left < last.left - FLUSH * em)
+  )
+    return false;
+  if (isCentred(last, column) && isCentred(next, column) && Math.abs(next.left - last.left) > FLUSH * em)
+    return (
+      widthOf(last) + widthOf(next.words[0]!) > (last.em > 1.3 * em ? 0.6 : 0.8) * (column.right - column.left) ||
+      (isSure && widthOf(last) > 0.8 * widthOf(next))
+    );
+  const tab = tabOf(next, em);
+  if (tab !== null && startsWithLabel(next) && tab === next.words[1]!.left) return false;
+  if (tab !== null && lines[0]!.words.slice(1).some((word) => Math.abs(word.left - tab) < 0.15 * em)) return false;
+  // Text that runs round a figure has a margin of its own.
+  const margin = [lines.at(-2), next].some((other) => other && Math.abs(other.right - last.right) < 0.3 * em);
+  const isWide = widthOf(last) > Math.max(10 * em, 0.35 * (column.right - column.left));
+  if (
+    !isFull(last, next, column, right) &&
+    !(
+      isWide &&
+      (margin || (isSure && lines.length > 1 && Math.abs(lines.at(-2)!.right - last.right) < 4 * em)) &&
+      !endsSentence(last) &&
+      !startsWithLabel(next)
+    )
+  )
+    return false;
+  if (hyphenAt(last) !== null && !startsWithLabel(next)) return true;
+  const shift = (next.left - last.left) / em;
+  if (Math.abs(shift) < FLUSH)
+    return !(startsWithLabel(next) && (lines.length === 1 ? startsWithLabel(last) : endsSentence(last)));
+  if (lines.length > 1) return isSure && !startsWithLabel(next);
+  if (shift < 0) return !startsWithLabel(next) && (shift > -5 || !endsSentence(last));
+  const hangs = last.words.slice(1, 5).some((word) => Math.abs(word.left - next.left) < 0.15 * em);
+  const opensParagraph = after && after.left < next.left - FLUSH * em && isFull(next, after, column, right);
+  return !startsWithLabel(next) && (!endsSentence(last) || (hangs && !opensParagraph));
+}
+
+/** Groups lines of prose that follow each other in a column. */
+export function paragraphsOf(prose: readonly Line[], column: Column): Line[][] {
+  const areAlike = (a: Line, b: Line): boolean =>
+    Math.max(a.em, b.em) < 1.6 * Math.min(a.em, b.em) || Math.min(a.marks.length, b.marks.length) < 8;
+  // The last line of a paragraph follows at the same step as the others did, however wide that is.
+  return stretchesOf(prose, (a, b) => areClose(a, b, column) && areAlike(a, b)).flatMap((lines) => {
+    const right = rightMarginOf(lines, column);
+    const paragraphs: Line[][] = [];
+    lines.forEach((line, at) => {
+      const open = paragraphs.at(-1);
+      if (open && continues(open, line, lines[at + 1], right, column)) open.push(line);
+      else paragraphs.push([line]);
+    });
+    return paragraphs;
+  });
+}

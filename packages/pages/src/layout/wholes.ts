@@ -1,0 +1,132 @@
+import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
+import { boxAround, byTop, holdsCentre, overlapAcross, overlapDown } from './boxes.ts';
+import { areClose, type Column, FLUSH, numberOf, startsAsProse, wideGapsOf, WORDY } from './column.ts';
+import type { Figure } from './figures.ts';
+import type { Mark } from './ink-marks.ts';
+import type { Role } from './line-roles.ts';
+import type { Cluster, Line } from './lines.ts';
+
+/** What is not rewrapped. */
+export interface WholePart extends Box {
+  kind: Exclude<Role, 'prose'> | 'figure' | 'rule';
+  marks: Mark[];
+  /** What it is made of: lines, rules and figures. */
+  members: Box[];
+  numbers: Cluster[];
+  frame?: Figure['frame'];
+}
+
+const wholeOf = (kind: WholePart['kind'], box: Box, marks: Mark[]): WholePart => ({
+  ...boxAround([box]),
+  kind,
+  marks,
+  members: [box],
+  numbers: [],
+});
+
+export const wholeFigure = (figure: Figure): WholePart => ({
+  ...wholeOf('figure', figure, figure.marks),
+  ...(figure.frame && { frame: figure.frame }),
+});
+
+export function wholeMark(mark: Mark, em: number): WholePart {
+  const isRule = widthOf(mark) > 3 * em && heightOf(mark) < 0.3 * em + 0.02 * widthOf(mark);
+  return wholeOf(isRule ? 'rule' : 'formula', mark, [mark]);
+}
+
+export function wholeLine(line: Line, role: Exclude<Role, 'prose'>, column: Column): WholePart {
+  const words = role === 'formula' ? numberOf(line, column) : [];
+  const numbers = words.length > 0 ? [{ ...boxAround(words), marks: words.flatMap(({ marks }) => marks) }] : [];
+  return { ...wholeOf(role, line, line.marks), numbers };
+}
+
+export const isBeside = (whole: Box, line: Line): boolean => overlapDown(whole, line) > 0.5 * heightOf(line);
+
+/** A line beside a large bracket or among a figure's parts is no prose, unless it is part of a text that runs by. */
+export function isHeld(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
+  const { em, left, right } = column;
+  const beside = wholes.filter((whole) => whole.kind !== 'rule' && isBeside(whole, line));
+  if (beside.length === 0) return false;
+  const isLong = (any: Line): boolean => any.wordShare > 0.4 && widthOf(any) > Math.max(8 * em, 0.25 * (right - left));
+  const above = prose[prose.indexOf(line) - 1];
+  const endsText = above && isLong(above) && areClose(above, line, column) && line.left < above.left + FLUSH * em;
+  const isAtMargin = line.wordShare > WORDY && line.left < left + FLUSH * em;
+  return beside.some(
+    (whole) =>
+      overlapAcross(whole, line) > em ||
+      !(whole.kind === 'figure' ? isLong(line) || endsText : isAtMargin || (endsText && line.right < whole.left)),
+  );
+}
+
+/** Words that are set off from the margin like a formula or a figure, and close to it: a condition, a legend. */
+export function isLettering(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
+  const { em, left } = column;
+  if (line.left < left + 1.5 * em || (startsAsProse(line, column) && line.em > 0.8 * em)) return false;
+  const isSmall = line.em < 0.72 * em;
+  const hasCells = wideGapsOf(line, 1.5 * em).length > 0;
+  const at = prose.indexOf(line);
+  const [above, below] = [prose[at - 1], prose[at + 1]];
+  const isInText = (other: Line | undefined): boolean =>
+    !!other && other.plainWords >= 4 && -overlapDown(line, other) < 0.6 * em;
+  return wholes.some((whole) => {
+    const gap = -overlapDown(whole, line) / em;
+    if (whole.kind === 'rule' || whole.frame || overlapAcross(whole, line) < -em) return false;
+    if (whole.kind === 'formula')
+      return (
+        gap < 0.9 &&
+        (line.hasSign || line.plainWords < 4 || gap < 0.4) &&
+        !(isInText(above) && startsAsProse(above!, column))
+      );
+    if (isInText(above) || isInText(below)) return false;
+    return isSmall || hasCells ? gap < 2.2 : line.plainWords < 2 && line.words.length < 3 && gap < 0.9;
+  });
+}
+
+/** The later a kind, the more it says about a part that is made of several. */
+const KINDS: WholePart['kind'][] = ['rule', 'formula', 'table', 'code', 'figure'];
+
+function absorb(group: WholePart, whole: WholePart): void {
+  Object.assign(group, boxAround([group, whole]));
+  if (KINDS.indexOf(whole.kind) > KINDS.indexOf(group.kind)) group.kind = whole.kind;
+  for (const mark of whole.marks) group.marks.push(mark);
+  group.members.push(...whole.members);
+  group.numbers.push(...whole.numbers);
+  delete group.frame;
+}
+
+/** In ems: parts with more space than this between them are scaled each by itself. */
+function widestGapIn(a: WholePart, b: WholePart): number {
+  if (a.frame || b.frame) return -0.5;
+  if (a.kind === 'rule' || b.kind === 'rule') return a.kind === 'formula' || b.kind === 'formula' ? 0.8 : 1.1;
+  return a.kind === 'formula' && b.kind === 'formula' ? 1.3 : 2.2;
+}
+
+/** Joins what lies close together with no prose in between. */
+export function gathered(wholes: readonly WholePart[], prose: readonly Line[], em: number): WholePart[] {
+  const groups: WholePart[] = [];
+  for (const whole of [...wholes].sort(byTop)) {
+    const open = groups.findLast((group) => {
+      if (whole.top - group.bottom >= widestGapIn(group, whole) * em) return false;
+      const both = boxAround([group, whole]);
+      const isBetween = (line: Line): boolean =>
+        holdsCentre(both, line) || (line.top >= group.bottom - 0.3 * em && line.bottom <= whole.top + 0.3 * em);
+      return !prose.some((line) => isBetween(line) && !holdsCentre(group, line) && !holdsCentre(whole, line));
+    });
+    if (open) absorb(open, whole);
+    else groups.push({ ...whole, marks: [...whole.marks], members: [...whole.members], numbers: [...whole.numbers] });
+  }
+  return groups;
+}
+
+/** Rows of dots belong to what they stand near. Any other speck is dust. */
+export function addSpecks(wholes: readonly WholePart[], specks: Mark[], em: number): void {
+  let waiting = specks;
+  for (let round = 0, count = Infinity; waiting.length < count && round < 40; round++) {
+    count = waiting.length;
+    waiting = waiting.filter((speck) => {
+      const near = wholes.find((whole) => whole.kind !== 'rule' && distanceBetween(whole, speck) < 0.7 * em);
+      if (near) Object.assign(near, boxAround([near, speck])).marks.push(speck);
+      return !near;
+    });
+  }
+}
