@@ -25,7 +25,7 @@ for (const format of ['pdf', 'djvu'] as const) {
     const sheets = hits.map(({ sheet }) => sheet);
     expect(sheets).toEqual(sheets.toSorted((a, b) => a - b));
     expect(sheets).toContain(14);
-    expect(summary).toEqual({ stoppedAtLimit: false, sheetsWithText: 16 });
+    expect(summary).toEqual({ stoppedAtLimit: false, sheetsWithText: 16, sheetsUnreadable: 0 });
   });
 
   test(`a new theme reads nothing more of a ${format} book`, async ({ page }) => {
@@ -62,12 +62,14 @@ test('recognised words count as a sheet’s own', async ({ page }) => {
   const words = [{ text: 'pebbles', rect: { x: 0.1, y: 0.2, w: 0.1, h: 0.02 }, endsLine: true }];
   const seen = await page.evaluate(
     async ([book, supplied, plain]) => {
-      const { jobs, search, signal } = window.rig;
+      const { jobs, kept, search, signal } = window.rig;
       const before = await search(book, plain);
-      await jobs.supplyWords({ file: book, sheets: [{ sheet: 2, words: supplied }] }, signal);
+      kept.recognise(book.path, 2, supplied);
+      const after = await search(book, plain);
       return {
         before,
-        after: await search(book, plain),
+        after,
+        rects: await jobs.locateHit({ file: book, hit: after.hits[0]! }, signal),
         without: await jobs.sheetsWithoutText({ file: book }, signal),
       };
     },
@@ -75,7 +77,8 @@ test('recognised words count as a sheet’s own', async ({ page }) => {
   );
   expect(seen).toMatchObject({
     before: { hits: [], sheetsWithText: 0 },
-    after: { hits: [{ sheet: 2, rects: [words[0]!.rect] }], sheetsWithText: 1 },
+    after: { hits: [{ sheet: 2 }], sheetsWithText: 1 },
+    rects: [words[0]!.rect],
     without: [0, 1, 3, 4, 5, 6, 7],
   });
 });
@@ -85,9 +88,9 @@ test('hits in recognised sheets take their turn among the file’s own', async (
   const words = [{ text: 'thereof', rect: { x: 0.1, y: 0.2, w: 0.1, h: 0.02 }, endsLine: true }];
   const [before, after] = await page.evaluate(
     async ([book, supplied, pattern]) => {
-      const { jobs, search, signal } = window.rig;
+      const { kept, search } = window.rig;
       const first = await search(book, pattern);
-      await jobs.supplyWords({ file: book, sheets: [{ sheet: 3, words: supplied }] }, signal);
+      kept.recognise(book.path, 3, supplied);
       return [first.hits, (await search(book, pattern)).hits] as const;
     },
     [file, words, query('the\\w*', 'regex')] as const,
@@ -96,6 +99,46 @@ test('hits in recognised sheets take their turn among the file’s own', async (
   expect(Math.min(earlier.length, later.length)).toBeGreaterThan(0);
   expect(after).toEqual([...earlier, expect.objectContaining({ sheet: 3, match: 'thereof' }), ...later]);
 });
+
+for (const format of ['pdf', 'djvu'] as const) {
+  test(`after a restart a ${format} book is searched from its stored index, unless that is stale`, async ({ page }) => {
+    const file = await (await openEngineRig(page)).add(SAMPLES[format]);
+    const searchAfresh = (text: string) =>
+      page.evaluate(
+        async ([book, asked]) => {
+          const { rig } = window;
+          rig.restart();
+          const held = await rig.engine.open(book, null, rig.signal);
+          const before = rig.reads.count;
+          const { hits } = await rig.search(book, asked).finally(held.release);
+          return { hits, reads: rig.reads.count - before };
+        },
+        [file, query(text)] as const,
+      );
+    const recognise = (text: string) =>
+      page.evaluate(
+        ([path, word]) =>
+          window.rig.kept.recognise(path, 3, [{ text: word, rect: { x: 0, y: 0, w: 1, h: 1 }, endsLine: true }]),
+        [file.path, text] as const,
+      );
+    const stored = () => page.evaluate(() => [...window.rig.kept.index.values()].join());
+
+    const first = await searchAfresh('pebbles');
+    expect(Math.min(first.reads, first.hits.length)).toBeGreaterThan(0);
+    await expect.poll(stored).toContain('pebbles');
+    expect(await searchAfresh('pebbles')).toEqual({ hits: first.hits, reads: 0 });
+
+    for (const word of ['quoin', 'reglet']) {
+      await recognise(word);
+      expect(await searchAfresh(word)).toMatchObject({ hits: [{ sheet: 3 }], reads: 0 });
+      await expect.poll(stored).toContain(word);
+    }
+    expect((await searchAfresh('quoin')).hits).toEqual([]);
+
+    await page.evaluate(() => window.rig.kept.index.forEach((data, key, all) => all.set(key, `older ${data}`)));
+    expect((await searchAfresh('pebbles')).reads).toBeGreaterThan(0);
+  });
+}
 
 test('a right-to-left line of a PDF reads from the right, with its Latin phrases in their own order', async ({
   page,

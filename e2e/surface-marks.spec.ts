@@ -151,6 +151,7 @@ test('recognised words reach a page that is on show, as text', async ({ page, op
   const file = await open({ ...PDF, path: SAMPLES.scan }, 1);
   await expect(bookPage(page, 1)).toHaveAttribute('data-words', '0');
   const words = [{ text: '<img src=nowhere>', rect: { x: 0.1, y: 0.1, w: 0.2, h: 0.05 }, endsLine: true }];
-  await callViewer(page, 'supplyWords', { file, sheets: [{ sheet: 0, words }] });
+  await page.evaluate(([path, found]) => window.keptText.recognise(path, 0, found), [file.path, words] as const);
+  await callViewer(page, 'rereadText', null);
   await expect(bookPage(page, 1)).toHaveText('<img src=nowhere>');
 });

@@ -3,8 +3,10 @@ import * as pages from '@reader/pages';
 import { createEngine, createJobHandlers } from '@reader/viewer/engine/index.ts';
 import type { PaintRequest } from '@reader/viewer/engine/open-book.ts';
 import type { BookFile, PageColours } from '@reader/viewer/protocol';
+import { keptInMemory } from './kept-text.ts';
 
 const files = new Map<string, Blob>();
+const kept = keptInMemory();
 const signal = new AbortController().signal;
 const reads = { bytes: 0, count: 0 };
 
@@ -21,7 +23,7 @@ function startEngine() {
         .slice(offset, offset + length)
         .arrayBuffer(),
     );
-  });
+  }, kept);
   const jobs = createJobHandlers(engine, (_, progress) => rig.onHits(progress.hits));
   return { engine, jobs };
 }
@@ -50,6 +52,9 @@ const rig = {
   signal,
   reads,
   files,
+  kept,
+  /** As after a restart of the app: only what the host keeps is left. */
+  restart: (): void => void (started = undefined),
   requestFor,
   onHits: (_hits: pages.Hit[]): void => {},
   get engine() {

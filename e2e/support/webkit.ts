@@ -7,7 +7,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { expect } from '@playwright/test';
 import { createViewerClient, type ViewerClient } from '@reader/viewer/client';
-import { PACK_PATH } from '@reader/viewer/protocol';
+import { NO_KEPT_TEXT, PACK_PATH } from '@reader/viewer/protocol';
 import { fromRoot } from '../../tools/paths.ts';
 import { findProgram } from './browser.ts';
 
@@ -66,6 +66,7 @@ export async function startWebKitViewer(): Promise<WebKitViewer> {
   const viewer = createViewerClient({
     read: async ({ path, offset, length }) =>
       readFileSync(path === PACK_PATH ? `${GENERATED}/viewer.pack` : path).toString('base64', offset, offset + length),
+    keptText: NO_KEPT_TEXT,
     remount: () => undefined,
   });
   let open = true;

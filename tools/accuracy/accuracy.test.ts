@@ -53,8 +53,8 @@ describe('on a sample of real pages', () => {
 describe.skipIf(lacksPeers)('plain search finds what djvutxt and pdftotext show', () => {
   const misread = /arabic-rotated|gamma-2\.5/;
   it.each(allBooks().filter((path) => !misread.test(path)))('in %s', async (path) => {
-    const { occurrences, missed } = await scoreSearch(path, 20);
-    expect(missed).toEqual([]);
-    if (Object.values(SAMPLES).includes(path)) expect(occurrences).toBeGreaterThan(50);
+    const { words } = await scoreSearch(path, 20);
+    expect(words.missed).toEqual([]);
+    if (Object.values(SAMPLES).includes(path)) expect(words.occurrences).toBeGreaterThan(50);
   });
 });

@@ -1,5 +1,7 @@
-import { type Heading, outlineLines, proposeHeadings, type SheetLines } from '@reader/pages';
+import { type Heading, outlineLines, proposeHeadings, readWords, type SheetLines } from '@reader/pages';
+import { sheetsOf } from '@reader/viewer/engine/documents/document.ts';
 import type { OutlineEntry } from '@reader/viewer/protocol';
+import { NEVER_CANCELLED } from '../inspect/open.ts';
 import { open } from './books.ts';
 
 export interface HeadingScore {
@@ -22,8 +24,8 @@ export async function scoreHeadings(path: string): Promise<HeadingScore | null> 
   const book = await open(path);
   const outline = await book.outline();
   const sheets: SheetLines[] = [];
-  for (let sheet = 0; outline.length > 0 && sheet < book.sheetCount; sheet++)
-    sheets.push(outlineLines(await book.words(sheet)));
+  for (const [sheet, size] of outline.length > 0 ? (await sheetsOf(book, NEVER_CANCELLED)).entries() : [])
+    sheets.push(outlineLines(readWords(await book.words(sheet), size)));
   book.close();
   if (!sheets.some(({ lines }) => lines.length > 10)) return null;
   const headings = proposeHeadings(sheets);

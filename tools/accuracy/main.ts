@@ -5,9 +5,9 @@ import { scoreCrop } from './crop.ts';
 import { scoreGutters, VARIANTS } from './gutters.ts';
 import { scoreHeadings } from './headings.ts';
 import { scoreReferences } from './references.ts';
-import { scoreSearch } from './search.ts';
+import { LEFT_OUT, scoreSearch, type Tally } from './search.ts';
 
-const WORDS_A_BOOK = 200;
+const QUERIES_A_BOOK = 200;
 
 const report = (name: string, figures: string): void => console.log(`${name.padEnd(36)} ${figures}`);
 const counted = (cases: string[]): string =>
@@ -49,11 +49,20 @@ const CHECKS: Record<string, () => Promise<void>> = {
         numbered > 0 ? `; of ${numbered} numbered links, ${right} right, wrong ${counted(wrong)}` : '';
       return found > 0 ? `${found} found${againstLinks}` : null;
     }),
-  search: () =>
-    forEachBook(async (path) => {
-      const { occurrences, missed } = await scoreSearch(path, WORDS_A_BOOK);
-      return occurrences > 0 ? `${occurrences} occurrences; missed ${counted(missed)}` : null;
-    }),
+  async search() {
+    await forEachBook(async (path) => {
+      if (basename(path) in LEFT_OUT) return null;
+      const tallies = Object.entries<Tally>({ ...(await scoreSearch(path, QUERIES_A_BOOK)) });
+      const figures = tallies.map(
+        ([kind, { occurrences, missed, falseHits }]) =>
+          `${kind}: ${occurrences} occurrences, missed ${counted(missed)}, false ${counted(falseHits)}`,
+      );
+      return tallies.some(([, { queries }]) => queries > 0)
+        ? figures.join('; ')
+        : 'left out: the other tool finds no words';
+    });
+    for (const [name, reason] of Object.entries(LEFT_OUT)) report(name, `left out: ${reason}`);
+  },
 };
 
 if (!hasCorpus) console.log('The corpus is absent, so only the sample books are checked.');

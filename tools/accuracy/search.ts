@@ -1,44 +1,93 @@
 import { execFileSync } from 'node:child_process';
-import { createTextIndex } from '@reader/viewer/engine/search/text-index.ts';
-import { NEVER_CANCELLED } from '../inspect/open.ts';
-import { open } from './books.ts';
+import { evenlySpaced, MAX_HITS, withoutOptionalMarks } from '@reader/pages';
+import { openInEngine } from '../inspect/engine.ts';
+import { hitsIn } from '../inspect/search.ts';
+
+export interface Tally {
+  queries: number;
+  /** How often the other tool shows them. */
+  occurrences: number;
+  /** Each names a query, and a page on which we find it less often than the other tool shows it, or more often. */
+  missed: string[];
+  falseHits: string[];
+}
 
 export interface SearchScore {
-  occurrences: number;
-  /** Each names a word and a page on which we find it less often than the other tool shows it. */
-  missed: string[];
+  words: Tally;
+  /** The last two words of a line, and the first two of the next. */
+  phrases: Tally;
 }
 
-function pagesByPeer(path: string, format: 'pdf' | 'djvu', count: number): string[] {
+/** Books that the other tool gives no right answer for, with the reason. */
+export const LEFT_OUT: Record<string, string> = {
+  'password.pdf': 'it is locked',
+};
+
+/** Page by page, the paragraphs that the other tool finds, each with its lines. */
+function pagesByPeer(path: string, count: number): string[][][] {
   const run = (program: string, ...args: string[]): string =>
-    execFileSync(program, args, { encoding: 'utf8', maxBuffer: 2 ** 28, stdio: ['ignore', 'pipe', 'ignore'] });
-  if (format === 'pdf') {
-    // Only with boxes does pdftotext leave out what lies beyond the page as shown, such as a printer's notes.
-    const pages = run('pdftotext', '-cropbox', '-bbox', path, '-').split('<page').slice(1);
-    return pages.map((page) => page.replace(/^[^>]*>|<[^>]*>|&\w+;/g, ' '));
+    execFileSync(program, args, { encoding: 'utf8', maxBuffer: 2 ** 29, stdio: ['ignore', 'pipe', 'ignore'] });
+  if (path.endsWith('.djvu')) {
+    // djvutxt marks no page break after a page without text.
+    const pages = Array.from({ length: count }, (_, sheet) => run('djvutxt', `--page=${sheet + 1}`, path));
+    return pages.map((page) => page.split(/[\v\x1d\x1f]+|\n\n/).map((paragraph) => paragraph.split('\n')));
   }
-  // djvutxt marks no page break after a page without text.
-  return Array.from({ length: count }, (_, sheet) => run('djvutxt', `--page=${sheet + 1}`, path));
+  const entities: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
+  const textOf = (line: string): string =>
+    line.replace(/^[^>]*>|<[^>]*>/g, ' ').replace(/&(\w+);/g, (_, name: string) => entities[name] ?? ' ');
+  // Only with boxes does pdftotext leave out what lies beyond the page as shown, such as a printer's notes.
+  const parts = (text: string, tag: string): string[] => text.split(`<${tag} `).slice(1);
+  return parts(run('pdftotext', '-cropbox', '-bbox-layout', path, '-'), 'page').map((page) =>
+    parts(page, 'block').map((block) => parts(block, 'line').map(textOf)),
+  );
 }
 
-/** Searches for `wordCount` words from all through the book, and counts them in djvutxt's or pdftotext's text too. */
-export async function scoreSearch(path: string, wordCount: number): Promise<SearchScore> {
-  const book = await open(path);
-  const index = createTextIndex(book);
-  const everything = { sheets: [...Array(book.sheetCount).keys()], recognised: new Map(), limit: Infinity };
-  const theirs = pagesByPeer(path, book.format, book.sheetCount).map((text) => text.toLowerCase());
-  const words = theirs.join(' ').match(/\p{L}{3,}/gu) ?? [];
-  const step = Math.ceil(words.length / wordCount);
-  const score: SearchScore = { occurrences: 0, missed: [] };
-  for (const word of new Set(words.filter((_, i) => i % step === 0))) {
-    const query = { text: word, mode: 'plain', matchCase: false } as const;
-    const { hits } = await index.findHits({ ...everything, query }, NEVER_CANCELLED);
-    theirs.forEach((text, sheet) => {
-      const shown = text.split(word).length - 1;
-      score.occurrences += shown;
-      if (hits.filter((hit) => hit.sheet === sheet).length < shown) score.missed.push(`${word} on page ${sheet + 1}`);
-    });
+/** pdftotext leaves some accents beside their letters. */
+const plain = (text: string): string =>
+  withoutOptionalMarks(text.replace(/[´`¨ˆ˜˝ˇ˘˚¸](?=\p{L})/gu, '').normalize('NFKC'))
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+function phrasesAcross(lines: readonly string[]): string[] {
+  return lines.slice(1).flatMap((line, at) => {
+    const [end, start] = [/(?<= )\p{L}{2,} \p{L}{2,}$/u.exec(lines[at]!), /^\p{L}{2,} \p{L}{2,}(?= )/u.exec(line)];
+    return end && start ? [`${end[0]} ${start[0]}`] : [];
+  });
+}
+
+/** Searches for words and phrases from all through the book, and counts them in djvutxt's or pdftotext's text too. */
+export async function scoreSearch(path: string, queryCount: number): Promise<SearchScore> {
+  const book = await openInEngine({ path, rest: [], options: {} });
+  const pages = pagesByPeer(path, book.sheets.length).map((page) =>
+    page.map((lines) => lines.map(plain).filter(Boolean)),
+  );
+  const texts = pages.map((page) =>
+    page
+      .flat()
+      .join('\n')
+      .replace(/(?<=[\p{L}\p{N}])[-‐\u00AD¬]+\n/gu, '')
+      .replaceAll('\n', ' '),
+  );
+
+  async function tally(all: string[]): Promise<Tally> {
+    const result: Tally = { queries: 0, occurrences: 0, missed: [], falseHits: [] };
+    for (const text of new Set(evenlySpaced(all, queryCount))) {
+      const { hits } = await hitsIn(book, { text, mode: 'plain', matchCase: false });
+      result.queries++;
+      // A search that stops at its limit is held to the pages that it finished.
+      texts.slice(0, hits[MAX_HITS - 1]?.sheet).forEach((theirs, sheet) => {
+        const [shown, found] = [theirs.split(text).length - 1, hits.filter((hit) => hit.sheet === sheet).length];
+        result.occurrences += shown;
+        if (found !== shown) result[found < shown ? 'missed' : 'falseHits'].push(`“${text}” on page ${sheet + 1}`);
+      });
+    }
+    return result;
   }
+
+  const score = {
+    words: await tally(texts.join(' ').match(/\p{L}{3,}/gu) ?? []),
+    phrases: await tally(pages.flat().flatMap(phrasesAcross)),
+  };
   book.close();
   return score;
 }

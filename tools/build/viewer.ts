@@ -51,7 +51,10 @@ export async function buildPack(): Promise<Pack> {
 
 /** One self-contained page that can reach no network, and runs no script but its own and its workers. */
 export async function buildPage(entry: string, pack: Pack): Promise<string> {
-  const define = { PACK_INDEX: JSON.stringify(pack.index) };
+  const define = {
+    PACK_INDEX: JSON.stringify(pack.index),
+    PACK_HASH: JSON.stringify(createHash('sha256').update(pack.bytes).digest('base64')),
+  };
   const { outputFiles } = await build({ ...BUNDLING, entryPoints: [entry], define });
   const output = (extension: string): string => outputFiles.find(({ path }) => path.endsWith(extension))?.text ?? '';
   // esbuild escapes "</script" itself. An HTML comment opener would also upset the parser.

@@ -91,7 +91,7 @@ describe('a long book with a flat page tree', async () => {
 
   it('opens at its middle without reading the other pages', async () => {
     const source = sourceOf(bytes);
-    expect(await (await openPdf(source)).texts([200], NEVER_CANCELLED)).toEqual(['Page200']);
+    expect(await (await openPdf(source)).texts([200], NEVER_CANCELLED)).toMatchObject([{ text: 'Page200' }]);
     expect(source.read.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThan(bytes.length / 10);
   });
 
@@ -100,7 +100,7 @@ describe('a long book with a flat page tree', async () => {
     const book = await openPdf(source);
     source.read.mockRejectedValueOnce(new ViewerFailure('unreadable'));
     await expect(book.words(100)).rejects.toMatchObject({ code: 'unreadable' });
-    expect(await book.texts([100], NEVER_CANCELLED)).toEqual(['Page100']);
+    expect(await book.texts([100], NEVER_CANCELLED)).toMatchObject([{ text: 'Page100' }]);
   });
 });
 

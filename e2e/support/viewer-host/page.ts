@@ -1,11 +1,13 @@
 import { createViewerClient, type Events, type ViewerClient } from '@reader/viewer/client';
 import { PACK_PATH, viewerEvents } from '@reader/viewer/protocol';
 import { viewerHtml } from '../../../apps/mobile/generated/viewer-html.ts';
+import { keptInMemory, type KeptInMemory } from '../kept-text.ts';
 
 declare global {
   interface Window {
     viewer: ViewerClient;
     bookBytesRead: number;
+    keptText: KeptInMemory;
     /** Every event so far, oldest first. */
     heard: { name: keyof Events; payload: unknown }[];
   }
@@ -15,7 +17,9 @@ const files = new Map<string, Promise<Blob>>();
 
 window.heard = [];
 window.bookBytesRead = 0;
+window.keptText = keptInMemory();
 window.viewer = createViewerClient({
+  keptText: window.keptText,
   async read({ path, offset, length }) {
     const file = files.get(path) ?? fetch(`/file?${new URLSearchParams({ path })}`).then((answer) => answer.blob());
     files.set(path, file);

@@ -76,6 +76,7 @@ describe('opening', () => {
 });
 
 describe.skipIf(lacksDjvuLibre)('reading by ranges', () => {
+  const textOf = ({ phrases }: { phrases: { text: string }[] }) => phrases.map(({ text }) => text).join(' ');
   const sheets = (count: number, chunksOf: (sheet: number) => Buffer[]): Buffer =>
     bundle(
       Array.from({ length: count }, (_, sheet) => ({ id: `p${sheet}`, chunks: [info(SIZE), ...chunksOf(sheet)] })),
@@ -95,7 +96,7 @@ describe.skipIf(lacksDjvuLibre)('reading by ranges', () => {
     const source = sourceOf(sheets(500, (sheet) => [filler(1000), textLayer(`text ${sheet}`)]));
     const wanted = Array.from({ length: 500 }, (_, i) => (i + 200) % 500);
     const texts = await Array.fromAsync((await openDjvu(source)).texts(wanted));
-    expect(texts).toEqual(wanted.map((sheet) => ({ sheet, text: `text ${sheet}` })));
+    expect(texts.map((found) => [found.sheet, textOf(found)])).toEqual(wanted.map((sheet) => [sheet, `text ${sheet}`]));
     expect(source.reads).toBeLessThan(8);
   });
 
@@ -110,7 +111,7 @@ describe.skipIf(lacksDjvuLibre)('reading by ranges', () => {
     ];
     const source = sourceOf(sheets(layouts.length, (sheet) => layouts[sheet]!));
     const texts = await Array.fromAsync((await openDjvu(source)).texts([0, 1, 2, 3, 4]));
-    expect(texts.map(({ text }) => text)).toEqual(['last', 'first', 'between', 'long'.repeat(5000), '']);
+    expect(texts.map(textOf)).toEqual(['last', 'first', 'between', 'long'.repeat(5000), '']);
     expect(source.bytesRead).toBeLessThan(source.size / 20);
   });
 });

@@ -3,14 +3,14 @@ import { allChunks, ComponentReader } from './container/components.ts';
 import { type Component, type Directory, readDirectory } from './container/directory.ts';
 import { mapRanges } from './container/ranges.ts';
 import { unlessDamaged } from './errors.ts';
-import { displayedSize, sheetInfo } from './image/info.ts';
+import { displayedSize, type SheetInfo, sheetInfo } from './image/info.ts';
 import { decodeSheet } from './image/sheet.ts';
 import { loadKernels } from './kernels.ts';
 import { linksOf, metadataOf } from './text/annotations.ts';
 import { findTextChunk, tailOf, TEXT_IDS } from './text/find-layer.ts';
 import { readOutline } from './text/outline.ts';
 import { type Resolve, resolverFor } from './text/targets.ts';
-import { plainText, wordsOf } from './text/words.ts';
+import { wordsOf } from './text/words.ts';
 import type {
   Bookmark,
   ByteSource,
@@ -54,14 +54,15 @@ class Document implements DjvuDocument {
     return (this.#resolver ??= resolverFor(this.#sheets));
   }
 
+  async #infoOf(sheet: number, head: Uint8Array): Promise<SheetInfo> {
+    const first = chunksAtStart(head.subarray(0, SIZE_BYTES));
+    return sheetInfo(findChunk(first, 'INFO') ? first : await this.#reader.chunksOf(this.#sheet(sheet)));
+  }
+
   async sheetSizes(signal?: AbortSignal): Promise<(SheetSize | null)[]> {
     const heads = this.#sheets.map(({ offset }) => ({ offset, length: SIZE_BYTES }));
     const sizeOf = (head: Uint8Array, index: number): Promise<SheetSize | null> =>
-      unlessDamaged(async () => {
-        const first = chunksAtStart(head);
-        const chunks = findChunk(first, 'INFO') ? first : await this.#reader.chunksOf(this.#sheet(index));
-        return displayedSize(sheetInfo(chunks));
-      }, null);
+      unlessDamaged(async () => displayedSize(await this.#infoOf(index, head)), null);
     const sizes = [];
     for await (const size of mapRanges(this.#source, heads, sizeOf, signal)) sizes.push(size);
     return sizes;
@@ -93,16 +94,34 @@ class Document implements DjvuDocument {
     }, []);
   }
 
-  texts(sheets: readonly number[], signal?: AbortSignal): AsyncGenerator<SheetText> {
+  async *texts(sheets: readonly number[], signal?: AbortSignal): AsyncGenerator<SheetText> {
     const components = sheets.map((sheet) => this.#sheet(sheet));
-    const textOf = async (tail: Uint8Array, index: number): Promise<SheetText> => ({
-      sheet: sheets[index]!,
-      text: await unlessDamaged(async () => {
-        const layer = await findTextChunk(this.#source, components[index]!, tail);
-        return layer ? plainText(contentOf(layer)) : '';
-      }, ''),
+    // A sheet's head lies just after the tail of the one before, so it costs no read of its own.
+    const ranges = components.flatMap((component) => {
+      const tail = tailOf(component);
+      return [{ offset: component.offset, length: Math.min(SIZE_BYTES, tail.offset - component.offset) }, tail];
     });
-    return mapRanges(this.#source, components.map(tailOf), textOf, signal);
+    let start: Uint8Array = new Uint8Array();
+    const finding = async (bytes: Uint8Array, at: number) => ({
+      at,
+      bytes,
+      layer:
+        at % 2 === 1 &&
+        (await unlessDamaged(() => findTextChunk(this.#source, components[at >> 1]!, bytes), undefined)),
+    });
+    for await (const { at, bytes, layer } of mapRanges(this.#source, ranges, finding, signal)) {
+      if (layer === false) {
+        start = bytes;
+        continue;
+      }
+      const sheet = sheets[at >> 1]!;
+      const none = { sheet, phrases: [], size: { width: 1, height: 1 } };
+      yield unlessDamaged(async () => {
+        if (!layer) return none;
+        const info = await this.#infoOf(sheet, start.length > 0 ? start : bytes);
+        return { sheet, phrases: wordsOf(contentOf(layer), info, 'phrases'), size: displayedSize(info) };
+      }, none);
+    }
   }
 
   async decode(sheet: number, signal?: AbortSignal): Promise<DecodedSheet> {

@@ -56,8 +56,10 @@ export interface Metadata {
 
 export interface SheetText {
   sheet: number;
-  /** The text layer as stored, with its own spaces and line breaks. Empty when it is absent or damaged. */
-  text: string;
+  /** Its words, with those that lie close along a line taken as one. Empty when the layer is absent or damaged. */
+  phrases: Word[];
+  /** After its stored rotation. Only the proportions mean anything. */
+  size: Size;
 }
 
 export interface DrawRequest {
@@ -90,7 +92,7 @@ export interface DjvuDocument {
   links(sheet: number): Promise<Link[]>;
   /** In the file's order. */
   words(sheet: number): Promise<Word[]>;
-  /** The text of the given sheets in that order, without boxes, read in large batches. */
+  /** The text of the given sheets in that order, read in large batches and without their pictures. */
   texts(sheets: readonly number[], signal?: AbortSignal): AsyncGenerator<SheetText>;
   decode(sheet: number, signal?: AbortSignal): Promise<DecodedSheet>;
 }

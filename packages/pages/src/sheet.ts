@@ -17,6 +17,8 @@ export interface Word {
   rect: Rect;
   /** True for the last word of a printed line. */
   endsLine: boolean;
+  /** No space parts it from the word before: that one is a dash, or the rest of the same word. */
+  isTight?: boolean;
 }
 
 /** RGBA, row by row from the top. */

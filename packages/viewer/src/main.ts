@@ -4,7 +4,7 @@ import { createEngine, createJobHandlers } from './engine/index.ts';
 import { createSurface } from './surface/index.ts';
 
 const bridge = createBridge(pageTransport());
-const engine = createEngine(bridge.read);
+const engine = createEngine(bridge.read, bridge.keptText);
 const jobs = createJobHandlers(engine, bridge.emit);
 const surface = createSurface(document.body, engine, bridge.emit);
 bridge.serve({
@@ -14,9 +14,5 @@ bridge.serve({
     const answer = await jobs.readLabels(params, signal);
     await surface.rereadText(null, signal);
     return answer;
-  },
-  async supplyWords(params, signal) {
-    await jobs.supplyWords(params, signal);
-    return surface.rereadText(null, signal);
   },
 });

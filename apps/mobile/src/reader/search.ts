@@ -1,5 +1,5 @@
 import { type Hit, isInvalidPattern, MAX_HITS, type SearchQuery } from '@reader/pages';
-import type { BookFile } from '@reader/viewer/protocol';
+import type { BookFile, SearchSummary } from '@reader/viewer/protocol';
 import { failureText } from '@/services/viewer/failure-text';
 import { tellViewer, viewer } from '@/services/viewer/viewer';
 import { type Observable, observable } from '@/ui';
@@ -10,7 +10,7 @@ const TYPING_PAUSE_MS = 350;
 export type Outcome =
   | { name: 'idle' }
   | { name: 'running'; sheetsSearched: number }
-  | { name: 'done'; stoppedAtLimit: boolean; sheetsWithText: number }
+  | ({ name: 'done' } & SearchSummary)
   | { name: 'failed'; cause: string };
 
 export interface SearchState {
@@ -31,8 +31,6 @@ export interface Search {
   /** Paints a hit on its page and goes there. */
   mark(hit: Hit | null): void;
   cancel(): void;
-  /** No search starts before this has ended, since it would miss the words that are still on their way. */
-  waitFor(supplying: Promise<void>): void;
 }
 
 let lastSearchId = 0;
@@ -46,7 +44,6 @@ export function createSearch(file: BookFile): Search {
   });
   const update = (changes: Partial<SearchState>): void => state.set({ ...state.get(), ...changes });
   let running = new AbortController();
-  let supplied = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function cancel(): void {
@@ -55,8 +52,6 @@ export function createSearch(file: BookFile): Search {
   }
 
   async function stream(query: SearchQuery, signal: AbortSignal): Promise<void> {
-    await supplied;
-    if (signal.aborted) return;
     const searchId = ++lastSearchId;
     const stop = viewer.on('searchProgress', ({ searchId: id, hits, sheetsSearched }) => {
       if (id !== searchId || signal.aborted) return;
@@ -74,7 +69,17 @@ export function createSearch(file: BookFile): Search {
 
   function mark(current: Hit | null): void {
     update({ current });
-    tellViewer('spotlight', current && { sheet: current.sheet, rects: current.rects });
+    if (!current) return tellViewer('spotlight', null);
+    const { sheet, x } = current;
+    const whileCurrent =
+      <Value>(act: (value: Value) => void) =>
+      (value: Value) =>
+        void (state.get().current === current && act(value));
+    viewer.call('locateHit', { file, hit: current }).then(
+      whileCurrent((rects) => tellViewer('spotlight', { sheet, rects })),
+      // Its page can still be shown.
+      whileCurrent(() => tellViewer('goTo', { place: { sheet, x, y: 0 } })),
+    );
   }
 
   function start(query: SearchQuery, delay: number): void {
@@ -94,6 +99,5 @@ export function createSearch(file: BookFile): Search {
     run: () => start(state.get().query, 0),
     mark,
     cancel,
-    waitFor: (supplying) => void (supplied = supplying),
   };
 }

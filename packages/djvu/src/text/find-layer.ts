@@ -20,7 +20,8 @@ const STEP_BYTES = 512;
 const LETTER_T = 0x54;
 
 export function tailOf({ offset, length }: Range): Range {
-  const skipped = Math.max(0, length - TAIL_BYTES);
+  // A sheet that is hardly longer is taken whole, so that its head is not cut in two.
+  const skipped = length < TAIL_BYTES + STEP_BYTES ? 0 : length - TAIL_BYTES;
   return { offset: offset + skipped, length: length - skipped };
 }
 

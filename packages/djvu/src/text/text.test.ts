@@ -78,7 +78,8 @@ describe.skipIf(lacksDjvuLibre)('words', () => {
     const text = Array.from({ length: 9000 }, (_, i) => (i * i).toString(36)).join(' ');
     const layer = bzz(Buffer.concat([bigEndian(text.length, 3), Buffer.from(text)]), 10);
     const book = await open(singleSheet(info(SIZE), chunk('TXTz', layer)));
-    expect(await Array.fromAsync(book.texts([0]))).toEqual([{ sheet: 0, text }]);
+    const [found] = await Array.fromAsync(book.texts([0]));
+    expect(found!.phrases.map((phrase) => phrase.text).join(' ')).toBe(text);
   });
 });
 

@@ -8,9 +8,11 @@ const Kind = { page: 1, column: 2, region: 3, paragraph: 4, line: 5, word: 6, ch
 /** These follow the zone before them down the page; the other kinds follow it to the right. */
 const STACKED: number[] = [Kind.page, Kind.paragraph, Kind.line];
 const BIAS = 0x8000;
+const SPACE = 0x20;
 const WHOLE_SHEET = { width: 1, height: 1 };
 
 const LINE_BREAKS = /[\n\r\v\f\x1d-\x1f]+/;
+const IS_TIDY = /^[^\s\p{Cc}]+(?: [^\s\p{Cc}]+)*$/u;
 const WORDS = /[^\s\p{Cc}]+/gu;
 
 /** A box in pixels from the bottom left of the unrotated sheet, and the bytes of text in it. */
@@ -82,9 +84,37 @@ function splitLayer(layer: Uint8Array): { text: Uint8Array; zones: ByteReader } 
   return { text, zones };
 }
 
-export const plainText = (layer: Uint8Array): string => textOf(splitLayer(layer).text);
+/** Joins the words of a line that lie close together, but leaves single letters, which may be a spaced-out word. */
+function asPhrases(words: Zone[], text: Uint8Array): Zone[] {
+  const phrases: Zone[] = [];
+  let [last, letters]: [Zone | undefined, number] = [undefined, 0];
+  for (const word of words) {
+    letters = word.end - word.start <= 4 && word.w < 1.3 * word.h ? letters + 1 : 0;
+    if (word.kind !== Kind.word || letters === 3) return words;
+    const phrase = phrases.at(-1);
+    const isSpaced = last && word.start >= last.end && word.start <= last.end + 1 && text[word.start - 1] === SPACE;
+    const height = Math.max(word.h, last?.h ?? 0);
+    if (
+      phrase &&
+      last &&
+      isSpaced &&
+      word.x > last.x &&
+      word.x - last.x - last.w < 0.6 * height &&
+      Math.abs(word.y - last.y) < 0.6 * height
+    ) {
+      const top = Math.max(phrase.y + phrase.h, word.y + word.h);
+      phrase.y = Math.min(phrase.y, word.y);
+      phrase.h = top - phrase.y;
+      phrase.w = word.x + word.w - phrase.x;
+      phrase.end = word.end;
+    } else phrases.push({ ...word });
+    last = word;
+  }
+  return phrases;
+}
 
-export function wordsOf(layer: Uint8Array, info: SheetInfo): Word[] {
+/** By `phrases` there are a tenth as many, which is enough for the text and its order. */
+export function wordsOf(layer: Uint8Array, info: SheetInfo, by: 'words' | 'phrases' = 'words'): Word[] {
   const { text, zones } = splitLayer(layer);
   const words: Word[] = [];
   // Zones never share text. Holding them to that keeps the work in step with the layer's size.
@@ -106,7 +136,8 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo): Word[] {
   const visit = (zone: Zone): void => {
     if (zone.kind >= Kind.word) {
       const raw = takeText(zone);
-      const letters = raw.match(WORDS)?.join(' ');
+      const trimmed = raw.trim();
+      const letters = IS_TIDY.test(trimmed) ? trimmed : raw.match(WORDS)?.join(' ');
       const last = words.at(-1);
       if (letters && last && isInWord && zone.kind === Kind.character) {
         last.text += letters;
@@ -119,7 +150,7 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo): Word[] {
       return;
     }
     if (zone.children.length === 0) for (const word of spreadOver(boxOf(zone), takeText(zone))) add(word);
-    zone.children.forEach(visit);
+    (by === 'phrases' && info.turns === 0 ? asPhrases(zone.children, text) : zone.children).forEach(visit);
     isInWord = false;
     endLine();
   };

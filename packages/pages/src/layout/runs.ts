@@ -11,7 +11,7 @@ export const TALLEST_LETTERING = 3;
 export const middleOf = (box: Box): number => (box.top + box.bottom) / 2;
 
 /** The height that half of all the width is set in, or less. Specks and single figures count for little. */
-function usualHeight(boxes: readonly Box[]): number {
+export function usualHeight(boxes: readonly Box[]): number {
   let rest = boxes.reduce((sum, box) => sum + widthOf(box), 0) / 2;
   const lowestFirst = [...boxes].sort((a, b) => heightOf(a) - heightOf(b));
   return heightOf(lowestFirst.find((box) => (rest -= widthOf(box)) <= 0) ?? lowestFirst[0]!);

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { withoutOptionalMarks } from '../text/optional-marks.ts';
 import { BREAK, isUnspaced, searchSpelling, UNSPACED } from '../text/spelling.ts';
 import type { Matcher, SearchQuery, Span } from './query.ts';
 
@@ -39,10 +40,10 @@ function matchTerm(term: Term, pieces: Piece[], first: number): { last: number; 
 
 /** Matches the query word for word, each within its own edit distance. Null if the query has no words. */
 export function fuzzyMatcher(query: SearchQuery): Matcher | null {
-  const fold = (word: string): string => (query.matchCase ? word : word.toLowerCase());
+  const fold = (word: string): string => (query.matchCase ? word : withoutOptionalMarks(word));
   const words = searchSpelling(query.text).match(/[\p{L}\p{M}\p{N}]+/gu);
   if (!words) return null;
-  const terms = words.map((word): Term => ({ text: fold(word), maxEdits: editsAllowed(word) }));
+  const terms = words.map((word): Term => ({ text: fold(word), maxEdits: editsAllowed(fold(word)) }));
   const piecePattern = new RegExp(`(?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])+|[\\p{L}\\p{M}\\p{N}]`, 'gu');
 
   function piecesOf(text: string): Piece[] {

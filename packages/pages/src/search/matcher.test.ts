@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { typeset } from '../../test/words.ts';
-import { createMatcher, hitsOf, isInvalidPattern, joinWords, type SearchQuery } from '../index.ts';
+import { createMatcher, hitsOf, isInvalidPattern, joinWords, rectsOfHit, type SearchQuery } from '../index.ts';
 
 function search(mode: SearchQuery['mode'], text: string, lines: string[], matchCase = false, limit?: number) {
   const words = typeset(...lines);
-  return hitsOf(0, words, createMatcher({ text, mode, matchCase })!(joinWords(words).text, limit));
+  const sheet = { text: joinWords(words).text, legibility: 'sound' as const, anchors: [] };
+  const spans = createMatcher({ text, mode, matchCase })!(sheet.text, limit);
+  return hitsOf(0, sheet, spans, [sheet.text]).map((hit) => ({ ...hit, rects: rectsOfHit(words, hit) }));
 }
 const matches = (...args: Parameters<typeof search>): string[] => search(...args).map((hit) => hit.match);
 
@@ -36,6 +38,34 @@ describe.each(['plain', 'fuzzy', 'regex'] as const)('%s search', (mode) => {
     expect(matches(mode, 'SUM', ['sum SUM sum'], false, 2)).toEqual(['sum', 'SUM']);
     expect(matches(mode, '', ['sum'])).toEqual([]);
   });
+});
+
+describe.each(['plain', 'fuzzy'] as const)('%s search and optional marks', (mode) => {
+  it.each([
+    ['Schrodinger', 'Schrödinger'],
+    ['theoreme general', 'théorème général'],
+    ['Poincaré', 'POINCARE'],
+    ['расчет жесткости', 'Расчёт жёсткости'],
+    ['αριθμος', 'Ἀριθμὸς'],
+    ['كتب', 'كَتَبَ'],
+    ['الاعداد', 'الأعـــداد'],
+    ['ספר', 'סֵפֶר'],
+    ['Grosse', 'Größe'],
+    ['Łukasiewicz oeuvre', 'Lukasiewicz œuvre'],
+  ])('finds %s in %s', (query, printed) => {
+    expect(matches(mode, query, [`1 ${printed} 2`])).toEqual([printed]);
+  });
+
+  it('is exact with Match case', () => {
+    expect(matches(mode, 'hőmérő', ['homero hőmérő'], true)).toEqual(['hőmérő']);
+    expect(matches(mode, 'كتب', ['كَتَبَ'], true)).toEqual([]);
+  });
+});
+
+it('tells apart letters and signs whose marks are not optional', () => {
+  expect([matches('plain', 'か', ['が']), matches('plain', '=', ['≠']), matches('plain', 'कल', ['कुल'])].flat()).toEqual(
+    [],
+  );
 });
 
 describe('plain search', () => {

@@ -1,3 +1,4 @@
+import { OPTIONAL_MARKS, spellingsOf, withoutOptionalMarks } from '../text/optional-marks.ts';
 import { BREAK, isUnspaced, searchSpelling } from '../text/spelling.ts';
 import type { SearchQuery } from './query.ts';
 
@@ -19,15 +20,26 @@ function literal(character: string): string {
   return group ? `[${group}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 }
 
+/** A letter with any marks, or a pair that may be printed as one letter. */
+function anySpelling(letters: string): string {
+  const marked = spellingsOf(letters);
+  if (!/^\p{L}/u.test(letters)) return literal(letters);
+  if ([...letters].length === 1) return `[${letters}${marked}][${OPTIONAL_MARKS}]*`;
+  return `(?:${[...letters].map(anySpelling).join(`${BREAK}?`)}|[${marked}])`;
+}
+
 /** Matches the query's letters with a line-end hyphen anywhere among them. */
 export function plainPattern(query: SearchQuery): RegExp {
-  const characters = [...searchSpelling(query.text).trim()];
+  const typed = searchSpelling(query.text).trim();
+  const plain = query.matchCase ? '' : withoutOptionalMarks(typed);
+  const characters: string[] = plain ? plain.match(/ss|ae|oe|./gsu)! : [...typed];
+  const patternOf = plain ? anySpelling : literal;
   const parts = characters.map((character, i) => {
     const before = characters[i - 1];
-    if (before === undefined) return literal(character);
+    if (before === undefined) return patternOf(character);
     const spaceIsOptional = isUnspaced(before + character + (character === ' ' ? characters[i + 1] : ''));
     if (character === ' ') return spaceIsOptional || LOOKALIKES[0]!.includes(before) ? ' ?' : `[ ${BREAK}]`;
-    return (spaceIsOptional ? ' ?' : `${BREAK}?`) + literal(character);
+    return (spaceIsOptional ? ' ?' : `${BREAK}?`) + patternOf(character);
   });
   return new RegExp(parts.join(''), `${flagsOf(query)}u`);
 }

@@ -1,5 +1,3 @@
-import type { Rect } from '../geometry.ts';
-
 export const MAX_HITS = 1000;
 
 export interface SearchQuery {
@@ -8,10 +6,11 @@ export interface SearchQuery {
   matchCase: boolean;
 }
 
-export interface Hit {
+/** Its boxes are found when it is opened, by `rectsOfHit`. */
+export interface Hit extends Span {
   sheet: number;
-  /** One for each line that the match touches, in fractions of the sheet. */
-  rects: Rect[];
+  /** Roughly how far across the sheet it lies, as a fraction: enough to tell the halves of a spread. */
+  x: number;
   before: string;
   match: string;
   after: string;

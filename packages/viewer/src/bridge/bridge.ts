@@ -4,11 +4,13 @@ import {
   type Encoding,
   type FromViewer,
   type Handlers,
+  type KeptText,
   type ToViewer,
   type viewerCalls,
   type viewerEvents,
   ViewerFailure,
 } from '../protocol/index.ts';
+import { createQuestions } from './questions.ts';
 import { createReads } from './reads.ts';
 
 export interface Transport {
@@ -20,6 +22,7 @@ export interface Transport {
 /** The viewer's end of the bridge. */
 export interface Bridge {
   read: ReadRange;
+  keptText: KeptText;
   emit: Emit<typeof viewerEvents>;
   /** Starts answering calls, and tells the app so. */
   serve(handlers: Handlers<typeof viewerCalls>): void;
@@ -30,6 +33,7 @@ type Handler = (params: unknown, signal: AbortSignal) => unknown;
 export function createBridge(transport: Transport): Bridge {
   const post = (message: FromViewer): void => transport.post(JSON.stringify(message));
   const reads = createReads(post);
+  const { keptText, answer } = createQuestions(post);
   const running = new Map<number, AbortController>();
 
   async function run(id: number, handler: Handler, params: unknown): Promise<void> {
@@ -56,6 +60,8 @@ export function createBridge(transport: Transport): Bridge {
           return running.get(message.id)?.abort(new ViewerFailure('cancelled'));
         case 'bytes':
           return reads.answer(message.id, message.answers);
+        case 'reply':
+          return answer(message.id, message.reply);
         case 'ping':
           return post({ kind: 'pong' });
       }
@@ -63,5 +69,5 @@ export function createBridge(transport: Transport): Bridge {
     post({ kind: 'ready', encoding: transport.encoding });
   }
 
-  return { read: reads.read, emit: (name, payload) => post({ kind: 'event', name, payload }), serve };
+  return { read: reads.read, keptText, emit: (name, payload) => post({ kind: 'event', name, payload }), serve };
 }

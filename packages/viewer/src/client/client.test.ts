@@ -7,6 +7,7 @@ import {
   MAX_BATCH_BYTES,
   MAX_BATCHES_IN_FLIGHT,
   MAX_MESSAGE_LENGTH,
+  NO_KEPT_TEXT,
   PACK_PATH,
   type ToViewer,
   viewerEvents,
@@ -26,6 +27,7 @@ function setUp() {
   const remount = vi.fn();
   const client = createViewerClient({
     remount,
+    keptText: NO_KEPT_TEXT,
     async read(range, encoding) {
       served.push(range);
       if (range.path === 'books/gone.pdf') throw new Error('No such file');

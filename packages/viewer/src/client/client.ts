@@ -8,8 +8,8 @@ import {
   viewerEvents,
   ViewerFailure,
 } from '../protocol/index.ts';
+import { type BookServer, createBookServer } from './book-server.ts';
 import { parseMessage } from './parse.ts';
-import { createRangeServer, type RangeServer } from './range-server.ts';
 import type { CallName, CallParams, CallResult, ViewerClient, ViewerHost, ViewerLink } from './types.ts';
 
 /** Silence is counted in beats and not by the clock, so that time spent suspended is not held against the viewer. */
@@ -27,7 +27,7 @@ interface Page {
   send(message: string | ToViewer): void;
   /** Null until the page is ready. */
   encoding: Encoding | null;
-  ranges: RangeServer;
+  books: BookServer;
 }
 
 const eventSchemas = new Map<string, z.ZodType>(Object.entries(viewerEvents));
@@ -50,7 +50,7 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
 
   function sendCall(id: number, { name, params }: Pending): void {
     const file = (params as { file?: { path: string } } | null)?.file;
-    if (file) page?.ranges.allow(file.path);
+    if (file) page?.books.allow(file.path);
     send({ kind: 'call', id, name, params });
   }
 
@@ -100,9 +100,13 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
         const checked = eventSchemas.get(message.name)?.safeParse(message.payload);
         return checked?.success ? notify(message.name, checked.data) : undefined;
       }
+      case 'question':
+        return void from.books.reply(message.path, message.question).then((reply) => {
+          if (page === from) send({ kind: 'reply', id: message.id, reply });
+        });
       case 'read':
         if (!from.encoding) return;
-        return void from.ranges.answer(message.ranges, from.encoding).then((answers) => {
+        return void from.books.answer(message.ranges, from.encoding).then((answers) => {
           if (page === from) send({ kind: 'bytes', id: message.id, answers });
         });
     }
@@ -110,7 +114,7 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
 
   function attach(sendToPage: Page['send']): ViewerLink {
     if (page?.encoding) stop('viewer-stopped');
-    const attached: Page = { send: sendToPage, encoding: null, ranges: createRangeServer(host.read) };
+    const attached: Page = { send: sendToPage, encoding: null, books: createBookServer(host) };
     page = attached;
     state = 'alive';
     watch();

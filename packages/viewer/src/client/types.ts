@@ -3,6 +3,7 @@ import type {
   ByteRange,
   EncodedBytes,
   Encoding,
+  KeptText,
   ParamsOf,
   ResultOf,
   ToViewer,
@@ -21,6 +22,7 @@ export type Events = { [Name in keyof typeof viewerEvents]: z.infer<(typeof view
 export interface ViewerHost {
   /** Shorter than asked for at the end of the file. */
   read(range: ByteRange, encoding: Encoding): Promise<EncodedBytes>;
+  keptText: KeptText;
   /** Replaces a dead viewer page with a new one, which then attaches. */
   remount(): void;
 }

@@ -4,7 +4,9 @@ import { type BookFile, ViewerFailure } from '../protocol/index.ts';
 import { createLabelIndex, type LabelIndex } from './labels.ts';
 import type { OpenBook } from './open-book.ts';
 import { forItsTile } from './reflow/drawings.ts';
-import { type BookText, createBookText } from './search/book-text.ts';
+import { createRunningText } from './running-text.ts';
+import { type BookText, createBookText, type TextSources } from './search/book-text.ts';
+import type { MatchLane } from './search/search-book.ts';
 import type { BookRef, BookTasks } from './workers/book-tasks.ts';
 import type { BookLane } from './workers/lanes.ts';
 
@@ -14,7 +16,8 @@ type Task = Exclude<keyof BookTasks, 'wake' | 'close'>;
 export interface Book extends Omit<OpenBook, 'release'> {
   readonly text: BookText;
   readonly labels: LabelIndex;
-  /** The file's words in its own order, or the recognised ones. */
+  readonly matching: MatchLane;
+  /** In reading order: the recognised ones, or else the file's. */
   words(sheet: number, signal: AbortSignal): Promise<Word[]>;
   /** Work on one sheet goes to the worker that has decoded it. */
   run<Name extends Task>(
@@ -31,7 +34,8 @@ type PaintingLane = Pick<BookLane, 'load' | 'run'>;
 export interface BookLanes {
   /** Shared with every other book of the format. */
   painting: PaintingLane[];
-  text: BookLane[];
+  text: TextSources;
+  matching: MatchLane;
 }
 
 const NEVER_CANCELLED = new AbortController().signal;
@@ -68,16 +72,23 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     closeInWorkers();
     throw error;
   });
-  const text = createBookText(book, sheets.length, lanes.text);
-  const labels = createLabelIndex(sheets, lanes.text.at(-1), (lane, some, signal) => {
-    const recognised = new Map([...text.recognised].filter(([sheet]) => some.includes(sheet)));
-    return lane.run('sheetLabels', { book, sheets: some, recognised }, signal);
+  const text = createBookText(book, sheets, lanes.text);
+  const wordsRequest = async (sheet: number) => ({
+    sheet,
+    size: sheets[sheet]!,
+    recognised: await text.recognised(sheet),
   });
+  const words: Book['words'] = async (sheet, signal) => run('words', sheet, await wordsRequest(sheet), signal);
+  const labels = createLabelIndex(sheets, lanes.text.lanes.at(-1), async (lane, some, signal) =>
+    lane.run('sheetLabels', await text.blockOf(some), signal),
+  );
 
   return {
     sheets,
     text,
     labels,
+    matching: lanes.matching,
+    runningText: createRunningText(sheets, words, text),
     run,
     paint: (request, signal) => run('paint', request.frame.sheet, forItsTile(request), signal),
     image: (request, signal) => run('image', request.frame.sheet, request, signal),
@@ -88,14 +99,20 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
       run('findShape', request.sheet, { ...request, size: surveySize(sheets[request.sheet]!) }, signal),
     findPrint: (frame, signal) => run('findPrint', frame.sheet, { frame }, signal),
     analyse: (frame, signal) => run('analyse', frame.sheet, { frame }, signal),
-    words: async (sheet, signal) => text.recognised.get(sheet) ?? run('words', sheet, { sheet }, signal),
-    pageText: (request, signal) =>
-      run('pageText', request.sheet, { ...request, recognised: text.recognised.get(request.sheet) }, signal).then(
-        (found) => labels.withReferences(request.sheet, found),
-      ),
+    words,
+    async pageText(request, signal) {
+      const found = await run(
+        'pageText',
+        request.sheet,
+        { ...request, ...(await wordsRequest(request.sheet)) },
+        signal,
+      );
+      return labels.withReferences(request.sheet, found);
+    },
     close() {
       closeInWorkers();
       text.close();
+      lanes.matching.stop();
     },
   };
 }

@@ -1,7 +1,8 @@
 import { clamp, type Sheet } from '@reader/pages';
-import { type BookFile, ViewerFailure } from '../protocol/index.ts';
+import { type BookFile, type KeptText, ViewerFailure } from '../protocol/index.ts';
 import { type Book, openBook } from './book.ts';
 import type { Engine, ReadRange } from './open-book.ts';
+import { packHash } from './pack.ts';
 import { type BookLane, createLanes } from './workers/lanes.ts';
 
 export type HeldBook = Book & { release(): void };
@@ -31,7 +32,7 @@ function unlessCancelled<Value>(work: Promise<Value>, signal: AbortSignal): Prom
   });
 }
 
-export function createEngine(read: ReadRange): BookEngine {
+export function createEngine(read: ReadRange, kept: KeptText): BookEngine {
   const newLane = createLanes(read);
   // A phone's fast cores are about half of them. Each PDF worker holds its own pdf.js and fonts, so there are two.
   const parallelism = clamp(Math.floor(navigator.hardwareConcurrency / 2), 2, 3);
@@ -62,7 +63,8 @@ export function createEngine(read: ReadRange): BookEngine {
       for (const lane of painting[file.format]) lane.prolong();
       const book = openBook(file, known, {
         painting: painting[file.format],
-        text: lanesFor(file.format, TEXT_WORKERS),
+        text: { lanes: lanesFor(file.format, TEXT_WORKERS), kept, version: packHash() },
+        matching: newLane('match'),
       });
       book.catch(() => books.get(key)?.book === book && books.delete(key));
       books.set(key, { book, users: 0 });

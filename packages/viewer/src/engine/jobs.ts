@@ -1,4 +1,4 @@
-import type { Size } from '@reader/pages';
+import { rectsOfHit, type Size } from '@reader/pages';
 import {
   type BookFile,
   type Emit,
@@ -10,6 +10,7 @@ import {
 import type { Book } from './book.ts';
 import type { BookEngine } from './engine.ts';
 import { pacedReport } from './search/paced-report.ts';
+import { searchBook } from './search/search-book.ts';
 
 /** A sheet far taller than it is wide is drawn narrower than asked. */
 const TALLEST = 3;
@@ -59,16 +60,14 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
     sheetImage: onBook((book, { sheet, width }, signal) => sheetImage(book, sheet, width, signal)),
     words: onBook((book, { sheet }, signal) => book.words(sheet, signal)),
     sheetsWithoutText: onBook((book, _, signal) => book.text.sheetsWithoutText(signal)),
-    supplyWords: onBook((book, { sheets }) => {
-      for (const { sheet, words } of sheets) book.text.recognised.set(sheet, words);
-      return null;
-    }),
+    sentences: onBook((book, { page, cut }, signal) => book.runningText.sentences({ ...page, cut }, signal)),
     search: onBook((book, { query, searchId }, signal) => {
       const { add, flush } = pacedReport((hits, sheetsSearched) =>
         emit('searchProgress', { searchId, hits, sheetsSearched }),
       );
-      return book.text.search(query, add, signal).finally(flush);
+      return searchBook(book, query, add, signal).finally(flush);
     }),
+    locateHit: onBook(async (book, { hit }, signal) => rectsOfHit(await book.words(hit.sheet, signal), hit)),
     readLabels: onBook((book, { known }, signal) => book.labels.read(known, signal)),
     proposeContents: onBook((book, _, signal) => book.text.proposeContents(signal)),
   };

@@ -8,7 +8,7 @@ import {
   type SheetLabels,
 } from '@reader/pages';
 import type { PageText } from './open-book.ts';
-import type { BookLane } from './workers/lanes.ts';
+import type { TextLane } from './search/book-text.ts';
 
 /** Sheets in one task: few enough that a search never waits long for the worker. */
 const SHEETS_AT_ONCE = 8;
@@ -23,7 +23,7 @@ export interface LabelIndex {
   withReferences(sheet: number, text: PageText): PageText;
 }
 
-type ReadSheets = (lane: BookLane, sheets: number[], signal: AbortSignal) => Promise<(SheetLabels | null)[]>;
+type ReadSheets = (lane: TextLane, sheets: number[], signal: AbortSignal) => Promise<(SheetLabels | null)[]>;
 
 function overlap(a: Rect, b: Rect): boolean {
   const { y } = centreOf(a);
@@ -33,7 +33,7 @@ function overlap(a: Rect, b: Rect): boolean {
 /** The labels of a whole book: its page numbers, and where each theorem, figure and formula is. */
 export function createLabelIndex(
   sheets: readonly Sheet[],
-  lane: BookLane | undefined,
+  lane: TextLane | undefined,
   readSheets: ReadSheets,
 ): LabelIndex {
   let book: BookLabels | null = null;

@@ -13,6 +13,7 @@ import type {
   Word,
 } from '@reader/pages';
 import type { BookFile, EncodedImage, LinkTarget, PageColours } from '../protocol/index.ts';
+import type { RunningText } from './running-text.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
 export type ReadRange = (path: string, offset: number, length: number) => Promise<Uint8Array>;
@@ -27,6 +28,7 @@ export interface Link {
 
 /** Rectangles are in fractions of the sheet. */
 export interface PageText {
+  /** In reading order. */
   words: Word[];
   passages: { text: string; rect: Rect }[];
   links: (Link & { name: string })[];
@@ -66,6 +68,7 @@ export interface OpenBook {
   /** What `reflowPage` needs of a printed page, which need not be cropped. */
   analyse(frame: PageFrame, signal: AbortSignal): Promise<PageLayout>;
   pageText(request: PageTextRequest, signal: AbortSignal): Promise<PageText>;
+  readonly runningText: RunningText;
   /** The book closes when its last user has released it. */
   release(): void;
 }

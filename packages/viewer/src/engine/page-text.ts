@@ -1,5 +1,8 @@
 import {
   centreOf,
+  settleHyphens,
+  type Size,
+  typedText,
   copyText,
   type Cut,
   isUsableText,
@@ -7,9 +10,9 @@ import {
   type Side,
   unionOf,
   type Word,
-  wordsOnSide,
 } from '@reader/pages';
 import type { Link, PageText } from './open-book.ts';
+import { wordsOfPage } from './running-text.ts';
 
 const MAX_PASSAGE_WORDS = 120;
 const ENDS_SENTENCE = /[.!?:。؟]["'”’)]?$/;
@@ -37,12 +40,16 @@ function nameOf({ rect, target }: Link, words: readonly Word[]): string {
 }
 
 /** One side of a sheet, ready to be laid over its picture. */
-export function pageTextOf(all: readonly Word[], links: readonly Link[], side: Side, cut: Cut): PageText {
-  const words = wordsOnSide(all, side, cut);
-  const passages = isUsableText(copyText(words)) ? passagesOf(words) : [];
+export function pageTextOf(all: readonly Word[], links: readonly Link[], side: Side, cut: Cut, size: Size): PageText {
+  const words = wordsOfPage(all, { side, cut }, size);
+  const text = typedText(words);
+  const passages = isUsableText(text) ? passagesOf(words) : [];
   return {
     words,
-    passages: passages.map((passage) => ({ text: copyText(passage), rect: unionOf(passage.map(({ rect }) => rect)) })),
+    passages: passages.map((passage) => ({
+      text: settleHyphens(typedText(passage), [text]),
+      rect: unionOf(passage.map(({ rect }) => rect)),
+    })),
     links: links.map((link) => ({ ...link, name: nameOf(link, words) })),
   };
 }

@@ -15,6 +15,16 @@ const batch = z
   .max(MAX_BATCH_RANGES)
   .refine((ranges) => ranges.reduce((sum, { length }) => sum + length, 0) <= MAX_BATCH_BYTES);
 
+/** A call on the host's `KeptText`. */
+const question = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('recognisedStamps') }),
+  z.object({ name: z.literal('recognisedWords'), sheets: z.array(index).max(MAX_BATCH_RANGES) }),
+  z.object({ name: z.literal('loadIndex'), part: index }),
+  z.object({ name: z.literal('saveIndex'), part: index, data: z.string() }),
+]);
+export type Question = z.infer<typeof question>;
+export type Reply = { result: unknown } | { error: string };
+
 /** Always sent as JSON text. The viewer parses books, so the app trusts nothing in it. */
 export const fromViewer = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('ready'), encoding }),
@@ -24,6 +34,7 @@ export const fromViewer = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('failure'), id: index, code: failureCode, message: z.string() }),
   z.object({ kind: z.literal('event'), name: z.string(), payload: z.unknown() }),
   z.object({ kind: z.literal('read'), id: index, ranges: batch }),
+  z.object({ kind: z.literal('question'), id: index, path: z.string(), question }),
 ]);
 export type FromViewer = z.infer<typeof fromViewer>;
 
@@ -34,4 +45,5 @@ export type ToViewer =
   | { kind: 'call'; id: number; name: string; params: unknown }
   | { kind: 'abort'; id: number }
   | { kind: 'ping' }
+  | { kind: 'reply'; id: number; reply: Reply }
   | { kind: 'bytes'; id: number; answers: ReadAnswer[] };

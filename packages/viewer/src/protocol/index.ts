@@ -6,6 +6,7 @@ export * from './constants.ts';
 export * from './envelope.ts';
 export * from './failure.ts';
 export * from './jobs.ts';
+export * from './kept-text.ts';
 export * from './surface.ts';
 export type { BookFile, EncodedImage, FailureCode, FileMetadata, LinkTarget, OutlineEntry } from './shapes.ts';
 

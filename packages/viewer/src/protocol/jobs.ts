@@ -1,7 +1,11 @@
-import type { SearchQuery, Word } from '@reader/pages';
+import type { Cut, Hit, Page, SearchQuery } from '@reader/pages';
 import { z } from 'zod';
 import { call } from './call.ts';
-import { type BookFile, fileMetadata, hit, image, index, outlineEntry, sheet, word } from './shapes.ts';
+import { type BookFile, fileMetadata, hit, image, index, outlineEntry, rect, sheet, word } from './shapes.ts';
+
+/** A sheet whose text is only partly readable counts as both. */
+const searchSummary = z.object({ stoppedAtLimit: z.boolean(), sheetsWithText: index, sheetsUnreadable: index });
+export type SearchSummary = z.infer<typeof searchSummary>;
 
 /** Work on a file that needs nothing on screen. A job shares the open book when it names the same file. */
 export const jobCalls = {
@@ -17,15 +21,18 @@ export const jobCalls = {
   ),
   hash: call<{ file: Pick<BookFile, 'path' | 'size'> }>()(z.object({ sha256: z.string() })),
   sheetImage: call<{ file: BookFile; sheet: number; width: number }>()(image),
-  /** Recognised words count as the sheet's own. */
+  /** In reading order. Recognised words count as the sheet's own. */
   words: call<{ file: BookFile; sheet: number }>()(z.array(word)),
-  sheetsWithoutText: call<{ file: BookFile }>()(z.array(index)),
-  /** Gives the open book the recognised words of some sheets, replacing any given before. */
-  supplyWords: call<{ file: BookFile; sheets: { sheet: number; words: Word[] }[] }>()(z.null()),
-  /** Hits arrive in `searchProgress` events, in sheet order. */
-  search: call<{ file: BookFile; query: SearchQuery; searchId: number }>()(
-    z.object({ stoppedAtLimit: z.boolean(), sheetsWithText: index }),
+  /** What is spoken of a page: no running head, foot or page number. */
+  sentences: call<{ file: BookFile; page: Page; cut: Cut }>()(
+    z.array(z.object({ text: z.string(), rects: z.array(rect) })),
   ),
+  /** Those with none, and those whose text is unreadable. */
+  sheetsWithoutText: call<{ file: BookFile }>()(z.array(index)),
+  /** Hits arrive in `searchProgress` events, in sheet order. */
+  search: call<{ file: BookFile; query: SearchQuery; searchId: number }>()(searchSummary),
+  /** One box for each line that the hit touches, in fractions of its sheet. */
+  locateHit: call<{ file: BookFile; hit: Hit }>()(z.array(rect)),
   /**
    * Reads the labels of the sheets that `known` lacks, and gives them back to be kept. From then on, references in the
    * text are links. `pageNumbers` has, for each sheet, its printed number or those of its two halves.

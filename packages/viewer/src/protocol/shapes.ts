@@ -6,10 +6,12 @@ export const point = z.object({ x: z.number(), y: z.number() });
 export const place = point.extend({ sheet: index });
 export const rect = point.extend({ w: z.number(), h: z.number() });
 export const sheet = z.object({ width: z.number(), height: z.number(), label: z.string().optional() });
-export const word = z.object({ text: z.string(), rect, endsLine: z.boolean() });
+export const word = z.object({ text: z.string(), rect, endsLine: z.boolean(), isTight: z.boolean().optional() });
 export const hit = z.object({
   sheet: index,
-  rects: z.array(rect),
+  start: index,
+  end: index,
+  x: z.number(),
   before: z.string(),
   match: z.string(),
   after: z.string(),

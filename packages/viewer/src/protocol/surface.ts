@@ -83,7 +83,7 @@ export const surfaceCalls = {
   /** Paints a search hit or a spoken sentence, and brings it into view unless `follow` is false. Null clears it. */
   spotlight: call<(SheetRects & { follow?: boolean }) | null>()(z.null()),
   clearSelection: call<null>()(z.null()),
-  /** Reads the words of the pages on show again. `supplyWords` does this by itself. */
+  /** Reads the words of the pages on show again, since some have been recognised. */
   rereadText: call<null>()(z.null()),
   /** A page as shown. `plain` is black on white, for recognition; `uncropped` is for setting the crop. */
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),

@@ -5,7 +5,6 @@ import { bookFileOf, defineQuery, isOnDevice } from '@/data';
 import { newId } from '@/platform/ids';
 import { causeText } from '@/services/cause-text';
 import type { BookPages } from '@/services/pages/book-pages';
-import { createRecognition } from '@/services/recognition/recognition';
 import { viewer } from '@/services/viewer/viewer';
 import { Button, EmptyState, GUTTER, Panel, Text, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
@@ -16,8 +15,6 @@ const words = strings.editors.contents.auto;
 async function propose(book: Book, signal: AbortSignal): Promise<ContentsRow[]> {
   if (!isOnDevice(book.id)) throw new Error(words.notDownloaded);
   const file = await bookFileOf(book);
-  // From the shelf, no reader has given the viewer the recognised words.
-  await createRecognition(book.id, file).supply(0, signal);
   const outline = await viewer.call('proposeContents', { file }, signal);
   return rowsFromOutline(outline, 'auto', newId);
 }

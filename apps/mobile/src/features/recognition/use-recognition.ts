@@ -5,8 +5,8 @@ const byOpening = new WeakMap<object, Recognition>();
 
 /** One for each opening of a book, shared by the parts of the reader that ask for it. */
 export function useRecognition(): Recognition {
-  const { book, file, position } = useReading();
-  const recognition = byOpening.get(position) ?? createRecognition(book.id, file);
+  const { book, position } = useReading();
+  const recognition = byOpening.get(position) ?? createRecognition(book.id);
   byOpening.set(position, recognition);
   return recognition;
 }

@@ -1,4 +1,4 @@
-import { appliedSplit, copyText, lineRects, placeOnSheet, sentencesOf, wordsOnSide } from '@reader/pages';
+import { appliedSplit, placeOnSheet } from '@reader/pages';
 import type { Reading } from '@/reader/reading';
 import { splitSettingsOf } from '@/services/pages/choices';
 import { viewer } from '@/services/viewer/viewer';
@@ -7,7 +7,7 @@ import type { Script, Sentence } from './player';
 /** Up to 400 characters, ending with a sentence or else with a word. Android refuses a long text outright. */
 const PIECE = /.{1,400}(?:[.!?]\s|$)|.{1,400}\s|.{1,400}/gsu;
 
-/** A page number has none. */
+/** A row of figures has none. */
 const HAS_WORDS = /\p{L}/u;
 
 export function textScript(text: string): Script {
@@ -17,12 +17,12 @@ export function textScript(text: string): Script {
 
 async function sentencesOn(page: number, { file, pages, choices }: Reading): Promise<Sentence[]> {
   const { sheet = 0, side = 'whole' } = pages.pages[page] ?? {};
-  const words = await viewer.call('words', { file, sheet });
-  const found = side !== 'whole' && words.length > 0 ? await viewer.call('findSplit', { sheet }) : undefined;
+  const found = side === 'whole' ? undefined : await viewer.call('findSplit', { sheet });
   const { cut } = appliedSplit(sheet, splitSettingsOf(choices), found);
-  return sentencesOf(wordsOnSide(words, side, cut))
-    .map((sentence) => ({ text: copyText(sentence), spot: { sheet, rects: lineRects(sentence) } }))
-    .filter(({ text }) => HAS_WORDS.test(text));
+  const sentences = await viewer.call('sentences', { file, page: { sheet, side }, cut });
+  return sentences
+    .filter(({ text }) => HAS_WORDS.test(text))
+    .map(({ text, rects }) => ({ text, spot: { sheet, rects } }));
 }
 
 /** Leaves out what has been scrolled past. */

@@ -1,21 +1,18 @@
 import { BackendFailure, recognitionApi, recognitionLimits } from '@reader/core';
 import { type Page, rectOnSheet, type Sheet } from '@reader/pages';
-import { type BookFile, ViewerFailure } from '@reader/viewer/protocol';
-import { bookCache } from '@/data';
+import { ViewerFailure } from '@reader/viewer/protocol';
 import { backendFailureText, callBackend } from '@/services/backend/calls';
 import { failureText } from '@/services/viewer/failure-text';
-import { viewer } from '@/services/viewer/viewer';
+import { tellViewer, viewer } from '@/services/viewer/viewer';
 import { observable, type Observable, toast } from '@/ui';
 import * as strings from '@/ui/strings';
-import { doneResult, type PageResult, type RecognisedSheet, withResult, wordsOf } from './recognised-sheet';
+import { doneResult, type PageResult, type RecognisedSheet, withResult } from './recognised-sheet';
+import { recognisedSheets } from './recognised-sheets';
 
-const SHEETS_A_MESSAGE = 10;
 /** About 300 dpi for a book. Pixels are counted, since scans often misstate their size. */
 const LONG_SIDE = { tall: 3000, wide: 4000 };
 /** After any other refusal, the next page would fail too. */
 const PAGE_FAULTS = ['invalid', 'too-large'];
-
-const cache = bookCache<RecognisedSheet>('recognised');
 
 export interface PageToRead extends Page {
   /** Its place among the pages as they are shown. */
@@ -33,8 +30,6 @@ export interface Run {
 export interface Recognition {
   results: Observable<ReadonlyMap<number, RecognisedSheet>>;
   run: Observable<Run | null>;
-  /** Gives the viewer all stored words, those of the sheets nearest to `sheet` first. */
-  supply(sheet: number, signal: AbortSignal): Promise<void>;
   /** One page at a time. It shows its own failures. */
   start(pages: PageToRead[], language: string): Promise<void>;
 }
@@ -58,22 +53,17 @@ async function readPage(page: PageToRead, language: string, signal: AbortSignal)
 const causeOf = (error: unknown): string =>
   error instanceof ViewerFailure ? failureText(error) : backendFailureText(error);
 
-export function createRecognition(bookId: string, file: BookFile): Recognition {
+export function createRecognition(bookId: string): Recognition {
   const results = observable<ReadonlyMap<number, RecognisedSheet>>(new Map());
   const run = observable<Run | null>(null);
-  const loaded = cache.load(bookId).then(results.set);
-
-  async function send(sheets: number[], signal?: AbortSignal): Promise<void> {
-    const words = sheets.map((sheet) => ({ sheet, words: wordsOf(results.get().get(sheet) ?? {}) }));
-    await viewer.call('supplyWords', { file, sheets: words }, signal);
-  }
+  const loaded = recognisedSheets.load(bookId).then(results.set);
 
   async function keep({ sheet, side }: Page, result: PageResult): Promise<void> {
     await loaded;
     const next = withResult(results.get().get(sheet), side, result);
-    await cache.save(bookId, [[sheet, next]]);
+    await recognisedSheets.save(bookId, [[sheet, next]]);
     results.set(new Map(results.get()).set(sheet, next));
-    if (result.status === 'done') await send([sheet]);
+    if (result.status === 'done') tellViewer('rereadText', null);
   }
 
   async function readAll(pages: PageToRead[], language: string, controller: AbortController): Promise<void> {
@@ -97,13 +87,6 @@ export function createRecognition(bookId: string, file: BookFile): Recognition {
   return {
     results,
     run,
-    async supply(near, signal) {
-      await loaded;
-      const sheets = [...results.get().keys()].sort((a, b) => Math.abs(a - near) - Math.abs(b - near));
-      for (let start = 0; start < sheets.length; start += SHEETS_A_MESSAGE) {
-        await send(sheets.slice(start, start + SHEETS_A_MESSAGE), signal);
-      }
-    },
     async start(pages, language) {
       if (run.get()) return;
       await readAll(pages, language, new AbortController()).catch((error: unknown) =>

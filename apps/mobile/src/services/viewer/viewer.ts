@@ -2,6 +2,7 @@ import { type CallName, type CallParams, createViewerClient } from '@reader/view
 import { ViewerFailure } from '@reader/viewer/protocol';
 import { readForViewer } from '@/platform/viewer-bytes';
 import { observable } from '@/ui/observable';
+import { keptText } from './kept-text';
 
 /** Counts loads of the viewer page. */
 export const viewerLoads = observable(0);
@@ -9,6 +10,7 @@ export const viewerLoads = observable(0);
 /** The app's one viewer, usable from anywhere. It stays warm between books. */
 export const viewer = createViewerClient({
   read: readForViewer,
+  keptText,
   remount: () => viewerLoads.set(viewerLoads.get() + 1),
 });
 

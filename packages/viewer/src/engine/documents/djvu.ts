@@ -1,5 +1,5 @@
 import { type Bookmark, type ByteSource, type DecodedSheet, openDjvu, type Target } from '@reader/djvu';
-import { isSpreadShaped, joinWords, WHOLE } from '@reader/pages';
+import { isSpreadShaped, type SheetText, sheetTextOf, WHOLE } from '@reader/pages';
 import pLimit from 'p-limit';
 import type { LinkTarget, OutlineEntry } from '../../protocol/index.ts';
 import { type BookDocument, wholeSheet } from './document.ts';
@@ -17,11 +17,6 @@ const entriesOf = (bookmarks: Bookmark[], depth: number): OutlineEntry[] =>
     const link = target && targetOf(target);
     return [{ title, depth, place: link && 'place' in link ? link.place : null }, ...entriesOf(children, depth + 1)];
   });
-
-/** Joining whole lines gives the text that joining their words would, without decoding any box. */
-const searchText = (layer: string): string =>
-  // DjVu ends lines, paragraphs, regions and columns with these.
-  joinWords(layer.split(/\s*[\n\v\x1d\x1f][\s\x1d\x1f]*/).map((text) => ({ text, rect: WHOLE, endsLine: true }))).text;
 
 export async function openDjvuDocument(source: ByteSource): Promise<BookDocument> {
   const djvu = await openDjvu(source);
@@ -66,8 +61,8 @@ export async function openDjvuDocument(source: ByteSource): Promise<BookDocument
     links: async (sheet) => (await djvu.links(sheet)).map(({ rect, target }) => ({ rect, target: targetOf(target) })),
     words: (sheet) => djvu.words(sheet),
     async texts(sheets, signal) {
-      const texts: string[] = [];
-      for await (const { text } of djvu.texts(sheets, signal)) texts.push(searchText(text));
+      const texts: SheetText[] = [];
+      for await (const { phrases, size } of djvu.texts(sheets, signal)) texts.push(sheetTextOf(phrases, size));
       return texts;
     },
     draw,

@@ -1,4 +1,4 @@
-import type { Picture, Rect, Sheet, Size, Word } from '@reader/pages';
+import type { Picture, Rect, Sheet, SheetText, Size, Word } from '@reader/pages';
 import type { FileMetadata, OutlineEntry } from '../../protocol/index.ts';
 import type { Link } from '../open-book.ts';
 
@@ -43,9 +43,10 @@ export interface BookDocument {
   outline(): Promise<OutlineEntry[]>;
   metadata(): Promise<FileMetadata>;
   links(sheet: number): Promise<Link[]>;
+  /** In the file's order. */
   words(sheet: number): Promise<Word[]>;
   /** The text that search runs on, for each of `sheets`. It is empty where a sheet is damaged. */
-  texts(sheets: readonly number[], signal: AbortSignal): Promise<string[]>;
+  texts(sheets: readonly number[], signal: AbortSignal): Promise<SheetText[]>;
   /** In the file's own colours. It may use `into`, which has room for the region, for the pixels. */
   draw(drawing: Drawing, signal: AbortSignal, into?: Uint8ClampedArray<ArrayBuffer>): Promise<DrawnPicture>;
   overview(sheet: number, size: Size, signal: AbortSignal): Promise<Overview>;

@@ -1,127 +1,142 @@
 import {
   type Heading,
-  hitsOf,
-  isInvalidPattern,
-  joinWords,
-  MAX_HITS,
   proposeHeadings,
-  type SearchQuery,
+  type Sheet,
   type SheetLines,
+  type SheetText,
+  sheetTextOf,
   type Word,
 } from '@reader/pages';
 import pLimit from 'p-limit';
-import { ViewerFailure } from '../../protocol/failure.ts';
+import type { KeptText } from '../../protocol/index.ts';
 import type { BookRef } from '../workers/book-tasks.ts';
-import type { Patience } from '../workers/lane.ts';
 import type { BookLane } from '../workers/lanes.ts';
-import { blocksOf, REGEX_SECONDS } from './blocks.ts';
-import type { Report } from './paced-report.ts';
-import type { TextBlock } from './text-index.ts';
+import { blocksOf, eachBlock, type TextBlock } from './blocks.ts';
+import { createTextIndex } from './text-index.ts';
 
-const REGEX_PATIENCE: Patience = { seconds: REGEX_SECONDS, failure: new ViewerFailure('search-too-slow') };
+export type TextLane = Pick<BookLane, 'isStarted' | 'load' | 'run' | 'stop'>;
 
-export interface SearchSummary {
-  stoppedAtLimit: boolean;
-  sheetsWithText: number;
+export interface TextSources {
+  lanes: TextLane[];
+  kept: KeptText;
+  /** Changes with the code that turns files into text. */
+  version: string;
 }
 
+/** A whole book's text. It has workers of its own, so that it never holds up a page. */
 export interface BookText {
-  /** By sheet. */
-  recognised: Map<number, Word[]>;
-  search(query: SearchQuery, report: Report, signal: AbortSignal): Promise<SearchSummary>;
+  /** Undefined where the file's own words stand. */
+  recognised(sheet: number): Promise<Word[] | undefined>;
+  /** The text of every sheet, block by block: from the start, or outwards from the sheet `near`. */
+  read(signal: AbortSignal, near?: number): AsyncGenerator<{ sheets: number[]; result: SheetText[] }>;
+  /** What is known already of the sheets round this one, nearest first. It reads nothing of the file. */
+  knownNear(sheet: number): Promise<string[]>;
+  /** What a worker needs to read the words of these sheets. */
+  blockOf(sheets: number[]): Promise<TextBlock & { book: BookRef }>;
+  /** Those with none, and those whose text is unreadable. */
   sheetsWithoutText(signal: AbortSignal): Promise<number[]>;
   proposeContents(signal: AbortSignal): Promise<Heading[]>;
   close(): void;
 }
 
-type Block = TextBlock & { book: BookRef };
-type Work<Result> = (lane: BookLane, block: Block, signal: AbortSignal) => Promise<Result>;
+const SHEETS_NEAR = 32;
 
-const joined = new WeakMap<Word[], string>();
-
-/** For work on the text alone, which is far quicker to send to a worker than the words' boxes. */
-function withoutBoxes(block: Block): Block {
-  const recognisedTexts = new Map<number, string>();
-  for (const [sheet, words] of block.recognised) {
-    if (!joined.has(words)) joined.set(words, joinWords(words).text);
-    recognisedTexts.set(sheet, joined.get(words)!);
-  }
-  return { ...block, recognised: new Map(), recognisedTexts };
-}
-
-/** Work on a whole book's text. It has workers of its own, so that it never holds up a page. */
-export function createBookText(book: BookRef, sheetCount: number, lanes: BookLane[]): BookText {
-  const recognised = new Map<number, Word[]>();
-  // One block at a time on each worker, so that a hang is blamed on the block that caused it.
+export function createBookText(
+  book: BookRef,
+  sizes: readonly Sheet[],
+  { lanes, kept, version }: TextSources,
+): BookText {
+  const { path, format } = book.file;
+  const index = createTextIndex(book.file, kept, version);
+  const blocks = blocksOf(sizes.length, format);
   const turns = lanes.map(() => pLimit(1));
 
-  /** Yields in sheet order. A block always goes to the same worker, which keeps its text. */
-  async function* eachBlock<Result>(work: Work<Result>, signal: AbortSignal) {
-    const stop = new AbortController();
-    const abort = (): void => stop.abort();
-    signal.throwIfAborted();
-    signal.addEventListener('abort', abort);
-    const blocks = blocksOf(sheetCount, book.file.format).map((sheets, block) => {
-      const words = new Map(
-        sheets.flatMap((sheet) => (recognised.has(sheet) ? [[sheet, recognised.get(sheet)!]] : [])),
-      );
-      const lane = block % lanes.length;
-      const result = turns[lane]!(work, lanes[lane]!, { book, sheets, recognised: words }, stop.signal);
-      result.catch(() => {});
-      return { sheets, result };
+  /** One block at a time on each worker, so that a hang is blamed on the block that caused it. */
+  function inTurn<Result>(sheets: number[], signal: AbortSignal, work: (lane: TextLane) => Promise<Result>) {
+    const lane = Math.floor(sheets[0]! / blocks[0]!.length) % lanes.length;
+    return turns[lane]!(() => {
+      signal.throwIfAborted();
+      return work(lanes[lane]!);
     });
-    try {
-      for (const { sheets, result } of blocks) yield { sheets, result: await result };
-    } finally {
-      signal.removeEventListener('abort', abort);
-      abort();
-    }
   }
 
-  async function search(query: SearchQuery, report: Report, signal: AbortSignal): Promise<SearchSummary> {
-    if (isInvalidPattern(query)) throw new ViewerFailure('invalid-pattern');
-    let found = 0;
-    let sheetsWithText = 0;
-    const blocks = eachBlock(async (lane, block, stop) => {
-      const request = { ...withoutBoxes(block), query, limit: MAX_HITS - found };
-      if (query.mode === 'regex') {
-        await lane.run('sheetsWithText', request, stop);
-        // A pattern that is running away can't hear a cancellation, so its turn is kept until it ends or is ended.
-        await lane.run('rehearse', request, stop.aborted ? stop : new AbortController().signal, REGEX_PATIENCE);
-      }
-      const { hits, spans, ...result } = await lane.run('findHits', request, stop);
-      const inRecognised = [...spans].flatMap(([sheet, matched]) =>
-        hitsOf(sheet, block.recognised.get(sheet)!, matched),
+  async function recognisedAmong(sheets: number[]): Promise<Map<number, Word[]>> {
+    const found = sheets.length > 0 ? await kept.recognisedWords(path, sheets) : [];
+    return new Map(found.filter(([, words]) => words.length > 0));
+  }
+
+  async function textsOf(sheets: number[], stamps: Map<number, string>, signal: AbortSignal): Promise<SheetText[]> {
+    const stampOf = (sheet: number): string | null => stamps.get(sheet) ?? null;
+    const current = async (): Promise<(SheetText | undefined)[]> =>
+      (await index.get(sheets)).map((entry, at) => (entry?.stamp === stampOf(sheets[at]!) ? entry : undefined));
+    const indexed = await current();
+    if (indexed.every((entry) => entry !== undefined)) return indexed;
+    return inTurn(sheets, signal, async (lane) => {
+      const known = await current();
+      const unread = sheets.filter((_, at) => !known[at]);
+      const recognised = await recognisedAmong(unread.filter((sheet) => stamps.has(sheet)));
+      const own = unread.filter((sheet) => !recognised.has(sheet));
+      const read = own.length > 0 ? await lane.run('texts', { book, sheets: own }, signal) : [];
+      return Promise.all(
+        sheets.map(async (sheet, at) => {
+          if (known[at]) return known[at];
+          const words = recognised.get(sheet);
+          const text = words ? sheetTextOf(words, sizes[sheet]!) : read.shift()!;
+          await index.set(sheet, { ...text, stamp: stampOf(sheet) });
+          return text;
+        }),
       );
-      return { ...result, hits: [...hits, ...inRecognised].sort((a, b) => a.sheet - b.sheet) };
-    }, signal);
-    for await (const { sheets, result } of blocks) {
-      const hits = result.hits.slice(0, MAX_HITS - found);
-      found += hits.length;
-      sheetsWithText += result.sheetsWithText;
-      report(hits, sheets.at(-1)! + 1);
-      if (found === MAX_HITS) break;
+    });
+  }
+
+  /** The workers hold nothing that is needed again, and a PDF's hold much. */
+  function stopIdleWorkers(): void {
+    lanes.forEach((lane, at) => lane.load + turns[at]!.activeCount === 0 && lane.stop());
+  }
+
+  async function* read(signal: AbortSignal, near = 0): ReturnType<BookText['read']> {
+    const stamps = new Map(await kept.recognisedStamps(path));
+    const distanceTo = (sheets: number[]): number => Math.max(0, sheets[0]! - near, near - sheets.at(-1)!);
+    const nearestFirst = blocks.toSorted((a, b) => distanceTo(a) - distanceTo(b));
+    try {
+      yield* eachBlock(nearestFirst, (sheets, stop) => textsOf(sheets, stamps, stop), signal);
+      stopIdleWorkers();
+    } finally {
+      // After the caller has had its answer.
+      setTimeout(index.save);
     }
-    return { stoppedAtLimit: found === MAX_HITS, sheetsWithText };
   }
 
-  async function sheetsWithoutText(signal: AbortSignal): Promise<number[]> {
-    const without: number[] = [];
-    for await (const { sheets, result } of eachBlock(
-      (lane, block, stop) => lane.run('sheetsWithText', withoutBoxes(block), stop),
-      signal,
-    )) {
-      without.push(...sheets.filter((sheet) => !result.includes(sheet)));
-    }
-    return without;
-  }
+  const blockOf: BookText['blockOf'] = async (sheets) => ({
+    book,
+    sheets,
+    sizes: sheets.map((sheet) => sizes[sheet]!),
+    recognised: await recognisedAmong(sheets),
+  });
 
-  async function proposeContents(signal: AbortSignal): Promise<Heading[]> {
-    const lines: SheetLines[] = [];
-    for await (const { result } of eachBlock((lane, block, stop) => lane.run('outlineLines', block, stop), signal))
-      lines.push(...result);
-    return proposeHeadings(lines);
-  }
-
-  return { recognised, search, sheetsWithoutText, proposeContents, close: () => lanes.forEach((lane) => lane.stop()) };
+  return {
+    read,
+    blockOf,
+    recognised: async (sheet) => (await recognisedAmong([sheet])).get(sheet),
+    async knownNear(sheet) {
+      const near = Array.from({ length: 2 * SHEETS_NEAR }, (_, at) => sheet + (at % 2 ? (at + 1) / 2 : -at / 2));
+      const entries = await index.get(near.filter((each) => each >= 0 && each < sizes.length));
+      return entries.flatMap((entry) => entry?.text ?? []);
+    },
+    async sheetsWithoutText(signal) {
+      const without: number[] = [];
+      for await (const { sheets, result } of read(signal))
+        without.push(...sheets.filter((_, at) => result[at]!.legibility !== 'sound'));
+      return without;
+    },
+    async proposeContents(signal) {
+      const lines: SheetLines[] = [];
+      const linesOf = (sheets: number[], stop: AbortSignal): Promise<SheetLines[]> =>
+        inTurn(sheets, stop, async (lane) => lane.run('outlineLines', await blockOf(sheets), stop));
+      for await (const { result } of eachBlock(blocks, linesOf, signal)) lines.push(...result);
+      stopIdleWorkers();
+      return proposeHeadings(lines);
+    },
+    close: () => lanes.forEach((lane) => lane.stop()),
+  };
 }

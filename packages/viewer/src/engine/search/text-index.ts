@@ -1,111 +1,56 @@
-import {
-  createMatcher,
-  type Hit,
-  hitsOf,
-  isUsableText,
-  joinWords,
-  type Matcher,
-  type SearchQuery,
-  type Span,
-  type Word,
-} from '@reader/pages';
+import type { SheetText } from '@reader/pages';
 import { LRUCache } from 'lru-cache';
-import { ViewerFailure } from '../../protocol/failure.ts';
-import type { BookDocument } from '../documents/document.ts';
+import type { BookFile, KeptText } from '../../protocol/index.ts';
 
-export interface TextBlock {
-  sheets: number[];
-  /** These stand in for the file's own words. They are slow to copy, so the index is not given them. */
-  recognised: Map<number, Word[]>;
-  /** The same, joined. */
-  recognisedTexts?: Map<number, string>;
+export interface IndexEntry extends SheetText {
+  /** That of the recognised words which it was made from, or null if it was made from the file. */
+  stamp: string | null;
 }
 
-export interface TextSearch extends TextBlock {
-  query: SearchQuery;
-  limit: number;
-}
-
-export interface Findings {
-  hits: Hit[];
-  /** What matched in `recognisedTexts`, by sheet. Whoever holds the words makes hits of it. */
-  spans: Map<number, Span[]>;
-  sheetsWithText: number;
-}
-
+/** The text of each sheet that has been read, in this opening or an earlier one. */
 export interface TextIndex {
-  sheetsWithText(block: TextBlock, signal: AbortSignal): Promise<number[]>;
-  /** Matches and does nothing else, so that silence during it can only be a runaway pattern. */
-  rehearse(search: TextSearch, signal: AbortSignal): Promise<void>;
-  findHits(search: TextSearch, signal: AbortSignal): Promise<Findings>;
+  get(sheets: readonly number[]): Promise<(IndexEntry | undefined)[]>;
+  set(sheet: number, entry: IndexEntry): Promise<void>;
+  /** Hands the host what has changed. */
+  save(): void;
 }
 
-interface SheetText {
-  text: string;
-  isUsable: boolean;
-}
+type Part = Record<number, IndexEntry | undefined>;
 
-/** About 5,000 dense sheets for each worker. Past it, the oldest are read again. */
-const KEPT_CHARACTERS = 16e6;
-const KEPT_WORDS = 100_000;
+/** About 400 kB of a dense book. */
+const SHEETS_IN_PART = 128;
+const PARTS_HELD = 40;
 
-const indexed = (text: string): SheetText => ({ text, isUsable: isUsableText(text) });
+/** `version` names the code that makes the entries. What other code made is read again. */
+export function createTextIndex(file: BookFile, kept: KeptText, version: string): TextIndex {
+  const heading = `${version} ${file.size}\n`;
+  // The text of a locked book is not left lying beside it.
+  const isStored = file.password === undefined;
+  const changed = new Map<number, Part>();
 
-export function matcherOf(query: SearchQuery): Matcher {
-  const matcher = createMatcher(query);
-  if (!matcher) throw new ViewerFailure('invalid-pattern', 'Invalid pattern');
-  return matcher;
-}
-
-/** Keeps each sheet's text once it has been read. Boxes are fetched only for sheets with a hit. */
-export function createTextIndex(document: BookDocument, compile = matcherOf): TextIndex {
-  const texts = new LRUCache<number, SheetText>({
-    maxSize: KEPT_CHARACTERS,
-    sizeCalculation: ({ text }) => text.length + 1,
-  });
-  const boxes = new LRUCache<number, Word[]>({
-    maxSize: KEPT_WORDS,
-    sizeCalculation: ({ length }) => length + 1,
-    ignoreFetchAbort: true,
-    fetchMethod: (sheet) => document.words(sheet),
-  });
-
-  async function textsOf({ sheets, recognisedTexts }: TextBlock, signal: AbortSignal): Promise<SheetText[]> {
-    const known = sheets.map((sheet) => {
-      const text = recognisedTexts?.get(sheet);
-      return text === undefined ? texts.get(sheet) : indexed(text);
-    });
-    const unread = sheets.filter((_, i) => !known[i]);
-    const read = unread.length > 0 ? (await document.texts(unread, signal)).map(indexed) : [];
-    unread.forEach((sheet, i) => texts.set(sheet, read[i]));
-    return known.map((text) => text ?? read.shift()!);
+  async function load(number: number): Promise<Part> {
+    const data = isStored ? await kept.loadIndex(file.path, number) : null;
+    return data?.startsWith(heading) ? (JSON.parse(data.slice(heading.length)) as Part) : {};
   }
 
+  // The index only saves time, so a store that fails or is full costs nothing else.
+  const parts = new LRUCache<number, Promise<Part>>({
+    max: PARTS_HELD,
+    memoMethod: async (number) => changed.get(number) ?? load(number).catch(() => ({})),
+  });
+  const numberOf = (sheet: number): number => Math.floor(sheet / SHEETS_IN_PART);
+
   return {
-    async sheetsWithText(block, signal) {
-      const found = await textsOf(block, signal);
-      return block.sheets.filter((_, i) => found[i]!.isUsable);
+    get: (sheets) => Promise.all(sheets.map((sheet) => parts.memo(numberOf(sheet)).then((part) => part[sheet]))),
+    async set(sheet, entry) {
+      const part = await parts.memo(numberOf(sheet));
+      part[sheet] = entry;
+      if (isStored) changed.set(numberOf(sheet), part);
     },
-    async rehearse(search, signal) {
-      const matcher = compile(search.query);
-      for (const { text } of await textsOf(search, signal)) matcher(text, search.limit);
-    },
-    async findHits(search, signal) {
-      const matcher = compile(search.query);
-      const found = await textsOf(search, signal);
-      const hits: Hit[] = [];
-      const spans = new Map<number, Span[]>();
-      let room = search.limit;
-      for (const [i, sheet] of search.sheets.entries()) {
-        if (room <= 0 || matcher(found[i]!.text, 1).length === 0) continue;
-        const words = search.recognisedTexts?.has(sheet) ? null : await boxes.forceFetch(sheet);
-        signal.throwIfAborted();
-        const matched = matcher(words ? joinWords(words).text : found[i]!.text, room);
-        if (words) hits.push(...hitsOf(sheet, words, matched));
-        else spans.set(sheet, matched);
-        room -= matched.length;
-      }
-      return { hits, spans, sheetsWithText: found.filter(({ isUsable }) => isUsable).length };
+    save() {
+      for (const [number, part] of changed)
+        kept.saveIndex(file.path, number, heading + JSON.stringify(part)).catch(() => {});
+      changed.clear();
     },
   };
 }

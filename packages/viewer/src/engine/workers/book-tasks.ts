@@ -2,10 +2,10 @@ import type { ByteSource } from '@reader/djvu';
 import {
   evenlySpaced,
   findPrint,
-  isUsableText,
   outlineLines,
   type PageFrame,
   type Picture,
+  readWords,
   type Rect,
   sheetLabelsOf,
   type Size,
@@ -21,7 +21,7 @@ import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
 import { analyse } from '../reflow/analysis.ts';
 import { withReflow } from '../reflow/painter.ts';
-import { createTextIndex, type TextBlock, type TextSearch } from '../search/text-index.ts';
+import type { TextBlock } from '../search/blocks.ts';
 import { createSheetGeometry, type SizedSheet } from '../sheet-geometry.ts';
 
 /** Every task names its book, so that a new worker can take up where a dead one left off. */
@@ -59,17 +59,30 @@ async function encode(picture: Picture): Promise<EncodedImage> {
 /** Looks at sheets spread through the book: a scan often has text on its title page alone, or on all but that. */
 async function hasTextLayer(document: BookDocument, signal: AbortSignal): Promise<boolean> {
   for (const sheet of evenlySpaced([...Array(document.sheetCount).keys()], SHEETS_SAMPLED_FOR_TEXT)) {
-    const [text = ''] = await document.texts([sheet], signal);
-    if (isUsableText(text)) return true;
+    const [text] = await document.texts([sheet], signal);
+    if (text?.legibility === 'sound' || text?.legibility === 'flawed') return true;
   }
   return false;
 }
+
+interface WordsRequest {
+  sheet: number;
+  size: Size;
+  recognised?: Word[];
+}
+
+const wordsRead = async (document: BookDocument, { sheet, size, recognised }: WordsRequest): Promise<Word[]> =>
+  readWords(recognised ?? (await document.words(sheet)), size);
+
+const wordsOfBlock = (document: BookDocument, { sheets, sizes, recognised }: TextBlock): Promise<Word[][]> =>
+  Promise.all(
+    sheets.map((sheet, at) => wordsRead(document, { sheet, size: sizes[at]!, recognised: recognised.get(sheet) })),
+  );
 
 const withParts = (document: BookDocument) => ({
   document,
   painter: withReflow(createPainter(document)),
   geometry: createSheetGeometry(document),
-  index: createTextIndex(document),
   // The page asks for the most urgent first, and sharing the thread would only make that one later.
   inTurn: pLimit(1),
 });
@@ -116,13 +129,12 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       metadata: await document.metadata(),
       hasTextLayer: await hasTextLayer(document, signal),
     })),
-    words: task(({ document }, { sheet }: { sheet: number }) => document.words(sheet)),
-    pageText: task(
-      async ({ document }, { sheet, side, cut, recognised }: PageTextRequest & { recognised?: Word[] }) => {
-        const words = recognised ?? (await document.words(sheet).catch(() => []));
-        return pageTextOf(words, await document.links(sheet).catch(() => []), side, cut);
-      },
-    ),
+    words: task(({ document }, request: WordsRequest) => wordsRead(document, request)),
+    pageText: task(async ({ document }, request: PageTextRequest & WordsRequest) => {
+      const { sheet, side, cut, size } = request;
+      const words = await wordsRead(document, request).catch(() => []);
+      return pageTextOf(words, await document.links(sheet).catch(() => []), side, cut, size);
+    }),
     paint: task(async ({ document, painter }, request: PaintRequest & { parts: Rect[] }, signal) => {
       const bitmaps = await painter.paint(request, signal, (picture) => cutUp(picture, request.parts));
       // A tile has neighbours to come, and a whole page has none.
@@ -150,19 +162,13 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     analyse: task(({ document, painter }, { frame }: { frame: PageFrame }, signal) =>
       analyse(document, painter, frame, signal),
     ),
-    sheetsWithText: task(({ index }, block: TextBlock, signal) => index.sheetsWithText(block, signal)),
-    outlineLines: task(({ document }, { sheets, recognised }: TextBlock) =>
-      Promise.all(sheets.map(async (sheet) => outlineLines(recognised.get(sheet) ?? (await document.words(sheet))))),
+    texts: task(({ document }, { sheets }: { sheets: number[] }, signal) => document.texts(sheets, signal)),
+    outlineLines: task(async ({ document }, block: TextBlock) =>
+      (await wordsOfBlock(document, block)).map(outlineLines),
     ),
-    sheetLabels: task(({ document }, { sheets, recognised }: TextBlock) =>
-      Promise.all(
-        sheets.map(async (sheet) =>
-          sheetLabelsOf(recognised.get(sheet) ?? (await document.words(sheet).catch(() => []))),
-        ),
-      ),
+    sheetLabels: task(async ({ document }, block: TextBlock) =>
+      (await wordsOfBlock(document, block)).map(sheetLabelsOf),
     ),
-    rehearse: task(({ index }, search: TextSearch, signal) => index.rehearse(search, signal)),
-    findHits: task(({ index }, search: TextSearch, signal) => index.findHits(search, signal)),
   };
 }
 

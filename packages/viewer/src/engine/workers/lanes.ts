@@ -4,12 +4,14 @@ import { readPacked } from '../pack.ts';
 import type { BookTasks } from './book-tasks.ts';
 import type { HashTasks } from './hash.worker.ts';
 import { Lane } from './lane.ts';
+import type { MatchTasks } from './match.worker.ts';
 import type { PageSide } from './wire.ts';
 
 interface Scripts {
   pdf: BookTasks;
   djvu: BookTasks;
   hash: HashTasks;
+  match: MatchTasks;
 }
 
 export type BookLane = Lane<BookTasks>;

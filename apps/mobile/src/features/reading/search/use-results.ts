@@ -1,4 +1,4 @@
-import { type Hit, WHOLE } from '@reader/pages';
+import type { Hit } from '@reader/pages';
 import { useMemo } from 'react';
 import { useReading } from '@/reader/reading';
 import type { SearchState } from '@/reader/search';
@@ -16,7 +16,7 @@ export function useResults(): SearchState & { results: Result[] } {
   const results = useMemo(
     () =>
       state.hits
-        .map((hit, order) => ({ hit, order, page: pages.pageOfRect(hit.sheet, hit.rects[0] ?? WHOLE) }))
+        .map((hit, order) => ({ hit, order, page: pages.pageOf({ sheet: hit.sheet, x: hit.x, y: 0.5 }) }))
         .sort((one, other) => one.page - other.page || one.order - other.order),
     [state.hits, pages],
   );

@@ -1,5 +1,5 @@
 import { type ByteSource, loadBitonal } from '@reader/djvu';
-import { joinWords, type Size, type Word } from '@reader/pages';
+import { NO_TEXT, type SheetText, sheetTextOf, type Size, type Word } from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { FileMetadata } from '../../../protocol/index.ts';
@@ -62,6 +62,15 @@ export async function openPdfDocument(
       [],
     );
 
+  const text = (sheet: number): Promise<SheetText> =>
+    unlessDamaged(
+      use(async ({ pdf }) => {
+        const page = await pdf.getPage(sheet + 1);
+        return sheetTextOf(await wordsOf(page), page.getViewport({ scale: 1 }));
+      }),
+      NO_TEXT,
+    );
+
   const mapSheets = <Value>(sheets: readonly number[], signal: AbortSignal, work: (sheet: number) => Promise<Value>) =>
     pLimit(PAGES_AT_ONCE).map(sheets, (sheet) => {
       signal.throwIfAborted();
@@ -104,7 +113,7 @@ export async function openPdfDocument(
         [],
       ),
     words,
-    texts: (sheets, signal) => mapSheets(sheets, signal, async (sheet) => joinWords(await words(sheet)).text),
+    texts: (sheets, signal) => mapSheets(sheets, signal, text),
     draw: (drawing, signal, into) =>
       use(async ({ withPage }) => {
         const drawn = await withPage(drawing.sheet, (page) => drawPage(page, { ...drawing, into }, platform, signal));

@@ -1,0 +1,106 @@
+// Within a column, the file's order is kept as long as it reads on: it knows best how a formula or a table goes.
+import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { gapBetween, type Phrase, sharesRow, splitAt } from './phrases.ts';
+
+/** Phrases that follow each other in the file and on the page: a paragraph, a formula, a cell. */
+interface Passage extends Box {
+  phrases: Phrase[];
+}
+
+/** These are in line heights. */
+const WIDEST_LEADING = 2;
+const WORD_SPACE = 1.2;
+/** A map has thousands of labels, and no order worth the time. */
+const MOST_PHRASES_PLACED = 1500;
+
+/** In a space between its words, and not over or under them as a limit is. */
+function liesWithin(inner: Phrase, outer: Phrase): boolean {
+  if (inner.left <= outer.left || inner.right >= outer.right || !sharesRow(inner, outer)) return false;
+  const parts = splitAt(outer, (inner.left + inner.right) / 2);
+  return parts !== null && parts.every((part) => gapBetween(part, inner) > -0.2 * heightOf(outer));
+}
+
+function readsOn(passage: Passage, next: Phrase, line: number): boolean {
+  const last = passage.phrases.at(-1)!;
+  if (sharesRow(last, next)) return next.right > last.left && !liesWithin(next, last);
+  if (next.top > last.top)
+    return next.top - last.bottom < WIDEST_LEADING * line && gapBetween(passage, next) < WORD_SPACE * line;
+  // Back up to the main line of a formula, or to a limit above it.
+  const isShort = Math.min(widthOf(last), widthOf(next)) < 5 * line && next.right > last.left;
+  return (
+    last.top - next.bottom < WIDEST_LEADING * line &&
+    (next.left > last.right - line || (isShort && next.left > passage.left + line))
+  );
+}
+
+function passagesOf(phrases: readonly Phrase[], line: number): Passage[] {
+  const passages: Passage[] = [];
+  for (const phrase of phrases) {
+    const { left, top, right, bottom } = phrase;
+    const passage = passages.at(-1);
+    if (passage && readsOn(passage, phrase, line)) {
+      passage.left = Math.min(passage.left, left);
+      passage.top = Math.min(passage.top, top);
+      passage.right = Math.max(passage.right, right);
+      passage.bottom = Math.max(passage.bottom, bottom);
+      passage.phrases.push(phrase);
+    } else passages.push({ left, top, right, bottom, phrases: [phrase] });
+  }
+  return passages;
+}
+
+/** From the top, the groups of passages that lie level with each other, each in the file's order. */
+function bandsOf(passages: Passage[], line: number): Passage[][] {
+  const bands: Passage[][] = [];
+  let reach = -Infinity;
+  for (const passage of passages.sort((a, b) => a.top - b.top)) {
+    if (passage.top > reach - 0.35 * Math.min(line, heightOf(passage))) bands.push([]);
+    bands.at(-1)!.push(passage);
+    reach = Math.max(reach, passage.bottom);
+  }
+  return bands.map((band) => band.sort((a, b) => a.phrases[0]!.index - b.phrases[0]!.index));
+}
+
+const isAbove = (upper: Box, lower: Box): boolean =>
+  upper.top < lower.top && !sharesRow(upper, lower) && gapBetween(upper, lower) < 0;
+
+/** Where in `placed` a phrase goes that the file draws later, as a browser does inline formulas. */
+function placeFor(phrase: Phrase, placed: readonly Phrase[], next: number, isOneLine: boolean, line: number): number {
+  let [before, after, lastAbove, firstBelow] = [-1, -1, -1, placed.length];
+  placed.forEach((other, at) => {
+    if (isAbove(other, phrase)) lastAbove = at;
+    else if (isAbove(phrase, other)) firstBelow = Math.min(firstBelow, at);
+    else if (!sharesRow(other, phrase)) return;
+    else if (other.left <= phrase.left)
+      before = before < 0 || other.right >= placed[before]!.right - 0.1 * line ? at : before;
+    else if (after < 0 || other.left < placed[after]!.left) after = at;
+  });
+  const isClose = (at: number): boolean => at >= 0 && gapBetween(placed[at]!, phrase) < WORD_SPACE * line;
+  if (isClose(before) || (isOneLine && before >= 0))
+    return next > before && (after < 0 || next <= after) && isClose(next - 1) ? next : before + 1;
+  if (isClose(after) || (isOneLine && after >= 0)) return after;
+  return Math.max(Math.min(next, firstBelow), Math.min(lastAbove + 1, firstBelow));
+}
+
+function merged([first, ...others]: Passage[], line: number): Phrase[] {
+  const placed = first!.phrases;
+  let left = first!.left;
+  for (const passage of others) {
+    const isOneLine = heightOf(passage) < 2 * line;
+    let next = passage.right <= left ? 0 : placed.length;
+    for (const phrase of passage.phrases) {
+      const isPlaceable = placed.length < MOST_PHRASES_PLACED;
+      const host = isPlaceable ? placed.findIndex((other) => liesWithin(phrase, other)) : -1;
+      if (host >= 0) placed.splice(host, 1, ...splitAt(placed[host]!, (phrase.left + phrase.right) / 2)!);
+      if (host >= 0) next = host + 1;
+      else next = isPlaceable ? placeFor(phrase, placed, next, isOneLine, line) : placed.length;
+      placed.splice(next++, 0, phrase);
+    }
+    left = Math.min(left, passage.left);
+  }
+  return placed;
+}
+
+/** Orders the phrases of one block, which come in the file's order. */
+export const orderInBlock = (phrases: readonly Phrase[], line: number): Phrase[] =>
+  bandsOf(passagesOf(phrases, line), line).flatMap((band) => merged(band, line));

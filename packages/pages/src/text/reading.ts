@@ -1,0 +1,74 @@
+import type { Size } from '../geometry.ts';
+import { readingOrder } from '../layout/reading-order.ts';
+import { usualHeight } from '../layout/runs.ts';
+import { heightOf, widthOf } from '../print/blobs.ts';
+import type { Word } from '../sheet.ts';
+import { orderInBlock } from './block-order.ts';
+import { gapBetween, type Phrase, phrasesOf, sharesRow } from './phrases.ts';
+
+/** In line heights. Parts that the file stores apart are one word if they lie closer than this. */
+const TOUCHING = 0.1;
+
+const textOf = ({ words }: Phrase): string => words.map(({ text }) => text).join(' ');
+
+/** The share of lines that are several words long and go on in the next, as a table's cells don't. */
+function shareRunningOn(phrases: readonly Phrase[]): number {
+  const lines = [...phrases].sort((a, b) => a.top - b.top).map(textOf);
+  const runsOn = (line: string, next: string): boolean =>
+    /\S+ \S+ \S/.test(line) && /[\p{L},-]$/u.test(line) && /^\p{Ll}/u.test(next);
+  return lines.filter((line, at) => runsOn(line, lines[at + 1] ?? '')).length / Math.max(2, lines.length - 1);
+}
+
+/** Where shapes leave it open, the file's order and the words themselves decide. */
+function areColumns(first: Phrase[], second: Phrase[], guess: boolean): boolean {
+  if (guess) return true;
+  const isStoredInTurn = first.at(-1)!.index < second[0]!.index;
+  if (!isStoredInTurn) {
+    const isSentences = (side: Phrase[]): boolean =>
+      shareRunningOn(side) >= 0.6 && side.some((phrase) => /\p{L}[.?!]( |$)|\p{L}-$/u.test(textOf(phrase)));
+    return isSentences(first) && isSentences(second);
+  }
+  // Recognition programs store a table by columns. Its rows give it away: each cell has one level with it.
+  const paired = second.filter((cell) =>
+    first.some((other) => Math.abs(other.bottom - cell.bottom) < 0.4 * heightOf(cell)),
+  );
+  const isTable = paired.length > 0.9 * Math.max(second.length, first.length / 2) && paired.length > 1;
+  return !isTable || Math.min(shareRunningOn(first), shareRunningOn(second)) >= 0.4;
+}
+
+/** A line that sticks out into a gutter cuts its columns in two. The file then shows a paragraph that goes on. */
+function cutsParagraph(blocks: readonly Phrase[][], phrases: readonly Phrase[], line: number): boolean {
+  return blocks.some((block, at) => {
+    const last = block.at(-1)!;
+    const next = phrases[last.index + 1];
+    if (!next || at + 1 === blocks.length || blocks[at + 1]!.includes(next) || sharesRow(last, next)) return false;
+    const isBelow = next.top > last.top && next.top - last.bottom < 0.6 * line;
+    return isBelow && gapBetween(last, next) < -0.7 * widthOf(last) && widthOf(last) > 8 * line;
+  });
+}
+
+/**
+ * The one step from a sheet's stored words to those that a person reads, in the order of the layout. `sheet` gives
+ * only the proportions. A word here may be a whole phrase, which is quicker where only the text is wanted.
+ */
+export function readWords(stored: readonly Word[], sheet: Size): Word[] {
+  const { level: phrases, crosswise } = phrasesOf(stored, sheet);
+  if (phrases.length === 0) return crosswise;
+  const line = usualHeight(phrases);
+  const columns = readingOrder(phrases, { lineHeight: line, areColumns }).map(({ items }) => items);
+  const words: Word[] = [];
+  for (const block of columns.length > 1 && cutsParagraph(columns, phrases, line) ? [phrases] : columns) {
+    let isTight = false;
+    orderInBlock(block, line).forEach((phrase, at, ordered) => {
+      const next = ordered[at + 1];
+      const [start, last] = [words.length, phrase.words.at(-1)!];
+      const isAsStored = next?.index === phrase.index + 1 && last === phrases[phrase.index]!.words.at(-1);
+      const endsLine = !next || (isAsStored ? last.endsLine : !sharesRow(phrase, next) || next.right < phrase.left);
+      for (const word of phrase.words) words.push(word);
+      if (endsLine !== last.endsLine) words[words.length - 1] = { ...last, endsLine };
+      if (isTight) words[start] = { ...words[start]!, isTight };
+      isTight = !endsLine && !isAsStored && Math.abs(next.left - phrase.right) < TOUCHING * line;
+    });
+  }
+  return words.concat(crosswise);
+}

@@ -1,0 +1,167 @@
+import { chain, type Matrix, type Size } from '@reader/pages';
+
+/** What is read of pdf.js's fonts. */
+export interface Font {
+  ascent?: number;
+  descent?: number;
+  vertical?: boolean;
+  composite?: boolean;
+  isType3Font?: boolean;
+  /** By code, in the font's own units. */
+  widths: Record<number, number | undefined>;
+  /** Glyph names, by code. */
+  differences?: Map<number, string>;
+  /** It has `firstChar` where pdf.js knows no map and takes each code for a character. */
+  toUnicode?: { has(code: number): boolean; firstChar?: number };
+  charsToGlyphs(codes: string): { unicode: string; width: number; vmetric?: number[]; isSpace: boolean }[];
+}
+
+/** The text state of the PDF specification, as pdf.js keeps it. */
+interface TextState {
+  font: Font;
+  fontSize: number;
+  fontMatrix: Matrix;
+  ctm: Matrix;
+  textMatrix: Matrix;
+  charSpacing: number;
+  wordSpacing: number;
+  textHScale: number;
+  textRise: number;
+  translateTextMatrix(x: number, y: number): void;
+}
+
+/** Marked content whose glyphs stand for `text`. */
+export interface Span {
+  text: string;
+}
+
+/** Lengths are in points of the sheet as it is shown, from its top left. */
+export interface Glyph {
+  text: string;
+  /** Its byte in a font of single bytes, and otherwise -1. */
+  code: number;
+  font: Font;
+  span: Span | null;
+  /** Where it starts, on the baseline. */
+  x: number;
+  y: number;
+  /** The direction of its line, one point long. */
+  dx: number;
+  dy: number;
+  width: number;
+  em: number;
+  /** The file draws a space before it. */
+  followsSpace: boolean;
+}
+
+/** The usual width of a letter, in ems. */
+const LETTER_WIDTH = 0.52;
+const usualWidths = new WeakMap<Font, number>();
+
+/** A font of bitmaps is often measured in pixels and set at "size 1". Its letters' widths tell its true size. */
+function emsInUnit({ font, fontMatrix }: TextState): number {
+  if (!font.isType3Font) return 1;
+  if (!usualWidths.has(font)) {
+    const widths = (Object.values(font.widths).filter(Boolean) as number[]).sort((a, b) => a - b);
+    usualWidths.set(font, widths[widths.length >> 1] ?? 0);
+  }
+  const usual = Math.abs(usualWidths.get(font)! * fontMatrix[0]);
+  return usual === 0 || (usual > 0.2 && usual < 1.3) ? 1 : usual / LETTER_WIDTH;
+}
+
+/** Collects a page's glyphs in the order drawn. Our patch has pdf.js call it as it interprets the page. */
+export class GlyphReader {
+  readonly glyphs: Glyph[] = [];
+  readonly #toShown: Matrix;
+  readonly #size: Size;
+  /** For each open level of marked content, the outermost span that has a text of its own. */
+  readonly #spans: (Span | null)[] = [];
+  #followsSpace = false;
+  #ctm: Matrix | null = null;
+  #userToShown: Matrix;
+
+  constructor(toShown: Matrix, size: Size) {
+    this.#toShown = this.#userToShown = toShown;
+    this.#size = size;
+  }
+
+  beginSpan(text: string | null): void {
+    this.#spans.push(this.#spans.at(-1) ?? (text === null ? null : { text }));
+  }
+
+  endSpan(): void {
+    this.#spans.pop();
+  }
+
+  /** Takes one string of codes, and moves the pen past it and on by `extraSpacing`. */
+  show(state: TextState, codes: string, extraSpacing: number): void {
+    const { font, fontSize, textHScale, textRise, charSpacing, wordSpacing, ctm, textMatrix: m } = state;
+    if (ctm !== this.#ctm) this.#userToShown = chain((this.#ctm = ctm), this.#toShown);
+    // This runs for every kerned pair of a TeX page, so the matrices are multiplied in place.
+    const u = this.#userToShown;
+    const [a, b] = [m[0] * u[0] + m[1] * u[2], m[0] * u[1] + m[1] * u[3]];
+    const [c, d] = [m[2] * u[0] + m[3] * u[2], m[2] * u[1] + m[3] * u[3]];
+    const startX = m[4] * u[0] + m[5] * u[2] + u[4] + c * textRise;
+    const startY = m[4] * u[1] + m[5] * u[3] + u[5] + d * textRise;
+    const stepX = font.vertical ? -c : a * textHScale;
+    const stepY = font.vertical ? -d : b * textHScale;
+    const step = Math.sqrt(stepX * stepX + stepY * stepY);
+    const em = (Math.abs(((a * d - b * c) * fontSize) / Math.sqrt(a * a + b * b)) || 0) * emsInUnit(state);
+    // Recognition programs write right-to-left words in a mirror.
+    const isMirrored = !font.vertical && (a * d - b * c) * textHScale > 0 && stepX * fontSize < -Math.abs(stepY);
+    const sign = fontSize < 0 !== isMirrored ? -1 : 1;
+    const [dx, dy] = [(sign * stepX) / step, (sign * stepY) / step];
+    const scale = state.fontMatrix[0] * fontSize;
+    const span = this.#spans.at(-1) ?? null;
+    const shown = font.charsToGlyphs(codes);
+    let pen = 0;
+    for (let at = 0; at < shown.length; at++) {
+      const { unicode: text, width: units, vmetric, isSpace } = shown[at]!;
+      const advance = (font.vertical ? -(vmetric?.[0] ?? -units) : units) * scale;
+      const start = isMirrored ? pen + advance : pen;
+      const [x, y, width] = [startX + stepX * start, startY + stepY * start, Math.abs(advance * step)];
+      const spacing = charSpacing + (isSpace ? wordSpacing : 0);
+      pen += advance + (font.vertical ? -spacing : spacing);
+      // TeX's stroke for ł lies at the code of a space, in fonts that draw no spaces.
+      if (text === ' ' && !span && !font.isType3Font) this.#followsSpace = true;
+      else if (em > 0 && step > 0 && this.#isOnSheet(x + (dx * width) / 2, y + (dy * width) / 2)) {
+        const code = font.composite ? -1 : codes.charCodeAt(at);
+        this.glyphs.push({ text, code, font, span, x, y, dx, dy, width, em, followsSpace: this.#followsSpace });
+        this.#followsSpace = false;
+      }
+    }
+    if (font.vertical) state.translateTextMatrix(0, -pen - extraSpacing);
+    else state.translateTextMatrix((pen + extraSpacing) * textHScale, 0);
+  }
+
+  #isOnSheet(x: number, y: number): boolean {
+    return x >= 0 && y >= 0 && x <= this.#size.width && y <= this.#size.height;
+  }
+}
+
+/** How far `other` starts from the start of `glyph`, along its line. */
+export const alongFrom = (glyph: Glyph, other: Glyph): number =>
+  (other.x - glyph.x) * glyph.dx + (other.y - glyph.y) * glyph.dy;
+
+/** How far the baseline of `other` lies above that of `glyph`. */
+export const riseFrom = (glyph: Glyph, other: Glyph): number =>
+  (other.x - glyph.x) * glyph.dy - (other.y - glyph.y) * glyph.dx;
+
+/** In ems. A smaller step off the line is a subscript or a superscript. */
+const NEW_LINE = 0.7;
+
+export const sharesLine = (glyph: Glyph, other: Glyph): boolean =>
+  glyph.dx * other.dx + glyph.dy * other.dy > 0.9 &&
+  Math.abs(riseFrom(glyph, other)) < NEW_LINE * Math.max(glyph.em, other.em);
+
+/** Runs of glyphs that follow each other on one line. */
+export function linesOf(glyphs: readonly Glyph[]): Glyph[][] {
+  const lines: Glyph[][] = [];
+  let start = 0;
+  for (let at = 1; at <= glyphs.length; at++) {
+    if (at < glyphs.length && sharesLine(glyphs[at - 1]!, glyphs[at]!)) continue;
+    lines.push(glyphs.slice(start, at));
+    start = at;
+  }
+  return lines;
+}

@@ -1,0 +1,121 @@
+import { clamp, letterSpacedGaps, type Size, type Word } from '@reader/pages';
+import { alongFrom, type Glyph, sharesLine } from './glyphs.ts';
+import { inReadingOrder, RIGHT_TO_LEFT } from './right-to-left.ts';
+
+/** These are in ems. A change of font or baseline brings a little space with it, which parts no words. */
+const NARROWEST_SPACE = { inOneFont: 0.115, betweenFonts: 0.2 };
+/** Typesetters put a space after a ligature and take it back. Within this, it parts no words. */
+const NO_GAP = 0.03;
+/** A stacked index steps back by about one letter. A longer step starts another word. */
+const STEP_BACK = 1;
+
+const NOTHING_PRINTED = /^[\s\p{Cc}]*$/u;
+const INVISIBLE = /^[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]$/;
+/** Shapes that stand for plain letters: ligatures, joined Arabic forms, and the signs for micro and ohm. */
+const SHAPES = /[\u00B5\u2126\uFB00-\uFDFF\uFE70-\uFEFC]/g;
+
+/** Many files map every hyphen to the soft one. A browser's unused one is a blank that the next glyph covers. */
+const isPrinted = (hyphen: Glyph, next: Glyph | undefined): boolean =>
+  hyphen.width > 0.1 * hyphen.em && !(next && sharesLine(hyphen, next) && alongFrom(hyphen, next) < hyphen.width / 2);
+
+/** Leaves out spaces and control codes, and notes them on the glyph that follows. */
+export function printedOf(glyphs: readonly Glyph[]): Glyph[] {
+  let followsSpace = false;
+  return glyphs.filter((glyph, at) => {
+    const { text } = glyph;
+    if (text <= ' ' || text > '~') {
+      if (text === '\u00AD' && isPrinted(glyph, glyphs[at + 1])) glyph.text = '-';
+      else if (INVISIBLE.test(text) || NOTHING_PRINTED.test(text)) {
+        followsSpace ||= glyph.followsSpace || /[^\S\uFEFF]/.test(text);
+        return false;
+      }
+    }
+    glyph.followsSpace ||= followsSpace;
+    followsSpace = false;
+    return true;
+  });
+}
+
+const isSameType = (a: Glyph, b: Glyph): boolean => a.font === b.font && Math.abs(a.em - b.em) < 0.05 * a.em;
+
+/** For each glyph, whether a word starts with it. */
+function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
+  const gaps = [Infinity];
+  const starts = [true];
+  let spacedOut = 0;
+  let mayBeSpacedOut = false;
+  for (let at = 1; at < line.length; at++) {
+    const [last, glyph] = [line[at - 1]!, line[at]!];
+    const gap = (alongFrom(last, glyph) - last.width) / Math.max(last.em, glyph.em);
+    const least = isSameType(last, glyph) ? NARROWEST_SPACE.inOneFont : NARROWEST_SPACE.betweenFonts;
+    const isSpace = glyph.followsSpace && (Math.abs(gap) > NO_GAP || (last.text.length === 1 && last.text < '\uFB00'));
+    gaps.push(gap);
+    starts.push(isSpace || gap > least || gap < -STEP_BACK);
+    spacedOut = gap > NO_GAP ? spacedOut + 1 : 0;
+    mayBeSpacedOut ||= spacedOut >= 2 && starts[at]!;
+  }
+  if (mayBeSpacedOut && !isRightToLeft) {
+    // Variables and their operators come from several fonts, and a heading from one.
+    const letters = line.map(({ text, font, followsSpace }, at) => ({
+      text,
+      gap: gaps[at]! > NO_GAP && font !== line[at - 1]?.font ? Infinity : gaps[at]!,
+      followsSpace,
+    }));
+    for (const at of letterSpacedGaps(letters)) starts[at] = false;
+  }
+  return starts;
+}
+
+/** Fonts state wild ascents and descents, maths fonts above all. */
+function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeight }: Size): Word {
+  let text = '';
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { text: letters, x, y, dx, dy, width, em, font } of glyphs) {
+    const above = em * (font.vertical ? 0.5 : clamp(font.ascent || 0, 0.78, 0.95));
+    const below = em * (font.vertical ? 0.5 : clamp(Math.abs(font.descent || 0), 0.22, 0.3));
+    text += letters;
+    left = Math.min(left, x + Math.min(0, dx * width) + Math.min(dy * above, -dy * below));
+    right = Math.max(right, x + Math.max(0, dx * width) + Math.max(dy * above, -dy * below));
+    top = Math.min(top, y + Math.min(0, dy * width) + Math.min(-dx * above, dx * below));
+    bottom = Math.max(bottom, y + Math.max(0, dy * width) + Math.max(-dx * above, dx * below));
+  }
+  return {
+    text: text.replace(SHAPES, (shape) => shape.normalize('NFKC')),
+    rect: {
+      x: left / sheetWidth,
+      y: top / sheetHeight,
+      w: (right - left) / sheetWidth,
+      h: (bottom - top) / sheetHeight,
+    },
+    endsLine: false,
+  };
+}
+
+/** Files draw a Hebrew or Arabic line in any order, so only the places of its glyphs count. */
+function rightToLeftWords(drawn: readonly Glyph[]): Glyph[][] {
+  const middleOf = (glyph: Glyph): number => alongFrom(drawn[0]!, glyph) + glyph.width / 2;
+  const line = drawn.toSorted((a, b) => middleOf(a) - middleOf(b));
+  const isDrawnFromTheLeft = line.every((glyph, at) => glyph === drawn[at]);
+  if (!isDrawnFromTheLeft) for (const glyph of line) glyph.followsSpace = false;
+  const starts = wordStarts(line, true);
+  const words: Glyph[][] = [[]];
+  for (const letter of inReadingOrder(line.flatMap((glyph, at) => (starts[at] ? [{ text: ' ' }, glyph] : [glyph])))) {
+    if ('font' in letter) words.at(-1)!.push(letter);
+    else words.push([]);
+  }
+  return words.filter((word) => word.length > 0);
+}
+
+function leftToRightWords(line: readonly Glyph[]): Glyph[][] {
+  const words: Glyph[][] = [];
+  wordStarts(line, false).forEach((starts, at) => (starts ? words.push([line[at]!]) : words.at(-1)!.push(line[at]!)));
+  return words;
+}
+
+/** Each word has a box as wide as its own glyphs. */
+export function wordsIn(line: readonly Glyph[], sheet: Size): Word[] {
+  const isRightToLeft = line.some(({ text }) => text >= '\u0590' && RIGHT_TO_LEFT.test(text));
+  const words = (isRightToLeft ? rightToLeftWords : leftToRightWords)(line).map((glyphs) => wordOf(glyphs, sheet));
+  words.at(-1)!.endsLine = true;
+  return words;
+}
