@@ -11,7 +11,7 @@ import {
   writeBook,
 } from '@reader/storage/test';
 import { SAMPLES } from '../tools/paths.ts';
-import { bookMenu, expectShelf, importBooks, importRow, openBook, shelfBook } from './support/library.ts';
+import { expectShelf, openStorageSheet, importBooks, importRow, openBook, shelfBook } from './support/library.ts';
 import { button, closeSheet, expectReading, leaveReader, radio } from './support/reader.ts';
 import { addShare } from './support/shares.ts';
 import { answerSignIn, openTab } from './support/sync.ts';
@@ -24,14 +24,6 @@ async function importFrom(page: Page, ...namesThenBook: string[]): Promise<void>
   for (const name of namesThenBook) await page.getByRole('button', { name }).last().click();
   await page.getByRole('checkbox', { name: book }).click();
   await button(page, 'Import 1 book').click();
-}
-
-async function openStorageSheet(page: Page): Promise<void> {
-  await bookMenu(page, TITLE);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Storage/ })
-    .click();
 }
 
 test.describe('a WebDAV share', () => {

@@ -1,21 +1,12 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
 import { addNote, editNote, hubCards, noteBadge } from './support/annotations.ts';
 import { killAndRestart } from './support/kill.ts';
-import { bookMenu, expectShelf, importBooks, openBook, shelfBook } from './support/library.ts';
-import { button, expectReading, goToPage, leaveReader } from './support/reader.ts';
-import { answerSignIn, openTab, signIn, syncNow, syncSwitch } from './support/sync.ts';
+import { bookMenu, expectShelf, importBooks, shelfBook } from './support/library.ts';
+import { button } from './support/reader.ts';
+import { onPage, openTab, signIn, syncNow, syncSwitch, test } from './support/sync.ts';
 
 const TITLE = 'Sums, Slopes and Areas';
-
-/** `other` is a second device: a browser profile of its own. */
-const test = base.extend<{ other: Page }>({
-  async other({ browser }, use) {
-    const context = await browser.newContext();
-    await use(await context.newPage());
-    await context.close();
-  },
-});
 
 async function tagBook(page: Page, tag: string): Promise<void> {
   await openTab(page, 'Library');
@@ -27,35 +18,25 @@ async function tagBook(page: Page, tag: string): Promise<void> {
     .click();
 }
 
-/** Opens the book from any tab, does something on page 10, and leaves it again. */
-async function onPage10(page: Page, act: () => Promise<void>): Promise<void> {
-  await openTab(page, 'Library');
-  await openBook(page);
-  await expectReading(page);
-  await goToPage(page, 10);
-  await act();
-  await leaveReader(page);
-}
-
 test('acceptance 12: a note edited on one device changes on the other', async ({ page, other }) => {
   test.slow();
   await importBooks(page, [SAMPLES.pdf]);
-  await onPage10(page, () => addNote(page, 10, 'First thought'));
+  await onPage(page, 10, () => addNote(page, 10, 'First thought'));
   await signIn(other, await signIn(page));
   await openTab(other, 'Library');
   await expect(shelfBook(other, TITLE)).toContainText('Not downloaded');
   await importBooks(other, [SAMPLES.pdf]);
   await expectShelf(other, [TITLE]);
 
-  await onPage10(other, () => editNote(other, 'First thought', 'Second thought'));
+  await onPage(other, 10, () => editNote(other, 'First thought', 'Second thought'));
   for (const device of [other, page]) await syncNow(device);
-  await onPage10(page, async () => {
+  await onPage(page, 10, async () => {
     await expect(noteBadge(page, 'Second thought')).toBeAttached();
     await editNote(page, 'Second thought', 'Written earlier');
   });
 
   await test.step('when both edit it, the earlier text can be got back', async () => {
-    await onPage10(other, () => editNote(other, 'Second thought', 'Written later'));
+    await onPage(other, 10, () => editNote(other, 'Second thought', 'Written later'));
     for (const device of [page, other, page]) await syncNow(device);
     await page.getByRole('button', { name: /^Recovered texts/ }).click();
     await expect(page.getByRole('dialog')).toContainText('Written earlier');
@@ -67,8 +48,8 @@ test('acceptance 12: a note edited on one device changes on the other', async ({
   });
 
   await test.step('a recovered text goes with its book', async () => {
-    await onPage10(page, () => editNote(page, 'Written later', 'Loses'));
-    await onPage10(other, () => editNote(other, 'Written later', 'Wins'));
+    await onPage(page, 10, () => editNote(page, 'Written later', 'Loses'));
+    await onPage(other, 10, () => editNote(other, 'Written later', 'Wins'));
     for (const device of [page, other, page]) await syncNow(device);
     const recovered = page.getByRole('button', { name: /^Recovered texts/ });
     await expect(recovered).toBeVisible();
@@ -113,7 +94,7 @@ test('an app that is killed during a push or a pull loses nothing, and doubles n
   await signIn(other, await signIn(page));
   await openTab(page, 'Library');
   await importBooks(page, [SAMPLES.pdf]);
-  await onPage10(page, () => addNote(page, 10, 'Only copy'));
+  await onPage(page, 10, () => addNote(page, 10, 'Only copy'));
   await openTab(page, 'Settings');
 
   const sender = await killDuring(page, '**/sync/push', () => button(page, 'Sync now').click());
@@ -146,7 +127,8 @@ test('a slow or refused sync says so, and its records go with the next', async (
   await button(page, 'Sync now').click();
   await expect(syncSwitch(page)).toContainText('Last sync failed. Sign in again to sync.');
   await page.unrouteAll();
-  await answerSignIn(page, button(page, 'Sign in again'), secret);
+  // It opens no sign-in page, whose first button would replace the secret.
+  await button(page, 'Sign in again').click();
   await expect(syncSwitch(page)).toContainText('Last synced');
 
   await signIn(other, secret);

@@ -52,6 +52,15 @@ export async function bookMenu(page: Page, title: string | RegExp | undefined, a
   if (action) await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
 }
 
+/** Of the first book. */
+export async function openStorageSheet(page: Page): Promise<void> {
+  await bookMenu(page, undefined);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Storage/ })
+    .click();
+}
+
 /** The titles as they stand on screen: the list recycles its cells, so the document's order says nothing. */
 export const shelfTitles = (page: Page): Promise<string[]> =>
   page.getByTestId('shelf-book').evaluateAll((cells) =>

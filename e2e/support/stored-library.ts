@@ -1,8 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative, sep } from 'node:path';
 import type { Page } from '@playwright/test';
-import type { CatalogueRow, Stamped } from '@reader/core';
-import { CATALOGUE_ROW_PREFIX, emptyRow, packRow, rowKeyOf, unpackRow } from '@reader/core';
+import type { CatalogueType, Stamped } from '@reader/core';
 import type { CatalogueRecord } from '../../packages/core/src/library/test/library.ts';
 
 export * from '../../packages/core/src/library/test/library.ts';
@@ -19,25 +18,38 @@ async function storeRows(page: Page, rows: (readonly [key: string, text: string]
   await page.evaluate((pairs) => pairs.forEach(([key, text]) => localStorage.setItem(key, text)), rows);
 }
 
+type PackedRow = Partial<Record<CatalogueType, { fields: string[]; values: unknown[][] }>>;
+
+/** Format version 1, written out apart from the app's code, which has to go on reading it. */
+function rowKeyInV1(id: string): string {
+  const hash = [...id.split(':')[0]!].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521, 0);
+  return `catalogue:${hash % 128}`;
+}
+
 /** Stores a catalogue as format version 1 has it. The books have no files, so they show as not downloaded. */
 export async function storeCatalogue(page: Page, records: readonly CatalogueRecord[]): Promise<void> {
-  const rows = new Map<string, CatalogueRow>();
+  const rows: Record<string, PackedRow> = {};
   for (const { type, record } of records) {
-    const key = rowKeyOf(record.id);
-    const row = rows.get(key) ?? emptyRow();
-    row[type][record.id] = record;
-    rows.set(key, row);
+    const { fields, values } = ((rows[rowKeyInV1(record.id)] ??= {})[type] ??= {
+      fields: Object.keys(record),
+      values: [],
+    });
+    values.push(fields.map((field) => record[field as keyof Stamped]));
   }
-  const texts = [...rows].map(([key, row]) => [key, JSON.stringify({ version: 1, data: packRow(row) })] as const);
-  await storeRows(page, texts);
+  await storeRows(
+    page,
+    Object.entries(rows).map(([key, data]) => [key, JSON.stringify({ version: 1, data })]),
+  );
 }
 
 export const storedRows = (page: Page, prefix: string): Promise<[key: string, text: string][]> =>
   page.evaluate((start) => Object.entries<string>(localStorage).filter(([key]) => key.startsWith(start)), prefix);
 
-export async function storedRecords(page: Page, type: keyof CatalogueRow): Promise<Stamped[]> {
-  const rows = await storedRows(page, CATALOGUE_ROW_PREFIX);
-  return rows.flatMap(([, text]) => Object.values(unpackRow((JSON.parse(text) as { data: unknown }).data)[type]));
+export async function storedRecords(page: Page, type: CatalogueType): Promise<Stamped[]> {
+  return (await storedRows(page, 'catalogue:')).flatMap(([, text]) => {
+    const { fields = [], values = [] } = (JSON.parse(text) as { data: PackedRow }).data[type] ?? {};
+    return values.map((tuple) => Object.fromEntries(fields.map((field, index) => [field, tuple[index]])) as Stamped);
+  });
 }
 
 const allFiles = (page: Page): Promise<string[]> =>

@@ -1,11 +1,31 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { button, closeSheet } from './reader.ts';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { openBook } from './library.ts';
+import { button, closeSheet, expectReading, goToPage, leaveReader } from './reader.ts';
+
+/** `other` is a second device: a browser profile of its own. */
+export const test = base.extend<{ other: Page }>({
+  async other({ browser }, use) {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
+});
 
 export const syncSwitch = (page: Page): Locator => page.getByRole('switch', { name: 'Cloud sync' });
 
 export async function openTab(page: Page, name: string): Promise<void> {
   if (page.url() === 'about:blank') await page.goto('/');
   await page.getByRole('tab', { name }).click();
+}
+
+/** Opens the first book from any tab, does something on a page, and leaves it again. */
+export async function onPage(page: Page, number: number, act?: () => Promise<void>): Promise<void> {
+  await openTab(page, 'Library');
+  await openBook(page);
+  await expectReading(page);
+  await goToPage(page, number);
+  await act?.();
+  await leaveReader(page);
 }
 
 /** Presses `opener`, and answers the backend's sign-in page. With no secret, it creates a library. */

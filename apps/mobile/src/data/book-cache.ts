@@ -43,6 +43,16 @@ export async function clearBookCache(bookId: string): Promise<void> {
   await withDatabase((db) => db.runAsync('DELETE FROM book_cache WHERE book_id = ?', [bookId]));
 }
 
+/** For a twin of the same file. What the other book has already stays. */
+export async function copyBookCache(from: string, to: string): Promise<void> {
+  await withDatabase((db) =>
+    db.runAsync('INSERT OR IGNORE INTO book_cache SELECT ?, kind, sheet, json FROM book_cache WHERE book_id = ?', [
+      to,
+      from,
+    ]),
+  );
+}
+
 /** All sizes are one entry, since they are always read together. */
 const sheetSizes = bookCache<Sheet[]>('sheets');
 

@@ -1,4 +1,4 @@
-import type { CatalogueType, RecordRef, Synced } from '@reader/core';
+import type { CatalogueType, RecordVersion, Synced } from '@reader/core';
 import { inTransaction, putRows, withDatabase } from './database';
 import { reportWrite } from './store';
 import { dropUnwritten, keepUnwritten } from './unwritten-records';
@@ -56,5 +56,11 @@ export function loadBookRecords(
   });
 }
 
-export const bookRecordVersions = (): Promise<(RecordRef & { updatedAt: string })[]> =>
-  withDatabase((db) => db.getAllAsync('SELECT type, id, updated_at AS updatedAt FROM book_records'));
+export async function bookRecordVersions(): Promise<RecordVersion[]> {
+  const rows = await withDatabase((db) =>
+    db.getAllAsync<RecordVersion>(
+      'SELECT type, id, updated_at AS updatedAt, deleted, book_id AS bookId FROM book_records',
+    ),
+  );
+  return rows.map((row) => ({ ...row, deleted: Boolean(row.deleted) }));
+}

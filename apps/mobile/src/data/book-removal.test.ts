@@ -14,15 +14,23 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
     getAllKeys: async () => [...device.rows.keys()],
     multiGet: async (keys: string[]) => keys.map((key) => [key, device.rows.get(key)]),
     multiSet: async (pairs: [string, string][]) => pairs.forEach((pair) => device.rows.set(...pair)),
+    multiRemove: async (keys: string[]) => keys.forEach((key) => device.rows.delete(key)),
   },
 }));
 vi.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => asExpoDatabase(device.db) }));
-vi.mock('@/platform/secrets', () => ({ secrets: { remove: async (key: string) => device.secrets.delete(key) } }));
+vi.mock('@/platform/secrets', () => ({
+  secrets: {
+    get: async (key: string) => device.secrets.get(key) ?? null,
+    set: async (key: string, value: string) => device.secrets.set(key, value),
+    remove: async (key: string) => device.secrets.delete(key),
+  },
+}));
 vi.mock('@/platform/files', () => {
   const under = (start: string) => [...device.files].filter((path) => path.startsWith(start));
   return {
     files: {
       list: async (folder: string) => under(`${folder}/`).map((path) => path.slice(folder.length + 1)),
+      move: async (from: string, to: string) => device.files.delete(from) && device.files.add(to),
       remove: async (start: string) => under(start).forEach((path) => device.files.delete(path)),
     },
   };
@@ -54,17 +62,24 @@ async function addBook(app: App, bookId: string): Promise<void> {
 }
 
 /** As sync does it: the record is saved as it came. */
-function receiveTombstone(app: App, bookId: string): void {
+function receiveTombstone(app: App, bookId: string, mergedInto?: string): void {
   const book = app.store.getState().catalogue.book[bookId] as Book;
-  app.saveRecords([{ type: 'book', record: revised(book, { deleted: true }) }]);
+  app.saveRecords([{ type: 'book', record: revised(book, { deleted: true, mergedInto }) }]);
 }
 
 async function expectOnlyKeptBook(app: App): Promise<void> {
-  await expect.poll(() => app.store.getState().catalogue.metadata['gone']?.deleted).toBe(true);
+  await expect.poll(() => device.db.prepare('SELECT * FROM book_cache').all()).toHaveLength(1);
+  expect(app.currentCatalogue().metadata['gone']?.deleted).toBe(true);
   await app.flushStore();
   const column = (sql: string) => device.db.prepare(sql).all().flatMap(Object.values);
-  expect(column('SELECT book_id FROM book_records WHERE deleted = 0')).toEqual(['kept', 'kept', 'kept']);
-  expect(column('SELECT json FROM book_records').join()).not.toContain('thoughts on gone');
+  expect(column("SELECT book_id FROM book_records WHERE deleted = 0 AND type <> 'recoveredText'")).toEqual([
+    'kept',
+    'kept',
+    'kept',
+  ]);
+  expect(column("SELECT json FROM book_records WHERE type <> 'recoveredText'").join()).not.toContain(
+    'thoughts on gone',
+  );
   expect(column('SELECT book_id FROM book_cache')).toEqual(['kept']);
   expect([...device.files]).toEqual(['books/kept.pdf', 'covers/kept/sheet-0.jpg']);
   expect([...device.secrets.keys()]).toEqual(['book-password.kept']);
@@ -80,14 +95,28 @@ beforeEach(async () => {
   for (const bookId of ['kept', 'gone']) await addBook(app, bookId);
 });
 
-it('removes all that belongs to a book when its tombstone arrives', async () => {
+it('removes all that belongs to a book that is deleted', async () => {
   const app = await start();
   await app.watchDeletions();
-  receiveTombstone(app, 'gone');
+  await app.deleteBookRecords('gone');
   await expectOnlyKeptBook(app);
+  expect(await app.loadRecords('recoveredText')).toEqual([]);
 });
 
-it('finishes at the next start a deletion that was cut off', async () => {
+it('gives the file, cover, password and cache of a merged twin to its book, which may arrive later', async () => {
+  const app = await start();
+  await app.watchDeletions();
+  receiveTombstone(app, 'gone', 'twin');
+  await app.flushStore();
+  expect(device.files).toContain('books/gone.pdf');
+  app.saveRecords(bookRecords('twin'));
+  await expect.poll(() => app.loadSheets('gone')).toBeUndefined();
+  expect([...device.files].slice(2)).toEqual(['covers/twin/sheet-0.jpg', 'books/twin.pdf']);
+  expect([device.secrets.get('book-password.twin'), app.isOnDevice('twin')]).toEqual(['secret', true]);
+  expect(await app.loadSheets('twin')).toHaveLength(1);
+});
+
+it('finishes at the next start a deletion that was cut off, and keeps the texts that may be new', async () => {
   const stopped = await start();
   receiveTombstone(stopped, 'gone');
   await stopped.flushStore();
@@ -95,6 +124,7 @@ it('finishes at the next start a deletion that was cut off', async () => {
   const app = await start();
   await app.watchDeletions();
   await expectOnlyKeptBook(app);
+  expect(await app.loadRecords('recoveredText')).toMatchObject([{ text: 'thoughts on gone' }]);
 });
 
 it('keeps a record that can’t be written, and writes it later', async () => {

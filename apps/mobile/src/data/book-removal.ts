@@ -1,50 +1,100 @@
-import { type BookRecordType, bookRecordSchemas, live, liveRecords, tombstoneOf, type TypedRecord } from '@reader/core';
+import {
+  type Book,
+  type BookRecordType,
+  bookRecordSchemas,
+  live,
+  recoveredFrom,
+  survivorOf,
+  tombstoneOf,
+  type TypedRecord,
+} from '@reader/core';
 import pLimit from 'p-limit';
 import { files } from '@/platform/files';
-import { coverFolder } from '@/platform/paths';
+import { bookPath, coverFolder } from '@/platform/paths';
 import { bookPasswordKey } from '@/platform/secret-store';
 import { secrets } from '@/platform/secrets';
-import { clearBookCache } from './book-cache';
-import { removeBookFile } from './book-files';
+import { clearBookCache, copyBookCache } from './book-cache';
+import { attachBookFile, isOnDevice, keepBookPassword, removeBookFile } from './book-files';
 import { withDatabase } from './database';
-import { loadRecords, onRecordsSaved, saveRecords } from './records';
-import { store } from './store';
+import { currentCatalogue, loadRecords, onRecordsSaved, recordsAmong, saveRecords } from './records';
 
-/** Removes all that belongs to a book but its own record. Running it again does no harm. */
-export async function removeBelongings(bookId: string): Promise<void> {
-  const { catalogue } = store.getState();
-  const metadata = live(catalogue.metadata[bookId]);
-  const links = liveRecords(catalogue.bookTag).filter((link) => link.bookId === bookId);
-  let tombstones: TypedRecord[] = links.map((link) => tombstoneOf('bookTag', link));
-  if (metadata) tombstones.push(tombstoneOf('metadata', metadata));
-  for (const type of Object.keys(bookRecordSchemas) as BookRecordType[]) {
-    const records = await loadRecords(type, { bookId });
-    tombstones = tombstones.concat(records.map((record) => tombstoneOf(type, record)));
-  }
-  // The file goes before anything is written, since a full disk is a common reason to delete a book.
+const BELONGINGS = ['metadata', 'bookTag', ...(Object.keys(bookRecordSchemas) as BookRecordType[])] as const;
+
+async function liveBelongings(bookId: string): Promise<TypedRecord[]> {
+  const ofEachType = BELONGINGS.map(async (type) =>
+    (await loadRecords(type, { bookId })).map((record) => ({ type, record }) as TypedRecord),
+  );
+  return (await Promise.all(ofEachType)).flat();
+}
+
+const tombstonesOf = (records: TypedRecord[]): TypedRecord[] =>
+  records.map(({ type, record }) => tombstoneOf(type, record));
+
+/** Deletes a book with all of it that this device knows, in one step, so that sync can tell what others add later. */
+export async function deleteBookRecords(bookId: string): Promise<void> {
+  const belongings = await liveBelongings(bookId);
+  const book = live(currentCatalogue().book[bookId]);
+  if (book) saveRecords(tombstonesOf([...belongings, { type: 'book', record: book }]));
+}
+
+async function removeFiles(bookId: string): Promise<void> {
   for (const format of ['pdf', 'djvu'] as const) await removeBookFile({ id: bookId, format });
   await files.remove(coverFolder(bookId));
   await secrets.remove(bookPasswordKey(bookId));
   await clearBookCache(bookId);
-  saveRecords(tombstones);
 }
 
+/** Removes all of a book that was never listed. Running it again does no harm. */
+export async function removeBelongings(bookId: string): Promise<void> {
+  if (currentCatalogue().book[bookId]?.mergedInto) return;
+  await removeFiles(bookId);
+  saveRecords(tombstonesOf(await liveBelongings(bookId)));
+}
+
+/** The book's file goes last, since it is what marks the job as unfinished. */
+async function handOverFiles(twin: Book, keeper: Book): Promise<void> {
+  await copyBookCache(twin.id, keeper.id);
+  const password = await secrets.get(bookPasswordKey(twin.id));
+  if (password !== null) await keepBookPassword(keeper.id, password);
+  for (const name of await files.list(coverFolder(twin.id))) {
+    await files.move(`${coverFolder(twin.id)}/${name}`, `${coverFolder(keeper.id)}/${name}`);
+  }
+  if (isOnDevice(twin.id) && !isOnDevice(keeper.id)) await attachBookFile(keeper, bookPath(twin));
+}
+
+/** Merged twins whose book has not arrived yet. */
+const waiting = new Set<string>();
 const oneAtATime = pLimit(1);
 
-/** One at a time, since a sync can bring many. One that fails is found again at the next start. */
-function removeLater(bookId: string): void {
-  const isDeleted = (): boolean => store.getState().catalogue.book[bookId]?.deleted === true;
-  oneAtATime(() => (isDeleted() ? removeBelongings(bookId) : undefined)).catch(console.warn);
+async function settleFiles(bookId: string): Promise<void> {
+  const { book: books } = currentCatalogue();
+  const [book, survivor] = [books[bookId], survivorOf(bookId, (id) => books[id])];
+  if (!book?.deleted) return;
+  if (!survivor) return void waiting.add(bookId);
+  waiting.delete(bookId);
+  if (!survivor.deleted) await handOverFiles(book, survivor);
+  await removeFiles(bookId);
 }
 
-/** Clears up after every book that is deleted, here or on another device, and after any left half done. */
+/** One at a time, since a sync can bring many. One that fails is found again at the next start. */
+const settleLater = (bookId: string): void => void oneAtATime(settleFiles, bookId).catch(console.warn);
+
+/** The app stopped between a book's tombstone and the rest. What is left may be new, so it is kept as recovered. */
+async function finishDeletion(bookId: string): Promise<void> {
+  const left = await liveBelongings(bookId);
+  saveRecords([...left.flatMap((record) => recoveredFrom(record) ?? []), ...tombstonesOf(left)]);
+}
+
+/** Deals with the files of every book that is deleted or merged, here or on another device, or was left half done. */
 export async function watchDeletions(): Promise<void> {
-  onRecordsSaved((records) => {
-    for (const { type, record } of records) if (type === 'book' && record.deleted) removeLater(record.id);
+  onRecordsSaved((saved) => {
+    const books = recordsAmong(saved, 'book');
+    for (const { id, deleted } of books) if (deleted) settleLater(id);
+    if (books.length > 0) waiting.forEach(settleLater);
   });
 
-  const { catalogue, device } = store.getState();
-  const deleted = Object.values(catalogue.book).filter((book) => book.deleted);
+  const { book: books, metadata } = currentCatalogue();
+  const deleted = Object.values(books).filter((book) => book.deleted);
   if (deleted.length === 0) return;
   const rows = await withDatabase((db) =>
     db.getAllAsync<{ id: string }>('SELECT DISTINCT book_id AS id FROM book_records WHERE deleted = 0 AND type <> ?', [
@@ -52,7 +102,9 @@ export async function watchDeletions(): Promise<void> {
     ]),
   );
   const withRecords = new Set(rows.map(({ id }) => id));
-  for (const { id } of deleted) {
-    if (id in device.bookFiles || withRecords.has(id) || live(catalogue.metadata[id])) removeLater(id);
+  for (const { id, mergedInto } of deleted) {
+    const isUnfinished = !mergedInto && (withRecords.has(id) || live(metadata[id]));
+    if (isUnfinished || isOnDevice(id)) settleLater(id);
+    if (isUnfinished) await finishDeletion(id);
   }
 }

@@ -1,14 +1,5 @@
-import {
-  type Catalogue,
-  CATALOGUE_ROW_PREFIX,
-  CATALOGUE_TYPES,
-  type CatalogueRow,
-  emptyRow,
-  packRow,
-  rowKeyOf,
-  type Stamped,
-  unpackRow,
-} from '@reader/core';
+import { type Catalogue, CATALOGUE_TYPES, type Stamped } from '@reader/core';
+import { CATALOGUE_ROW_PREFIX, type CatalogueRow, emptyRow, packRow, rowKeyOf, unpackRow } from './catalogue-rows';
 import type { Rows } from './rows';
 
 /** How a slice is kept between runs. */

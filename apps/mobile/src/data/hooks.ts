@@ -1,4 +1,4 @@
-import { type Book, type Catalogue, live, type Metadata, metadataOf } from '@reader/core';
+import { type Book, type Catalogue, live, type Metadata, metadataOf, survivorOf } from '@reader/core';
 import { useMemo } from 'react';
 import type { TypedBookRecord } from './book-records';
 import { defineQuery } from './query';
@@ -12,6 +12,10 @@ export const useCatalogue = <Part>(
 
 /** Undefined if there is no such book, or it has been deleted. */
 export const useBook = (id: string): Book | undefined => useCatalogue(({ book }) => live(book[id]));
+
+/** For an id from an address. It changes when sync merges that book into its twin. */
+export const useSurvivingId = (bookId: string): string =>
+  useCatalogue(({ book }) => survivorOf(bookId, (id) => book[id])?.id ?? bookId);
 
 export function useMetadata(bookId: string): Metadata | undefined {
   const book = useBook(bookId);

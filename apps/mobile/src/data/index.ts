@@ -1,7 +1,7 @@
 export * from './annotation-index';
 export { type BookCache, bookCache, loadSheets, saveSheets } from './book-cache';
 export { attachBookFile, bookFileOf, isOnDevice, keepBookPassword, listBookFiles, removeBookFile } from './book-files';
-export { removeBelongings, watchDeletions } from './book-removal';
+export { deleteBookRecords, removeBelongings, watchDeletions } from './book-removal';
 export * from './hooks';
 export { flushStore, openStore, unreadableRowsAsJson } from './lifecycle';
 export { defineQuery, type Query } from './query';

@@ -49,4 +49,6 @@ export const MIGRATIONS: readonly string[] = [
      SELECT 'recoveredText', id, json ->> '$.bookId', json ->> '$.updatedAt', json ->> '$.deleted', json
      FROM recovered_texts;
    DROP TABLE recovered_texts;`,
+  `ALTER TABLE sync_states ADD COLUMN text_checksum TEXT;
+   ALTER TABLE sync_progress ADD COLUMN repaired_up_to TEXT;`,
 ];

@@ -4,13 +4,14 @@ import {
   CATALOGUE_TYPES,
   type CatalogueType,
   catalogueSchemas,
-  type RecordRef,
+  type RecordVersion,
   revised,
-  rowKeyOf,
   type Stamped,
+  survivorOf,
   type Synced,
   type SyncedType,
   type TypedRecord,
+  versionOf,
 } from '@reader/core';
 import {
   bookRecordQueue,
@@ -20,6 +21,7 @@ import {
   type TypedBookRecord,
 } from './book-records';
 import { catalogueRecordsSaved } from './catalogue';
+import { rowKeyOf } from './catalogue-rows';
 import { store } from './store';
 
 export type RecordOfType<Type extends SyncedType> = Extract<Synced, { type: Type }>['record'];
@@ -56,13 +58,13 @@ export async function loadRecords<Type extends SyncedType>(
  * The version of every record that is on the disk, tombstones too. Those that are stored together come together,
  * so a device that receives them in this order writes least.
  */
-export async function recordVersions(): Promise<(RecordRef & { updatedAt: string })[]> {
-  const rows = new Map<string, (RecordRef & { updatedAt: string })[]>();
+export async function recordVersions(): Promise<RecordVersion[]> {
+  const rows = new Map<string, RecordVersion[]>();
   for (const type of CATALOGUE_TYPES) {
-    for (const { id, updatedAt } of fromCatalogue(type, { withTombstones: true })) {
-      const row = rows.get(rowKeyOf(id)) ?? [];
-      rows.set(rowKeyOf(id), row);
-      row.push({ type, id, updatedAt });
+    for (const record of fromCatalogue(type, { withTombstones: true })) {
+      const row = rows.get(rowKeyOf(record.id)) ?? [];
+      rows.set(rowKeyOf(record.id), row);
+      row.push(versionOf({ type, record } as Synced));
     }
   }
   return [...[...rows.values()].flat(), ...(await bookRecordVersions())];
@@ -91,7 +93,7 @@ export const recordsAmong = <Type extends SyncedType>(saved: readonly Synced[], 
 
 /** Revises a book as it is now, so that changes made meanwhile stay. A deleted book stays deleted. */
 export function updateBook(id: string, changes: Partial<Book> | ((book: Book) => Partial<Book>)): void {
-  const book = currentCatalogue().book[id];
+  const book = survivorOf(id, (each) => currentCatalogue().book[each]);
   if (!book || book.deleted) return;
   saveRecords([{ type: 'book', record: revised(book, typeof changes === 'function' ? changes(book) : changes) }]);
 }

@@ -31,6 +31,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-print', () => ({

@@ -1,7 +1,11 @@
-import OAuth2Server, { type AuthorizationCodeModel, type RefreshTokenModel } from '@node-oauth/oauth2-server';
+import OAuth2Server, {
+  type AuthorizationCodeModel,
+  type PasswordModel,
+  type RefreshTokenModel,
+} from '@node-oauth/oauth2-server';
 import { signInContract } from '@reader/core';
 import type { Sql, Tables } from '../database/tables.ts';
-import type { Library } from './libraries.ts';
+import { findLibrary, type Library } from './libraries.ts';
 import { fingerprint, seal, unseal } from './secrets.ts';
 
 const HOUR_S = 3600;
@@ -11,7 +15,7 @@ export function oauthServer(db: Sql, origins: string[] = []): OAuth2Server {
   return new OAuth2Server({
     model: storage(db, origins),
     requirePKCE: true,
-    requireClientAuthentication: { authorization_code: false, refresh_token: false },
+    requireClientAuthentication: { authorization_code: false, refresh_token: false, password: false },
     authorizationCodeLifetime: 300,
     accessTokenLifetime: HOUR_S,
     refreshTokenLifetime: 365 * 24 * HOUR_S,
@@ -21,11 +25,11 @@ export function oauthServer(db: Sql, origins: string[] = []): OAuth2Server {
   });
 }
 
-function storage(db: Sql, origins: string[]): AuthorizationCodeModel & RefreshTokenModel {
+function storage(db: Sql, origins: string[]): AuthorizationCodeModel & RefreshTokenModel & PasswordModel {
   const { clientId, scheme, redirectPath } = signInContract;
   const client = {
     id: clientId,
-    grants: ['authorization_code', 'refresh_token'],
+    grants: ['authorization_code', 'refresh_token', 'password'],
     redirectUris: [`${scheme}://${redirectPath}`, ...origins.map((origin) => `${origin}/${redirectPath}`)],
   };
 
@@ -44,6 +48,12 @@ function storage(db: Sql, origins: string[]): AuthorizationCodeModel & RefreshTo
 
   return {
     getClient: async (id) => id === clientId && client,
+
+    // A device that holds a library's id and secret signs in again with them, and needs no page.
+    async getUser(libraryId, secret) {
+      const library = await findLibrary(db, secret);
+      return library?.id === libraryId && library;
+    },
 
     async saveAuthorizationCode(code, _client, user) {
       const library = user as Library;

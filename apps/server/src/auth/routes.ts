@@ -57,9 +57,13 @@ export function authRoutes(config: Config, database: Database): Hono {
       }
     })
     .post(tokenPath, async (c) => {
-      const [request, response] = oauthExchange(c, await formOf(c));
+      const form = await formOf(c);
+      const [request, response] = oauthExchange(c, form);
+      const guesser = form['grant_type'] === 'password' ? callerOf(c, config) : null;
+      if (guesser) await spendAttempt(wrongSecrets, guesser, c);
       try {
         await oauthServer(await database.open()).token(request, response);
+        if (guesser) await wrongSecrets.reward(guesser);
         return c.json(response.body as object);
       } catch (error) {
         if (!isCallersFault(error)) throw error;

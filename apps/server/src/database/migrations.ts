@@ -51,6 +51,16 @@ const migrations: Record<string, Migration> = {
     `create index drive_file_library on drive_file (library_id)`,
     `create table rate_limit (key varchar(255) primary key, points integer not null default 0, expire bigint)`,
   ),
+  '002-restore-detection': statements(
+    `alter table library add column told_to_all bigint not null default 0`,
+    `update library set told_to_all = last_arrival`,
+    `create table device (
+      library_id uuid not null references library on delete cascade,
+      id text not null,
+      told bigint not null,
+      primary key (library_id, id)
+    )`,
+  ),
 };
 
 /** The migrator takes a lock, so instances may start together. */

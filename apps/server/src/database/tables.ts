@@ -2,7 +2,10 @@ import type { Generated, Kysely } from 'kysely';
 
 /** Secrets, codes and tokens are stored only as hashes. */
 export interface Tables {
-  library: { id: string; secret_hash: string; last_arrival: Generated<number> };
+  /** `told_to_all` is the latest arrival from before devices were listed. */
+  library: { id: string; secret_hash: string; last_arrival: Generated<number>; told_to_all: Generated<number> };
+  /** `told` is the latest arrival that the device can have heard of. */
+  device: { library_id: string; id: string; told: number };
   authorization_code: {
     hash: string;
     library_id: string;

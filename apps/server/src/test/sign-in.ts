@@ -32,5 +32,10 @@ const tokensSchema = libraryGrantSchema.extend({ access_token: z.string(), refre
 export async function signIn(address: string, secret?: string) {
   const { grant } = await authorize(address, secret);
   const tokens = tokensSchema.parse(await (await requestToken(address, grant)).json());
-  return { token: tokens.access_token, refreshToken: tokens.refresh_token, secret: tokens.library_secret };
+  return {
+    token: tokens.access_token,
+    refreshToken: tokens.refresh_token,
+    libraryId: tokens.library_id,
+    secret: tokens.library_secret,
+  };
 }

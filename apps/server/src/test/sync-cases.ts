@@ -1,4 +1,4 @@
-import { editOf, noteItem, summaryItem, tagItem } from '@reader/core/test-sync';
+import { bookRecords, editOf, noteItem, summaryItem, tagItem } from '@reader/core/test-sync';
 import { expect, it } from 'vitest';
 import type { TestBackend } from './backend.ts';
 import { signedInDevice } from './device.ts';
@@ -52,9 +52,41 @@ export function syncCases(backend: TestBackend): void {
 
   it('answers 422 or 409 for one record and stores the rest', async () => {
     const [a] = await twoDevices();
-    const items = [{ type: 'poem', record: {} }, noteItem('n', 'fine'), noteItem('n', 'moved', Date.now(), 'other')];
+    const items = [{ type: 'poem', record: {} }, noteItem('n', 'fine'), noteItem('n', 'unaware of it')];
     const outcomes = await a.link().push(items.map((item) => ({ ...item, base: null })));
     expect(outcomes.map(({ status }) => status)).toEqual([422, 200, 409]);
+  });
+
+  it('keeps the later record, whole, of two that name no base', async () => {
+    const [a] = await twoDevices();
+    const versions = [2000, 1000, 3000].map((age) => noteItem('n', `${age} ms old`, Date.now() - age));
+    for (const version of versions) await a.link().push([version]);
+    expect((await a.link().pull(null)).changes.map(({ item }) => item)).toEqual([versions[1]]);
+  });
+
+  it('keeps the fields that three devices edit and push at once', async () => {
+    const [a, b] = await twoDevices();
+    const devices = [a, b, await signedInDevice(backend.address, a.secret)];
+    a.store.put(...bookRecords('book'));
+    for (const device of devices) await device.sync();
+    const edits = [{ authors: ['Gödel'] }, { year: 1931 }, { publisher: 'Mir' }];
+    devices.forEach(({ store }, index) => store.edit('metadata', 'book', edits[index]!));
+    for (const { failed } of await Promise.all(devices.map((device) => device.sync()))) expect(failed).toEqual([]);
+    await a.sync();
+    expect(a.store.get('metadata', 'book')).toMatchObject(Object.assign({}, ...edits));
+  });
+
+  it('tells the first release to update, in a refusal that it can show', async () => {
+    const [a] = await twoDevices();
+    const headers = { Authorization: `Bearer ${a.token}`, 'Content-Type': 'application/json' };
+    const body = JSON.stringify({ device: 'old', records: [{ ...noteItem('n', 'text'), base: null }] });
+    for (const answer of [
+      await fetch(`${backend.address}/sync/push`, { method: 'POST', headers, body }),
+      await fetch(`${backend.address}/sync/pull`, { headers }),
+    ]) {
+      expect(await answer.json()).toEqual({ error: 'invalid', message: expect.stringContaining('Update this app') });
+    }
+    expect((await a.link().pull(null)).changes).toEqual([]);
   });
 
   it('lets a pull miss nothing while other devices push', async () => {

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { type CallEndpoint, type Endpoint, type RefusalCode, refusalSchema, REQUEST_TIMEOUT_MS } from './endpoint.ts';
 
-export type BackendFailureCode = RefusalCode | 'offline' | 'no-address' | 'unreachable' | 'timeout' | 'bad-answer';
+export type BackendFailureCode =
+  RefusalCode | 'offline' | 'no-address' | 'unreachable' | 'timeout' | 'bad-answer' | 'old-server';
 
 export class BackendFailure extends Error {
   readonly code: BackendFailureCode;

@@ -26,6 +26,7 @@ export const refusalStatuses = {
   invalid: 400,
   'sign-in-needed': 401,
   'not-found': 404,
+  restored: 409,
   'too-large': 413,
   'too-many-requests': 429,
   internal: 500,

@@ -64,6 +64,8 @@ export function contentsChanges(
 ): TocEntry[] {
   const left = new Map(entries.map((entry) => [entry.id, entry]));
   const changes: TocEntry[] = [];
+  // Sync tells one build from another by this time.
+  const now = Date.now();
   const ancestors: { id: string | null; children: number }[] = [{ id: null, children: 0 }];
   for (const { id, title, place, origin, depth } of rows) {
     ancestors.length = depth + 1;
@@ -73,7 +75,7 @@ export function contentsChanges(
 
     const entry = left.get(id);
     left.delete(id);
-    if (!entry) changes.push({ ...newStamp(id), bookId, ...fields });
+    if (!entry) changes.push({ ...newStamp(id, now), bookId, ...fields });
     else if (
       entry.title !== title ||
       entry.parentId !== fields.parentId ||

@@ -1,4 +1,3 @@
-export * from './catalogue-rows.ts';
 export * from './catalogue.ts';
 export * from './contents.ts';
 export * from './deletion.ts';
@@ -11,5 +10,6 @@ export * from './groups.ts';
 export * from './names.ts';
 export * from './search.ts';
 export * from './shelf.ts';
+export * from './survivor.ts';
 export * from './tags.ts';
 export * from './tree.ts';

@@ -10,6 +10,8 @@ export const bookSchema = stamped.extend({
   sizeBytes: z.int().nonnegative(),
   /** Null until the file has been hashed. */
   sha256: z.string().nullable(),
+  /** The reader chose to keep it beside another book of the same file, so the two never merge. */
+  isCopy: z.boolean().optional(),
   hasTextLayer: z.boolean(),
   addedAt: time,
   lastOpenedAt: time.nullable(),

@@ -13,5 +13,13 @@ export const rect = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z
 const inset = z.number().min(0).max(MAX_CROP_INSET);
 export const insets = z.object({ top: inset, right: inset, bottom: inset, left: inset });
 
-/** What every record carries for last-write-wins. A deleted record stays as a tombstone. */
-export const stamped = z.object({ id, updatedAt: time, deleted: z.boolean() });
+/** What every record carries for sync. A deleted record stays as a tombstone. */
+export const stamped = z.object({
+  id,
+  updatedAt: time,
+  deleted: z.boolean(),
+  /** When each part was last edited, in milliseconds; see `parts.ts`. Absent until the first edit. */
+  changedAt: z.record(z.string(), z.int()).optional(),
+  /** On a tombstone: it was a twin of this record, which takes its place. */
+  mergedInto: id.optional(),
+});

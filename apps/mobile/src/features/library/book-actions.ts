@@ -1,5 +1,6 @@
 import { type Book, BOOK_MIME_TYPES, live, messageOf } from '@reader/core';
-import { currentCatalogue, updateBook } from '@/data';
+import { currentCatalogue, deleteBookRecords, store, updateBook } from '@/data';
+import { isShared } from '@/data/settings/sync';
 import { bookPath } from '@/platform/paths';
 import { shareFile } from '@/platform/share';
 import { removeFromDrive } from '@/services/book-files/book-moves';
@@ -19,12 +20,13 @@ export const exportBook = (book: Book): Promise<void> =>
     (error: unknown) => toast(menu.exportFailed(messageOf(error)), { tone: 'error' }),
   );
 
-/** The store clears up after the tombstone. */
 export async function deleteBook(bookId: string, title: string): Promise<void> {
-  const question = { title: menu.deleteTitle(title), text: menu.deleteText, action: strings.common.delete };
-  if (!(await confirmLoss(question))) return;
+  const text = isShared(store.getState().sync)
+    ? `${menu.deleteText} ${strings.sync.deleteEverywhere}`
+    : menu.deleteText;
+  if (!(await confirmLoss({ title: menu.deleteTitle(title), text, action: strings.common.delete }))) return;
   const book = currentCatalogue().book[bookId];
-  updateBook(bookId, { deleted: true });
+  await deleteBookRecords(bookId);
   // Only those known by now: one that arrives later holds words that the reader never agreed to lose.
   await discardRecoveredTexts((text) => text.bookId === bookId).catch(console.warn);
   if (book) await removeFromDrive(book);

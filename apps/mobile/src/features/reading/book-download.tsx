@@ -11,7 +11,7 @@ import * as strings from '@/ui/strings';
 export function BookDownload({ book, wanted }: { book: Book; wanted: boolean }): ReactElement {
   const job = useBookJob(book.id);
   const onDrive = book.storage !== 'local';
-  const download = useEffectEvent(() => downloadBook(book));
+  const download = useEffectEvent(() => void downloadBook(book));
   useEffect(() => {
     if (wanted && onDrive) download();
   }, [wanted, onDrive]);
@@ -29,7 +29,7 @@ export function BookDownload({ book, wanted }: { book: Book; wanted: boolean }):
       title={strings.library.book.notDownloaded}
       text={onDrive ? job?.cause : strings.storage.book.elsewhere}
     >
-      {onDrive && <Button kind="primary" label={strings.common.retry} onPress={() => downloadBook(book)} />}
+      {onDrive && <Button kind="primary" label={strings.common.retry} onPress={() => void downloadBook(book)} />}
     </EmptyState>
   );
 }

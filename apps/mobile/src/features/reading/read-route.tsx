@@ -1,6 +1,7 @@
 import { clamp } from '@reader/pages';
 import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useId } from 'react';
+import { useSurvivingId } from '@/data';
 import { request, wantedPlace } from '@/reader/request';
 
 type Params = { bookId: string; sheet?: string; x?: string; y?: string };
@@ -9,7 +10,8 @@ const fraction = (text: string | undefined): number => clamp(Number(text) || 0, 
 
 /** Draws nothing: it switches on the reader's layer, which lies over the whole stack with the viewer in it. */
 export function ReadRoute(): null {
-  const { bookId, sheet, x, y } = useLocalSearchParams<Params>();
+  const { sheet, x, y, ...params } = useLocalSearchParams<Params>();
+  const bookId = useSurvivingId(params.bookId);
   const navigation = useNavigation<{ setParams(params: Partial<Params>): void }>();
   const owner = useId();
 

@@ -1,11 +1,11 @@
-import type { RecoveredText } from '@reader/core';
-import type { ReactElement } from 'react';
+import type { Book, RecoveredText } from '@reader/core';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useMetadata } from '@/data';
+import { useCatalogue } from '@/data';
 import { showBackendFailure } from '@/services/backend/calls';
 import { copyText } from '@/services/clipboard';
-import { discardRecoveredTexts } from '@/services/sync/recovered-texts';
-import { Button, confirmLoss, radii, Panel, Text, themedStyles } from '@/ui';
+import { bookOfRecovered, discardRecoveredTexts, restoreRecoveredText, titleOf } from '@/services/sync/recovered-texts';
+import { Button, confirmLoss, radii, Panel, Text, themedStyles, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 
 const words = strings.sync.recovered;
@@ -23,24 +23,42 @@ export function RecoveredPanel({ texts, onClose }: { texts: RecoveredText[]; onC
   );
 }
 
-function RecoveredCard({ recovered: { id, bookId, from, text, writtenAt } }: { recovered: RecoveredText }) {
+function RecoveredCard({ recovered }: { recovered: RecoveredText }): ReactElement {
+  const { id, from, text, writtenAt, annotation } = recovered;
   const styles = useStyles();
-  const title = useMetadata(bookId)?.title;
+  const book = useCatalogue((catalogue) => bookOfRecovered(catalogue, recovered));
+  const title = useCatalogue((catalogue) => book && titleOf(catalogue, book));
+  const [restoring, setRestoring] = useState(false);
+  const kind = from === 'summary' ? strings.summary.title : strings.annotations.types[annotation?.type ?? 'note'];
+
   async function discard(): Promise<void> {
-    if (await confirmLoss(words.discard))
-      await discardRecoveredTexts((text) => text.id === id).catch(showBackendFailure);
+    if (await confirmLoss(words.discard)) await discardRecoveredTexts((other) => other.id === id);
   }
+
+  function restore(into: Book): void {
+    setRestoring(true);
+    restoreRecoveredText(recovered, into).then(
+      () =>
+        toast(into.deleted ? words.listedAgain : annotation ? words.backInPlace : words.inSummary, { tone: 'success' }),
+      showBackendFailure,
+    );
+  }
+
   return (
     <View style={styles.card}>
       <Text variant="caption" tone="muted">
-        {words.origin(from, title, writtenAt)}
+        {words.origin(kind, title && book?.deleted ? words.deletedBook(title) : title, writtenAt)}
       </Text>
-      <Text selectable numberOfLines={12}>
-        {text}
-      </Text>
+      {annotation?.quote ? (
+        <Text variant="quote" tone="muted" selectable>
+          {annotation.quote}
+        </Text>
+      ) : null}
+      {text ? <Text selectable>{text}</Text> : null}
       <View style={styles.actions}>
-        <Button kind="plain" label={words.discard.action} onPress={() => void discard()} />
-        <Button icon="copy-outline" label={words.copy} onPress={() => void copyText(text)} />
+        <Button kind="plain" label={words.discard.action} onPress={() => void discard().catch(showBackendFailure)} />
+        {text ? <Button kind="plain" label={words.copy} onPress={() => void copyText(text)} /> : null}
+        {book && <Button label={words.restore} disabled={restoring} onPress={() => restore(book)} />}
       </View>
     </View>
   );

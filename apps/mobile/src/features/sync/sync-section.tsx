@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { forgetSyncProgress, useAppDispatch, useAppSelector, useRecords } from '@/data';
+import { useAppDispatch, useAppSelector, useRecords } from '@/data';
 import { syncSettingsChanged } from '@/data/settings/sync';
 import { selectBackendAddress } from '@/services/backend/address';
 import { askServerAddress } from '@/services/backend/ask-address';
-import { showBackendFailure } from '@/services/backend/calls';
-import { forgetMembership } from '@/services/backend/membership';
+import { storedMembership } from '@/services/backend/membership';
 import { useSignIn } from '@/services/backend/use-sign-in';
 import { syncNow, type SyncStatus, syncStatus } from '@/services/sync/run-sync';
-import { confirmLoss, ListRow, Section, SwitchRow, useObservable } from '@/ui';
+import { ListRow, Section, SwitchRow, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
+import { leaveLibrary, leavingStep } from './leave-library';
 import { RecoveredPanel } from './recovered-panel';
 import { SecretPanel } from './secret-panel';
 import { ServerRow } from './server-row';
@@ -29,6 +29,7 @@ export function SyncSection(): ReactElement {
   const address = useAppSelector(selectBackendAddress);
   const { membership, signedIn, signIn } = useSignIn();
   const status = useObservable(syncStatus);
+  const leaving = useObservable(leavingStep);
   const recovered = useRecords('recoveredText') ?? [];
   const [panel, setPanel] = useState<'secret' | 'recovered' | null>(null);
   const close = (): void => setPanel(null);
@@ -38,17 +39,10 @@ export function SyncSection(): ReactElement {
     if (address === '' && !(await askServerAddress())) return;
     if (!signedIn) {
       if (!(await signIn())) return;
-      setPanel('secret');
+      if (storedMembership.get()?.secret !== membership?.secret) setPanel('secret');
     }
     dispatch(syncSettingsChanged({ enabled: true }));
     await syncNow();
-  }
-
-  async function leave(): Promise<void> {
-    close();
-    if (!(await confirmLoss(words.leave))) return;
-    dispatch(syncSettingsChanged({ enabled: false, lastSyncedAt: null }));
-    await forgetMembership().then(forgetSyncProgress).catch(showBackendFailure);
   }
 
   return (
@@ -68,7 +62,15 @@ export function SyncSection(): ReactElement {
           onPress={() => void turnOn()}
         />
       )}
-      {membership && <ListRow icon="key-outline" label={words.secret.title} onPress={() => setPanel('secret')} />}
+      {membership && (
+        <ListRow
+          icon="key-outline"
+          label={words.secret.title}
+          detail={leaving ?? undefined}
+          disabled={leaving !== null}
+          onPress={() => setPanel('secret')}
+        />
+      )}
       {recovered.length > 0 && (
         <ListRow
           icon="document-text-outline"
@@ -79,7 +81,7 @@ export function SyncSection(): ReactElement {
       )}
       <ServerRow />
       {panel === 'secret' && membership && (
-        <SecretPanel secret={membership.secret} onLeave={() => void leave()} onClose={close} />
+        <SecretPanel secret={membership.secret} onLeave={() => (close(), void leaveLibrary())} onClose={close} />
       )}
       {panel === 'recovered' && <RecoveredPanel texts={recovered} onClose={close} />}
     </Section>

@@ -1,5 +1,13 @@
-import { BackendFailure, libraryGrantSchema, REQUEST_TIMEOUT_MS, signInContract } from '@reader/core';
-import { AuthRequest, exchangeCodeAsync, refreshAsync, TokenError, TokenResponse } from 'expo-auth-session';
+import { BackendFailure, failedWith, libraryGrantSchema, REQUEST_TIMEOUT_MS, signInContract } from '@reader/core';
+import {
+  AuthRequest,
+  exchangeCodeAsync,
+  type GrantType,
+  refreshAsync,
+  TokenError,
+  TokenRequest,
+  TokenResponse,
+} from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { z } from 'zod';
 import { homeBackend } from '@/platform/home-backend';
@@ -18,7 +26,7 @@ const membershipSchema = z.object({
   address: z.string(),
   libraryId: z.string(),
   secret: z.string(),
-  /** Null once the backend has refused it. The secret stays, for signing in again. */
+  /** Null once the backend has refused both it and the secret. The secret stays, for another try. */
   refreshToken: z.string().nullable(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
@@ -60,10 +68,24 @@ export async function promptSignIn(): Promise<boolean> {
   const extraParams = { code_verifier: request.codeVerifier ?? '' };
   const exchange = { clientId, redirectUri, code: result.params['code'] ?? '', extraParams };
   const tokens = await tokenAnswer(exchangeCodeAsync(exchange, { tokenEndpoint: address + tokenPath }));
+  await join(address, tokens);
+  return true;
+}
+
+async function join(address: string, tokens: TokenResponse): Promise<void> {
   const { library_id, library_secret } = libraryGrantSchema.parse(tokens.rawResponse);
   await keep({ address, libraryId: library_id, secret: library_secret, refreshToken: tokens.refreshToken ?? null });
   access = tokens;
-  return true;
+}
+
+/** Signs in with the secret that the device holds, and gives the bearer token. */
+export async function signInAgain(membership: Membership): Promise<string> {
+  const { address, libraryId, secret } = membership;
+  const extraParams = { username: libraryId, password: secret };
+  const request = new TokenRequest({ clientId, extraParams }, 'password' as GrantType);
+  const tokens = await tokenAnswer(request.performAsync({ tokenEndpoint: address + tokenPath }));
+  if (storedMembership.get() === membership) await join(address, tokens);
+  return tokens.accessToken;
 }
 
 /** A valid bearer token. After a 401, ask for a `fresh` one. */
@@ -78,11 +100,13 @@ export async function accessToken({ fresh = false } = {}): Promise<string> {
     if (isCurrent()) access = tokens;
     return tokens.accessToken;
   } catch (error) {
-    if (error instanceof BackendFailure && error.code === 'sign-in-needed' && isCurrent()) {
-      await keep({ ...membership, refreshToken: null });
-    }
-    throw error;
+    if (!failedWith(error, 'sign-in-needed')) throw error;
   }
+  // The token has run out, or is newer than the backup that the server was restored from.
+  return signInAgain(membership).catch(async (error: unknown) => {
+    if (failedWith(error, 'sign-in-needed') && isCurrent()) await keep({ ...membership, refreshToken: null });
+    throw error;
+  });
 }
 
 /** expo-auth-session's requests have no time-out. */

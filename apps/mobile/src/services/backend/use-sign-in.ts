@@ -1,15 +1,30 @@
+import { failedWith } from '@reader/core';
 import { useEffect } from 'react';
 import { useAppSelector } from '@/data';
 import { requireOnline } from '@/services/online/require-online';
-import { useObservable } from '@/ui';
-import { selectBackendAddress } from './address';
+import { confirmLoss, useObservable } from '@/ui';
+import * as strings from '@/ui/strings';
+import { backendAddress, selectBackendAddress } from './address';
 import { showBackendFailure } from './calls';
-import { loadMembership, promptSignIn, type Membership, storedMembership } from './membership';
+import { loadMembership, promptSignIn, type Membership, signInAgain, storedMembership } from './membership';
+
+/** The sign-in page replaces the secret that the device holds, so it opens only if that is of no use. */
+async function enterLibrary(): Promise<boolean> {
+  const held = await loadMembership();
+  if (held?.address !== backendAddress()) return promptSignIn();
+  try {
+    await signInAgain(held);
+    return true;
+  } catch (error) {
+    if (!failedWith(error, 'sign-in-needed')) throw error;
+    return (await confirmLoss(strings.sync.unknownLibrary)) && promptSignIn();
+  }
+}
 
 /** Shows any failure itself. True once signed in. */
 async function signIn(): Promise<boolean> {
   try {
-    return (await requireOnline()) && (await promptSignIn());
+    return (await requireOnline()) && (await enterLibrary());
   } catch (error) {
     showBackendFailure(error);
     return false;

@@ -1,6 +1,7 @@
 import { type Book, live } from '@reader/core';
 import { downloadVerified, type NetworkShare, openWebDav, uploadVerified } from '@reader/storage';
-import { attachBookFile, currentCatalogue, flushStore, isOnDevice, removeBookFile, updateBook } from '@/data';
+import { attachBookFile, currentCatalogue, flushStore, isOnDevice, removeBookFile, store, updateBook } from '@/data';
+import { isShared } from '@/data/settings/sync';
 import { files } from '@/platform/files';
 import { localFile } from '@/platform/local-file';
 import { bookPath, temporaryPath } from '@/platform/paths';
@@ -8,7 +9,8 @@ import { http } from '@/platform/transfers';
 import { openDrive } from '@/services/storage/drives';
 import { explainAs } from '@/services/storage/failure-text';
 import { passwordFor } from '@/services/storage/shares';
-import { toast } from '@/ui';
+import { syncNow } from '@/services/sync/run-sync';
+import { confirmLoss, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 import { type BeginStep, runBookJob } from './book-jobs';
 
@@ -46,12 +48,15 @@ export async function removeFromDrive({ storage, remotePath }: Pick<Book, 'stora
 
 const showFailure = (cause: string | null): void => void (cause && toast(cause, { tone: 'error' }));
 
-/** The book stays on its drive, and gains a copy here. */
-export const downloadBook = (book: Book): void => void runBookJob(book, (begin) => bringToDevice(book, begin));
+/** The book stays on its drive, and gains a copy here. Gives the cause if it fails. */
+export const downloadBook = (book: Book): Promise<string | null> =>
+  runBookJob(book, (begin) => bringToDevice(book, begin));
 
 /** At every moment, the saved record names a place that holds a checked copy. */
-export const moveBookFile = (book: Book, storage: Book['storage']): Promise<void> =>
-  runBookJob(book, async (begin) => {
+export async function moveBookFile(book: Book, storage: Book['storage']): Promise<void> {
+  const othersLoseIt = storage === 'local' && isShared(store.getState().sync);
+  if (othersLoseIt && !(await confirmLoss(words.takeOff(storageNames[book.storage])))) return;
+  await runBookJob(book, async (begin) => {
     await bringToDevice(book, begin);
     const file = localFile(bookPath(book));
     const storageName = storageNames[storage];
@@ -68,10 +73,12 @@ export const moveBookFile = (book: Book, storage: Book['storage']): Promise<void
     if (isDeleted(book)) return void (await removeFromDrive({ storage, remotePath }));
     updateBook(book.id, { storage, remotePath, sha256 });
     await flushStore();
+    void syncNow();
     if (storage !== 'local') await removeBookFile(book);
     if (await removeFromDrive(book))
       toast(storage === 'local' ? words.movedHere : words.moved(storageName), { tone: 'success' });
   }).then(showFailure);
+}
 
 export const copyToShare = (book: Book, share: NetworkShare): Promise<void> =>
   runBookJob(book, async (begin) => {

@@ -79,5 +79,6 @@ export async function importFile(
 
   const probe = await probeFile({ path, size, format }, source.name, signal);
   const fileName = named ? source.name : `${source.name}.${format}`;
-  return { status: 'done', bookId: await shelveBook(path, { fileName, format, sizeBytes: size, sha256 }, probe) };
+  const facts = { fileName, format, sizeBytes: size, sha256, ...(duplicate && { isCopy: true }) };
+  return { status: 'done', bookId: await shelveBook(path, facts, probe) };
 }

@@ -26,7 +26,7 @@ import type { Probe } from './probe-file';
 /** Holds an empty file, named by the book's id, for as long as a book is being put together. */
 const UNFINISHED_FOLDER = 'unfinished';
 
-type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256'>;
+type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256' | 'isCopy'>;
 
 function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
   const stamp = newStamp(id);

@@ -1,7 +1,7 @@
 import type { Book, Metadata } from '@reader/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { useBook, useMetadata } from '@/data';
+import { useBook, useMetadata, useSurvivingId } from '@/data';
 import { EmptyState, goBack, Screen } from '@/ui';
 import * as strings from '@/ui/strings';
 
@@ -13,8 +13,9 @@ export interface EditorProps {
 /** Finds the book that the address names, and says so if it has gone. */
 export function BookScreen({ title, Editor }: { title: string; Editor: ComponentType<EditorProps> }): ReactElement {
   const { bookId } = useLocalSearchParams<{ bookId: string }>();
-  const book = useBook(bookId);
-  const metadata = useMetadata(bookId);
+  const survivingId = useSurvivingId(bookId);
+  const book = useBook(survivingId);
+  const metadata = useMetadata(survivingId);
   if (book && metadata) return <Editor key={bookId} book={book} metadata={metadata} />;
   return (
     <Screen title={title} onBack={goBack}>

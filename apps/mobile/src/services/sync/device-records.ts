@@ -1,5 +1,5 @@
 import type { Synced, SyncedType, SyncStore } from '@reader/core';
-import { flushStore, loadRecords, recordVersions, saveRecords } from '@/data';
+import { flushStore, loadRecords, recordVersions, saveRecords, store } from '@/data';
 
 function byType<Entry>(entries: Entry[], typeOf: (entry: Entry) => SyncedType): Map<SyncedType, Entry[]> {
   const groups = new Map<SyncedType, Entry[]>();
@@ -12,8 +12,10 @@ function byType<Entry>(entries: Entry[], typeOf: (entry: Entry) => SyncedType): 
 }
 
 /** The app's records, as the sync engine sees them. */
-export const deviceRecords: Pick<SyncStore, 'versions' | 'read' | 'replace'> = {
+export const deviceRecords: Pick<SyncStore, 'versions' | 'read' | 'replace' | 'booksWithFiles'> = {
   versions: () => flushStore().then(recordVersions),
+
+  booksWithFiles: async () => new Set(Object.keys(store.getState().device.bookFiles)),
 
   async read(refs) {
     const items: Synced[] = [];

@@ -82,6 +82,11 @@ export const storage = {
     copyTo: (name: string) => `Copy to ${name}`,
     connectFirst: 'Connect it in Settings',
     moved: (name: string) => `Moved to ${name}`,
+    takeOff: (name: string) => ({
+      title: 'Move it to this device only?',
+      text: `It is removed from ${name}, so your other devices can no longer download it.`,
+      action: 'Move',
+    }),
     movedHere: 'Moved to this device',
     copied: (name: string) => `Copied to ${name}`,
     leftBehind: (name: string) => `The old file is still on ${name}.`,

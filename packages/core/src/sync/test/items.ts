@@ -28,8 +28,8 @@ export const tagItem = (id: string, name: string, now = Date.now()) =>
 export const bookTagItem = (bookId: string, tagId: string, now = Date.now()) =>
   ({ type: 'bookTag', record: { ...newStamp(`${bookId}:${tagId}`, now), bookId, tagId } }) as const;
 
-export const folderItem = (id: string, parentId: string | null, now = Date.now()) =>
-  ({ type: 'folder', record: { ...newStamp(id, now), name: id, parentId, order: 0 } }) as const;
+export const folderItem = (id: string, parentId: string | null, now = Date.now(), name = id) =>
+  ({ type: 'folder', record: { ...newStamp(id, now), name, parentId, order: 0 } }) as const;
 
 /** `item` as an edit of `earlier`, stamped as the app stamps edits. */
 export function editOf(earlier: Stamped | undefined, item: Synced): Synced {

@@ -1,30 +1,43 @@
-import type { Replacement, SyncState, SyncStore } from '../ports.ts';
-import { keyOfItem, recordKey, type RecordRef, refOf, type Synced, type SyncedType } from '../synced.ts';
-
-type RecordOfType<Type extends SyncedType> = Extract<Synced, { type: Type }>['record'];
+import { revised } from '../../records/stamp.ts';
+import type { Replacement, SyncProgress, SyncState, SyncStore } from '../ports.ts';
+import {
+  keyOfItem,
+  recordKey,
+  type RecordRef,
+  type Synced,
+  type SyncedRecord,
+  type SyncedType,
+  versionOf,
+} from '../synced.ts';
 
 /** A device that keeps everything in memory. */
 export class MemoryStore implements SyncStore {
   readonly items = new Map<string, Synced>();
   readonly #states = new Map<string, SyncState>();
-  #cursor: string | null = null;
+  /** The ids of the books whose file it has. */
+  readonly files = new Set<string>();
+  #progress: SyncProgress = { cursor: null, repairedUpTo: null };
 
   /** An edit by the reader. */
   put(...items: Synced[]): void {
     for (const item of items) this.items.set(keyOfItem(item), item);
   }
 
-  get<Type extends SyncedType>(type: Type, id: string): RecordOfType<Type> | undefined {
-    return this.items.get(recordKey({ type, id }))?.record as RecordOfType<Type> | undefined;
+  edit<Type extends SyncedType>(type: Type, id: string, changes: Partial<SyncedRecord<Type>>, now?: number): void {
+    this.put({ type, record: revised<Synced['record']>(this.get(type, id)!, changes, now) } as Synced);
   }
 
-  live<Type extends SyncedType>(type: Type): RecordOfType<Type>[] {
+  get<Type extends SyncedType>(type: Type, id: string): SyncedRecord<Type> | undefined {
+    return this.items.get(recordKey({ type, id }))?.record as SyncedRecord<Type> | undefined;
+  }
+
+  live<Type extends SyncedType>(type: Type): SyncedRecord<Type>[] {
     const items = [...this.items.values()].filter((item) => item.type === type && !item.record.deleted);
-    return items.map((item) => item.record as RecordOfType<Type>);
+    return items.map((item) => item.record as SyncedRecord<Type>);
   }
 
   async versions() {
-    return [...this.items.values()].map((item) => ({ ...refOf(item), updatedAt: item.record.updatedAt }));
+    return [...this.items.values()].map(versionOf);
   }
 
   async read(refs: RecordRef[]) {
@@ -49,11 +62,15 @@ export class MemoryStore implements SyncStore {
     for (const state of states) this.#states.set(recordKey(state), state);
   }
 
-  async cursor() {
-    return this.#cursor;
+  async booksWithFiles() {
+    return this.files;
   }
 
-  async saveCursor(cursor: string) {
-    this.#cursor = cursor;
+  async progress() {
+    return this.#progress;
+  }
+
+  async saveProgress(progress: SyncProgress) {
+    this.#progress = { ...progress };
   }
 }

@@ -1,6 +1,5 @@
+import { CATALOGUE_TYPES, catalogueSchemas, type CatalogueType, type Stamped } from '@reader/core';
 import { z } from 'zod';
-import { catalogueSchemas, type CatalogueType, type Stamped } from '../records/index.ts';
-import { CATALOGUE_TYPES } from './catalogue.ts';
 
 export const CATALOGUE_ROW_PREFIX = 'catalogue:';
 /** 5,000 books make rows of about 35 KB, and a page turn rewrites one. */
@@ -16,6 +15,13 @@ const packedRow = z.partialRecord(
 );
 type PackedRow = z.infer<typeof packedRow>;
 
+/** A row lists these only if one of its records has them, and null stands for their absence. */
+const OPTIONAL_FIELDS = new Set(
+  Object.values(catalogueSchemas).flatMap(({ shape }) =>
+    Object.entries(shape).flatMap(([field, schema]) => (schema instanceof z.ZodOptional ? [field] : [])),
+  ),
+);
+
 export const emptyRow = (): CatalogueRow => ({ book: {}, metadata: {}, folder: {}, tag: {}, bookTag: {} });
 
 /** A book, its metadata and its tags have ids that start alike, so they share a row and are saved together. */
@@ -30,8 +36,11 @@ export function rowKeyOf(id: string): string {
 export function packRow(row: CatalogueRow): PackedRow {
   const packed: PackedRow = {};
   for (const type of CATALOGUE_TYPES) {
-    const fields = Object.keys(catalogueSchemas[type].shape) as (keyof Stamped)[];
-    const values = Object.values(row[type]).map((record) => fields.map((field) => record[field]));
+    const records = Object.values(row[type]);
+    const fields = (Object.keys(catalogueSchemas[type].shape) as (keyof Stamped)[]).filter(
+      (field) => !OPTIONAL_FIELDS.has(field) || records.some((record) => record[field] !== undefined),
+    );
+    const values = records.map((record) => fields.map((field) => record[field] ?? null));
     if (values.length > 0) packed[type] = { fields, values };
   }
   return packed;
@@ -46,11 +55,15 @@ export function unpackRow(data: unknown): CatalogueRow {
     for (const tuple of values) {
       if (tuple.length !== fields.length) throw new Error(`A ${type} has the wrong number of fields`);
       const record: Record<string, unknown> = {};
-      fields.forEach((field, index) => (record[field] = tuple[index]));
+      fields.forEach((field, index) => {
+        if (tuple[index] !== null || !OPTIONAL_FIELDS.has(field)) record[field] = tuple[index];
+      });
       row[type][record['id'] as string] = record as unknown as Stamped;
     }
     // Values are not checked one by one: that would slow every start, and one odd value would cost a whole row.
-    const missing = Object.keys(catalogueSchemas[type].shape).find((field) => !fields.includes(field));
+    const missing = Object.keys(catalogueSchemas[type].shape).find(
+      (field) => !fields.includes(field) && !OPTIONAL_FIELDS.has(field),
+    );
     if (values.length > 0 && missing) throw new Error(`A ${type} has no ${missing}`);
   }
   return row;
