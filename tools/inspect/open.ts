@@ -13,7 +13,7 @@ export async function openBook({ path, options }: Command): Promise<BookDocument
   const header = Buffer.from(await source.read(0, Math.min(HEADER_BYTES, source.size))).toString('latin1');
   if (!header.startsWith('AT&T') && header.includes('%PDF')) {
     const { openPdf } = await import('./pdf.ts');
-    return { ...(await openPdf(source, options.password)), format: 'pdf' };
+    return { ...(await openPdf(source, { password: options.password })), format: 'pdf' };
   }
   if (!/^(AT&T|FORM|SDJV)/.test(header)) throw new Error('Unsupported file: it is neither a PDF nor a DjVu');
   const { openDjvuDocument } = await import('@reader/viewer/engine/documents/djvu.ts');

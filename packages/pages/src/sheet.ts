@@ -4,6 +4,8 @@ import type { Point, Rect, Size } from './geometry.ts';
 export interface Sheet extends Size {
   /** The printed page number, where the file gives one. */
   label?: string;
+  /** In a PDF, the number of the sheet's object, or 0. It spares a later opening the walk of the page tree. */
+  pageObject?: number;
 }
 
 /** A sheet (from 0) and a point on it, in fractions of the uncropped sheet from its top left. */

@@ -1,4 +1,4 @@
-import QuickLRU from 'quick-lru';
+import { LRUCache } from 'lru-cache';
 import { damaged, DjvuError, overLimit } from '../errors.ts';
 import { LIMITS } from '../limits.ts';
 import type { ByteSource } from '../types.ts';
@@ -24,8 +24,8 @@ function lostForm(error: unknown): Form {
 export class ComponentReader {
   readonly #source: ByteSource;
   readonly #byId: Map<string, Component>;
-  readonly #recentSheets = new QuickLRU<Component, Promise<Chunk[]>>({ maxSize: 2 });
-  readonly #recentShared = new QuickLRU<Component, Promise<Chunk[]>>({ maxSize: 4 });
+  readonly #recentSheets = new LRUCache<Component, Promise<Chunk[]>>({ max: 3 });
+  readonly #recentShared = new LRUCache<Component, Promise<Chunk[]>>({ max: 6 });
 
   constructor(source: ByteSource, components: readonly Component[]) {
     this.#source = source;

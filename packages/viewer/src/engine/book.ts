@@ -43,8 +43,13 @@ const NEVER_CANCELLED = new AbortController().signal;
 const SHEETS_REMEMBERED = 64;
 let nextId = 0;
 
+const pageObjectsOf = (sheets: readonly Sheet[]): number[] | undefined =>
+  sheets.some(({ pageObject }) => pageObject !== undefined)
+    ? sheets.map(({ pageObject = 0 }) => pageObject)
+    : undefined;
+
 export async function openBook(file: BookFile, known: readonly Sheet[] | null, lanes: BookLanes): Promise<Book> {
-  const book: BookRef = { id: nextId++, file };
+  const book: BookRef = { id: nextId++, file, pageObjects: pageObjectsOf(known ?? []) };
   const used = new Set<PaintingLane>();
   const homes = new LRUCache<number, PaintingLane>({ max: SHEETS_REMEMBERED });
 
@@ -65,13 +70,16 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
   async function readSheets(): Promise<readonly Sheet[]> {
     const count = await run('open', 0, {}, NEVER_CANCELLED);
     if (count === 0) throw new ViewerFailure('damaged', 'It has no pages');
-    return known?.length === count ? known : run('sheets', 0, {}, NEVER_CANCELLED);
+    // Sizes stored without page objects may have come from the wrong pages.
+    const isComplete = known?.length === count && (file.format !== 'pdf' || book.pageObjects);
+    return isComplete ? known : run('sheets', 0, {}, NEVER_CANCELLED);
   }
 
   const sheets = await readSheets().catch((error: unknown) => {
     closeInWorkers();
     throw error;
   });
+  book.pageObjects = pageObjectsOf(sheets);
   const text = createBookText(book, sheets, lanes.text);
   const wordsRequest = async (sheet: number) => ({
     sheet,

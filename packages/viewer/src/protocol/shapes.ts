@@ -5,7 +5,12 @@ export const index = z.int().nonnegative();
 export const point = z.object({ x: z.number(), y: z.number() });
 export const place = point.extend({ sheet: index });
 export const rect = point.extend({ w: z.number(), h: z.number() });
-export const sheet = z.object({ width: z.number(), height: z.number(), label: z.string().optional() });
+export const sheet = z.object({
+  width: z.number(),
+  height: z.number(),
+  label: z.string().optional(),
+  pageObject: index.optional(),
+});
 export const word = z.object({ text: z.string(), rect, endsLine: z.boolean(), isTight: z.boolean().optional() });
 export const hit = z.object({
   sheet: index,

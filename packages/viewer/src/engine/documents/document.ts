@@ -9,8 +9,15 @@ export const SCAN_COVERAGE = 0.6;
 export const MAX_PICTURE_PIXELS = 4096 * 4096;
 
 /** In the file's own units, after rotation: a DjVu's pixels, or a PDF's points. */
-export interface StoredSize extends Size {
+export interface StoredSize extends Size, Pick<Sheet, 'pageObject'> {
   dpi: number;
+}
+
+/** What a document is opened with, besides its bytes. */
+export interface Opening {
+  password?: string;
+  /** Each sheet's `pageObject`, or 0. */
+  pageObjects?: readonly number[];
 }
 
 export interface Drawing {
@@ -72,6 +79,7 @@ export async function sheetsOf(document: BookDocument, signal: AbortSignal): Pro
       width: (width * POINTS_PER_INCH) / dpi,
       height: (height * POINTS_PER_INCH) / dpi,
       ...(label ? { label } : {}),
+      ...(size?.pageObject === undefined ? {} : { pageObject: size.pageObject }),
     };
   });
 }

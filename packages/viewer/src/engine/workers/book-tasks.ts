@@ -15,7 +15,7 @@ import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
-import { type BookDocument, type DrawnPicture, sheetsOf, wholeSheet } from '../documents/document.ts';
+import { type BookDocument, type DrawnPicture, type Opening, sheetsOf, wholeSheet } from '../documents/document.ts';
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -25,12 +25,12 @@ import type { TextBlock } from '../search/blocks.ts';
 import { createSheetGeometry, type SizedSheet } from '../sheet-geometry.ts';
 
 /** Every task names its book, so that a new worker can take up where a dead one left off. */
-export interface BookRef {
+export interface BookRef extends Pick<Opening, 'pageObjects'> {
   id: number;
   file: BookFile;
 }
 
-type OpenDocument = (source: ByteSource, file: BookFile) => Promise<BookDocument>;
+type OpenDocument = (source: ByteSource, opening: Opening) => Promise<BookDocument>;
 
 const SHEETS_SAMPLED_FOR_TEXT = 9;
 const JPEG_QUALITY = 0.86;
@@ -92,10 +92,10 @@ type Book = ReturnType<typeof withParts>;
 export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
   const books = new Map<number, Promise<Book>>();
 
-  function bookOf({ id, file }: BookRef): Promise<Book> {
+  function bookOf({ id, file, pageObjects }: BookRef): Promise<Book> {
     if (!books.has(id)) {
       const source: ByteSource = { size: file.size, read: (offset, length) => read(file.path, offset, length) };
-      const opening = openDocument(source, file).then(withParts);
+      const opening = openDocument(source, { password: file.password, pageObjects }).then(withParts);
       opening.catch(() => books.delete(id));
       books.set(id, opening);
     }

@@ -27,4 +27,4 @@ const platform: PdfPlatform = {
   discard: navigator.userAgent.includes('Chrome/') ? discard : undefined,
 };
 
-serve(createBookTasks(page.read, (source, { password }) => openPdfDocument(source, password, platform)));
+serve(createBookTasks(page.read, (source, opening) => openPdfDocument(source, opening, platform)));

@@ -3,23 +3,17 @@ import { NO_TEXT, type SheetText, sheetTextOf, type Size, type Word } from '@rea
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { FileMetadata } from '../../../protocol/index.ts';
-import { type BookDocument, POINTS_PER_INCH, wholeSheet } from '../document.ts';
+import { type BookDocument, type Opening, POINTS_PER_INCH, type StoredSize, wholeSheet } from '../document.ts';
 import { fileMetadata } from '../metadata.ts';
 import { drawPage, imagesOf } from './draw.ts';
 import { createPackedPainter } from './packed-images.ts';
 import { factoriesFor, type PdfPlatform } from './platform.ts';
-import { createSessions, type Session } from './session.ts';
+import { createReopeningPdf, type LoadedPdf } from './reopening.ts';
 import { linksOf, outlineOf } from './targets.ts';
 import { wordsOf } from './words.ts';
 
 /** Enough pages at once for their reads to share round trips. */
 const PAGES_AT_ONCE = 32;
-const CHUNK_BYTES = 64 * 1024;
-/** A file this small costs less to read at once than by round trips. */
-const SMALL_FILE_BYTES = 512 * 1024;
-/** In a file this large, the pages' sizes lie far apart, and reading them in the usual chunks would read most of it. */
-const LARGE_FILE_BYTES = 16 * 2 ** 20;
-const SPARSE_CHUNK_BYTES = 4 * 1024;
 
 const DRY_RUN_SIZE = { width: 1000, height: 1000 };
 
@@ -30,7 +24,7 @@ const unlessDamaged = <Value>(work: Promise<Value>, otherwise: Value): Promise<V
     throw error;
   });
 
-async function metadataOf({ pdf }: Session): Promise<FileMetadata> {
+async function metadataOf({ pdf }: LoadedPdf): Promise<FileMetadata> {
   const { info, metadata } = await pdf.getMetadata();
   const { Custom, ...standard } = info as { Custom?: Map<string, unknown> | object };
   const custom = Custom instanceof Map ? [...Custom] : Object.entries(Custom ?? {});
@@ -42,13 +36,11 @@ async function metadataOf({ pdf }: Session): Promise<FileMetadata> {
 
 export async function openPdfDocument(
   source: ByteSource,
-  password: string | undefined,
+  { password, pageObjects }: Opening,
   platform: PdfPlatform,
 ): Promise<BookDocument> {
-  const chunkBytes = source.size <= SMALL_FILE_BYTES ? SMALL_FILE_BYTES : CHUNK_BYTES;
   const factories = factoriesFor(platform, createPackedPainter(await loadBitonal(), platform));
-  const opening = { source, password, platform, factories };
-  const { use, trim, close } = createSessions({ ...opening, chunkBytes });
+  const { use, trim, close } = createReopeningPdf({ source, password, pageObjects, platform, factories });
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
     close();
     throw error;
@@ -77,24 +69,22 @@ export async function openPdfDocument(
       return work(sheet);
     });
 
-  async function sizesOf(signal: AbortSignal): Promise<(Size | null)[]> {
-    const sparse = source.size > LARGE_FILE_BYTES && createSessions({ ...opening, chunkBytes: SPARSE_CHUNK_BYTES });
-    const sizeOf = (sheet: number): Promise<Size | null> =>
-      (sparse ? sparse.use : use)(async ({ pdf }) => (await pdf.getPage(sheet + 1)).getViewport({ scale: 1 }));
-    try {
-      return await mapSheets([...Array(sheetCount).keys()], signal, (sheet) => unlessDamaged(sizeOf(sheet), null));
-    } finally {
-      if (sparse) sparse.close();
-    }
-  }
+  const sizeOf = (sheet: number): Promise<StoredSize> =>
+    use(async ({ pdf }) => {
+      const page = await pdf.getPage(sheet + 1);
+      const { width, height } = page.getViewport({ scale: 1 });
+      return { width, height, dpi: POINTS_PER_INCH, pageObject: page.ref?.gen === 0 ? page.ref.num : 0 };
+    });
 
   return {
     sheetCount,
     async sizes(signal) {
-      const sizes = await sizesOf(signal);
+      const sizes = await mapSheets([...Array(sheetCount).keys()], signal, (sheet) =>
+        unlessDamaged(sizeOf(sheet), null),
+      );
       // With nothing to show, the first page's own failure says why.
       if (!sizes.some(Boolean)) await use(({ pdf }) => pdf.getPage(1));
-      return sizes.map((size) => size && { width: size.width, height: size.height, dpi: POINTS_PER_INCH });
+      return sizes;
     },
     labels: async () =>
       (await unlessDamaged(

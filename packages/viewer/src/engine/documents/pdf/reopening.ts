@@ -10,31 +10,35 @@ import {
 // With this loaded, pdf.js parses on the thread that calls it, which is already a worker.
 import '#pdfjs-parser';
 import { ViewerFailure } from '../../../protocol/failure.ts';
+import { MAX_PICTURE_PIXELS } from '../document.ts';
 import { createRecent } from '../recent.ts';
 import type { PdfPlatform } from './platform.ts';
 
-/** pdf.js keeps every byte and font that it has read, so a session is retired after this much more than its opening. */
-const SESSION_BYTES = 12 * 2 ** 20;
+/** pdf.js keeps every byte and font that it has read, so a document is retired after this much more than its opening. */
+const BYTES_BEFORE_REOPENING = 12 * 2 ** 20;
 const INTERPRETED_BYTES = 16 * 2 ** 20;
 const OPERATOR_LIST_BYTES = 4 * 2 ** 20;
 const TRAILER_BYTES = 1024;
 
-export interface Session {
+/** A small file costs less to read at once. A large one is mostly images, which sizes and text must step over. */
+const chunkBytesFor = (size: number): number => 1024 * (size <= 2 ** 19 ? 512 : size <= 2 ** 22 ? 64 : 4);
+
+export interface LoadedPdf {
   pdf: PDFDocumentProxy;
   /** For drawing: the last few pages keep their instructions and decoded images. */
   withPage<Result>(sheet: number, work: (page: PDFPageProxy) => Promise<Result>): Promise<Result>;
   trim(): void;
 }
 
-export interface Sessions {
+export interface ReopeningPdf {
   /** Lets go of a page whose images are over the limit by themselves. */
   trim(): void;
-  use<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
+  use<Result>(work: (loaded: LoadedPdf) => Promise<Result>): Promise<Result>;
   close(): void;
 }
 
 interface Running {
-  ready: Promise<Session>;
+  ready: Promise<LoadedPdf>;
   /** The callers at work. pdf.js would wait for ever on a read that failed, so they are failed from here. */
   users: Set<(error: unknown) => void>;
   retired: boolean;
@@ -47,16 +51,17 @@ function interpretedBytes(page: PDFPageProxy): number {
   return bytes;
 }
 
-export interface SessionOptions {
+export interface LoadOptions {
   source: ByteSource;
   password: string | undefined;
   platform: PdfPlatform;
   /** From `factoriesFor`. */
   factories: object;
-  chunkBytes: number;
+  /** Each sheet's object number, where an earlier opening found them. */
+  pageObjects: readonly number[] | undefined;
 }
 
-function start({ source, password, platform, factories, chunkBytes }: SessionOptions): Running {
+function start({ source, password, platform, factories, pageObjects }: LoadOptions): Running {
   let allowance = Infinity;
   const range = new PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {
@@ -75,9 +80,12 @@ function start({ source, password, platform, factories, chunkBytes }: SessionOpt
   };
   const task = getDocument({
     ...factories,
+    ...{ pageObjects },
     range,
     password,
-    rangeChunkSize: chunkBytes,
+    rangeChunkSize: chunkBytesFor(source.size),
+    // Left to find this out, pdf.js makes canvases of up to a gigabyte.
+    canvasMaxAreaInBytes: 4 * MAX_PICTURE_PIXELS,
     disableAutoFetch: true,
     disableStream: true,
     useWorkerFetch: false,
@@ -86,8 +94,8 @@ function start({ source, password, platform, factories, chunkBytes }: SessionOpt
     ownerDocument: { fonts: platform.fonts } as Document,
     verbosity: VerbosityLevel.ERRORS,
   });
-  const ready = task.promise.then((pdf): Session => {
-    allowance = SESSION_BYTES;
+  const ready = task.promise.then((pdf): LoadedPdf => {
+    allowance = BYTES_BEFORE_REOPENING;
     const interpreted = createRecent<PDFPageProxy>({
       maxBytes: INTERPRETED_BYTES,
       bytesOf: interpretedBytes,
@@ -121,7 +129,7 @@ async function failureOf(error: unknown, source: ByteSource): Promise<unknown> {
 }
 
 /** One open PDF, which is opened afresh whenever it has grown too large or a read has failed. */
-export function createSessions(options: SessionOptions): Sessions {
+export function createReopeningPdf(options: LoadOptions): ReopeningPdf {
   let current: Running | null = null;
 
   function retire(running: Running): void {
