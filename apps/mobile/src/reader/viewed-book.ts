@@ -102,7 +102,7 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
       signal,
     );
     if (view !== sentView) tellViewer('setView', view);
-    if (!knownSheets) saveSheets(book.id, sheets).catch(console.warn);
+    if (JSON.stringify(sheets) !== JSON.stringify(knownSheets)) saveSheets(book.id, sheets).catch(console.warn);
     if (password !== undefined) keepBookPassword(book.id, password).catch(console.warn);
     if (!before) {
       updateBook(book.id, ({ openCount }) => ({ openCount: openCount + 1, lastOpenedAt: new Date().toISOString() }));
