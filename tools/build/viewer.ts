@@ -3,11 +3,10 @@ import { globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { fromRoot } from '../paths.ts';
+import { pdfDataFiles } from './pdf-data.ts';
 import type { BuildStep } from './step.ts';
 
 const SOURCE = fromRoot('packages', 'viewer', 'src');
-const PDFJS = fromRoot('node_modules', 'pdfjs-dist');
-const PDFJS_DATA = ['cmaps/*.bcmap', 'standard_fonts/*.{pfb,ttf}', 'wasm/{jbig2,openjpeg}.wasm'];
 
 const BUNDLING = {
   bundle: true,
@@ -36,9 +35,7 @@ export async function buildPack(): Promise<Pack> {
   const workers = await build({ ...BUNDLING, entryPoints, entryNames: '[name]' });
   const files = [
     ...workers.outputFiles.map(({ path, text }) => ({ name: basename(path), contents: asAscii(text) })),
-    ...globSync(PDFJS_DATA, { cwd: PDFJS })
-      .sort()
-      .map((path) => ({ name: basename(path), contents: readFileSync(`${PDFJS}/${path}`) })),
+    ...[...pdfDataFiles()].map(([name, path]) => ({ name, contents: readFileSync(path) })),
   ];
   const index: Pack['index'] = {};
   let offset = 0;
@@ -79,7 +76,7 @@ export async function buildPage(entry: string, pack: Pack): Promise<string> {
 
 export const viewerStep: BuildStep = {
   name: 'viewer',
-  inputs: ['packages/{viewer,djvu,pages}/{src,generated}/**', 'tools/build/viewer.ts'],
+  inputs: ['packages/{viewer,djvu,pages}/{src,generated}/**', 'tools/build/{viewer,pdf-data}.ts'],
   output: 'apps/mobile/generated/viewer.pack',
   async run() {
     const pack = await buildPack();

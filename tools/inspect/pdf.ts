@@ -1,19 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { extname } from 'node:path';
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, GlobalFonts, loadImage } from '@napi-rs/canvas';
 import type { ByteSource } from '@reader/djvu';
 import type { BookDocument, Opening } from '@reader/viewer/engine/documents/document.ts';
 import { openPdfDocument } from '@reader/viewer/engine/documents/pdf/document.ts';
-import { fromRoot } from '../paths.ts';
+import { pdfDataFiles } from '../build/pdf-data.ts';
 
-const FOLDERS: Record<string, string> = { '.bcmap': 'cmaps', '.wasm': 'wasm' };
+const pdfData = pdfDataFiles();
 
 export const openPdf = (source: ByteSource, opening: Opening = {}): Promise<BookDocument> =>
   openPdfDocument(source, opening, {
-    async readData(name) {
-      const folder = FOLDERS[extname(name)] ?? 'standard_fonts';
-      return new Uint8Array(await readFile(fromRoot('node_modules', 'pdfjs-dist', folder, name)));
-    },
+    readData: async (name) => new Uint8Array(await readFile(pdfData.get(name)!)),
+    decodeJpeg: async (file) => (await loadImage(Buffer.from(await file.arrayBuffer()))) as unknown as ImageBitmap,
+    addFont: async (family, file) => GlobalFonts.register(Buffer.from(file), family),
     createCanvas: (width, height) => createCanvas(width, height) as unknown as OffscreenCanvas,
     pause: (resume) => resume(),
   });

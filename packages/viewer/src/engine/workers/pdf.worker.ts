@@ -19,10 +19,15 @@ const discard = (buffer: ArrayBuffer): void => drain.port1.postMessage(null, [bu
 // pdf.js shows an image's pixels as squares once it is enlarged past the screen's ratio, which a worker doesn't have.
 Object.assign(self, { devicePixelRatio: 6 });
 
+const { fonts } = self as unknown as { fonts: FontFaceSet };
+
 const platform: PdfPlatform = {
   readData: page.readPacked,
   createCanvas: (width, height) => new OffscreenCanvas(width, height),
-  fonts: (self as { fonts?: FontFaceSet }).fonts,
+  decodeJpeg: (file) => createImageBitmap(file),
+  addFont: async (family, file, descriptors) =>
+    fonts.add(await new FontFace(family, file as Uint8Array<ArrayBuffer>, descriptors).load()),
+  fonts,
   pause: (resume) => port2.postMessage(paused.push(resume)),
   discard: navigator.userAgent.includes('Chrome/') ? discard : undefined,
 };

@@ -1,12 +1,12 @@
 import { type ByteSource, loadBitonal } from '@reader/djvu';
-import { NO_TEXT, type SheetText, sheetTextOf, type Size, type Word } from '@reader/pages';
+import { NO_TEXT, type SheetText, sheetTextOf, type Word } from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { FileMetadata } from '../../../protocol/index.ts';
-import { type BookDocument, type Opening, POINTS_PER_INCH, type StoredSize, wholeSheet } from '../document.ts';
+import { type BookDocument, type Opening, POINTS_PER_INCH, type StoredSize } from '../document.ts';
 import { fileMetadata } from '../metadata.ts';
-import { drawPage, imagesOf } from './draw.ts';
-import { createPackedPainter } from './packed-images.ts';
+import { createPdfDrawing } from './drawing.ts';
+import { createImagePainters } from './images/paint.ts';
 import { factoriesFor, type PdfPlatform } from './platform.ts';
 import { createReopeningPdf, type LoadedPdf } from './reopening.ts';
 import { linksOf, outlineOf } from './targets.ts';
@@ -14,8 +14,6 @@ import { wordsOf } from './words.ts';
 
 /** Enough pages at once for their reads to share round trips. */
 const PAGES_AT_ONCE = 32;
-
-const DRY_RUN_SIZE = { width: 1000, height: 1000 };
 
 /** A damaged part leaves the rest of the book; a file that can't be read fails the whole job. */
 const unlessDamaged = <Value>(work: Promise<Value>, otherwise: Value): Promise<Value> =>
@@ -39,14 +37,13 @@ export async function openPdfDocument(
   { password, pageObjects }: Opening,
   platform: PdfPlatform,
 ): Promise<BookDocument> {
-  const factories = factoriesFor(platform, createPackedPainter(await loadBitonal(), platform));
-  const { use, trim, close } = createReopeningPdf({ source, password, pageObjects, platform, factories });
+  const factories = factoriesFor(platform, createImagePainters(await loadBitonal(), platform));
+  const file = createReopeningPdf({ source, password, pageObjects, platform, factories });
+  const { use, close } = file;
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
     close();
     throw error;
   });
-  const clean = new Set<number>();
-  const scans = new Map<number, boolean>();
 
   const words = (sheet: number): Promise<Word[]> =>
     unlessDamaged(
@@ -104,34 +101,6 @@ export async function openPdfDocument(
       ),
     words,
     texts: (sheets, signal) => mapSheets(sheets, signal, text),
-    draw: (drawing, signal, into) =>
-      use(async ({ withPage }) => {
-        const drawn = await withPage(drawing.sheet, (page) => drawPage(page, { ...drawing, into }, platform, signal));
-        if (drawn.isClean) clean.add(drawing.sheet);
-        return drawn.picture;
-      }),
-    overview: (sheet, size, signal) =>
-      use(({ withPage }) =>
-        withPage(sheet, async (page) => {
-          const { picture } = await drawPage(
-            page,
-            { ...wholeSheet(sheet, size), recordImages: true },
-            platform,
-            signal,
-          );
-          return { picture, images: imagesOf(page) };
-        }),
-      ),
-    async isScan(sheet, signal) {
-      const drawing = { sheet, size: DRY_RUN_SIZE, region: { x: 0, y: 0, w: 1, h: 1 }, dryRun: true };
-      const isScan =
-        scans.get(sheet) ??
-        (await use(({ withPage }) => withPage(sheet, (page) => drawPage(page, drawing, platform, signal)))).isScan();
-      scans.set(sheet, isScan);
-      return isScan;
-    },
-    isClean: (sheet) => clean.has(sheet),
-    trim,
-    close,
+    ...createPdfDrawing(file, platform),
   };
 }

@@ -1,24 +1,9 @@
-import { boundsOf, type Picture, type Rect } from '@reader/pages';
 import type { PDFPageProxy } from '#pdfjs';
-import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api.js';
-import { ViewerFailure } from '../../../protocol/failure.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
+import { finishUnlessCancelled } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
-import { isScan, mayShowScannedPaper } from './scanned.ts';
 
 const BAND_PIXELS = 60_000;
-
-export interface Drawn {
-  picture: DrawnPicture;
-  isClean: boolean;
-  isScan(): boolean;
-}
-
-/** pdf.js skips an image that it can't decode, which would show a damaged scan as an empty page. */
-function isLostScan(page: PDFPageProxy, picture: Picture): boolean {
-  const images = [...(page.objs as Iterable<[string, unknown]>)];
-  return images.length > 0 && images.every(([, image]) => !image) && picture.data.every((value) => value === 255);
-}
 
 /** Each reading makes a buffer. Small ones that are freed at once take half the time, and leave no garbage. */
 function readPixels(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8ClampedArray): Uint8ClampedArray {
@@ -52,55 +37,28 @@ function pictureOn(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8C
   };
 }
 
-/** `recordImages` fills in what `imagesOf` reads. `dryRun` reads the page's instructions and follows none. */
+/** `reaches` picks the instructions to follow. */
 export async function drawPage(
   page: PDFPageProxy,
-  {
-    size,
-    region,
-    into,
-    recordImages = false,
-    dryRun = false,
-  }: Drawing & { into?: Uint8ClampedArray; recordImages?: boolean; dryRun?: boolean },
+  { size, region, into, reaches }: Drawing & { into?: Uint8ClampedArray; reaches(index: number): boolean },
   platform: PdfPlatform,
   signal: AbortSignal,
-): Promise<Drawn> {
+): Promise<DrawnPicture> {
   signal.throwIfAborted();
   const natural = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: size.width / natural.width });
+  // Any stretch makes thin lines three times slower to draw, so mere rounding is not made up for.
+  const stretch = Math.round(viewport.height) === size.height ? 1 : size.height / viewport.height;
   const canvas = platform.createCanvas(region.w, region.h);
   // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
   canvas.getContext('2d', { willReadFrequently: true });
-  let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
   const task = page.render({
     canvas: canvas as unknown as HTMLCanvasElement,
     viewport,
-    transform: [1, 0, 0, size.height / viewport.height, -region.x, -region.y],
-    recordImages,
-    // The one way to see the instructions without having the page interpreted again.
-    operationsFilter(_: number, all: PDFOperatorList) {
-      operators = all;
-      return !dryRun;
-    },
+    transform: [1, 0, 0, stretch, -region.x, -region.y],
+    operationsFilter: reaches,
   });
   task.onContinue = platform.pause;
-  const cancel = (): void => task.cancel();
-  signal.addEventListener('abort', cancel);
-  try {
-    await task.promise;
-    const picture = pictureOn(canvas, platform, into);
-    const isWhole = region.w === size.width && region.h === size.height;
-    if (isWhole && isLostScan(page, picture)) throw new ViewerFailure('damaged', 'Its image could not be decoded');
-    return { picture, isClean: !mayShowScannedPaper(page, operators), isScan: () => isScan(page, operators) };
-  } finally {
-    signal.removeEventListener('abort', cancel);
-  }
-}
-
-/** pdf.js records three corners of each image, in fractions of the canvas. */
-export function imagesOf(page: PDFPageProxy): Rect[] {
-  const values = (page.imageCoordinates ?? []) as ArrayLike<number>;
-  return Array.from({ length: values.length / 6 }, (_, image) =>
-    boundsOf([0, 2, 4].map((corner) => ({ x: values[6 * image + corner]!, y: values[6 * image + corner + 1]! }))),
-  );
+  await finishUnlessCancelled(task, signal);
+  return pictureOn(canvas, platform, into);
 }

@@ -1,10 +1,14 @@
-import type { PaintPacked } from './packed-images.ts';
+import type { ImagePainters } from './images/paint.ts';
+import { isStockTextFont } from './substitute-fonts.ts';
 
 /** What pdf.js needs from where it runs: a worker in the app, or Node under `inspect`. */
 export interface PdfPlatform {
-  /** One of pdf.js's own character maps, fonts or image decoders, by file name. */
+  /** One of the bundled character maps, fonts or image decoders, by file name. */
   readData(name: string): Promise<Uint8Array>;
   createCanvas(width: number, height: number): OffscreenCanvas;
+  decodeJpeg(file: Blob): Promise<ImageBitmap>;
+  /** Makes a font known to every canvas. */
+  addFont(family: string, file: Uint8Array, descriptors: FontFaceDescriptors): Promise<unknown>;
   /** Without it, glyphs are drawn as paths. */
   fonts?: FontFaceSet;
   /** Lets waiting messages in, so that a long drawing can be cancelled. */
@@ -19,13 +23,14 @@ interface Surface {
 }
 
 /** pdf.js takes these as classes. Its own use the DOM, or fetch from the network. */
-export function factoriesFor(platform: PdfPlatform, paintPacked: PaintPacked): object {
+export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): object {
   // A canvas on the CPU: every picture is read back to be recoloured.
   const contextOf = (canvas: OffscreenCanvas, alpha: boolean): Surface['context'] =>
     canvas.getContext('2d', { alpha, willReadFrequently: true });
 
   class CanvasFactory {
-    paintPacked = paintPacked;
+    paintImage = painters.paintImage;
+    paintStencil = painters.paintStencil;
     create(width: number, height: number): Surface {
       const canvas = platform.createCanvas(width, height);
       return { canvas, context: contextOf(canvas, true) };
@@ -51,7 +56,8 @@ export function factoriesFor(platform: PdfPlatform, paintPacked: PaintPacked): o
   }
 
   class BinaryDataFactory {
-    fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+      if (isStockTextFont(filename)) throw new Error(`${filename} has a substitute`);
       return platform.readData(filename);
     }
   }

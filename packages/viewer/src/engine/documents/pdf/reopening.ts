@@ -1,23 +1,18 @@
 import type { ByteSource } from '@reader/djvu';
-import {
-  getDocument,
-  PasswordResponses,
-  PDFDataRangeTransport,
-  type PDFDocumentProxy,
-  type PDFPageProxy,
-  VerbosityLevel,
-} from '#pdfjs';
+import { getDocument, PasswordResponses, PDFDataRangeTransport, type PDFDocumentProxy, VerbosityLevel } from '#pdfjs';
 // With this loaded, pdf.js parses on the thread that calls it, which is already a worker.
 import '#pdfjs-parser';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import { MAX_PICTURE_PIXELS } from '../document.ts';
 import { createRecent } from '../recent.ts';
+import { interpret, interpretedBytes, type InterpretedPage } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
 
 /** pdf.js keeps every byte and font that it has read, so a document is retired after this much more than its opening. */
 const BYTES_BEFORE_REOPENING = 12 * 2 ** 20;
 const INTERPRETED_BYTES = 16 * 2 ** 20;
-const OPERATOR_LIST_BYTES = 4 * 2 ** 20;
+/** What a page takes besides its instructions and small images. */
+const PAGE_BYTES = 2 ** 19;
 const TRAILER_BYTES = 1024;
 
 /** A small file costs less to read at once. A large one is mostly images, which sizes and text must step over. */
@@ -25,15 +20,17 @@ const chunkBytesFor = (size: number): number => 1024 * (size <= 2 ** 19 ? 512 : 
 
 export interface LoadedPdf {
   pdf: PDFDocumentProxy;
-  /** For drawing: the last few pages keep their instructions and decoded images. */
-  withPage<Result>(sheet: number, work: (page: PDFPageProxy) => Promise<Result>): Promise<Result>;
-  trim(): void;
+  /** For drawing: the last few pages keep their instructions. */
+  withPage<Result>(
+    sheet: number,
+    signal: AbortSignal,
+    work: (page: InterpretedPage) => Promise<Result>,
+  ): Promise<Result>;
 }
 
 export interface ReopeningPdf {
-  /** Lets go of a page whose images are over the limit by themselves. */
-  trim(): void;
-  use<Result>(work: (loaded: LoadedPdf) => Promise<Result>): Promise<Result>;
+  /** `sheet` names the one that is to be drawn. */
+  use<Result>(work: (loaded: LoadedPdf) => Promise<Result>, sheet?: number): Promise<Result>;
   close(): void;
 }
 
@@ -42,13 +39,10 @@ interface Running {
   /** The callers at work. pdf.js would wait for ever on a read that failed, so they are failed from here. */
   users: Set<(error: unknown) => void>;
   retired: boolean;
+  /** Below 0 once it has read too much. */
+  allowance: number;
+  drawnSheet?: number;
   destroy(): void;
-}
-
-function interpretedBytes(page: PDFPageProxy): number {
-  let bytes = OPERATOR_LIST_BYTES;
-  for (const [, image] of page.objs as Iterable<[string, { dataLen?: number } | null]>) bytes += image?.dataLen ?? 0;
-  return bytes;
 }
 
 export interface LoadOptions {
@@ -62,11 +56,9 @@ export interface LoadOptions {
 }
 
 function start({ source, password, platform, factories, pageObjects }: LoadOptions): Running {
-  let allowance = Infinity;
   const range = new PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {
-    allowance -= end - begin;
-    running.retired ||= allowance < 0;
+    running.allowance -= end - begin;
     source
       .read(begin, end - begin)
       .then((bytes) => {
@@ -95,20 +87,26 @@ function start({ source, password, platform, factories, pageObjects }: LoadOptio
     verbosity: VerbosityLevel.ERRORS,
   });
   const ready = task.promise.then((pdf): LoadedPdf => {
-    allowance = BYTES_BEFORE_REOPENING;
-    const interpreted = createRecent<PDFPageProxy>({
+    running.allowance = BYTES_BEFORE_REOPENING;
+    const interpreted = createRecent<InterpretedPage>({
       maxBytes: INTERPRETED_BYTES,
-      bytesOf: interpretedBytes,
-      dispose: (page) => page.cleanup(),
+      bytesOf: (page) => PAGE_BYTES + interpretedBytes(page),
+      dispose: ({ page }) => page.cleanup(),
     });
     return {
       pdf,
-      withPage: (sheet, work) => interpreted.use(sheet, () => pdf.getPage(sheet + 1), work),
-      trim: interpreted.trim,
+      withPage: (sheet, signal, work) =>
+        interpreted.use(sheet, async () => interpret(await pdf.getPage(sheet + 1), platform, signal), work),
     };
   });
   ready.catch(() => (running.retired = true));
-  const running: Running = { ready, users: new Set(), retired: false, destroy: () => void task.destroy() };
+  const running: Running = {
+    ready,
+    users: new Set(),
+    retired: false,
+    allowance: Infinity,
+    destroy: () => void task.destroy(),
+  };
   return running;
 }
 
@@ -139,9 +137,12 @@ export function createReopeningPdf(options: LoadOptions): ReopeningPdf {
   }
 
   return {
-    async use(work) {
-      if (current?.retired) retire(current);
+    async use(work, sheet) {
+      // A page that uses up the allowance by itself stays for its tiles and its words.
+      const leeway = sheet === undefined ? BYTES_BEFORE_REOPENING : sheet === current?.drawnSheet ? Infinity : 0;
+      if (current && (current.retired || current.allowance < -leeway)) retire(current);
       const running = (current ??= start(options));
+      running.drawnSheet = sheet ?? running.drawnSheet;
       let user!: (error: unknown) => void;
       try {
         return await new Promise((resolve, reject) => {
@@ -152,10 +153,10 @@ export function createReopeningPdf(options: LoadOptions): ReopeningPdf {
         throw await failureOf(error, options.source);
       } finally {
         running.users.delete(user);
+        if (sheet !== undefined) running.allowance = Math.max(running.allowance, -1);
         if (running !== current) retire(running);
       }
     },
-    trim: () => void current?.ready.then(({ trim }) => trim()).catch(() => {}),
     close() {
       if (current) retire(current);
     },

@@ -1,0 +1,57 @@
+import type { PDFPageProxy, RenderTask } from '#pdfjs';
+import { ViewerFailure } from '../../../protocol/failure.ts';
+import { toFractions } from './geometry.ts';
+import { type Instructions, type OperatorList, readInstructions } from './instructions.ts';
+import type { PdfPlatform } from './platform.ts';
+
+/** A scatter plot of half a million points. Much more would not fit in a phone's memory. */
+const MOST_INSTRUCTIONS = 2_000_000;
+/** As measured on a map and a scatter plot. */
+const INSTRUCTION_BYTES = 160;
+
+/** A page whose instructions pdf.js holds, ready to be drawn at any size. */
+export interface InterpretedPage extends Instructions {
+  page: PDFPageProxy;
+  /** Its fonts and images, by id. Null for an image that could not be decoded. */
+  objects: Map<string, object | null>;
+}
+
+export async function finishUnlessCancelled(task: RenderTask, signal: AbortSignal): Promise<void> {
+  const cancel = (): void => task.cancel();
+  signal.addEventListener('abort', cancel);
+  await task.promise.finally(() => signal.removeEventListener('abort', cancel));
+}
+
+function objectOf(page: PDFPageProxy, id: string): Promise<[string, object | null]> {
+  const pool = id.startsWith('g_') ? page.commonObjs : page.objs;
+  return new Promise((resolve, reject) => pool.get(id, (found: object | null) => resolve([id, found]), reject));
+}
+
+export async function interpret(
+  page: PDFPageProxy,
+  platform: PdfPlatform,
+  signal: AbortSignal,
+): Promise<InterpretedPage> {
+  signal.throwIfAborted();
+  let operators: OperatorList = { fnArray: [], argsArray: [] };
+  // A drawing that skips everything. The list that `getOperatorList` gives is not the one that drawing reuses.
+  const task = page.render({
+    canvas: platform.createCanvas(1, 1) as unknown as HTMLCanvasElement,
+    viewport: page.getViewport({ scale: 1 }),
+    operationsFilter(index: number, all: OperatorList) {
+      if (index >= MOST_INSTRUCTIONS) throw new ViewerFailure('over-limit', 'It has too many drawing instructions');
+      operators = all;
+      return false;
+    },
+  });
+  await finishUnlessCancelled(task, signal);
+  const instructions = readInstructions(operators, toFractions(page));
+  const objects = await Promise.all([...instructions.dependencies].map((id) => objectOf(page, id)));
+  return { ...instructions, page, objects: new Map(objects) };
+}
+
+export function interpretedBytes({ count, page }: InterpretedPage): number {
+  let bytes = count * INSTRUCTION_BYTES;
+  for (const [, image] of page.objs as Iterable<[string, { dataLen?: number } | null]>) bytes += image?.dataLen ?? 0;
+  return bytes;
+}
