@@ -23,8 +23,6 @@ export interface Instructions {
   images: PlacedImage[];
   /** Those that show after the last image. Recognised words are invisible, or lie under their scan. */
   lettersOverImages: number;
-  /** The fonts and images that drawing waits for. */
-  dependencies: Set<string>;
   /** A test of whether an instruction can matter to a part of the sheet, given in fractions of it. */
   reaching(part: Rect): (index: number) => boolean;
 }
@@ -34,7 +32,13 @@ type Bounds = readonly [left: number, top: number, right: number, bottom: number
 interface State {
   matrix: Matrix;
   lineWidth: number;
-  isTextVisible: boolean;
+  textMode: number;
+  textMatrix: Matrix;
+  lineY: number;
+  leading: number;
+  rise: number;
+  /** How far glyphs may lie from their baseline. */
+  glyphReach: number;
   clip: Bounds;
   /** Outside it, the form that is open can be left out whole. */
   form: Bounds;
@@ -45,7 +49,12 @@ const SHEET: Bounds = [0, 0, 1, 1];
 const STEPS = 255;
 /** How far a mitred corner may stand out, in line widths, at the usual mitre limit. */
 const MITRE_REACH = 5;
+/** In ems. TeX's tallest brackets reach nearly four. */
+const GLYPH_REACH = 5;
+const LINE_LENGTH = 1e6;
+/** The modes after it clip. */
 const INVISIBLE_TEXT = 3;
+const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** What `box`, grown by `margin` and mapped by the matrix, shares with `limit`. */
 function boundsWithin(limit: Bounds, [a, b, c, d, e, f]: Matrix, box: ArrayLike<number>, margin = 0): Bounds {
@@ -62,14 +71,19 @@ function boundsWithin(limit: Bounds, [a, b, c, d, e, f]: Matrix, box: ArrayLike<
   ];
 }
 
-/** Text is taken to reach everywhere: it is cheap to draw, and measuring it is not. */
-export function readInstructions({ fnArray, argsArray }: OperatorList, toSheet: Matrix): Instructions {
-  const initial: State = { matrix: toSheet, lineWidth: 1, isTextVisible: true, clip: SHEET, form: SHEET };
-  const [images, dependencies] = [[] as PlacedImage[], new Set<string>()];
+/** `objects` are the page's fonts and images, by id. */
+export function readInstructions(
+  { fnArray, argsArray }: OperatorList,
+  toSheet: Matrix,
+  objects: ReadonlyMap<string, object | null>,
+): Instructions {
+  const text = { textMode: 0, textMatrix: IDENTITY, lineY: 0, leading: 0, rise: 0, glyphReach: Infinity };
+  const initial: State = { matrix: toSheet, lineWidth: 1, clip: SHEET, form: SHEET, ...text };
+  const images: PlacedImage[] = [];
   const reaches = new Uint8ClampedArray(4 * fnArray.length);
   const saved: State[] = [];
   let state = { ...initial };
-  let [isClipping, lettersOverImages] = [false, 0];
+  let [isClipping, lettersOverImages, lastOnLine] = [false, 0, -1];
 
   function place(id: string | null, isStencil: boolean): void {
     lettersOverImages = 0;
@@ -78,11 +92,46 @@ export function readInstructions({ fnArray, argsArray }: OperatorList, toSheet: 
     images.push({ id, isStencil, toSheet: state.matrix, rect });
   }
 
-  function follow(operator: number, args: unknown[]): Bounds {
+  function record(index: number, reach: Bounds): void {
+    for (let edge = 0; edge < 4; edge++) reaches[4 * index + edge] = STEPS * reach[edge]!;
+  }
+
+  function setFont([id, size]: [string, number]): void {
+    const font = objects.get(id) as { vertical?: boolean; isType3Font?: boolean } | undefined;
+    state.glyphReach = font?.vertical || font?.isType3Font ? Infinity : GLYPH_REACH * Math.abs(size);
+  }
+
+  /** Text reaches along the whole of its line, since measuring it would cost as much as drawing it. */
+  function showText(index: number, glyphs: unknown[]): Bounds {
+    const { textMode, textMatrix, lineY, rise, glyphReach, matrix, form } = state;
+    if (textMode !== INVISIBLE_TEXT) lettersOverImages += glyphs.length;
+    // This text starts where that ended, so that can't be left out.
+    if (lastOnLine >= 0) record(lastOnLine, form);
+    lastOnLine = index;
+    const line = [-LINE_LENGTH, lineY + rise - glyphReach, LINE_LENGTH, lineY + rise + glyphReach];
+    return textMode > INVISIBLE_TEXT ? form : boundsWithin(form, chain(textMatrix, matrix), line);
+  }
+
+  function followTextState(operator: number, args: unknown[]): void {
+    const [first, second] = (args ?? []) as [number, number];
+    if (operator === OPS.setFont) setFont(args as [string, number]);
+    else if (operator === OPS.setTextRenderingMode) state.textMode = first;
+    else if (operator === OPS.setTextRise) state.rise = first;
+    else if (operator === OPS.setLeading) state.leading = first;
+    else if (operator === OPS.setLeadingMoveText) state.leading = -second;
+
+    if (operator === OPS.moveText || operator === OPS.setLeadingMoveText) state.lineY += second;
+    else if (operator === OPS.nextLine) state.lineY -= state.leading;
+    else if (operator === OPS.beginText) [state.textMatrix, state.lineY] = [IDENTITY, 0];
+    else if (operator === OPS.setTextMatrix) [state.textMatrix, state.lineY] = [[...(args[0] as Matrix)], 0];
+    else return;
+    lastOnLine = -1;
+  }
+
+  function follow(index: number, operator: number, args: unknown[]): Bounds {
     const { matrix, form } = state;
     switch (operator) {
       case OPS.dependency:
-        dependencies.add(args[0] as string);
         return SHEET;
       case OPS.save:
         saved.push({ ...state });
@@ -107,7 +156,10 @@ export function readInstructions({ fnArray, argsArray }: OperatorList, toSheet: 
         state.lineWidth = args[0] as number;
         return form;
       case OPS.setGState:
-        for (const [key, value] of args[0] as [string, number][]) if (key === 'LW') state.lineWidth = value;
+        for (const [key, value] of args[0] as [string, unknown][]) {
+          if (key === 'LW') state.lineWidth = value as number;
+          if (key === 'Font') setFont(value as [string, number]);
+        }
         return form;
       case OPS.clip:
       case OPS.eoClip:
@@ -126,27 +178,20 @@ export function readInstructions({ fnArray, argsArray }: OperatorList, toSheet: 
       case OPS.paintImageMaskXObject:
         place(operator === OPS.paintImageXObject ? (args[0] as string) : null, operator === OPS.paintImageMaskXObject);
         return boundsWithin(form, matrix, SHEET);
-      case OPS.setTextRenderingMode:
-        state.isTextVisible = args[0] !== INVISIBLE_TEXT;
-        return form;
       case OPS.showText:
-        if (state.isTextVisible) lettersOverImages += (args[0] as unknown[]).length;
-        return form;
+        return showText(index, args[0] as unknown[]);
       default:
+        followTextState(operator, args);
         return form;
     }
   }
 
-  fnArray.forEach((operator, index) => {
-    const reach = follow(operator, argsArray[index] as unknown[]);
-    for (let edge = 0; edge < 4; edge++) reaches[4 * index + edge] = STEPS * reach[edge]!;
-  });
+  fnArray.forEach((operator, index) => record(index, follow(index, operator, argsArray[index] as unknown[])));
 
   return {
     count: fnArray.length,
     images,
     lettersOverImages,
-    dependencies,
     reaching({ x, y, w, h }) {
       // Half a step makes up for the rounding of the reaches.
       const [left, top, right, bottom] = [

@@ -1,4 +1,4 @@
-import type { PDFPageProxy, RenderTask } from '#pdfjs';
+import { OPS, type PDFPageProxy, type RenderTask } from '#pdfjs';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import { toFractions } from './geometry.ts';
 import { type Instructions, type OperatorList, readInstructions } from './instructions.ts';
@@ -34,20 +34,21 @@ export async function interpret(
 ): Promise<InterpretedPage> {
   signal.throwIfAborted();
   let operators: OperatorList = { fnArray: [], argsArray: [] };
+  const needed = new Set<string>();
   // A drawing that skips everything. The list that `getOperatorList` gives is not the one that drawing reuses.
   const task = page.render({
     canvas: platform.createCanvas(1, 1) as unknown as HTMLCanvasElement,
     viewport: page.getViewport({ scale: 1 }),
     operationsFilter(index: number, all: OperatorList) {
       if (index >= MOST_INSTRUCTIONS) throw new ViewerFailure('over-limit', 'It has too many drawing instructions');
+      if (all.fnArray[index] === OPS.dependency) needed.add((all.argsArray[index] as string[])[0]!);
       operators = all;
       return false;
     },
   });
   await finishUnlessCancelled(task, signal);
-  const instructions = readInstructions(operators, toFractions(page));
-  const objects = await Promise.all([...instructions.dependencies].map((id) => objectOf(page, id)));
-  return { ...instructions, page, objects: new Map(objects) };
+  const objects = new Map(await Promise.all([...needed].map((id) => objectOf(page, id))));
+  return { ...readInstructions(operators, toFractions(page), objects), page, objects };
 }
 
 export function interpretedBytes({ count, page }: InterpretedPage): number {
