@@ -83,8 +83,10 @@ function describe(runs: readonly Box[], line: number): Stripe {
   };
 }
 
-const isProse = ({ fullRows, rows }: Stripe): boolean =>
-  fullRows >= Math.max(4, 0.6 * rows.length) || fullRows >= Math.max(8, 0.3 * rows.length);
+/** A wide column may be mostly formulas. A narrow one with so few full lines is code. */
+const isProse = ({ fullRows, rows, box }: Stripe, line: number): boolean =>
+  fullRows >= Math.max(4, 0.6 * rows.length) ||
+  (fullRows >= Math.max(8, 0.3 * rows.length) && widthOf(box) >= 1.7 * NARROWEST_PROSE * line);
 
 const countLevel = (ys: readonly number[], others: readonly number[], within: number): number =>
   ys.filter((y) => others.some((other) => Math.abs(other - y) < within)).length;
@@ -129,8 +131,8 @@ export function evidenceFor(left: readonly Box[], right: readonly Box[], gap: nu
   if (channelWidth < 1.5 * line && Math.max(a.rows.length, b.rows.length) < 7 && a.figureShare + b.figureShare === 0)
     return 'unlikely';
   if (startsInRows(a, b, line) && Math.min(a.fullRows, b.fullRows) < 5 * (a.restarts.length + 1)) return 'unlikely';
-  if (isProse(a) && isProse(b)) return Math.min(a.fullRows, b.fullRows) >= 8 ? 'sure' : 'likely';
-  if (isProse(a) && standsAlone(b, rightBox, a, line)) return 'likely';
-  if (isProse(b) && standsAlone(a, leftBox, b, line)) return 'likely';
+  if (isProse(a, line) && isProse(b, line)) return Math.min(a.fullRows, b.fullRows) >= 8 ? 'sure' : 'likely';
+  if (isProse(a, line) && standsAlone(b, rightBox, a, line)) return 'likely';
+  if (isProse(b, line) && standsAlone(a, leftBox, b, line)) return 'likely';
   return isList(a, b, line) ? 'likely' : 'unlikely';
 }

@@ -10,6 +10,10 @@ interface Passage extends Box {
 /** These are in line heights. */
 const WIDEST_LEADING = 2;
 const WORD_SPACE = 1.2;
+const NARROWEST_PROSE = 15;
+const WIDEST_SYMBOLS = 9;
+const FORMULA_HEIGHT = 4;
+const PHRASES_LOOKED_BACK = 30;
 /** A map has thousands of labels, and no order worth the time. */
 const MOST_PHRASES_PLACED = 1500;
 
@@ -22,14 +26,22 @@ function liesWithin(inner: Phrase, outer: Phrase): boolean {
 
 function readsOn(passage: Passage, next: Phrase, line: number): boolean {
   const last = passage.phrases.at(-1)!;
-  if (sharesRow(last, next)) return next.right > last.left && !liesWithin(next, last);
-  if (next.top > last.top)
-    return next.top - last.bottom < WIDEST_LEADING * line && gapBetween(passage, next) < WORD_SPACE * line;
-  // Back up to the main line of a formula, or to a limit above it.
-  const isShort = Math.min(widthOf(last), widthOf(next)) < 5 * line && next.right > last.left;
+  // The lines of a photographed page bend, so the file knows best where they go.
+  const isSameLine = next.index === last.index + 1 && !last.words.at(-1)!.endsLine && next.left > last.right;
+  if (isSameLine) return true;
+  if (sharesRow(last, next) && next.right > last.left) return !liesWithin(next, last);
+  if (next.top > last.top && !sharesRow(last, next) && next.top - last.bottom < WIDEST_LEADING * line) {
+    if (gapBetween(passage, next) < WORD_SPACE * line) return true;
+  }
+  // A formula goes up and down among its brackets, limits and fractions, but never back over a line of prose.
+  const isProse = (phrase: Phrase): boolean => widthOf(phrase) > WIDEST_SYMBOLS * line;
+  const goesBackOver = (phrase: Phrase): boolean =>
+    isProse(phrase) && phrase.bottom > next.top + 0.5 * line && phrase.right > next.left + 0.5 * line;
   return (
-    last.top - next.bottom < WIDEST_LEADING * line &&
-    (next.left > last.right - line || (isShort && next.left > passage.left + line))
+    Math.max(next.top - last.bottom, last.top - next.bottom) < FORMULA_HEIGHT * line &&
+    next.left > Math.max(passage.left + line, last.left - WIDEST_SYMBOLS * line) &&
+    (next.top < last.top || gapBetween(last, next) < FORMULA_HEIGHT * line) &&
+    !passage.phrases.slice(-PHRASES_LOOKED_BACK).some(goesBackOver)
   );
 }
 
@@ -76,9 +88,11 @@ function placeFor(phrase: Phrase, placed: readonly Phrase[], next: number, isOne
     else if (after < 0 || other.left < placed[after]!.left) after = at;
   });
   const isClose = (at: number): boolean => at >= 0 && gapBetween(placed[at]!, phrase) < WORD_SPACE * line;
-  if (isClose(before) || (isOneLine && before >= 0))
+  // A cell or an equation's number joins its row, but a label does not break into the prose beside it.
+  const joinsRow = (at: number): boolean => isOneLine && at >= 0 && widthOf(placed[at]!) < NARROWEST_PROSE * line;
+  if (isClose(before) || joinsRow(before))
     return next > before && (after < 0 || next <= after) && isClose(next - 1) ? next : before + 1;
-  if (isClose(after) || (isOneLine && after >= 0)) return after;
+  if (isClose(after) || joinsRow(after)) return after;
   return Math.max(Math.min(next, firstBelow), Math.min(lastAbove + 1, firstBelow));
 }
 

@@ -68,7 +68,9 @@ function turnsOf(line: readonly Word[], { width, height }: Size): number | null 
   const sign = isRightToLeft(first.text) || isRightToLeft(last.text) ? -1 : 1;
   const across = sign * (last.rect.x + last.rect.w / 2 - first.rect.x - first.rect.w / 2) * width;
   const down = sign * (last.rect.y + last.rect.h / 2 - first.rect.y - first.rect.h / 2) * height;
-  if (Math.abs(down) < 3 * Math.abs(across)) return across < 0 && sign > 0 ? 2 : 0;
+  // Some layers give several words one box.
+  const runsBack = sign > 0 && last.rect.x + last.rect.w <= first.rect.x;
+  if (Math.abs(down) <= 3 * Math.abs(across)) return runsBack ? 2 : 0;
   // A fraction runs down too, but only for a word or two.
   return Math.abs(down) > 3 * first.rect.w * width ? (down > 0 ? 1 : 3) : null;
 }
@@ -147,7 +149,9 @@ export function phrasesOf(words: readonly Word[], sheet: Size): Phrases {
     for (const word of withLettersJoined(line, boxFor)) {
       const box = boxFor(word);
       const isNear = phrase && gapBetween(phrase, box) < WIDEST_SPACE * Math.max(heightOf(last!), heightOf(box));
-      if (phrase && isNear && sharesRow(last!, box) && (isMixed || box.right > last!.left)) {
+      // Words in the other direction run back, and must stay together however wide their spaces are.
+      const follows = phrase && (box.right > last!.left ? isNear : isMixed);
+      if (phrase && follows && sharesRow(last!, box)) {
         phrase.left = Math.min(phrase.left, box.left);
         phrase.top = Math.min(phrase.top, box.top);
         phrase.right = Math.max(phrase.right, box.right);

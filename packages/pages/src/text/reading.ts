@@ -8,6 +8,7 @@ import { gapBetween, type Phrase, phrasesOf, sharesRow } from './phrases.ts';
 
 /** In line heights. Parts that the file stores apart are one word if they lie closer than this. */
 const TOUCHING = 0.1;
+const COMMENT = /^(?:\/[/*]|#|;|%|--|\(\*)/;
 
 const textOf = ({ words }: Phrase): string => words.map(({ text }) => text).join(' ');
 
@@ -21,6 +22,8 @@ function shareRunningOn(phrases: readonly Phrase[]): number {
 
 /** Where shapes leave it open, the file's order and the words themselves decide. */
 function areColumns(first: Phrase[], second: Phrase[], guess: boolean): boolean {
+  const comments = second.filter(({ words }) => COMMENT.test(words[0]!.text));
+  if (comments.length >= Math.max(2, second.length / 3)) return false;
   if (guess) return true;
   const isStoredInTurn = first.at(-1)!.index < second[0]!.index;
   if (!isStoredInTurn) {
@@ -28,6 +31,8 @@ function areColumns(first: Phrase[], second: Phrase[], guess: boolean): boolean 
       shareRunningOn(side) >= 0.6 && side.some((phrase) => /\p{L}[.?!]( |$)|\p{L}-$/u.test(textOf(phrase)));
     return isSentences(first) && isSentences(second);
   }
+  const lineCount = (side: Phrase[]): number => side.filter(({ words }) => words.at(-1)!.endsLine).length;
+  if (!first.at(-1)!.words.at(-1)!.endsLine || Math.min(lineCount(first), lineCount(second)) < 2) return false;
   // Recognition programs store a table by columns. Its rows give it away: each cell has one level with it.
   const paired = second.filter((cell) =>
     first.some((other) => Math.abs(other.bottom - cell.bottom) < 0.4 * heightOf(cell)),
@@ -63,11 +68,13 @@ export function readWords(stored: readonly Word[], sheet: Size): Word[] {
       const next = ordered[at + 1];
       const [start, last] = [words.length, phrase.words.at(-1)!];
       const isAsStored = next?.index === phrase.index + 1 && last === phrases[phrase.index]!.words.at(-1);
-      const endsLine = !next || (isAsStored ? last.endsLine : !sharesRow(phrase, next) || next.right < phrase.left);
+      const runsOn = next && sharesRow(phrase, next) && next.right > phrase.left;
+      // Some layers start a line at every change of font.
+      const endsLine = isAsStored ? last.endsLine && !(runsOn && gapBetween(phrase, next) < line) : !runsOn;
       for (const word of phrase.words) words.push(word);
       if (endsLine !== last.endsLine) words[words.length - 1] = { ...last, endsLine };
       if (isTight) words[start] = { ...words[start]!, isTight };
-      isTight = !endsLine && !isAsStored && Math.abs(next.left - phrase.right) < TOUCHING * line;
+      isTight = !endsLine && !isAsStored && Math.abs(next!.left - phrase.right) < TOUCHING * line;
     });
   }
   return words.concat(crosswise);

@@ -12,7 +12,7 @@ export interface Font {
   /** Glyph names, by code. */
   differences?: Map<number, string>;
   /** It has `firstChar` where pdf.js knows no map and takes each code for a character. */
-  toUnicode?: { has(code: number): boolean; firstChar?: number };
+  toUnicode?: { has(code: number): boolean; get(code: number): unknown; firstChar?: number };
   charsToGlyphs(codes: string): { unicode: string; width: number; vmetric?: number[]; isSpace: boolean }[];
 }
 
@@ -54,6 +54,8 @@ export interface Glyph {
   followsSpace: boolean;
 }
 
+export const UNKNOWN = '\uFFFD';
+
 /** The usual width of a letter, in ems. */
 const LETTER_WIDTH = 0.52;
 const usualWidths = new WeakMap<Font, number>();
@@ -67,6 +69,14 @@ function emsInUnit({ font, fontMatrix }: TextState): number {
   }
   const usual = Math.abs(usualWidths.get(font)! * fontMatrix[0]);
   return usual === 0 || (usual > 0.2 && usual < 1.3) ? 1 : usual / LETTER_WIDTH;
+}
+
+/** Where a map gives a glyph no letters, or leaves it out, pdf.js takes its number for a character. */
+function mappedText({ toUnicode }: Font, code: number, given: string): string {
+  if (given.charCodeAt(0) !== code || !toUnicode || toUnicode.firstChar !== undefined) return given;
+  const mapped = toUnicode.get(code);
+  if (mapped === undefined) return code <= 0x20 ? given : UNKNOWN;
+  return mapped === '' ? '' : given;
 }
 
 /** Collects a page's glyphs in the order drawn. Our patch has pdf.js call it as it interprets the page. */
@@ -114,9 +124,13 @@ export class GlyphReader {
     const scale = state.fontMatrix[0] * fontSize;
     const span = this.#spans.at(-1) ?? null;
     const shown = font.charsToGlyphs(codes);
+    const isWide = codes.length === 2 * shown.length;
     let pen = 0;
     for (let at = 0; at < shown.length; at++) {
-      const { unicode: text, width: units, vmetric, isSpace } = shown[at]!;
+      const { unicode, width: units, vmetric, isSpace } = shown[at]!;
+      const text = isWide
+        ? mappedText(font, codes.charCodeAt(2 * at) * 256 + codes.charCodeAt(2 * at + 1), unicode)
+        : unicode;
       const advance = (font.vertical ? -(vmetric?.[0] ?? -units) : units) * scale;
       const start = isMirrored ? pen + advance : pen;
       const [x, y, width] = [startX + stepX * start, startY + stepY * start, Math.abs(advance * step)];

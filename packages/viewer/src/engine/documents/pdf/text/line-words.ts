@@ -9,7 +9,7 @@ const NO_GAP = 0.03;
 /** A stacked index steps back by about one letter. A longer step starts another word. */
 const STEP_BACK = 1;
 
-const NOTHING_PRINTED = /^[\s\p{Cc}]*$/u;
+const NOTHING_PRINTED = /^[\s\p{Cc}]+$/u;
 const INVISIBLE = /^[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]$/;
 /** Shapes that stand for plain letters: ligatures, joined Arabic forms, and the signs for micro and ohm. */
 const SHAPES = /[\u00B5\u2126\uFB00-\uFDFF\uFE70-\uFEFC]/g;
@@ -80,7 +80,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
     bottom = Math.max(bottom, y + Math.max(0, dy * width) + Math.max(-dx * above, dx * below));
   }
   return {
-    text: text.replace(SHAPES, (shape) => shape.normalize('NFKC')),
+    text: text.replace(SHAPES, (shape) => shape.normalize('NFKC')).trim(),
     rect: {
       x: left / sheetWidth,
       y: top / sheetHeight,
@@ -116,6 +116,7 @@ function leftToRightWords(line: readonly Glyph[]): Glyph[][] {
 export function wordsIn(line: readonly Glyph[], sheet: Size): Word[] {
   const isRightToLeft = line.some(({ text }) => text >= '\u0590' && RIGHT_TO_LEFT.test(text));
   const words = (isRightToLeft ? rightToLeftWords : leftToRightWords)(line).map((glyphs) => wordOf(glyphs, sheet));
-  words.at(-1)!.endsLine = true;
-  return words;
+  const spelt = words.filter(({ text }) => text !== '');
+  if (spelt.length > 0) spelt.at(-1)!.endsLine = true;
+  return spelt;
 }

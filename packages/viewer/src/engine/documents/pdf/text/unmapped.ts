@@ -1,5 +1,5 @@
 // Fonts with no Unicode map give bare codes. TeX's have a few fixed layouts, which the codes in use tell apart.
-import { alongFrom, type Font, type Glyph, sharesLine } from './glyphs.ts';
+import { alongFrom, type Font, type Glyph, sharesLine, UNKNOWN } from './glyphs.ts';
 
 type Layout = Map<number, string>;
 
@@ -26,7 +26,6 @@ const CORK_LATIN = new Map([
   ),
 ]);
 
-const UNKNOWN = '\uFFFD';
 /** A name such as `f_i` or `a.sc`, by Adobe's rules for glyph names. */
 const SPELT_NAME = /^([A-Za-z](?:_[A-Za-z])*)(?:\.\w+)?$/;
 /** Adobe's private codes for small capitals and old-style figures lie this far above the plain ones. */
@@ -108,10 +107,18 @@ function spell(usage: Usage): void {
   }
 }
 
+/** TeX draws ≠ and ↦ as a stroke with no width before = and →. The strokes lie at the codes of 6 and 7. */
+function spellOverlay(stroke: Glyph, sign: Glyph | undefined): void {
+  if (stroke.text === '6' && sign && sign.width > 0) stroke.text = '\u0338';
+  else if (stroke.text === '7' && sign?.text === '→') [stroke.text, sign.text] = ['', '↦'];
+}
+
 /** Gives their letters to the glyphs that the file leaves without. */
 export function spellUnmapped(glyphs: readonly Glyph[]): void {
   const fonts = new Set<Font>();
-  for (const glyph of glyphs) {
+  for (let at = 0; at < glyphs.length; at++) {
+    const glyph = glyphs[at]!;
+    if (glyph.width === 0) spellOverlay(glyph, glyphs[at + 1]);
     const { font, text } = glyph;
     if (font.composite ? font.toUnicode?.firstChar !== undefined : isBare(glyph)) fonts.add(font);
     if (text >= '\uF730' && text <= '\uF77A') glyph.text = String.fromCharCode(text.charCodeAt(0) - SMALL_CAPITALS);
