@@ -78,14 +78,14 @@ export function analysePage(picture: Picture, page: Size, hints: readonly Hint[]
   });
   if (!type) return asPrinted();
 
-  const rightToLeft = isRightToLeft(hints.map(({ text }) => text).join(''), print, em);
+  const rightToLeft = isRightToLeft(hints.map(({ text }) => text).join(''), print, type);
   const flip = (box: Box): Box => ({ ...box, left: size.width - box.right, right: size.width - box.left });
   const marks = rightToLeft ? print.map((mark) => mirrored(mark, size.width)) : print;
   const tints = findTints(picture, paperTone, (SMALLEST_FIGURE / 2) * em)
     .filter((tint) => clearanceIn(whole, tint) > em / 2)
     .map((tint) => (rightToLeft ? flip(tint) : tint));
   const context: PageContext = {
-    script: { ...type, hyphenates: !rightToLeft && !type.isSquare, keepsHyphen: hyphenKeeper(hints, size) },
+    script: { ...type, hyphenates: !rightToLeft && type.writing === 'letters', keepsHyphen: hyphenKeeper(hints, size) },
     cut: createCutter(marks, size, em),
   };
 

@@ -41,8 +41,7 @@ function curveThrough(letters: readonly Box[], mayBend: boolean): Baseline {
   };
 }
 
-/** Level unless the letters, which are in order, clearly follow a slope or a bend. Hanging letters have no say. */
-export function fitBaseline(letters: readonly Box[], em: number): Baseline {
+function smoothBaseline(letters: readonly Box[], em: number): Baseline {
   const slack = Math.max(1, 0.06 * em);
   const height = commonest(
     letters.map((letter) => letter.bottom),
@@ -63,4 +62,35 @@ export function fitBaseline(letters: readonly Box[], em: number): Baseline {
   }
   const cost = (line: Baseline): number => sumOf(letters, (letter) => Math.min(2, (miss(line, letter) / slack) ** 2));
   return cost(level) - cost(curve) > 0.15 * letters.length ? curve : level;
+}
+
+/** Near a binding a line curls away from any simple curve, so it is followed letter by letter from its middle. */
+function withCurl(smooth: Baseline, letters: readonly Box[], em: number): Baseline {
+  const offsets = new Float64Array(letters.length);
+  for (const step of [-1, 1]) {
+    let [offset, drift] = [0, 0];
+    for (let at = letters.length >> 1; letters[at]; at += step) {
+      const miss = letters[at]!.bottom - smooth(centreX(letters[at]!)) - offset - drift;
+      const change = Math.abs(miss) < 0.09 * em + 0.5 ? drift + 0.4 * miss : drift;
+      offsets[at] = offset += change;
+      drift = 0.7 * drift + 0.25 * (change - drift);
+    }
+  }
+  const noise = Math.max(1.2, 0.06 * em);
+  const followed = letters.filter(
+    (letter, at) =>
+      Math.abs(offsets[at]!) > noise && Math.abs(letter.bottom - smooth(centreX(letter)) - offsets[at]!) < noise,
+  );
+  if (followed.length < 3) return smooth;
+  const xs = letters.map(centreX);
+  return (x) => {
+    const next = xs.findIndex((letter) => letter >= x);
+    return smooth(x) + offsets.at(next)!;
+  };
+}
+
+/** Level unless the letters, which are in order, clearly follow a slope or a bend. Hanging letters have no say. */
+export function fitBaseline(letters: readonly Box[], em: number): Baseline {
+  const smooth = smoothBaseline(letters, em);
+  return letters.length < FEWEST_FOR_BEND ? smooth : withCurl(smooth, letters, em);
 }

@@ -1,18 +1,20 @@
 import { clamp } from '../geometry.ts';
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, byTop, centreX, partition, sumOf } from './boxes.ts';
+import { evenlySpaced } from '../statistics.ts';
+import { boxAround, byTop, centreX, grown, partition, sumOf } from './boxes.ts';
 import { FLUSH, isCentred } from './column.ts';
 import type { Cutter } from './cutouts.ts';
-import { type Figure, findFigures } from './figures.ts';
+import { type Figure, findFigures, SMALLEST_FIGURE } from './figures.ts';
 import type { Mark } from './ink-marks.ts';
 import { startsWithLabel } from './line-ends.ts';
-import { hasFixedPitch } from './line-roles.ts';
 import { describeRow, type Line } from './lines.ts';
+import { hasFixedPitch } from './listings.ts';
 import type { Block, Paragraph, Piece, WholeBlock } from './page-layout.ts';
 import { type Part, partsOf, type ProsePart } from './parts.ts';
 import { piecesOf, type Script } from './pieces.ts';
 import { readingOrder } from './reading-order.ts';
-import { findRows, isSpeck } from './rows.ts';
+import { isSpeck } from './row.ts';
+import { findRows } from './rows.ts';
 import { emOf, inSentenceOrder } from './sentence-order.ts';
 import type { WholePart } from './wholes.ts';
 
@@ -27,17 +29,15 @@ const DEEPEST_INDENT = 9;
 
 /** Code and its comments look like two columns, but both sides keep a fixed pitch and share their lines. */
 function isListing(sides: (Mark | Figure)[][], script: Script): boolean {
-  const [first, second] = sides.map((side) =>
-    findRows(
+  if (sides.every((side) => widthOf(boxAround(side)) > 20 * script.em)) return false;
+  return sides.every((side) => {
+    const { rows } = findRows(
       side.filter((item) => 'spans' in item),
       script,
-    ).rows.map((row) => describeRow(row, script)),
-  ) as [Line[], Line[]];
-  const isCode = (lines: Line[]): boolean =>
-    2 * lines.filter(hasFixedPitch).length > lines.filter((line) => line.evenness !== null).length;
-  return (
-    isCode(first) && isCode(second) && Math.min(widthOf(boxAround(first)), widthOf(boxAround(second))) < 20 * script.em
-  );
+    );
+    const lines = evenlySpaced(rows, 6).map((row) => describeRow(row, script));
+    return 2 * lines.filter(hasFixedPitch).length > lines.filter((line) => line.evenness !== null).length;
+  });
 }
 
 /** `others` are the column's other paragraphs. A line that starts where theirs do is centred only by chance. */
@@ -172,11 +172,20 @@ function blockOf(part: Part, spaceAbove: number, all: readonly Part[], context: 
       share: Math.min(1, widthOf(part) / (right - left)),
     };
   if (part.frame) {
-    const { inner, contents, isTinted } = part.frame;
+    const { contents, isTinted } = part.frame;
+    const inner = boxAround([part.frame.inner, grown(boxAround(contents), 1)]);
     const blocks = blocksOf(contents, [], context);
     const prose = proseWidthIn(blocks);
-    if (prose > 12 * em && prose > 0.4 * sumOf(contents, widthOf))
-      return { ...setting, kind: 'panel', outer: boxAround([context.cut(part.marks, part)]), inner, isTinted, blocks };
+    const isOnlyType = blocks.length <= 3 && contents.every((mark) => heightOf(mark) < SMALLEST_FIGURE * em);
+    if (isOnlyType || (prose > 12 * em && prose > 0.4 * sumOf(contents, widthOf)))
+      return {
+        ...setting,
+        kind: 'panel',
+        outer: boxAround([context.cut(part.marks, part), grown(inner, 1)]),
+        inner,
+        isTinted,
+        blocks,
+      };
   }
   return wholeBlockOf(part, spaceAbove, context);
 }

@@ -1,12 +1,12 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { median } from '../statistics.ts';
+import { median, quantile } from '../statistics.ts';
 import { sumOf } from './boxes.ts';
 import type { Mark } from './ink-marks.ts';
 import { type Run, runsOf } from './runs.ts';
 
 /** In ems. Faces differ, but they look equally large when their small letters are equally high. */
 export const X_HEIGHT = 0.47;
-const CHARACTER_HEIGHT = 0.88;
+const CHARACTER_HEIGHT = 0.79;
 /** In pixels. Anything lower is a dot or a speck. */
 const LOWEST_LETTER = 4;
 /** Soft edges count as ink, and add this many pixels to a height. */
@@ -15,8 +15,8 @@ const WORDS_MEASURED = 300;
 
 export interface BodyType {
   em: number;
-  /** Chinese or Japanese: square characters, and no spaces. */
-  isSquare: boolean;
+  /** Latin, Greek, Cyrillic and Hebrew have letters. Arabic's are joined, and Chinese and Japanese have square characters. */
+  writing: 'letters' | 'joined' | 'square';
 }
 
 /** The height of the rows that hold most of a word's ink: that of its small letters, or of square characters. */
@@ -67,11 +67,25 @@ export function findBodyType(all: readonly Mark[]): BodyType | null {
   const sample = words.filter((_, at) => at % step === 0);
   if (sample.length < 3) return null;
   const cores = sample.map((word) => coreHeight(word, marks));
-  const usual = median(cores);
-  const near = cores.filter((core) => Math.abs(core - usual) <= Math.max(1, 0.1 * usual));
-  const core = sumOf(near, (height) => height) / near.length - SPREAD;
+  const commonest = median(cores);
+  // An index or a table may be mostly capitals and digits, among which the words in small letters are lower.
+  const lower = cores.filter(
+    (core, at) => core > 0.58 * commonest && core < 0.8 * commonest && heightOf(sample[at]!) > 0.9 * commonest,
+  );
+  const usual =
+    lower.length > 0.2 * cores.length && commonest > 0.85 * median(sample.map(heightOf)) ? median(lower) : commonest;
+  function coreNear(height: number): number {
+    const near = cores.filter((other) => Math.abs(other - height) <= Math.max(1, 0.1 * height));
+    return sumOf(near, (other) => other) / near.length - SPREAD;
+  }
+  const core = coreNear(usual);
   const few = sample.filter((_, at) => at % Math.ceil(sample.length / 40) === 0);
   const isSquare =
-    usual > 0.8 * median(sample.map(heightOf)) && median(few.map((word) => strokesDown(word, marks))) > 1.75;
-  return { em: core / (isSquare ? CHARACTER_HEIGHT : X_HEIGHT), isSquare };
+    commonest > 0.8 * median(sample.map(heightOf)) && median(few.map((word) => strokesDown(word, marks))) > 1.75;
+  if (isSquare) return { em: coreNear(commonest) / CHARACTER_HEIGHT, writing: 'square' };
+  // Joined letters have most of their ink in the stroke that joins them, and their marks are wider than high.
+  const tall = quantile(sample.map(heightOf), 0.7);
+  const widest = median(sample.map((word) => Math.max(...word.members.map((member) => widthOf(marks[member]!)))));
+  const isJoined = core < 0.38 * tall && widest > 0.9 * tall;
+  return isJoined ? { em: tall / 0.95, writing: 'joined' } : { em: core / X_HEIGHT, writing: 'letters' };
 }

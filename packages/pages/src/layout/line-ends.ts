@@ -3,6 +3,7 @@ import { X_HEIGHT } from './body-type.ts';
 import { centreX } from './boxes.ts';
 import { eachSpan } from './ink-marks.ts';
 import type { Line } from './lines.ts';
+import { middleOf } from './runs.ts';
 
 /**
  * Where the hyphen that ends a line begins, if there is one. It is found by its columns and not as a mark, since in a
@@ -14,6 +15,12 @@ export function hyphenAt(line: Line): number | null {
   const reach = Math.ceil(1.6 * small);
   if (widthOf(word) < reach) return null;
   const foot = line.baseline(word.right);
+  const last = word.marks.reduce((a, b) => (b.right > a.right ? b : a));
+  const rise = (foot - middleOf(last)) / small;
+  const isApart = word.marks.every((mark) => mark === last || mark.right <= last.left + 0.3 * widthOf(last));
+  const longest = (line.evenness !== null && line.evenness > 0.6 ? 1.3 : 1) * small;
+  if (isApart && heightOf(last) < 0.5 * small && widthOf(last) >= heightOf(last) && rise > 0.25 && rise < 0.85)
+    return widthOf(last) <= longest ? last.left : null;
   const tops = new Float64Array(reach).fill(Infinity);
   const bottoms = new Float64Array(reach).fill(-Infinity);
   for (const mark of word.marks.filter(({ right }) => right > word.right - reach)) {
@@ -27,12 +34,11 @@ export function hyphenAt(line: Line): number | null {
   const isStroke = (back: number): boolean =>
     bottoms[back]! > tops[back]! &&
     bottoms[back]! - tops[back]! <= 0.33 * small + 1 &&
-    foot - bottoms[back]! > 0.12 * small &&
+    foot - bottoms[back]! > 0.2 * small &&
     foot - (tops[back]! + bottoms[back]!) / 2 < 0.75 * small;
   let length = 0;
   while (length < reach && isStroke(length)) length++;
-  const longest = line.evenness !== null && line.evenness > 0.6 ? 1.3 : 1;
-  return length >= 0.33 * small && length <= longest * small ? word.right - length : null;
+  return length >= 0.33 * small && length <= longest ? word.right - length : null;
 }
 
 /** It ends in a full stop or a colon, or in a mark that has a dot for its foot. */
@@ -55,9 +61,12 @@ export function startsSmall(line: Line): boolean {
 /** A dot, a square or a dash that stands before the words. */
 export function startsWithBullet({ words: [first, second], baseline, em }: Line): boolean {
   if (!first || !second || first.marks.length > 1) return false;
-  return (
-    heightOf(first) < 0.5 * em && widthOf(first) < 1.1 * em && baseline(first.left) - first.bottom > 0.03 * em + 0.5
-  );
+  const isRound =
+    Math.abs(widthOf(first) / heightOf(first) - 1) < 0.15 &&
+    heightOf(first) < 0.8 * em &&
+    second.left - first.right > 0.6 * em;
+  const floats = heightOf(first) < 0.5 * em && baseline(first.left) - first.bottom > 0.03 * em + 0.5;
+  return isRound || (floats && widthOf(first) < 1.1 * em);
 }
 
 /** A bullet, or a short label such as 3. or (b). */

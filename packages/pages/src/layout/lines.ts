@@ -1,32 +1,26 @@
 import { clamp } from '../geometry.ts';
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { heightOf, widthOf } from '../print/blobs.ts';
 import { median } from '../statistics.ts';
-import { type BodyType, X_HEIGHT } from './body-type.ts';
-import { boxAround, centreX, sumOf } from './boxes.ts';
+import type { BodyType } from './body-type.ts';
+import { boxAround } from './boxes.ts';
+import { type Cluster, clustersOf, gapsBetween } from './clusters.ts';
 import type { Mark } from './ink-marks.ts';
-import { type Row, TALLEST_LETTER } from './rows.ts';
-import { FORMULA_WEIGHTS, type Shape, shapeOf } from './symbols.ts';
+import { pitchOf } from './pitch.ts';
+import { isSpeck, type Row, TALLEST_LETTER } from './row.ts';
 import { withPartedUnderlines } from './underlines.ts';
-
-/** Marks that no upright gap of some width divides. */
-export interface Cluster extends Box {
-  marks: Mark[];
-}
+import { type Wording, wordingOf } from './wording.ts';
 
 /** A row with what its shapes say about it. */
-export interface Line extends Row {
+export interface Line extends Row, Wording {
+  /** Of square characters, these are whole phrases. */
   words: Cluster[];
+  /** The dots before a page number in a table of contents. They are no word. */
+  leader: Mark[];
   /** The usual space between its words. */
   space: number;
-  /** How much of it is plain words, and not symbols, from 0 to 1. */
-  wordShare: number;
-  plainWords: number;
-  /** About how many signs, indexes and pairs of brackets it has. */
-  symbols: number;
-  /** It has a sign such as = or an arrow, or a large operator. */
-  hasSign: boolean;
   /** How well its letters keep one pitch, as a typewriter's do, up to 1. Null if it has too few to tell. */
   evenness: number | null;
+  pitch: number;
   /** It holds a large operator or bracket, or a tall fraction. */
   isTall: boolean;
 }
@@ -35,104 +29,62 @@ export interface Line extends Row {
 const NARROWEST_SPACE = 0.18;
 export const FIXED_PITCH = 0.76;
 
-/** `marks` are in order from the left. */
-export function clustersOf(marks: readonly Mark[], gap: number): Cluster[] {
-  const clusters: Cluster[] = [];
-  let last: Cluster | undefined;
-  for (const mark of marks) {
-    const { left, top, right, bottom } = mark;
-    if (!last || left - last.right >= gap) clusters.push((last = { left, top, right, bottom, marks: [mark] }));
-    else {
-      last.marks.push(mark);
-      if (top < last.top) last.top = top;
-      if (right > last.right) last.right = right;
-      if (bottom > last.bottom) last.bottom = bottom;
-    }
-  }
-  return clusters;
-}
-
-export const gapsBetween = (boxes: readonly Box[]): number[] =>
-  boxes.slice(1).map((box, at) => box.left - boxes[at]!.right);
-
-/** In a fixed pitch, the step from any letter to the next is a whole number of pitches, across a space too. */
-function pitchOf(letters: readonly Cluster[], em: number): { pitch: number; evenness: number | null } {
-  const steps = letters.slice(1).map((letter, at) => centreX(letter) - centreX(letters[at]!));
-  const rough = median(steps.filter((step) => step > 0.35 * em && step < 0.8 * em));
-  const single = steps.filter((step) => Math.abs(step - rough) < 0.25 * rough);
-  if (single.length < 4) return { pitch: 0, evenness: letters.length > 8 ? 0 : null };
-  const pitch = sumOf(single, (step) => step) / single.length;
-  const spare = (letter: Box): number => (Math.max(0, Math.ceil(widthOf(letter) / pitch - 0.3) - 1) * pitch) / 2;
-  const fits: [number[], number[]] = [[], []];
-  steps.forEach((step, at) => {
-    const pitches = (step - spare(letters[at]!) - spare(letters[at + 1]!)) / pitch;
-    if (pitches < 4.5) fits[pitches > 1.35 ? 1 : 0].push(Math.cos(2 * Math.PI * pitches));
-  });
-  const [inWords, acrossSpaces] = fits.map((fit) => sumOf(fit, (value) => value) / fit.length) as [number, number];
-  return {
-    pitch,
-    evenness: fits[1].length > 0 ? Math.min(inWords, (inWords + acrossSpaces) / 2 + 0.05) : inWords - 0.08,
-  };
-}
-
-/** Three letters or more, and little else. */
-function isPlainWord(word: Cluster, shapes: ReadonlyMap<Mark, Shape>, em: number): boolean {
-  const small = X_HEIGHT * em;
-  let [letters, odd] = [0, 0];
-  for (const mark of word.marks) {
-    const shape = shapes.get(mark);
-    const isOuter = mark === word.marks[0] || mark.right > word.right - small;
-    if (shape === 'letter') letters += widthOf(mark);
-    else if (shape === 'bracket') odd += (isOuter ? 0.4 : 2) * widthOf(mark);
-    else if (shape !== 'punctuation') odd += 2 * widthOf(mark);
-  }
-  return letters > 2.1 * small && odd < 0.22 * letters;
-}
-
-/** Square characters have no baseline to go by, but formulas among them are narrow and low. */
-function squareShare(row: Row): number {
-  const characters = clustersOf(row.marks, 0.45 * row.em).filter(
-    (run) => widthOf(run) > 1.6 * row.em && heightOf(run) > 0.75 * row.em && heightOf(run) < 1.25 * row.em,
-  );
-  const area = (marks: readonly Mark[]): number => sumOf(marks, (mark) => mark.end - mark.first);
-  const dense = characters.filter((run) => area(run.marks) / 3 > 1.7 * widthOf(run));
-  return sumOf(dense, widthOf) / sumOf(clustersOf(row.marks, 0.45 * row.em), widthOf);
+/** The run of dots that leads from a title to the number of its page. */
+function leaderOf(marks: readonly Mark[], { baseline, em }: Row): Mark[] {
+  const isDot = (mark: Mark): boolean =>
+    isSpeck(mark, 1.2 * em) && Math.abs(mark.bottom - baseline(mark.left)) < 0.3 * em;
+  const end = marks.findLastIndex(isDot) + 1;
+  let start = end;
+  while (start > 0 && isDot(marks[start - 1]!)) start--;
+  const dots = marks.slice(start, end);
+  const isBeforeNumber = end < marks.length && marks.length - end <= 6 && start > 0;
+  return isBeforeNumber && dots.length >= 5 && widthOf(boxAround(dots)) > 1.8 * em ? dots : [];
 }
 
 export function describeRow(row: Row, type: BodyType): Line {
-  const marks = withPartedUnderlines(row);
-  const shapes = new Map(marks.map((mark) => [mark, shapeOf(mark, row)]));
+  const all = type.writing === 'letters' ? withPartedUnderlines(row) : row.marks;
+  const leader = leaderOf(all, row);
+  const marks = leader.length > 0 ? all.filter((mark) => !leader.includes(mark)) : all;
   const em = Math.min(row.em, Math.max(type.em, 0.72 * row.em));
-  const letters = clustersOf(marks, 0);
-  const { pitch, evenness } = type.isSquare ? { pitch: 0, evenness: null } : pitchOf(letters, em);
-  const wide = gapsBetween(letters).filter((gap) => gap >= NARROWEST_SPACE * em && gap < 1.5 * em);
-  const narrowest =
-    evenness !== null && evenness > FIXED_PITCH
-      ? 0.9 * pitch
-      : clamp(0.58 * median(wide), NARROWEST_SPACE * em, 0.4 * em);
-  const words = clustersOf(marks, narrowest);
-  const plain = words.filter((word) => isPlainWord(word, shapes, row.em));
-  // Short words are as common in prose as single symbols are in formulas, so they count for less.
-  const weight = (word: Box): number => widthOf(word) * (widthOf(word) < 1.1 * em ? 0.6 : 1);
+  const gaps = gapsBetween(clustersOf(marks, 0));
+  const wide = gaps.filter((gap) => gap >= NARROWEST_SPACE * em && gap < 1.5 * em);
+  // A typewriter's space is as wide as a letter.
+  const mayBeTyped = wide.length < 3 || wide.filter((gap) => gap > 0.45 * em).length > 0.2 * wide.length;
+  const measured =
+    mayBeTyped && type.writing === 'letters'
+      ? pitchOf(marks, row, Math.max(em, 0.95 * type.em))
+      : { pitch: 0, evenness: 0 };
+
+  function narrowestSpace(): number {
+    if (type.writing === 'square') return 1.1 * em;
+    if (measured && measured.evenness > 0.65) return 0.9 * measured.pitch;
+    // Blur narrows the spaces, and closes the gaps between letters altogether.
+    const least = clamp(3 * median(gaps) + 1, 0.13 * em, NARROWEST_SPACE * em);
+    return clamp((type.writing === 'joined' ? 0.75 : 0.58) * median(wide), least, 0.4 * em);
+  }
+  const words = clustersOf(marks, narrowestSpace());
   const spaces = gapsBetween(words).filter((gap) => gap < 1.5 * em);
+  const { wordShare, plainWords, symbols, hasSign } = wordingOf(words, row, type);
   const { left, top, right, bottom } = boxAround(marks);
+  const hasTallPart = (): boolean =>
+    marks.some((mark) => heightOf(mark) > TALLEST_LETTER * em) || words.some((word) => heightOf(word) > 1.7 * em);
   return {
     left,
     top,
     right,
     bottom,
-    marks,
+    marks: all,
     baseline: row.baseline,
     em: row.em,
+    wordShare,
+    plainWords,
+    symbols,
+    hasSign,
     words,
-    space: spaces.length > 0 ? median(spaces) : 0.3 * em,
-    wordShare: type.isSquare ? squareShare(row) : Math.min(1, sumOf(plain, widthOf) / sumOf(words, weight)),
-    symbols: type.isSquare ? 0 : sumOf(marks, (mark) => FORMULA_WEIGHTS[shapes.get(mark)!]),
-    hasSign: marks.some((mark) => shapes.get(mark) === 'sign' || shapes.get(mark) === 'large'),
-    plainWords: type.isSquare ? Math.floor((squareShare(row) * widthOf(row)) / (2 * em)) : plain.length,
-    evenness,
-    isTall:
-      bottom - top > 1.7 * row.em &&
-      (marks.some((mark) => heightOf(mark) > TALLEST_LETTER * em) || words.some((word) => heightOf(word) > 1.7 * em)),
+    leader,
+    space: spaces.length > 0 && type.writing !== 'square' ? median(spaces) : 0.3 * em,
+    evenness: measured?.evenness ?? null,
+    pitch: measured?.pitch ?? 0,
+    isTall: bottom - top > 1.7 * row.em && hasTallPart(),
   };
 }

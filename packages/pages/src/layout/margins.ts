@@ -1,8 +1,8 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, byLeft, byTop } from './boxes.ts';
+import { boxAround, byLeft, byTop, partition } from './boxes.ts';
+import { type Cluster, clustersOf } from './clusters.ts';
 import type { Mark } from './ink-marks.ts';
-import { type Cluster, clustersOf } from './lines.ts';
-import { isSpeck } from './rows.ts';
+import { isRule, isSpeck } from './row.ts';
 
 interface Band extends Box {
   marks: Mark[];
@@ -31,26 +31,40 @@ function isNumber(phrase: Cluster, isLikely: boolean, em: number): boolean {
 /** How many of `bands`, which run inwards from the top or the foot, are a running head or foot with its rule. */
 function marginalCount(bands: readonly Band[], print: Box, isFoot: boolean, em: number): number {
   const apart = (a: Band, b: Band): number => Math.max(a.top - b.bottom, b.top - a.bottom) / em;
-  const isRule = (band: Band): boolean =>
-    band.marks.some((mark) => widthOf(mark) > 0.8 * widthOf(print) && heightOf(mark) < 0.3 * em + 0.01 * widthOf(mark));
+  const isAcross = (mark: Mark): boolean => widthOf(mark) > 0.8 * widthOf(print) && isRule(mark, em);
   let count = 0;
   for (let lines = 0; lines < 2 && count + 2 < bands.length; lines++) {
     const [band, next] = [bands[count]!, bands[count + 1]!];
-    if (heightOf(band) > 1.7 * em) break;
-    const phrases = clustersOf([...band.marks].sort(byLeft), 1.5 * em);
+    const [rules, letters] = partition(band.marks, isAcross);
+    if (letters.length === 0 || heightOf(band) > (rules.length > 0 ? 2.6 : 1.7) * em) break;
+    const phrases = clustersOf(letters.sort(byLeft), 1.5 * em);
     const hasNumber = [phrases[0]!, phrases.at(-1)!].some((phrase) =>
       isNumber(phrase, isFoot || phrases.length > 1, em),
     );
+    const isShort = widthOf(band) < 0.7 * widthOf(print) && heightOf(band) < 1.1 * em;
     const isSmall = heightOf(band) < 0.95 * em;
-    const isRuled = isRule(next) && heightOf(next) < em && apart(band, next) < 1.2 && !isRule(band);
+    const isRuled = next.marks.length < 4 && next.marks.some(isAcross) && apart(band, next) < 1.2;
     const gap = apart(band, next);
     if (phrases.length > 3) break;
+    if (rules.length > 0 && gap > 0.5) return count + 1;
     if (isRuled) return count + 2;
-    if (hasNumber && gap > 0.75) count++;
-    else if (gap > 1.5 && widthOf(band) < 0.7 * widthOf(print) && heightOf(band) < 1.1 * em && (isFoot || isSmall))
+    if (
+      hasNumber &&
+      gap >
+        (isFoot && phrases.length === 1 && isNumber(phrases[0]!, false, em) && band.left > print.left + em ? 0.3 : 0.75)
+    )
       count++;
+    else if (
+      !isFoot &&
+      phrases.length > 1 &&
+      gap > 1 &&
+      heightOf(band) < 1.2 * em &&
+      apart(next, bands[count + 2]!) < gap
+    )
+      count++;
+    else if (count === 0 && gap > 1.5 && isShort && (isFoot ? band.left > print.left + 3 * em : isSmall)) count++;
     else break;
-    if (!isFoot && widthOf(band) > 4 * em) break;
+    if (!isFoot) break;
   }
   return count;
 }

@@ -13,6 +13,8 @@ export interface Piece extends Cutout {
   space: number;
   /** It is one word with the piece before it, so a line ends between them only if the word can't fit on any. */
   isJoined: boolean;
+  /** The dots before a page number, of which as many show as there is room for. */
+  isLeader?: boolean;
 }
 
 /** In ems of the body type. `indent` is from the side at which lines start. */

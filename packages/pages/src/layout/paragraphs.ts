@@ -4,6 +4,7 @@ import { stretchesOf } from './boxes.ts';
 import { areClose, type Column, FLUSH, isCentred, isFull, wideGapsOf } from './column.ts';
 import { endsSentence, hyphenAt, startsSmall, startsWithBullet, startsWithLabel } from './line-ends.ts';
 import type { Line } from './lines.ts';
+import { isContentsEntry } from './tables.ts';
 
 /** A quotation or an abstract is set narrower than its column. */
 function rightMarginOf(lines: readonly Line[], column: Column): number {
@@ -24,6 +25,20 @@ export function tabOf(line: Line, em: number): number | null {
     line.space < 0.6 * em
     ? gap.right
     : null;
+}
+
+/** Text that runs beside a figure has a margin of its own. */
+function runsBeside(lines: readonly Line[], next: Line, { em, left, right }: Column): boolean {
+  const [before, last] = [lines.at(-2), lines.at(-1)!];
+  if (widthOf(last) < Math.max(8 * em, 0.25 * (right - left)) || endsSentence(last) || startsWithLabel(next))
+    return false;
+  const endsWithin = (other: Line | undefined, ems: number): boolean =>
+    !!other && Math.abs(other.right - last.right) < ems * em;
+  return (
+    endsWithin(before, 0.3) ||
+    endsWithin(next, 0.3) ||
+    (startsSmall(next) && (endsWithin(before, 4) || (endsWithin(next, 3) && last.plainWords >= 4)))
+  );
 }
 
 /** Whether `next` goes on with the paragraph that has `lines` so far. */
@@ -48,29 +63,21 @@ function continues(
       widthOf(last) + widthOf(next.words[0]!) > (last.em > 1.3 * em ? 0.6 : 0.8) * (column.right - column.left) ||
       (isSure && widthOf(last) > 0.8 * widthOf(next))
     );
+  if (isContentsEntry(last, column) && wideGapsOf(last, 0.8 * em).length > 0) return false;
   const tab = tabOf(next, em);
   if (tab !== null && startsWithLabel(next) && tab === next.words[1]!.left) return false;
   if (tab !== null && lines[0]!.words.slice(1).some((word) => Math.abs(word.left - tab) < 0.15 * em)) return false;
-  // Text that runs round a figure has a margin of its own.
-  const margin = [lines.at(-2), next].some((other) => other && Math.abs(other.right - last.right) < 0.3 * em);
-  const isWide = widthOf(last) > Math.max(10 * em, 0.35 * (column.right - column.left));
-  if (
-    !isFull(last, next, column, right) &&
-    !(
-      isWide &&
-      (margin || (isSure && lines.length > 1 && Math.abs(lines.at(-2)!.right - last.right) < 4 * em)) &&
-      !endsSentence(last) &&
-      !startsWithLabel(next)
-    )
-  )
-    return false;
+  const hangs = last.words.slice(1, 5).some((word) => Math.abs(word.left - next.left) < 0.15 * em);
+  const isCutShort = isSure && hangs && right - last.right < widthOf(next.words[0]!) + em;
+  if (!isFull(last, next, column, right) && !isCutShort && !runsBeside(lines, next, column)) return false;
   if (hyphenAt(last) !== null && !startsWithLabel(next)) return true;
   const shift = (next.left - last.left) / em;
   if (Math.abs(shift) < FLUSH)
     return !(startsWithLabel(next) && (lines.length === 1 ? startsWithLabel(last) : endsSentence(last)));
-  if (lines.length > 1) return isSure && !startsWithLabel(next);
+  // Text returns to the margin below a figure or an initial.
+  const returns = shift < 0 && !endsSentence(last) && right - last.right < FLUSH * em;
+  if (lines.length > 1) return (isSure || returns) && !startsWithLabel(next);
   if (shift < 0) return !startsWithLabel(next) && (shift > -5 || !endsSentence(last));
-  const hangs = last.words.slice(1, 5).some((word) => Math.abs(word.left - next.left) < 0.15 * em);
   const opensParagraph = after && after.left < next.left - FLUSH * em && isFull(next, after, column, right);
   return !startsWithLabel(next) && (!endsSentence(last) || (hangs && !opensParagraph));
 }

@@ -1,13 +1,15 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import type { BodyType } from './body-type.ts';
-import { boxAround, overlapAcross, overlapDown, partition, stretchesOf } from './boxes.ts';
+import { boxAround, overlapDown, partition, stretchesOf } from './boxes.ts';
+import type { Cluster } from './clusters.ts';
 import { type Column, measureColumn } from './column.ts';
 import type { Figure } from './figures.ts';
 import type { Mark } from './ink-marks.ts';
 import { rolesOf } from './line-roles.ts';
-import { type Cluster, describeRow, type Line } from './lines.ts';
+import { describeRow, type Line } from './lines.ts';
 import { paragraphsOf } from './paragraphs.ts';
-import { findRows, isSpeck } from './rows.ts';
+import { isSpeck } from './row.ts';
+import { findRows } from './rows.ts';
 import { middleOf } from './runs.ts';
 import {
   addSpecks,
@@ -48,9 +50,9 @@ function isInitial(whole: WholePart, lines: readonly Line[], em: number): boolea
 /** A bar down the side of prose, or between columns, has no place beside rewrapped lines. */
 const isSideBar = (mark: Box, lines: readonly Line[], prose: readonly Line[], em: number): boolean =>
   heightOf(mark) > 2 * em &&
-  widthOf(mark) < 0.4 * em + 0.02 * heightOf(mark) &&
-  lines.every((line) => overlapDown(line, mark) <= 0 || overlapAcross(line, mark) <= 0) &&
-  prose.filter((line) => overlapDown(line, mark) > 0).length > heightOf(mark) / (3 * em);
+  widthOf(mark) < 0.4 * em + 0.04 * heightOf(mark) &&
+  lines.every((line) => overlapDown(line, mark) <= 0 || line.left > mark.left - em || line.right < mark.right + em) &&
+  prose.filter((line) => overlapDown(line, mark) > 0).length > heightOf(mark) / (4 * em);
 
 function proseParts(
   prose: readonly Line[],

@@ -1,10 +1,11 @@
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, heightOf, lengthOf, widthOf } from '../print/blobs.ts';
 import type { BodyType } from './body-type.ts';
-import { boxAround, byLeft, centreX } from './boxes.ts';
+import { byLeft, centreX } from './boxes.ts';
+import { type Cluster, clusterOf, clustersOf, gapsBetween } from './clusters.ts';
 import type { Cutter } from './cutouts.ts';
 import { partOf } from './ink-marks.ts';
 import { hyphenAt, startsWithLabel } from './line-ends.ts';
-import { type Cluster, clustersOf, FIXED_PITCH, gapsBetween, type Line } from './lines.ts';
+import { FIXED_PITCH, type Line } from './lines.ts';
 import type { Piece } from './page-layout.ts';
 
 /** These are in ems. */
@@ -19,8 +20,6 @@ export interface Script extends BodyType {
   /** Whether the text layer says that the hyphen which ends a line, at this box, is part of the word's spelling. */
   keepsHyphen(box: Box): boolean;
 }
-
-const clusterOf = (marks: Cluster['marks']): Cluster => ({ ...boxAround(marks), marks });
 
 /** Parts a long word at its widest gaps. */
 function inParts(word: Cluster, em: number): Cluster[] {
@@ -43,12 +42,19 @@ function charactersOf(word: Cluster, em: number): Cluster[][] {
     else cells.push(stroke);
   }
   const groups: Cluster[][] = [];
+  const gaps = [Infinity, ...gapsBetween(cells), Infinity];
+  // An opening bracket stands close to what follows it, and closing punctuation to what it ends.
+  const isNarrow = (at: number): boolean => widthOf(cells[at]!) < 0.45 * em;
+  const opens = (at: number): boolean => isNarrow(at) && gaps[at]! > 0.35 * em && gaps[at + 1]! < 0.3 * em;
+  const isLatin = (at: number): boolean =>
+    heightOf(cells[at]!) < 0.8 * em && clustersOf(cells[at]!.marks, 0).length > 1;
   cells.forEach((cell, at) => {
-    const before = cells[at - 1];
-    const isPunctuation = Math.max(widthOf(cell), heightOf(cell)) < 0.45 * em;
-    const isLatin =
-      before && Math.max(heightOf(before), heightOf(cell)) < 0.76 * em && cell.left - before.right < 0.12 * em;
-    if (before && (isPunctuation || isLatin)) groups.at(-1)!.push(cell);
+    const isInWord =
+      at > 0 &&
+      gaps[at]! < 0.11 * em &&
+      Math.max(heightOf(cell), heightOf(cells[at - 1]!)) < 0.82 * em &&
+      (isLatin(at) || isLatin(at - 1));
+    if (at > 0 && (opens(at - 1) || isInWord || (isNarrow(at) && !opens(at)))) groups.at(-1)!.push(cell);
     else groups.push([cell]);
   });
   return groups;
@@ -78,6 +84,7 @@ export function piecesOf(lines: readonly Line[], em: number, script: Script, cut
     inkEnd = cluster.right;
   }
 
+  const isSquare = script.writing === 'square';
   let isBroken = false;
   lines.forEach((line, row) => {
     const stem = row < lines.length - 1 ? withoutHyphen(line, script) : null;
@@ -88,9 +95,19 @@ export function piecesOf(lines: readonly Line[], em: number, script: Script, cut
       const printedGap = at > 0 ? word.left - line.words[at - 1]!.right : 0;
       // Justification stretched all of a line's spaces alike. A gap that is wider still was meant.
       const isMeant = printedGap > 1.8 * line.space || (row === 0 && at === 1 && startsWithLabel(line));
-      let gap = Math.min(printedGap, isMeant ? WIDEST_SPACE * em : script.isSquare ? 0.6 * em : 1.15 * space);
-      if (at === 0) gap = isBroken ? 0.03 * em : script.isSquare ? 0.1 * em : space;
-      const groups = script.isSquare ? charactersOf(word, line.em) : [inParts(word, em)];
+      let gap = Math.min(printedGap, isMeant ? WIDEST_SPACE * em : isSquare ? em : 1.15 * space);
+      if (at === 0)
+        gap = isBroken ? 0.03 * em : isSquare ? (lengthOf(pieces.at(-1) ?? word) < 0.55 * em ? 0.6 : 0.1) * em : space;
+      if (
+        line.leader.length > 0 &&
+        word.left >= line.leader.at(-1)!.right &&
+        line.words[at - 1]!.right <= line.leader[0]!.left
+      ) {
+        add(clusterOf(line.leader), line, space, false);
+        pieces.at(-1)!.isLeader = true;
+        return add(word, line, space, true);
+      }
+      const groups = isSquare ? charactersOf(word, line.em) : [inParts(word, em)];
       for (const [order, group] of groups.entries()) {
         for (const [index, part] of group.entries()) {
           const isFirst = order === 0 && index === 0;

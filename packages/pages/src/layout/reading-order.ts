@@ -14,7 +14,7 @@ export interface ReadingOptions<Item> {
   rightToLeft?: boolean;
   /** About the size of the body type. It is measured if left out. */
   lineHeight?: number;
-  /** Asked where shapes alone can't tell columns from a table, with the guess that they give. */
+  /** Has the last word on a gutter, since shapes alone can't always tell columns from a table or a listing. */
   areColumns?(first: Item[], second: Item[], guess: boolean): boolean;
 }
 
@@ -100,9 +100,10 @@ export function readingOrder<Item extends Box>(
 
   function isGutter([, left, right]: Division): boolean {
     const evidence = evidenceFor(left, right, gap, line);
-    if (evidence === 'sure' || evidence === 'none') return evidence === 'sure';
+    if (evidence === 'none') return false;
+    const guess = evidence !== 'unlikely';
     const [first, second] = inOrder(left, right);
-    return options.areColumns?.(itemsOf(first), itemsOf(second), evidence === 'likely') ?? evidence === 'likely';
+    return options.areColumns?.(itemsOf(first), itemsOf(second), guess) ?? guess;
   }
 
   function divide(runs: Run[], isColumn: boolean): { runs: Run[]; isColumn: boolean }[] {

@@ -2,7 +2,7 @@ import { heightOf, widthOf } from '../print/blobs.ts';
 import { X_HEIGHT } from './body-type.ts';
 import { centreX } from './boxes.ts';
 import type { Mark } from './ink-marks.ts';
-import type { Row } from './rows.ts';
+import type { Row } from './row.ts';
 
 /** What a mark is, going by its size and by where it stands on the line. */
 export type Shape = 'letter' | 'punctuation' | 'bracket' | 'sign' | 'index' | 'large';

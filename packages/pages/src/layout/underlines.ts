@@ -1,7 +1,7 @@
 import { widthOf } from '../print/blobs.ts';
 import { byLeft, centreX } from './boxes.ts';
 import { eachSpan, type Mark, partOf } from './ink-marks.ts';
-import type { Row } from './rows.ts';
+import type { Row } from './row.ts';
 
 /** In ems. */
 const SHORTEST = 2.5;

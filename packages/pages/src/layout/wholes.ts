@@ -1,10 +1,12 @@
 import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
 import { boxAround, byTop, holdsCentre, overlapAcross, overlapDown } from './boxes.ts';
+import type { Cluster } from './clusters.ts';
 import { areClose, type Column, FLUSH, numberOf, startsAsProse, wideGapsOf, WORDY } from './column.ts';
 import type { Figure } from './figures.ts';
 import type { Mark } from './ink-marks.ts';
 import type { Role } from './line-roles.ts';
-import type { Cluster, Line } from './lines.ts';
+import type { Line } from './lines.ts';
+import { isRule } from './row.ts';
 
 /** What is not rewrapped. */
 export interface WholePart extends Box {
@@ -29,10 +31,8 @@ export const wholeFigure = (figure: Figure): WholePart => ({
   ...(figure.frame && { frame: figure.frame }),
 });
 
-export function wholeMark(mark: Mark, em: number): WholePart {
-  const isRule = widthOf(mark) > 3 * em && heightOf(mark) < 0.3 * em + 0.02 * widthOf(mark);
-  return wholeOf(isRule ? 'rule' : 'formula', mark, [mark]);
-}
+export const wholeMark = (mark: Mark, em: number): WholePart =>
+  wholeOf(isRule(mark, em) ? 'rule' : 'formula', mark, [mark]);
 
 export function wholeLine(line: Line, role: Exclude<Role, 'prose'>, column: Column): WholePart {
   const words = role === 'formula' ? numberOf(line, column) : [];
@@ -50,18 +50,26 @@ export function isHeld(line: Line, prose: readonly Line[], wholes: readonly Whol
   const isLong = (any: Line): boolean => any.wordShare > 0.4 && widthOf(any) > Math.max(8 * em, 0.25 * (right - left));
   const above = prose[prose.indexOf(line) - 1];
   const endsText = above && isLong(above) && areClose(above, line, column) && line.left < above.left + FLUSH * em;
+  const isPlain = line.wordShare > WORDY && widthOf(line) > 0.75 * (right - left);
   const isAtMargin = line.wordShare > WORDY && line.left < left + FLUSH * em;
   return beside.some(
     (whole) =>
-      overlapAcross(whole, line) > em ||
-      !(whole.kind === 'figure' ? isLong(line) || endsText : isAtMargin || (endsText && line.right < whole.left)),
+      overlapAcross(whole, line) > (isPlain ? 3 : 1) * em ||
+      !(
+        isPlain ||
+        (whole.kind === 'figure' ? isLong(line) || endsText : isAtMargin || (endsText && line.right < whole.left))
+      ),
   );
 }
 
 /** Words that are set off from the margin like a formula or a figure, and close to it: a condition, a legend. */
 export function isLettering(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
   const { em, left } = column;
-  if (line.left < left + 1.5 * em || (startsAsProse(line, column) && line.em > 0.8 * em)) return false;
+  if (
+    line.left < left + (line.wordShare > WORDY && line.em > 0.8 * em ? 3 : 1.5) * em ||
+    (startsAsProse(line, column) && line.em > 0.8 * em)
+  )
+    return false;
   const isSmall = line.em < 0.72 * em;
   const hasCells = wideGapsOf(line, 1.5 * em).length > 0;
   const at = prose.indexOf(line);

@@ -57,7 +57,7 @@ function setPanel(galley: Galley, { outer, inner, isTinted, blocks }: Panel, mea
   });
   const printedXs = [outer.left, inner.left, inner.right, outer.right];
   const printedYs = [outer.top, inner.top, inner.bottom, outer.bottom];
-  const tint = { left: inner.left, top: inner.top, right: inner.left + 1, bottom: inner.top + 1 };
+  const tint = { left: inner.right - 2, top: inner.top + 1, right: inner.right - 1, bottom: inner.top + 2 };
   for (const row of [0, 1, 2]) {
     for (const column of [0, 1, 2]) {
       const to = cell(xs, ys, column, row);

@@ -25,6 +25,15 @@ function enlargement({ size, isMarginal }: Paragraph): number {
   return clamp(Math.round((10 * wanted) / size) / 10, 0.1, 1.5);
 }
 
+const lengthOf = (line: readonly Piece[]): number =>
+  line.reduce((sum, piece, at) => sum + (at > 0 ? piece.space : 0) + widthOf(piece), 0);
+
+/** As much of a leader as fills `room`, or all of it and a wider space. */
+function leaderFor(leader: Piece, room: number): Piece {
+  const left = Math.max(leader.left, Math.ceil(leader.right - room));
+  return { ...leader, left, space: leader.space + room - (leader.right - left) };
+}
+
 /** Fills lines word by word. Lengths are in the layout's pixels. */
 function linesOf(pieces: readonly Piece[], roomOn: (line: number) => number): Piece[][] {
   const lines: Piece[][] = [[]];
@@ -41,7 +50,7 @@ function linesOf(pieces: readonly Piece[], roomOn: (line: number) => number): Pi
       used = widthOf(piece);
     } else {
       used += (line.length > 0 ? piece.space : 0) + widthOf(piece);
-      if (line.push(piece) === 1) used = widthOf(piece);
+      line.push(piece);
     }
   });
   return lines;
@@ -59,9 +68,20 @@ export function setParagraph(galley: Galley, paragraph: Paragraph, measure: Meas
   const indents = [paragraph.indent + paragraph.firstIndent, paragraph.indent].map((ems) => shortened(ems) * step);
   const indentOn = (line: number): number => indents[Math.min(line, 1)]!;
 
-  linesOf(paragraph.pieces, (line) => (width - indentOn(line)) / usualScale).forEach((pieces, line) => {
+  const shortest = paragraph.pieces.map((piece) =>
+    piece.isLeader ? { ...piece, left: Math.max(piece.left, piece.right - em) } : piece,
+  );
+  linesOf(shortest, (line) => (width - indentOn(line)) / usualScale).forEach((wrapped, line) => {
     const room = width - indentOn(line);
-    const length = pieces.reduce((sum, piece, at) => sum + (at > 0 ? piece.space : 0) + widthOf(piece), 0);
+    const pieces = wrapped.map((piece) =>
+      piece.isLeader
+        ? leaderFor(
+            paragraph.pieces[shortest.indexOf(piece)]!,
+            widthOf(piece) + Math.max(0, room / usualScale - lengthOf(wrapped)),
+          )
+        : piece,
+    );
+    const length = lengthOf(pieces);
     const scale = Math.min(usualScale, room / length);
     const most = (reach: (piece: Piece) => number): number => Math.max(...pieces.map(reach)) * scale;
     const baseline =
