@@ -25,6 +25,7 @@ import {
   readBook,
   selectAt,
   setDisplay,
+  uncrop,
   useTool,
 } from './support/reader.ts';
 import { bookPage, boxOf, drag, expectSharp, Fingers, viewerFrame } from './support/surface.ts';
@@ -88,7 +89,7 @@ test('marks on the right half of a spread stay on their print without the split,
   await expectReading(page, 4);
   await setDisplay(page, 'Auto', 'Split spreads');
   await leaveReader(page);
-  await expect(hubCards(page, 'Page 2')).toHaveCount(2);
+  await expect(hubCards(page, 'Page 4')).toHaveCount(2);
   await page.reload();
   await hubCards(page, 'Here').click();
   await expectReading(page, 2);
@@ -186,12 +187,14 @@ test('the hub filters, edits, exports and deletes across books', async ({ page }
   await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
   await openBook(page, 'Sums, Slopes and Areas (DjVu)');
   await expectReading(page);
+  await uncrop(page);
   await goToPage(page, 3);
   await button(await selectAt(page, 3, ON_WORDS), 'Scrap').click();
   await leaveReader(page);
   await page.clock.setSystemTime(Date.now());
   await openBook(page, 'Sums, Slopes and Areas');
   await expectReading(page);
+  await uncrop(page);
   await addNote(page, 1, 'Draft');
   await drawOn(page, 1, ...across(0.6));
   await leaveReader(page);

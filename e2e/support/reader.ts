@@ -19,11 +19,24 @@ export async function expectReading(page: Page, number?: number): Promise<void> 
   await expectSharp(page, number);
 }
 
-/** Imports one book into an empty library, and opens it. */
-export async function readBook(page: Page, path: string): Promise<void> {
+/** Imports one book into an empty library, and opens it as the app would by itself. */
+export async function readNewBook(page: Page, path: string): Promise<void> {
   await importBooks(page, [path]);
   await openBook(page);
   await expectReading(page);
+}
+
+/** The same with auto-crop off, so that a test can name a word by its place on the sheet. A scan of spreads keeps it. */
+export async function readBook(page: Page, path: string): Promise<void> {
+  await readNewBook(page, path);
+  if (!/spreads/.test(path)) await uncrop(page);
+}
+
+export async function uncrop(page: Page): Promise<void> {
+  await useTool(page, 'Crop');
+  await expect(() => radio(page, 'Off').check()).toPass();
+  await closeSheet(page);
+  await expectSharp(page);
 }
 
 /** Uses the screen reader's way in, which unlike a tap can't race with the bars hiding themselves. */

@@ -6,6 +6,7 @@ import { deviceSlice, type Medium, writeFinished } from './device';
 import { createPersistence } from './persistence';
 import { queries } from './query';
 import { createRows } from './rows';
+import { displaySlice } from './settings/display';
 import { languagesSlice } from './settings/languages';
 import { markingSlice } from './settings/marking';
 import { searchesSlice } from './settings/searches';
@@ -37,6 +38,7 @@ export const store = configureStore({
     speech: persistence.settings(speechSlice),
     shelf: persistence.settings(shelfSlice),
     sync: persistence.settings(syncSlice),
+    display: persistence.settings(displaySlice),
     languages: persistence.settings(languagesSlice),
   },
   // These development checks walk the whole catalogue on every action.

@@ -8,10 +8,14 @@ export interface Position {
   pageCount: number;
 }
 
-function statusAt(book: Book, { page, pageCount }: Position): Book['status'] {
+const isSamePlace = (a: Place, b: Place): boolean => a.sheet === b.sheet && a.x === b.x && a.y === b.y;
+
+function statusAt(book: Book, { place, page, pageCount }: Position): Book['status'] {
   const wasOnLastPage = book.pageCount > 1 && book.currentPage === book.pageCount;
+  // Splitting a book, or turning its direction, changes which page is last without the reader moving.
+  const isRepaginated = pageCount !== book.pageCount || (pageCount > 1 && isSamePlace(place, book.place));
   // Only arriving counts, so that a status set by hand outlasts opening the book on its last page.
-  if (page === pageCount - 1 && !wasOnLastPage) return 'read';
+  if (page === pageCount - 1 && !wasOnLastPage && !isRepaginated) return 'read';
   return book.status === 'new' && page > 0 ? 'reading' : book.status;
 }
 

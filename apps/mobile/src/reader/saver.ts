@@ -1,3 +1,4 @@
+import type { Book } from '@reader/core';
 import type { SheetSplit } from '@reader/pages';
 import { AppState } from 'react-native';
 import { flushStore, updateBook } from '@/data';
@@ -8,6 +9,7 @@ const SAVE_DELAY_MS = 400;
 
 interface Unsaved {
   position?: Position;
+  pageName?: Book['pageName'];
   zoom?: number;
   splits: [sheet: number, split: SheetSplit][];
 }
@@ -24,11 +26,13 @@ export function createSaver(bookId: string, saveZoom: (zoom: number) => void): S
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function save(): void {
-    const { position, zoom, splits } = unsaved;
+    const { position, pageName, zoom, splits } = unsaved;
     unsaved = { splits: [] };
     clearTimeout(timer);
     timer = undefined;
-    if (position) updateBook(bookId, (book) => progressChanges(book, position));
+    const named = pageName === undefined ? null : { pageName };
+    if (position || named)
+      updateBook(bookId, (book) => ({ ...(position && progressChanges(book, position)), ...named }));
     if (zoom !== undefined) saveZoom(zoom);
     // Gutters that are not cached are simply found again.
     if (splits.length > 0) gutterCache.save(bookId, splits).catch(console.warn);

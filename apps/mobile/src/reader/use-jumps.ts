@@ -1,14 +1,13 @@
 import type { Place } from '@reader/pages';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { BookPages } from '@/services/pages/book-pages';
-import { useViewerEvent } from '@/services/viewer/use-viewer-event';
 import { tellViewer } from '@/services/viewer/viewer';
 import type { Observable } from '@/ui';
+import { afterGoing, afterJump, type JumpHistory, type Way } from './jump-history';
 import type { Position } from './progress';
 
-const MAX_RETURNS = 20;
-/** A reader who has gone on this far has settled, and no longer wants the way back. */
-const PAGES_UNTIL_SETTLED = 2;
+/** A shorter jump within a page, in sheet heights, leaves its start in view. */
+const LEAST_JUMP = 0.25;
 
 export type Target = { place: Place } | { page: number };
 
@@ -16,42 +15,41 @@ export interface Jumps {
   jump(target: Target): void;
   /** Offers the way back to here, before going to another page by some other means. */
   leaveFor(page: number): void;
-  /** Where the last jump started. */
-  returnTo: Place | undefined;
-  jumpBack(): void;
-  forgetReturns(): void;
+  /** It lasts until the book is closed. */
+  history: JumpHistory;
+  retrace(way: Way): void;
 }
 
 export function useJumps(pages: BookPages, position: Observable<Position>, cameFrom: Place | null): Jumps {
-  const [returns, setReturns] = useState(cameFrom ? [cameFrom] : []);
-  const landedOn = useRef(position.get().page);
-  const returnTo = returns.at(-1);
+  const [history, setHistory] = useState<JumpHistory>({ back: cameFrom ? [cameFrom] : [], forward: [] });
 
-  useViewerEvent('moved', ({ page, cause }) => {
-    if (cause !== 'reader') landedOn.current = page;
-    else if (returnTo && Math.abs(page - landedOn.current) >= PAGES_UNTIL_SETTLED) setReturns([]);
-  });
-
-  const leaveFor = useCallback(
-    (page: number) => {
+  const leave = useCallback(
+    (page: number, y?: number) => {
       const here = position.get();
-      if (page !== here.page) setReturns((earlier) => [...earlier, here.place].slice(-MAX_RETURNS));
+      const isFar = page !== here.page || (y !== undefined && Math.abs(y - here.place.y) > LEAST_JUMP);
+      if (isFar) setHistory((earlier) => afterJump(earlier, here.place));
     },
     [position],
   );
 
   const jump = useCallback(
     (target: Target) => {
-      leaveFor('page' in target ? target.page : pages.pageOf(target.place));
+      if ('page' in target) leave(target.page);
+      else leave(pages.pageOf(target.place), target.place.y);
       tellViewer('goTo', target);
     },
-    [leaveFor, pages],
+    [leave, pages],
   );
 
-  function jumpBack(): void {
-    if (returnTo) tellViewer('goTo', { place: returnTo });
-    setReturns(returns.slice(0, -1));
+  function retrace(way: Way): void {
+    const place = history[way].at(-1);
+    if (!place) return;
+    const here = position.get();
+    setHistory(afterGoing(history, way, here.place));
+    // A second tap may come before the viewer has said where it is.
+    position.set({ ...here, place, page: pages.pageOf(place) });
+    tellViewer('goTo', { place });
   }
 
-  return { jump, leaveFor, returnTo, jumpBack, forgetReturns: () => setReturns([]) };
+  return { jump, leaveFor: leave, history, retrace };
 }

@@ -35,6 +35,8 @@ export interface ViewedBook {
   shown: Observable<Shown | null>;
   position: Observable<Position>;
   setView(view: View): void;
+  /** Saved with the place, for the shelf. */
+  notePageName(pageName: Book['pageName']): void;
   retry(password?: string): void;
   close(): void;
 }
@@ -152,6 +154,7 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
       view = next;
       if (phase.get().name === 'reading') tellViewer('setView', view);
     },
+    notePageName: (pageName) => saver.note({ pageName }),
     retry(password) {
       const last = phase.get();
       if (last.name === 'failed' && last.hung) viewer.discard();

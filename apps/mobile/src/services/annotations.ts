@@ -35,14 +35,23 @@ export async function deleteAnnotations(ids: readonly string[]): Promise<boolean
   }
 }
 
+/** With the name of its page, as it is cited. */
+export type Cited<Kind> = OnPage<Kind> & { pageName: string };
+
+export const cited = <Kind extends ListedAnnotation>(annotations: readonly Kind[], pages: BookPages): Cited<Kind>[] =>
+  inReadingOrder(annotations, pages.pageOfRect).map((each) => ({
+    ...each,
+    pageName: pages.nameOfRect(each.annotation.sheet, each.annotation.rect),
+  }));
+
 /** A book's first matches in reading order, each with its logical page. */
 export async function listOnPages(
   filter: AnnotationFilter & { bookId: string },
   limit = Number.MAX_SAFE_INTEGER,
-): Promise<{ listed: OnPage<ListedAnnotation>[]; pages: BookPages }> {
+): Promise<{ listed: Cited<ListedAnnotation>[]; pages: BookPages }> {
   const [found, pages] = await Promise.all([listAnnotations(filter, limit), loadPagination(filter.bookId)]);
-  return { listed: inReadingOrder(found, pages.pageOfRect), pages };
+  return { listed: cited(found, pages), pages };
 }
 
-export const captionOf = ({ annotation, page }: OnPage<ListedAnnotation>): string =>
-  `${strings.annotations.types[annotation.type]} · ${strings.annotations.page(page + 1)}`;
+export const captionOf = ({ annotation, pageName }: Cited<ListedAnnotation>): string =>
+  `${strings.annotations.types[annotation.type]} · ${strings.reader.page(pageName)}`;

@@ -4,7 +4,6 @@ import { noteAction, scrapAction, stickerAction } from '@/features/annotations/s
 import { defineAction } from '@/features/lookup/define';
 import { searchActions } from '@/features/lookup/searches';
 import { translateAction } from '@/features/online/translate-panel';
-import { ReturnChip } from '@/features/reading/chrome/return-chip';
 import { SplitOffer } from '@/features/reading/display/split-offer';
 import { SearchBar } from '@/features/reading/search/search-bar';
 import { readingTools } from '@/features/reading/tools';
@@ -27,6 +26,6 @@ export const readerPlugIns: PlugIns = {
     defineAction,
     ...searchActions,
   ],
-  companions: [PageMarks, RecognitionCompanion, ReturnChip, SplitOffer, SearchBar, SpeechBar],
+  companions: [PageMarks, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],
   scanRows: [RecogniseRow],
 };

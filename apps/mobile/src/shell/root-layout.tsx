@@ -8,6 +8,7 @@ import { AutoSync } from '@/features/sync/auto-sync';
 import { PlugInsContext } from '@/reader/plug-ins';
 import { DialogHost, palettes, ToastHost, useScheme } from '@/ui';
 import { useAppFonts } from '@/ui/theme/use-app-fonts';
+import { FollowAppearance } from './appearance';
 import { readerPlugIns } from './reader-plug-ins';
 import { StoreGate } from './store-gate';
 
@@ -21,8 +22,9 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={navigationTheme}>
-        <StatusBar style="auto" />
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <StoreGate>
+          <FollowAppearance />
           <Stack screenOptions={{ headerShown: false }} />
           <PlugInsContext value={readerPlugIns}>
             <ReaderLayer />

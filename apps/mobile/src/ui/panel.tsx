@@ -17,13 +17,15 @@ interface Props {
   actions?: ReactNode;
   /** A fixed height with no padding or scrolling, for children that hold a list of their own. */
   tall?: boolean;
+  /** As high as its children, with no padding or scrolling. */
+  bare?: boolean;
   /** Lower, and with no scrim, so that the page behind shows each change. */
   clear?: boolean;
   children: ReactNode;
 }
 
 /** It rises from the bottom, and is open for as long as it is mounted. */
-export function Panel({ title, onClose, actions, tall, clear, children }: Props): ReactElement {
+export function Panel({ title, onClose, actions, tall, bare, clear, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const rise = useTransition(true, 220).interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
@@ -58,7 +60,7 @@ export function Panel({ title, onClose, actions, tall, clear, children }: Props)
             {actions ?? <Button kind="plain" label={strings.common.done} onPress={onClose} />}
           </View>
         </View>
-        {tall ? (
+        {tall || bare ? (
           children
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

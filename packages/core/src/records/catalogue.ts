@@ -21,6 +21,8 @@ export const bookSchema = stamped.extend({
   /** The page of `place`, from 1, and the number of pages, as last shown: for the shelf's progress. */
   currentPage: z.int().positive(),
   pageCount: z.int().nonnegative(),
+  /** What the counter showed, where that is not the two numbers above. */
+  pageName: z.object({ page: z.string(), last: z.string() }).nullish(),
   status: z.enum(['new', 'reading', 'read']),
   folderId: id.nullable(),
   shelfOrder: z.number(),

@@ -21,13 +21,32 @@ const choices = z.object({
     z.string(),
     z.union([z.object({ kind: z.literal('whole') }), z.object({ kind: z.literal('split'), cut: cut.nullable() })]),
   ),
-  /** The number printed on one page of a scan, from which the others follow. */
+  /** The one printed number that format 1 could set. It counts as one of `setNumbers`. */
   printedPage: z.object({ place, number: z.int() }).nullable(),
+  /** Printed numbers that the reader set, by sheet and side, from which the others follow. */
+  setNumbers: z.record(z.string(), z.object({ place, number: z.string().max(20), countsHalves: z.boolean() })),
+  /** By sheet, the numbers that its text shows. They sync, so that a device without the file cites the same pages. */
+  foundNumbers: z.array(z.array(z.string().max(20)).max(2)).nullable(),
   zoom: z.number().min(1).max(8),
+  /** Of reflowed text, in CSS pixels. */
+  textSize: z.int().min(12).max(28),
 });
 
+/** The choices that carry over to the next new book. */
+export const carriedChoicesSchema = choices
+  .pick({ theme: true, customColours: true, turnMode: true, textSize: true })
+  .partial();
+
+const startingChoices = carriedChoicesSchema.extend({ cropMode: choices.shape.cropMode.optional() });
+
 /** Its id is its book's. It holds only what the reader changed, so that new defaults still arrive. */
-export const readingPrefsSchema = stamped.extend({ bookId: id, ...choices.partial().shape });
+export const readingPrefsSchema = stamped.extend({
+  bookId: id,
+  ...choices.partial().shape,
+  /** The defaults at its first opening. They lie under the reader's choices, so they undo none made on another device. */
+  startedWith: startingChoices.optional(),
+});
 
 export type ReadingChoices = z.infer<typeof choices>;
+export type StartingChoices = z.infer<typeof startingChoices>;
 export type ReadingPrefs = z.infer<typeof readingPrefsSchema>;

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { annotationSchema, summarySchema } from './annotation.ts';
+import { bookmarkSchema } from './bookmark.ts';
 import { bookSchema, bookTagSchema, folderSchema, metadataSchema, tagSchema } from './catalogue.ts';
 import { tocEntrySchema } from './contents.ts';
 import { readingPrefsSchema } from './reading-prefs.ts';
@@ -17,6 +18,7 @@ export const catalogueSchemas = {
 export const bookRecordSchemas = {
   tocEntry: tocEntrySchema,
   annotation: annotationSchema,
+  bookmark: bookmarkSchema,
   summary: summarySchema,
   readingPrefs: readingPrefsSchema,
 };

@@ -30,6 +30,8 @@ export interface Numbering {
   /** The lowest and highest plain numbers. */
   first: string;
   last: string;
+  /** Some name can't be typed on a keypad. */
+  hasLetters: boolean;
   countsHalves: boolean;
 }
 
@@ -112,6 +114,7 @@ export function numberPages(sheets: readonly Sheet[], settings: SplitSettings, s
     find,
     first: plain.length > 0 ? String(plain.reduce((a, b) => Math.min(a, b))) : (names[0] ?? ''),
     last: plain.length > 0 ? String(plain.reduce((a, b) => Math.max(a, b))) : (names.at(-1) ?? ''),
+    hasLetters: plain.length < names.length,
     countsHalves,
   };
 }

@@ -4,9 +4,6 @@ import * as strings from '@/ui/strings';
 
 const words = strings.editors.page;
 
-/** The number printed on a page where that is known, and otherwise its position. */
-export const pageName = (pages: BookPages, page: number): string => pages.labelOf(page) ?? String(page + 1);
-
 /** Gives the page from 0, or null when the reader cancels. */
 export async function askPage(
   pages: BookPages,
@@ -17,10 +14,9 @@ export async function askPage(
     ...wording,
     input: {
       label: words.label,
-      initial: pageName(pages, current),
-      // Printed numbers can be Roman.
-      numeric: !pages.sheets.some(({ label }) => /\D/.test(label ?? '')),
-      check: (text) => (pages.find(text) === null ? words.outOfRange(pages.count) : null),
+      initial: pages.nameOf(current),
+      numeric: !pages.hasLetters,
+      check: (text) => (pages.find(text) === null ? words.outOfRange(pages.first, pages.last) : null),
     },
   });
   return typed === null ? null : pages.find(typed);

@@ -6,7 +6,6 @@ import type { BookPages } from '@/services/pages/book-pages';
 import { GUTTER, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
 import { indentOf } from '@/ui/indent';
 import * as strings from '@/ui/strings';
-import { pageName } from './ask-page';
 
 const words = strings.editors.contents;
 
@@ -23,7 +22,7 @@ export function ContentsList({ rows, pages, selectedId, onSelect, ref }: Props):
   const styles = useStyles();
 
   function renderRow({ item: { id, title, place, depth } }: { item: ContentsRow }): ReactElement {
-    const page = place ? pageName(pages, pages.pageOf(place)) : words.noPage;
+    const page = place ? pages.nameAt(place) : words.noPage;
     const isSelected = id === selectedId;
     const content = (
       <>

@@ -85,8 +85,7 @@ export function BookRow({ entry, coverWidth, handle, onOpen, onMenu, onHold }: C
           <View style={[styles.line, styles.facts]}>
             <StatusBadge book={book} />
             <Text variant="small" tone="muted">
-              {words.formats[book.format]} ·{' '}
-              {isReading ? words.page(book.currentPage, book.pageCount) : words.pages(book.pageCount)}
+              {words.formats[book.format]} · {isReading ? words.page(book) : words.pages(book.pageCount)}
             </Text>
           </View>
         </View>

@@ -22,7 +22,7 @@ export function ResumeCard({ entry: { book, metadata } }: { entry: ShelfBook }):
         </View>
         <View style={styles.footer}>
           <Text variant="caption" tone="muted">
-            {words.page(book.currentPage, book.pageCount)}
+            {words.page(book)}
           </Text>
           <View style={styles.pill}>
             <Icon name="play" size={12} tone="onAccentFill" />

@@ -5,6 +5,8 @@ import { bookFileOf, defineQuery, updateBook } from '@/data';
 import { files } from '@/platform/files';
 import { PlainPdf } from '@/platform/plain-pdf';
 import { progressChanges } from '@/reader/progress';
+import { pageNameOf } from '@/services/pages/book-pages';
+import { usePagination } from '@/services/pages/pagination';
 import { Button, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { openOutsideLink } from './links';
@@ -21,6 +23,7 @@ const usePlainFile = defineQuery({
 /** A PDF in the system's own view: the way out when the viewer can't show it. */
 export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): ReactElement {
   const [opened, setOpened] = useState(book);
+  const pages = usePagination({ bookId: book.id }).value;
   const [refusal, setRefusal] = useState<unknown>();
   const { value: file, error = refusal, retry } = usePlainFile(opened);
 
@@ -33,13 +36,18 @@ export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): R
   function turned(pageFromOne: number, pageCount: number): void {
     const page = pageFromOne - 1;
     if (page === book.place.sheet) return;
-    updateBook(book.id, (now) => progressChanges(now, { place: { sheet: page, x: 0.5, y: 0 }, page, pageCount }));
+    const place = { sheet: page, x: 0.5, y: 0 };
+    const pageName = pages ? pageNameOf(pages, pages.pageOf(place)) : null;
+    updateBook(book.id, (now) => ({ ...progressChanges(now, { place, page, pageCount }), pageName }));
   }
 
   const actions = (
     <>
       <Text variant="caption" tone="muted">
-        {strings.reader.counter(book.currentPage, book.pageCount)}
+        {strings.reader.counter(
+          book.pageName?.page ?? `${book.currentPage}`,
+          book.pageName?.last ?? `${book.pageCount}`,
+        )}
       </Text>
       <Button kind="plain" label={strings.reader.plain.leave} onPress={onLeave} />
     </>

@@ -4,10 +4,11 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useBook, useIsOnDevice } from '@/data';
 import { PlainPdf } from '@/platform/plain-pdf';
 import { useChoices } from '@/reader/use-choices';
-import { ColoursOverride, EmptyState } from '@/ui';
+import { ColoursOverride, EmptyState, isPageDark } from '@/ui';
 import * as strings from '@/ui/strings';
 import { pageColoursOf, paletteOnPage, wantsLightText } from '@/ui/theme/page-themes';
 import { BookDownload } from './book-download';
+import { Dimming, useRotationLock } from './display/screen-settings';
 import { OpenBook } from './open-book';
 import { PlainView } from './plain-view';
 import { StatusScreen, Opening } from './status-screens';
@@ -31,6 +32,12 @@ export function Reader({ bookId, focused }: { bookId: string; focused: boolean }
   const { paper, ink } = choices ? pageColoursOf(choices) : {};
   const palette = useMemo(() => (paper && ink ? paletteOnPage({ paper, ink }) : null), [paper, ink]);
   useAwake(focused);
+  useRotationLock(focused);
+  const isDark = paper !== undefined && wantsLightText(paper);
+  useEffect(() => {
+    isPageDark.set(isDark);
+    return () => isPageDark.set(false);
+  }, [isDark]);
 
   function body(): ReactElement {
     if (!book) {
@@ -55,8 +62,9 @@ export function Reader({ bookId, focused }: { bookId: string; focused: boolean }
 
   return (
     <ColoursOverride value={palette}>
-      {focused && paper ? <StatusBar style={wantsLightText(paper) ? 'light' : 'dark'} /> : null}
+      {focused && paper ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null}
       {body()}
+      <Dimming />
     </ColoursOverride>
   );
 }

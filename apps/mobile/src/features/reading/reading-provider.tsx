@@ -4,14 +4,16 @@ import { type Reading, ReadingContext, type Selection } from '@/reader/reading';
 import { takeWantedPlace, wantedPlace } from '@/reader/request';
 import { createSearch } from '@/reader/search';
 import { useJumps } from '@/reader/use-jumps';
+import { useLabels } from '@/reader/use-labels';
+import { useLookAtEnd } from '@/reader/use-look-at-end';
 import type { Shown } from '@/reader/viewed-book';
-import { bookPagesOf } from '@/services/pages/book-pages';
+import { bookPagesOf, pageNameOf } from '@/services/pages/book-pages';
 import { useViewerEvent } from '@/services/viewer/use-viewer-event';
 import { tellViewer } from '@/services/viewer/viewer';
 import { useObservable } from '@/ui';
 import { Chrome } from './chrome/chrome';
-import { openOutsideLink } from './links';
 import type { ViewedBookProps } from './open-book';
+import { useLinks } from './use-links';
 
 export function ReadingProvider(props: ViewedBookProps & { shown: Shown }): ReactElement {
   const { viewed, shown, cameFrom, focused, ...given } = props;
@@ -32,7 +34,13 @@ export function ReadingProvider(props: ViewedBookProps & { shown: Shown }): Reac
 
   useViewerEvent('selected', setSelection);
   useViewerEvent('stopped', () => setSelection(null));
-  useViewerEvent('linkTapped', (link) => ('url' in link ? void openOutsideLink(link.url) : jumps.jump(link)));
+  useLinks(setPanel);
+  useLookAtEnd(book, position.get(), cameFrom !== null);
+  useLabels({ bookId: book.id, file, showing, found: choices.foundNumbers, choose: given.choose });
+  useEffect(() => {
+    tellViewer('setPageNames', { names: pages.pages.map((_, each) => pages.nameOf(each)), last: pages.last });
+  }, [pages, showing]);
+  useEffect(() => viewed.notePageName(pageNameOf(pages, page)), [viewed, pages, page]);
   useEffect(() => search.cancel, [search]);
 
   const wanted = useObservable(wantedPlace);

@@ -86,7 +86,7 @@ function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
   return (
     <View style={styles.controls}>
       <Text variant="strong" role="status" aria-live="polite">
-        {words.status(page + 1, status)}
+        {words.status(pages.nameOf(page), status)}
       </Text>
       {run ? (
         <RunProgress run={run} />

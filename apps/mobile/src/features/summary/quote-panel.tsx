@@ -9,7 +9,7 @@ import * as strings from '@/ui/strings';
 
 interface Props {
   bookId: string;
-  onPick(quote: string, page: number): void;
+  onPick(quote: string, page: string): void;
   onClose(): void;
 }
 
@@ -32,16 +32,16 @@ export function QuotePanel({ bookId, onPick, onClose }: Props): ReactElement {
         <FlashList
           data={quoted ?? []}
           keyExtractor={({ annotation }) => annotation.id}
-          renderItem={({ item: { annotation, page } }) => (
+          renderItem={({ item: { annotation, pageName } }) => (
             <Touchable
               style={[styles.row, { borderColor: annotation.color }]}
-              onPress={() => onPick(annotation.quote ?? '', page)}
+              onPress={() => onPick(annotation.quote ?? '', pageName)}
             >
               <Text variant="quote" numberOfLines={3}>
                 {annotation.quote}
               </Text>
               <Text variant="caption" tone="muted">
-                {strings.annotations.page(page + 1)}
+                {strings.reader.page(pageName)}
               </Text>
             </Touchable>
           )}

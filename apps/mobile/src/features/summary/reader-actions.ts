@@ -18,10 +18,10 @@ export const quoteAction: SelectionAction = {
   label: words.insertQuote,
   icon: 'document-text-outline',
   onPress({ text, place, rects: [firstLine] }, { book, pages, clearSelection }) {
-    const page = firstLine ? pages.pageOfRect(place.sheet, firstLine) : pages.pageOf(place);
+    const page = firstLine ? pages.nameOfRect(place.sheet, firstLine) : pages.nameAt(place);
     loadRecords('summary', { bookId: book.id }).then(
       ([held]) => {
-        saveSummary(book.id, held, withQuote(held?.markdown ?? '', text, words.source(page + 1)));
+        saveSummary(book.id, held, withQuote(held?.markdown ?? '', text, words.source(page)));
         clearSelection();
         toast(words.inserted, { tone: 'success', action: { label: words.open, onPress: () => editSummary(book.id) } });
       },

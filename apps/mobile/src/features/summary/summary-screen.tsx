@@ -41,9 +41,9 @@ function SummaryEditor({ book, metadata }: EditorProps): ReactElement {
   const save = (text: string): void => saveSummary(book.id, held?.[0], text);
   const closePanel = (): void => setPanel(null);
 
-  function insert(quote: string, page: number): void {
+  function insert(quote: string, page: string): void {
     const lineEnd = markdown.indexOf('\n', caret.current ?? markdown.length);
-    save(withQuote(markdown, quote, words.source(page + 1), lineEnd < 0 ? undefined : lineEnd));
+    save(withQuote(markdown, quote, words.source(page), lineEnd < 0 ? undefined : lineEnd));
     closePanel();
   }
 

@@ -1,19 +1,22 @@
-import type { ReadingChoices } from '@reader/core';
+import type { Book, ReadingChoices } from '@reader/core';
 import {
   appliedSplit,
   centreOf,
   clamp,
+  type Numbering,
+  numberPages,
   paginate,
   type Pagination,
   type Place,
   type Rect,
+  type SetNumber,
   type Sheet,
   type SheetSplit,
 } from '@reader/pages';
 import { splitSettingsOf } from './choices';
 
 /** A book's pages as the reader counts them, from 0. */
-export interface BookPages extends Omit<Pagination, 'pageOf'> {
+export interface BookPages extends Omit<Pagination, 'pageOf'>, Numbering {
   sheets: readonly Sheet[];
   count: number;
   pageOf(place: Place): number;
@@ -21,12 +24,16 @@ export interface BookPages extends Omit<Pagination, 'pageOf'> {
   pageOfRect(sheet: number, rect: Rect): number;
   /** The top of a page. */
   placeOf(page: number): Place;
-  /** The number printed on a page, where it is known and is not simply the page's position. */
-  labelOf(page: number): string | null;
-  /** The printed number, or else the position from 1. */
-  nameOf(page: number): string;
-  /** The page meant by what was typed: a printed number first, then a position from 1. */
-  find(typed: string): number | null;
+  /** What to cite for a place, or for the middle of a rectangle. */
+  nameAt(place: Place): string;
+  nameOfRect(sheet: number, rect: Rect): string;
+}
+
+function setNumbersOf({ printedPage, setNumbers }: ReadingChoices): SetNumber[] {
+  if (!printedPage) return Object.values(setNumbers);
+  // Only the top of a whole sheet is at its very middle.
+  const { place, number } = printedPage;
+  return [{ place, number: String(number), countsHalves: place.x !== 0.5 }, ...Object.values(setNumbers)];
 }
 
 export function bookPagesOf(
@@ -37,29 +44,13 @@ export function bookPagesOf(
   const settings = splitSettingsOf(choices);
   const { pages, pagesOf, ...pagination } = paginate(sheets, settings);
   const pageOf = (place: Place): number => pagination.pageOf(place, splits.get(place.sheet)?.cut);
-  const { printedPage } = choices;
-  const firstNumber = printedPage && printedPage.number - pageOf(printedPage.place);
-
-  function printedOn(page: number): string | undefined {
-    if (firstNumber !== null) return firstNumber + page >= 1 ? String(firstNumber + page) : undefined;
-    const shown = pages[page];
-    // A sheet's label names both of its halves, and so neither.
-    return shown?.side === 'whole' ? sheets[shown.sheet]?.label : undefined;
-  }
+  const numbering = numberPages(sheets, settings, { set: setNumbersOf(choices), found: choices.foundNumbers });
+  const nameAt = (place: Place): string => numbering.nameAt(place, splits.get(place.sheet)?.cut);
 
   function placeOf(page: number): Place {
     const { sheet = 0, side = 'whole' } = pages[clamp(page, 0, pages.length - 1)] ?? {};
     const { top } = appliedSplit(sheet, settings, splits.get(sheet)).cut;
     return { sheet, x: { whole: 0.5, left: top / 2, right: (top + 1) / 2 }[side], y: 0 };
-  }
-
-  function find(typed: string): number | null {
-    const wanted = typed.trim();
-    const exact = pages.findIndex((_, page) => printedOn(page) === wanted);
-    const labelled =
-      exact >= 0 ? exact : pages.findIndex((_, page) => printedOn(page)?.toLowerCase() === wanted.toLowerCase());
-    const page = labelled < 0 && /^\d+$/.test(wanted) ? Number(wanted) - 1 : labelled;
-    return wanted !== '' && page >= 0 && page < pages.length ? page : null;
   }
 
   return {
@@ -70,11 +61,13 @@ export function bookPagesOf(
     pageOf,
     pageOfRect: (sheet, rect) => pageOf({ sheet, ...centreOf(rect) }),
     placeOf,
-    labelOf(page) {
-      const printed = printedOn(page);
-      return printed && printed !== String(page + 1) ? printed : null;
-    },
-    nameOf: (page) => printedOn(page) || String(page + 1),
-    find,
+    ...numbering,
+    nameAt,
+    nameOfRect: (sheet, rect) => nameAt({ sheet, ...centreOf(rect) }),
   };
+}
+
+/** For the book's record. Null where pages go by their positions. */
+export function pageNameOf({ nameOf, last, count }: BookPages, page: number): Book['pageName'] {
+  return nameOf(page) === String(page + 1) && last === String(count) ? null : { page: nameOf(page), last };
 }

@@ -4,7 +4,7 @@ import type { Scheme } from '@/ui/theme/colours';
 import { DEFAULT_CUSTOM_COLOURS } from '@/ui/theme/page-themes';
 
 /** A book's saved preferences over the defaults. */
-export function choicesOf(prefs: ReadingPrefs | undefined, scheme: Scheme = 'light'): ReadingChoices {
+export function choicesOf(prefs: Partial<ReadingPrefs> | undefined, scheme: Scheme = 'light'): ReadingChoices {
   return {
     theme: scheme === 'dark' ? 'night' : 'day',
     customColours: DEFAULT_CUSTOM_COLOURS,
@@ -22,7 +22,11 @@ export function choicesOf(prefs: ReadingPrefs | undefined, scheme: Scheme = 'lig
     cutForAll: null,
     sheetOverrides: {},
     printedPage: null,
+    setNumbers: {},
+    foundNumbers: null,
     zoom: 1,
+    textSize: 17,
+    ...prefs?.startedWith,
     ...prefs,
   };
 }

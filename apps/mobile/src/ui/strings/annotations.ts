@@ -4,7 +4,6 @@ export const annotations = {
   types: { note: 'Note', sticker: 'Sticker', scrap: 'Scrap', drawing: 'Drawing' },
   colour: 'Colour',
   colours: { yellow: 'Yellow', green: 'Green', pink: 'Pink', blue: 'Blue', black: 'Black', red: 'Red' },
-  page: (page: number) => `Page ${page}`,
   text: 'Text',
   textHint: 'Saved as you type',
   notLoaded: (cause: string) => `Could not load the annotations: ${cause}`,

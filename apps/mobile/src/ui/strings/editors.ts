@@ -1,6 +1,6 @@
 export const editors = {
   discard: { title: 'Discard your changes?', action: 'Discard' },
-  page: { label: 'Page', outOfRange: (count: number) => `Enter a page from 1 to ${count}.` },
+  page: { label: 'Page', outOfRange: (first: string, last: string) => `Enter a page from ${first} to ${last}.` },
   metadata: {
     title: 'Edit metadata',
     fields: {

@@ -1,3 +1,5 @@
+import type { Book } from '@reader/core';
+
 const books = (count: number): string => `${count.toLocaleString('en')} ${count === 1 ? 'book' : 'books'}`;
 
 export const library = {
@@ -27,7 +29,8 @@ export const library = {
     drag: (title: string) => `Drag ${title}`,
     progress: 'Progress',
     percent: (fraction: number) => `${Math.round(fraction * 100)}%`,
-    page: (page: number, count: number) => `Page ${page} of ${count}`,
+    page: ({ pageName, currentPage, pageCount }: Book) =>
+      `Page ${pageName?.page ?? currentPage} of ${pageName?.last ?? pageCount}`,
     pages: (count: number) => `${count} ${count === 1 ? 'page' : 'pages'}`,
     formats: { pdf: 'PDF', djvu: 'DjVu' },
     statuses: { new: 'New', reading: 'Reading', read: 'Read' },

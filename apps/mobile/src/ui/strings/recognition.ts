@@ -4,7 +4,7 @@ export const recognition = {
   title: 'Recognise text',
   explanation: 'Your server reads the picture of each page, so that its text can be selected, searched and spoken.',
   language: 'Language',
-  status: (page: number, status: string) => `Page ${page}: ${status}`,
+  status: (page: string, status: string) => `Page ${page}: ${status}`,
   statuses: {
     layer: 'has its own text',
     none: 'not recognised',

@@ -6,7 +6,7 @@ export const summary = {
   empty: { title: 'Nothing to preview', text: 'Choose Write to start this book’s summary.' },
   fileTitle: (book: string) => `Summary of ${book}`,
   insertQuote: 'Insert quote',
-  source: (page: number) => `p. ${page}`,
+  source: (page: string) => `p. ${page}`,
   inserted: 'Added to the summary',
   notInserted: (cause: string) => `Could not add the quote: ${cause}`,
   open: 'Open',

@@ -10,7 +10,21 @@ export const ColoursOverride = createContext<Colours | null>(null);
 const systemScheme = observable(Appearance.getColorScheme());
 Appearance.addChangeListener(({ colorScheme }) => systemScheme.set(colorScheme));
 
-export const useScheme = (): Scheme => (useObservable(systemScheme) === 'dark' ? 'dark' : 'light');
+/** Appearance, in Settings. Null follows the system. */
+export const chosenScheme = observable<Scheme | null>(null);
+
+/** True while a book is open on a dark page, so that no screen opened from it dazzles. */
+export const isPageDark = observable(false);
+
+export function useChosenScheme(): Scheme {
+  const system = useObservable(systemScheme) === 'dark' ? 'dark' : 'light';
+  return useObservable(chosenScheme) ?? system;
+}
+
+export function useScheme(): Scheme {
+  const chosen = useChosenScheme();
+  return useObservable(isPageDark) ? 'dark' : chosen;
+}
 
 export function useColours(): Colours {
   const scheme = useScheme();

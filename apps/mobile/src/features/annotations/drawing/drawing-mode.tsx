@@ -6,6 +6,7 @@ import { useBarStyles } from '@/reader/bar-styles';
 import type { Tool } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
 import { ToolButton } from '@/reader/tool-button';
+import { useCovered } from '@/reader/use-covered';
 import { useSteadyInsets } from '@/reader/use-view';
 import {
   Button,
@@ -17,6 +18,7 @@ import {
   themedStyles,
   TOUCH_TARGET,
   Touchable,
+  useHeight,
   useObservable,
 } from '@/ui';
 import * as strings from '@/ui/strings';
@@ -61,6 +63,9 @@ function DrawingMode(): ReactElement {
   const isHighlighter = tool === 'highlighter';
   const colour = isHighlighter ? highlighterColour : penColour;
   const sides = { paddingLeft: left, paddingRight: right };
+  const [topHeight, measureTop] = useHeight();
+  const [bottomHeight, measureBottom] = useHeight();
+  useCovered({ top: topHeight, bottom: bottomHeight, movesPage: true });
   useEffect(clearSelection, [tool, clearSelection]);
 
   function chooseColour(chosen: string): void {
@@ -73,7 +78,7 @@ function DrawingMode(): ReactElement {
       {tool !== 'move' && (
         <DrawingArea sketch={sketch} nib={{ tool, colour, width: WIDTHS[width][tool], stylusOnly }} />
       )}
-      <View style={[bar.top, sides, { paddingTop: top }]}>
+      <View style={[bar.top, sides, { paddingTop: top }]} onLayout={measureTop}>
         <View style={styles.row}>
           <View role="radiogroup" aria-label={words.tool} style={styles.tools}>
             {TOOLS.map(([name, icon]) => (
@@ -92,7 +97,7 @@ function DrawingMode(): ReactElement {
           <Button kind="plain" label={strings.common.done} onPress={close} />
         </View>
       </View>
-      <View style={[bar.bottom, sides, { paddingBottom: bottom }]}>
+      <View style={[bar.bottom, sides, { paddingBottom: bottom }]} onLayout={measureBottom}>
         <View style={[styles.row, styles.settings]}>
           <ColourDots colours={isHighlighter ? highlightColours : penColours} value={colour} onChange={chooseColour} />
           <View role="radiogroup" aria-label={words.width} style={styles.widths}>

@@ -1,6 +1,6 @@
-import { type Annotation, type ExportContent, type ExportedBook, inReadingOrder, live, metadataOf } from '@reader/core';
+import { type Annotation, type ExportContent, type ExportedBook, live, metadataOf } from '@reader/core';
 import { currentCatalogue, loadRecords } from '@/data';
-import { captionOf } from '@/services/annotations';
+import { captionOf, cited } from '@/services/annotations';
 import { loadPagination } from '@/services/pages/pagination';
 import * as strings from '@/ui/strings';
 
@@ -17,11 +17,11 @@ export async function loadExport(ids: readonly string[]): Promise<ExportContent>
     const book = live(catalogue.book[bookId]);
     if (!book) continue;
     const { title, authors } = metadataOf(book, catalogue.metadata[bookId]);
-    const { pageOfRect, sheets } = await loadPagination(bookId);
-    const annotations = inReadingOrder(group, pageOfRect).map((each) => ({
+    const pages = await loadPagination(bookId);
+    const annotations = cited(group, pages).map((each) => ({
       annotation: each.annotation,
       caption: captionOf(each),
-      sheet: sheets[each.annotation.sheet] ?? { width: 1, height: 1 },
+      sheet: pages.sheets[each.annotation.sheet] ?? { width: 1, height: 1 },
     }));
     books.push({ title, authors, annotations });
   }

@@ -1,4 +1,4 @@
-import { type ListedAnnotation, live, type OnPage } from '@reader/core';
+import { type ListedAnnotation, live } from '@reader/core';
 import type { Size } from '@reader/pages';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
@@ -10,7 +10,7 @@ import {
   onRecordsSaved,
   type Query,
 } from '@/data';
-import { listOnPages } from '@/services/annotations';
+import { type Cited, listOnPages } from '@/services/annotations';
 
 const FIRST_BATCH = 100;
 
@@ -20,7 +20,7 @@ export interface BookRow {
   isFolded: boolean;
 }
 
-export interface AnnotationRow extends OnPage<ListedAnnotation> {
+export interface AnnotationRow extends Cited<ListedAnnotation> {
   sheet: Size | undefined;
 }
 

@@ -4,8 +4,9 @@ import { useBarStyles } from '@/reader/bar-styles';
 import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
 import { ToolButton } from '@/reader/tool-button';
-import { CONTENT_WIDTH, GUTTER, Text, TOUCH_TARGET, Touchable } from '@/ui';
+import { CONTENT_WIDTH, Text, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
+import { BookmarkButton } from '../bookmarks/bookmark-button';
 import { GoToPage } from './go-to-page';
 import { Scrubber } from './scrubber';
 
@@ -15,13 +16,13 @@ export function BottomBar({ style }: { style: StyleProp<ViewStyle> }): ReactElem
   const { tools } = usePlugIns();
   const [scrubbed, setScrubbed] = useState<number | null>(null);
   const page = scrubbed ?? reading.page;
-  const label = pages.labelOf(page);
-  const counter = strings.reader.counter(page + 1, pages.count);
+  const counter = strings.reader.counter(pages.nameOf(page), pages.last);
   // As wide as the last page needs, so that the track keeps its length under the finger.
-  const minWidth = 20 + 7.5 * strings.reader.counter(pages.count, pages.count).length;
+  const minWidth = 20 + 7.5 * strings.reader.counter(pages.nameOf(pages.count - 1), pages.last).length;
   return (
     <View style={[useBarStyles().bottom, style]}>
       <View style={[styles.row, styles.position]}>
+        <BookmarkButton />
         <Scrubber scrubbed={scrubbed} onScrub={setScrubbed} />
         <Touchable
           aria-label={`${strings.reader.goTo.title}, ${counter}`}
@@ -31,17 +32,6 @@ export function BottomBar({ style }: { style: StyleProp<ViewStyle> }): ReactElem
           <Text testID="page-counter" variant="button" style={styles.figures}>
             {counter}
           </Text>
-          {label !== null && (
-            <Text
-              testID="page-label"
-              variant="small"
-              tone="muted"
-              numberOfLines={1}
-              style={{ maxWidth: minWidth - 12 }}
-            >
-              {strings.reader.printedPage(label)}
-            </Text>
-          )}
         </Touchable>
       </View>
       <View role="toolbar" style={styles.row}>
@@ -55,7 +45,7 @@ export function BottomBar({ style }: { style: StyleProp<ViewStyle> }): ReactElem
 
 const styles = StyleSheet.create({
   row: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row' },
-  position: { paddingLeft: GUTTER - 6, paddingRight: 4, zIndex: 1 },
+  position: { paddingLeft: 6, paddingRight: 4, zIndex: 1 },
   counter: { minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
   tool: { flex: 1, paddingTop: 2 },

@@ -2,16 +2,19 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, Pressable, StatusBar, StyleSheet, View } from 'react-native';
 import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
+import { useCovered } from '@/reader/use-covered';
 import { useSteadyInsets } from '@/reader/use-view';
 import { useViewerEvent } from '@/services/viewer/use-viewer-event';
-import { useTransition } from '@/ui';
+import { useHeight, useTransition } from '@/ui';
 import * as strings from '@/ui/strings';
 import { BottomBar } from './bottom-bar';
+import { JumpBar } from './jump-bar';
 import { SelectionBar } from './selection-bar';
 import { TopBar } from './top-bar';
 
 const GREETING_MS = 3000;
 const FADE_MS = 200;
+const COMPANION_SPACE = 12;
 
 interface FadingProps {
   shown: boolean;
@@ -41,7 +44,7 @@ function Fading({ shown, onUse, children }: FadingProps): ReactElement {
 
 /** The bars greet the reader and leave. A tap in the middle brings them back until the page is moved. */
 export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: boolean }): ReactElement {
-  const { selection } = useReading();
+  const { selection, history } = useReading();
   const { companions } = usePlugIns();
   const insets = useSteadyInsets();
   const [bars, setBars] = useState<'greeting' | 'shown' | 'hidden'>('greeting');
@@ -58,6 +61,18 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
   useViewerEvent('centreTapped', () => setBars(shown ? 'hidden' : 'shown'));
   useViewerEvent('moved', ({ cause }) => cause === 'reader' && setBars('hidden'));
 
+  // Dismissed, the jump bar still comes with the other bars, and comes back by itself after the next jump.
+  const [dismissed, setDismissed] = useState<typeof history>();
+  const hasJumps = history.back.length + history.forward.length > 0 && !panelOpen && !selection;
+  const keepsJumps = hasJumps && dismissed !== history;
+  const [companionsHeight, measureCompanions] = useHeight();
+  const [jumpsHeight, measureJumps] = useHeight();
+  const [selectionHeight, measureSelection] = useHeight();
+  const docked = selection ? selectionHeight : keepsJumps ? jumpsHeight : 0;
+  const floating = companionsHeight > 2 * COMPANION_SPACE ? companionsHeight : 0;
+  const covered = floating > 0 ? floating + (docked || insets.bottom) : docked;
+  useCovered({ bottom: panelOpen ? 0 : covered });
+
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[StyleSheet.absoluteFill, styles.overPages]}>
@@ -73,15 +88,26 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
       <Fading shown={shown} onUse={keep}>
         <TopBar style={[sides, { paddingTop: insets.top }]} />
       </Fading>
-      <View style={[styles.dock, sides, !shown && !selection && { paddingBottom: insets.bottom }]}>
-        <View style={[styles.companions, panelOpen && styles.gone]}>
+      <View style={[styles.dock, sides, !shown && !selection && !keepsJumps && { paddingBottom: insets.bottom }]}>
+        <View style={[styles.companions, panelOpen && styles.gone]} onLayout={measureCompanions}>
           {companions.map((Companion, index) => (
             <Companion key={index} />
           ))}
         </View>
       </View>
+      {(keepsJumps || (hasJumps && shown)) && (
+        <JumpBar
+          style={[sides, !shown && { paddingBottom: insets.bottom }]}
+          onLayout={measureJumps}
+          onDismiss={keepsJumps ? () => setDismissed(history) : undefined}
+        />
+      )}
       {selection ? (
-        !panelOpen && <SelectionBar selection={selection} style={[sides, { paddingBottom: insets.bottom }]} />
+        !panelOpen && (
+          <View onLayout={measureSelection}>
+            <SelectionBar selection={selection} style={[sides, { paddingBottom: insets.bottom }]} />
+          </View>
+        )
       ) : (
         <Fading shown={shown} onUse={keep}>
           <BottomBar style={[sides, { paddingBottom: insets.bottom }]} />
@@ -97,5 +123,5 @@ const styles = StyleSheet.create({
   gone: { display: 'none' },
   forScreenReaders: { position: 'absolute', alignSelf: 'center', width: 44, height: 44, pointerEvents: 'none' },
   dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  companions: { alignItems: 'center', padding: 12, gap: 8, pointerEvents: 'box-none' },
+  companions: { alignItems: 'center', padding: COMPANION_SPACE, gap: 8, pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReading } from '@/reader/reading';
+import { isWholeSpread, parseSetNumber, withSetNumber } from '@/services/pages/set-numbers';
 import { askText, Button, Field, GUTTER, Overlay, radii, Text, themedStyles } from '@/ui';
 import * as strings from '@/ui/strings';
 
@@ -13,11 +14,11 @@ export function GoToPage(): ReactElement {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
   const text = strings.reader.goTo;
-  const lettered = pages.pages.some((_, each) => /\D/.test(pages.nameOf(each)));
+  const hasSetNumbers = choices.printedPage !== null || Object.keys(choices.setNumbers).length > 0;
 
   function go(): void {
     const found = pages.find(typed);
-    if (found === null) return setError(text.unknown(pages.count));
+    if (found === null) return setError(text.unknown(pages.first, pages.last));
     close();
     jump({ page: found });
   }
@@ -26,15 +27,12 @@ export function GoToPage(): ReactElement {
     close();
     const answer = await askText({
       title: text.renumber,
-      text: text.renumberText,
+      text: isWholeSpread(pages, page) ? `${text.renumberSpreadText} ${text.renumberText}` : text.renumberText,
       action: strings.common.save,
-      input: {
-        label: text.printedNumber,
-        numeric: true,
-        check: (number) => (/^\s*[1-9]\d{0,5}\s*$/.test(number) ? null : text.wholeNumber),
-      },
+      input: { label: text.printedNumber, check: (number) => (parseSetNumber(number) ? null : text.notANumber) },
     });
-    if (answer !== null) choose({ printedPage: { place: pages.placeOf(page), number: Number(answer) } });
+    const number = answer === null ? null : parseSetNumber(answer);
+    if (number) choose({ setNumbers: withSetNumber(choices, pages, page, number) });
   }
 
   return (
@@ -44,7 +42,7 @@ export function GoToPage(): ReactElement {
           {text.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {text.hint(pages.count)}
+          {text.hint(pages.first, pages.last)}
         </Text>
         <View style={styles.row}>
           <Field
@@ -53,7 +51,7 @@ export function GoToPage(): ReactElement {
             label={text.label}
             value={typed}
             error={error}
-            inputMode={lettered ? 'text' : 'numeric'}
+            inputMode={pages.hasLetters ? 'text' : 'numeric'}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
@@ -65,11 +63,16 @@ export function GoToPage(): ReactElement {
           />
           <Button kind="primary" label={text.go} onPress={go} />
         </View>
-        {choices.printedPage ? (
-          <Button kind="plain" label={text.resetNumbers} onPress={() => choose({ printedPage: null })} />
-        ) : (
+        <View>
           <Button kind="plain" label={text.renumber} onPress={() => void renumber()} />
-        )}
+          {hasSetNumbers && (
+            <Button
+              kind="plain"
+              label={text.resetNumbers}
+              onPress={() => choose({ printedPage: null, setNumbers: {} })}
+            />
+          )}
+        </View>
       </View>
     </Overlay>
   );

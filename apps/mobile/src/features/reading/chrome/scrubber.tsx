@@ -86,6 +86,7 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
     <View
       {...handlers}
       {...sliderProps({ label: strings.reader.scrubber, value: page + 1, min: 1, max: pages.count, step })}
+      aria-valuetext={strings.reader.page(pages.nameOf(page))}
       style={styles.scrubber}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
@@ -94,7 +95,7 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
       </View>
       <View style={[styles.knob, { left: knobAt - KNOB / 2 }]} />
       {scrubbed !== null && (
-        <Thumbnail page={scrubbed} left={clamp(knobAt - cardWidth / 2, 0, width - cardWidth / 2)} />
+        <Thumbnail page={scrubbed} left={clamp(knobAt - cardWidth / 2, -TOUCH_TARGET, width - cardWidth / 2)} />
       )}
     </View>
   );

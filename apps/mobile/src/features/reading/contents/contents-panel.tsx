@@ -1,10 +1,13 @@
 import type { ContentsRow } from '@reader/core';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { useReading } from '@/reader/reading';
 import { editContents } from '@/services/routes/book-routes';
-import { Button, EmptyState, GUTTER, Panel, Text, themedStyles, Touchable } from '@/ui';
+import { Button, Choices, EmptyState, GUTTER, optionsOf, Panel, Text, themedStyles, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
+import { BookmarkList } from '../bookmarks/bookmark-list';
+import { AnnotationList } from './annotation-list';
 import { useContents } from './use-contents';
 
 const INDENT = 16;
@@ -15,7 +18,7 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
   const styles = useStyles();
   const { pages, jump, close } = useReading();
   const name = title.trim() || strings.reader.contents.untitled;
-  const page = place && pages.nameOf(pages.pageOf(place));
+  const page = place && pages.nameAt(place);
   return (
     <Touchable
       aria-current={current ? 'location' : undefined}
@@ -48,39 +51,60 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
   );
 }
 
-export function ContentsPanel(): ReactElement {
-  const { book, close } = useReading();
+function EntryList({ onEdit }: { onEdit(): void }): ReactElement | null {
   const { entries, current } = useContents();
-  const { title, edit, empty } = strings.reader.contents;
+  const { empty } = strings.reader.contents;
+  if (!entries) return null;
+  if (entries.length === 0) {
+    return (
+      <EmptyState icon="list-outline" title={empty.title} text={empty.text}>
+        <Button kind="primary" label={empty.action} onPress={onEdit} />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlashList
+      data={entries}
+      extraData={current}
+      initialScrollIndex={current > ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => <Entry entry={item} current={index === current} />}
+    />
+  );
+}
+
+const lists = optionsOf({
+  contents: strings.reader.contents.title,
+  bookmarks: strings.reader.bookmarks.title,
+  annotations: strings.reader.annotations.title,
+});
+
+export function ContentsPanel(): ReactElement {
+  const styles = useStyles();
+  const { book, close } = useReading();
+  const [list, setList] = useState<(typeof lists)[number]['value']>('contents');
+  const { title, edit, show } = strings.reader.contents;
   const openEditor = (): void => editContents(book.id);
   const actions = (
     <>
-      <Button kind="plain" label={edit} onPress={openEditor} />
+      {list === 'contents' && <Button kind="plain" label={edit} onPress={openEditor} />}
       <Button kind="plain" label={strings.common.done} onPress={close} />
     </>
   );
   return (
     <Panel tall title={title} actions={actions} onClose={close}>
-      {entries?.length === 0 ? (
-        <EmptyState icon="list-outline" title={empty.title} text={empty.text}>
-          <Button kind="primary" label={empty.action} onPress={openEditor} />
-        </EmptyState>
-      ) : (
-        entries && (
-          <FlashList
-            data={entries}
-            extraData={current}
-            initialScrollIndex={current > ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => <Entry entry={item} current={index === current} />}
-          />
-        )
-      )}
+      <View style={styles.lists}>
+        <Choices label={show} options={lists} value={list} onChange={setList} />
+      </View>
+      {list === 'contents' && <EntryList onEdit={openEditor} />}
+      {list === 'bookmarks' && <BookmarkList />}
+      {list === 'annotations' && <AnnotationList />}
     </Panel>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  lists: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   entry: {
     minHeight: 52,
     paddingVertical: 8,

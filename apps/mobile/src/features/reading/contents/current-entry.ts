@@ -25,3 +25,13 @@ export function currentEntry(spots: readonly (Spot | null)[], { page, y }: Spot)
   }
   return (atTop ?? passed)?.[1] ?? -1;
 }
+
+/** The index of the last heading that comes before a line, or on it; or -1. */
+export function entryOver(spots: readonly (Spot | null)[], { page, y }: Spot): number {
+  let found: [spot: Spot, index: number] | undefined;
+  for (const [index, spot] of spots.entries()) {
+    const isBefore = spot && compare(spot, { page, y: y + ABOVE / 2 }) <= 0;
+    if (isBefore && (!found || compare(spot, found[0]) >= 0)) found = [spot, index];
+  }
+  return found?.[1] ?? -1;
+}

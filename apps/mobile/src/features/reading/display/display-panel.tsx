@@ -5,6 +5,7 @@ import * as strings from '@/ui/strings';
 import { CropChoices } from './crop-choices';
 import { ScanSection } from './scan-section';
 import { mostlySpreads } from './split-rules';
+import { Dimmer, RotationLock } from './screen-settings';
 import { OriginalColours, ThemeChoices } from './theme-choices';
 
 const { display, theme, crop } = strings.reader;
@@ -40,6 +41,10 @@ export function DisplayPanel(): ReactElement {
           onChange={(direction) => choose({ direction })}
         />
       </Section>
+      <Section title={strings.reader.screen.title}>
+        <Dimmer />
+        <RotationLock />
+      </Section>
     </Panel>
   );
 }
@@ -48,6 +53,7 @@ export function ThemePanel(): ReactElement {
   return (
     <Panel clear title={theme.title} onClose={useReading().close}>
       <ThemeChoices />
+      <Dimmer />
       <OriginalColours />
     </Panel>
   );

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** A view's height, and the `onLayout` that measures it. */
+export function useHeight(): [height: number, onLayout: (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  return [height, ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))];
+}
