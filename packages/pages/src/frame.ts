@@ -41,7 +41,7 @@ export interface PageFrame {
   bend?: Bend;
   /** The part of the sheet that belongs to this page, in fractions of the sheet. Outside it, paint paper. */
   outline: readonly Point[];
-  /** What auto-crop leaves of `outline`, without the scan's borders. It is convex too. */
+  /** What auto-crop leaves of `outline`, without the scan's borders. A level line enters it once at most. */
   trimmed?: readonly Point[];
   /** The page is rewrapped: it shows patches of a printed frame, and `size` is in CSS pixels. */
   reflow?: Reflow;

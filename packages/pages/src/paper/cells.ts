@@ -1,7 +1,7 @@
 import type { Size } from '../geometry.ts';
 import type { Box } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
-import { coloursOf, luma } from './colour.ts';
+import { coloursOf } from './colour.ts';
 
 /** In pixels of the survey: about a letter's width. */
 export const CELL = 4;
@@ -17,62 +17,86 @@ export interface Cells extends Size {
 
 export const lightOf = (behind: number): number => behind >>> 24;
 
-/** Gives each value the greatest, or the least, of the three by three around it. */
-export function spreadExtreme<Values extends Uint8Array | Uint32Array>(
-  values: Values,
-  { width, height }: Size,
-  extreme: 'greatest' | 'least',
-): Values {
-  const isGreatest = extreme === 'greatest';
-  const [across, result] = [values.slice(), values.slice() as Values];
-  const of = (a: number, b: number, c: number): number => (isGreatest ? Math.max(a, b, c) : Math.min(a, b, c));
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at++)
-      across[at] = of(values[x > 0 ? at - 1 : at]!, values[at]!, values[x < width - 1 ? at + 1 : at]!);
+/** Gives each value the greatest of the three by three around it. With `flip` all ones, that is the least. */
+function spreadGreatest(values: Int32Array, width: number, flip: number): void {
+  const across = new Int32Array(values.length);
+  const greater = (a: number, b: number): number => (a > b ? a : b);
+  for (let start = 0; start < values.length; start += width) {
+    for (let at = start, last = start + width - 1; at <= last; at++) {
+      const sides = greater(values[at > start ? at - 1 : at]! ^ flip, values[at < last ? at + 1 : at]! ^ flip);
+      across[at] = greater(sides, values[at]! ^ flip);
+    }
   }
-  for (let at = 0, last = values.length - width; at < values.length; at++)
-    result[at] = of(across[at >= width ? at - width : at]!, across[at]!, across[at < last ? at + width : at]!);
+  for (let at = 0, last = values.length - width; at < values.length; at++) {
+    const ends = greater(across[at >= width ? at - width : at]!, across[at < last ? at + width : at]!);
+    values[at] = greater(ends, across[at]!) ^ flip;
+  }
+}
+
+/** Sets every flag within `steps` cells of one that is `value` to that. */
+function spreadFlag(flags: Uint8Array, { width, height }: Size, steps: number, value: number): Uint8Array {
+  const result = flags.slice();
+  for (let start = flags.indexOf(value); start >= 0;) {
+    const y = Math.floor(start / width);
+    let end = start + 1;
+    while (end < (y + 1) * width && flags[end] === value) end++;
+    const left = Math.max(0, start - y * width - steps);
+    const right = Math.min(width, end - y * width + steps);
+    for (let row = Math.max(0, y - steps); row <= y + steps && row < height; row++)
+      result.fill(value, row * width + left, row * width + right);
+    start = flags.indexOf(value, end);
+  }
   return result;
 }
 
-export const grown = (flags: Uint8Array, grid: Size, steps = 1): Uint8Array =>
-  steps === 0 ? flags : grown(spreadExtreme(flags, grid, 'greatest'), grid, steps - 1);
+export const grown = (flags: Uint8Array, grid: Size, steps = 1): Uint8Array => spreadFlag(flags, grid, steps, 1);
+export const shrunk = (flags: Uint8Array, grid: Size, steps = 1): Uint8Array => spreadFlag(flags, grid, steps, 0);
 
-export const shrunk = (flags: Uint8Array, grid: Size, steps = 1): Uint8Array =>
-  steps === 0 ? flags : shrunk(spreadExtreme(flags, grid, 'least'), grid, steps - 1);
+/** Flipping this bit makes signed numbers sort as their top bytes do. */
+const SIGN = 1 << 31;
+
+/** Takes one row of pixels into its row of cells, which starts at `cell`. */
+function addRow(
+  colours: Int32Array,
+  lumas: Uint8Array,
+  start: number,
+  end: number,
+  lightest: Int32Array,
+  darkest: Uint8Array,
+  cell: number,
+): void {
+  for (let at = start; at < end; cell++) {
+    let most = lightest[cell]!;
+    let least = darkest[cell]!;
+    for (const stop = end < at + CELL ? end : at + CELL; at < stop; at++) {
+      const colour = colours[at]!;
+      const light = (77 * (colour & 255) + 150 * ((colour >> 8) & 255) + 29 * ((colour >> 16) & 255)) >> 8;
+      const ranked = ((light << 24) | (colour & 0xffffff)) ^ SIGN;
+      lumas[at] = light;
+      least = Math.min(least, light);
+      most = Math.max(most, ranked);
+    }
+    lightest[cell] = most;
+    darkest[cell] = least;
+  }
+}
 
 /** Also gives each pixel's luma. Widening the light and narrowing it again fills strokes, and leaves edges and shadows. */
 export function cellsOf(picture: Picture): Cells & { lumas: Uint8Array } {
-  const grid = { width: Math.ceil(picture.width / CELL), height: Math.ceil(picture.height / CELL) };
+  const [width, height] = [Math.ceil(picture.width / CELL), Math.ceil(picture.height / CELL)];
   const colours = coloursOf(picture);
   const lumas = new Uint8Array(colours.length);
-  const lightest = new Uint32Array(grid.width * grid.height);
-  const darkest = new Uint8Array(lightest.length).fill(255);
-  const sampled = new Uint8Array(lightest.length);
-  const { width, height } = picture;
-  for (let y = 0, at = 0; y < height; y++) {
-    const rowEnd = at + width;
-    for (let cell = Math.floor(y / CELL) * grid.width; at < rowEnd; cell++) {
-      let [most, least, colour] = [-1, darkest[cell]!, 0];
-      for (const end = Math.min(rowEnd, at + CELL); at < end; at++) {
-        const light = (lumas[at] = luma(colours[at]!));
-        if (light < least) least = light;
-        if (light <= most) continue;
-        most = light;
-        colour = colours[at]!;
-      }
-      darkest[cell] = least;
-      if (y % CELL === cell % CELL) sampled[cell] = lumas[at - 1]!;
-      if (most >= lightOf(lightest[cell]!)) lightest[cell] = (most << 24) | (colour & 0xffffff);
-    }
+  const lightest = new Int32Array(width * height).fill(SIGN);
+  const [darkest, sampled] = [new Uint8Array(lightest.length).fill(255), new Uint8Array(lightest.length)];
+  for (let y = 0; y < picture.height; y++) {
+    const [start, row] = [y * picture.width, Math.floor(y / CELL) * width];
+    addRow(colours, lumas, start, start + picture.width, lightest, darkest, row);
+    for (let x = y % CELL; x < width; x += CELL) sampled[row + x] = lumas[start + x * CELL]!;
   }
-  return {
-    ...grid,
-    lumas,
-    darkest,
-    sampled,
-    behind: spreadExtreme(spreadExtreme(lightest, grid, 'greatest'), grid, 'least'),
-  };
+  spreadGreatest(lightest, width, 0);
+  spreadGreatest(lightest, width, -1);
+  for (let at = 0; at < lightest.length; at++) lightest[at]! ^= SIGN;
+  return { width, height, lumas, darkest, sampled, behind: new Uint32Array(lightest.buffer) };
 }
 
 /** Visits outwards from `queue`, adding each neighbour that `enters` accepts. It must accept none twice. */

@@ -19,8 +19,9 @@ export function tintDistance(one: number, other: number): number {
   const b = luma(other) + 32;
   const warmth = (red(one) - blue(one)) / a - (red(other) - blue(other)) / b;
   const greenness = (2 * green(one) - red(one) - blue(one)) / a - (2 * green(other) - red(other) - blue(other)) / b;
-  // Paper browns unevenly, so warmth counts for less.
-  return (Math.abs(warmth) + Math.abs(greenness)) / 2;
+  // Paper browns unevenly, and the more so the browner it is.
+  const brownness = Math.max(0, Math.min((red(one) - blue(one)) / a, (red(other) - blue(other)) / b));
+  return (Math.abs(warmth) + Math.abs(greenness)) / (2 + 6 * brownness);
 }
 
 export const saturationOf = (colour: number): number =>

@@ -1,13 +1,16 @@
-import { clamp } from '../geometry.ts';
+import { clamp, type Size } from '../geometry.ts';
 import { quantile } from '../statistics.ts';
-import type { Cells } from './cells.ts';
+import { flagsWhere, flood } from './cells.ts';
 
 /** In cells: the ink near a place is that of a few words around it. */
 const BLOCK = 5;
-/** Of the sheet's usual ink. Marks paler than this all through a block are show-through or stains. */
-const PALEST_INK = 0.42;
-/** No ink is taken to be paler than this, so that nothing is raised out of a blank page. */
-const LEAST_DEPTH = 70;
+/** Of the sheet's usual ink: marks this deep are print, and none paler than the second are. */
+const SURE_INK = 0.5;
+const PALEST_INK = 0.25;
+/** Fading print keeps this share of its depth from one block to the next. */
+const FADING = 0.7;
+/** No sheet's ink is taken to be paler than this, so that nothing is raised out of a blank page. */
+const LEAST_USUAL = 80;
 
 /** A depth is how much of its paper's light a mark takes away, out of 255. */
 export interface InkDepths {
@@ -19,41 +22,55 @@ export interface InkDepths {
 }
 
 /** `depths` has each cell's deepest pixel, and `counts` says which cells are plain paper. */
-export function findInkDepths({ width, height }: Cells, depths: Uint8Array, counts: Uint8Array): InkDepths {
-  const sample = depths.filter((_, at) => at % 5 === 0 && counts[at]);
+export function findInkDepths(grid: Size, depths: Uint8Array, counts: Uint8Array): InkDepths {
+  const { width, height } = grid;
+  const sample: number[] = [];
+  for (let at = 0; at < depths.length; at += 5) if (counts[at]) sample.push(depths[at]!);
   const grain = quantile(sample, 0.15);
-  const marks = sample.filter((depth) => depth > 2 * grain + 20);
-  const usual = marks.length > 20 ? Math.max(LEAST_DEPTH, quantile(marks, 0.8)) : 160;
-  const palest = Math.max(PALEST_INK * usual, 3 * grain + 20);
+  const faintest = 2 * grain + 16;
+  const marks = sample.filter((depth) => depth > faintest);
+  const usual = marks.length > 20 ? Math.max(LEAST_USUAL, quantile(marks, 0.8)) : LEAST_USUAL * 2;
 
   const blocks = { width: Math.ceil(width / BLOCK), height: Math.ceil(height / BLOCK) };
-  const [sums, weights] = [
-    new Float32Array(blocks.width * blocks.height),
-    new Float32Array(blocks.width * blocks.height),
-  ];
+  const count = blocks.width * blocks.height;
+  const [sums, weights, deepest] = [new Float32Array(count), new Float32Array(count), new Uint8Array(count)];
   for (let y = 0, at = 0; y < height; y++) {
     for (let x = 0; x < width; x++, at++) {
-      if (!counts[at] || depths[at]! < palest) continue;
+      const depth = depths[at]!;
+      if (depth < faintest || !counts[at]) continue;
       // A cell that a stroke only grazes says little about its depth.
-      const weight = depths[at]! ** 2;
-      const block = Math.floor(y / BLOCK) * blocks.width + Math.floor(x / BLOCK);
-      sums[block]! += weight * depths[at]!;
-      weights[block]! += weight;
+      const block = ((y / BLOCK) | 0) * blocks.width + ((x / BLOCK) | 0);
+      sums[block]! += depth * depth * depth;
+      weights[block]! += depth * depth;
+      if (depth > deepest[block]!) deepest[block] = depth;
     }
   }
+  const isInk = flagsWhere(blocks, (block) => deepest[block]! >= SURE_INK * usual);
+  // Print fades by degrees, in glare or from a dry ribbon. Show-through is much paler than the print next to it.
+  flood(
+    blocks,
+    [...isInk.keys()].filter((block) => isInk[block]),
+    (to, from) => {
+      if (isInk[to] || deepest[to]! < Math.max(FADING * deepest[from]!, PALEST_INK * usual)) return false;
+      isInk[to] = 1;
+      return true;
+    },
+  );
+
   // Where there is little ink nearby, the usual ink has the larger say.
-  const say = 2 * palest ** 2;
+  const say = (PALEST_INK * usual) ** 2;
   const ofBlock = Uint8Array.from(sums, (_, block) => {
     const [x, y] = [block % blocks.width, Math.floor(block / blocks.width)];
     let [sum, weight] = [say * usual, say];
     for (let row = Math.max(0, y - 1); row <= Math.min(blocks.height - 1, y + 1); row++) {
       for (let column = Math.max(0, x - 1); column <= Math.min(blocks.width - 1, x + 1); column++) {
-        const share = (row === y ? 1 : 0.3) * (column === x ? 1 : 0.6);
-        sum += share * sums[row * blocks.width + column]!;
-        weight += share * weights[row * blocks.width + column]!;
+        const near = row * blocks.width + column;
+        const share = isInk[near]! * (row === y ? 1 : 0.15) * (column === x ? 1 : 0.4);
+        sum += share * sums[near]!;
+        weight += share * weights[near]!;
       }
     }
-    return Math.max(LEAST_DEPTH, sum / weight);
+    return clamp(2 * faintest, sum / weight, 255);
   });
 
   const near = new Uint8Array(width * height);

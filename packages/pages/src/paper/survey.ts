@@ -87,14 +87,14 @@ function zonesOf(grid: Size, isOnPaper: (at: number) => boolean, photos: readonl
 
 function markPaperEdges(zones: Uint8Array, { behind, width }: Cells): void {
   const steps = [-1, 1, -width, width];
-  zones.slice().forEach((zone, at) => {
-    if (zone !== ZONE.offPaper) return;
+  const before = zones.slice();
+  for (let at = before.indexOf(ZONE.offPaper); at >= 0; at = before.indexOf(ZONE.offPaper, at + 1)) {
     for (const step of steps) {
       const isOnSheet = Math.abs(((at + step) % width) - (at % width)) <= 1;
       if (isOnSheet && zones[at + step]! < ZONE.photo && lightOf(behind[at]!) < DARK_BED * lightOf(behind[at + step]!))
         zones[at] = zones[at + step] = ZONE.paperEdge;
     }
-  });
+  }
 }
 
 function groundOfScan(
@@ -129,16 +129,15 @@ function marksOf(
   for (let cell = 0; cell < paper.length; cell++) {
     const faintest = least(ink[cell]!);
     if (depths[cell]! < faintest) continue;
-    const [left, top, light] = [
-      (cell % grid.width) * CELL,
-      Math.floor(cell / grid.width) * CELL,
-      lightOf(paper[cell]!),
-    ];
-    for (let y = top; y < Math.min(height, top + CELL); y++) {
-      for (let at = y * width + left, end = y * width + Math.min(width, left + CELL); at < end; at++) {
-        const depth = depthOf(lumas[at]!, light);
-        if (depth >= faintest) marks[at] = Math.min(255, (128 * depth) / ink[cell]!);
-      }
+    const left = (cell % grid.width) * CELL;
+    const top = ((cell / grid.width) | 0) * CELL;
+    const light = lightOf(paper[cell]!) - NOISE;
+    const perLevel = 255 / Math.max(light + NOISE, DIMMEST_GROUND);
+    const lightestMark = Math.floor(light - faintest / perLevel);
+    const gain = Math.round((256 * 128 * perLevel) / ink[cell]!);
+    for (let y = top; y < top + CELL && y < height; y++) {
+      for (let at = y * width + left, end = y * width + Math.min(width, left + CELL); at < end; at++)
+        if (lumas[at]! <= lightestMark) marks[at] = Math.min(255, ((light - lumas[at]!) * gain) >> 8);
     }
   }
   return marks;
@@ -174,15 +173,19 @@ export function surveyPaper(picture: Picture, images: readonly Rect[]): PaperSur
   }
   const { isShaded, ...ground } = isScan ? groundOfScan(cells, leaves) : groundOfType(leaves.colour);
 
-  const depths = cells.darkest.map((light, at) => depthOf(light, lightOf(ground.paper[at]!)));
+  const depths = new Uint8Array(cells.darkest.length);
+  for (let at = 0; at < depths.length; at++) depths[at] = depthOf(cells.darkest[at]!, lightOf(ground.paper[at]!));
   const isPlain = shrunk(
     flagsWhere(grid, (at) => ground.zones[at] === ZONE.paper && leaves.isPaper[at] === 1),
     grid,
   );
   const { near: ink, usual, grain } = findInkDepths(cells, depths, isPlain);
-  isShaded?.forEach((flag, at) => flag && (ink[at] = 255));
-  const shaded = ground.paper.filter((colour, at) => isPlain[at] && lightOf(colour) < PURE_WHITE).length;
-  const isClean = grain === 0 && shaded < 0.01 * isPlain.length && usual >= FULL_INK;
+  let offWhite = 0;
+  for (let at = 0; at < ink.length; at++) {
+    if (isShaded?.[at]) ink[at] = 255;
+    if (isPlain[at] && lightOf(ground.paper[at]!) < PURE_WHITE) offWhite++;
+  }
+  const isClean = grain === 0 && offWhite < 0.01 * isPlain.length && usual >= FULL_INK;
   const least =
     isScan && !isClean
       ? (near: number): number => Math.max(0.33 * near, 2 * grain + 16)

@@ -24,36 +24,51 @@ export const enclosing = (boxes: readonly Box[]): Box =>
     bottom: Math.max(all.bottom, box.bottom),
   }));
 
-export function blobsOf(mask: Uint8Array, { width, height }: Size): Blob[] {
+export function blobsOf(mask: Uint8Array, { width }: Size): Blob[] {
   const waiting = mask.slice();
-  const queue = new Int32Array(mask.length);
+  let count = 0;
+  for (let at = 0; at < waiting.length; at++) if (waiting[at]) count++;
+  const found = new Int32Array(count);
+  const seeds: number[] = [];
   const blobs: Blob[] = [];
   let end = 0;
-  for (let seed = 0; seed < waiting.length; seed++) {
+
+  /** Takes the whole run of pixels that holds `seed`, and notes where others touch it above and below. */
+  function takeRun(seed: number, box: Box): void {
+    const y = (seed / width) | 0;
+    const rowStart = y * width;
+    let first = seed;
+    let last = seed;
+    while (first > rowStart && waiting[first - 1]) first--;
+    while (last < rowStart + width - 1 && waiting[last + 1]) last++;
+    for (let at = first; at <= last; at++) {
+      waiting[at] = 0;
+      found[end++] = at;
+    }
+    box.left = Math.min(box.left, first - rowStart);
+    box.right = Math.max(box.right, last - rowStart + 1);
+    box.bottom = Math.max(box.bottom, y + 1);
+    const from = first > rowStart ? first - 1 : first;
+    const to = last < rowStart + width - 1 ? last + 1 : last;
+    for (let step = y > 0 ? -width : width; step <= width && to + step < waiting.length; step += 2 * width) {
+      for (let at = from + step; at <= to + step; at++)
+        if (waiting[at] && (at === from + step || !waiting[at - 1])) seeds.push(at);
+    }
+  }
+
+  for (let seed = 0; end < count; seed++) {
     if (!waiting[seed]) continue;
     const start = end;
-    let [left, right, bottom] = [width, 0, 0];
-    waiting[seed] = 0;
-    queue[end++] = seed;
-    for (let next = start; next < end; next++) {
-      const y = (queue[next]! / width) | 0;
-      const x = queue[next]! - y * width;
-      left = Math.min(left, x);
-      right = Math.max(right, x + 1);
-      bottom = Math.max(bottom, y + 1);
-      for (let row = Math.max(0, y - 1); row <= y + 1 && row < height; row++) {
-        for (
-          let at = row * width + Math.max(0, x - 1), last = row * width + Math.min(width - 1, x + 1);
-          at <= last;
-          at++
-        ) {
-          if (!waiting[at]) continue;
-          waiting[at] = 0;
-          queue[end++] = at;
-        }
-      }
-    }
-    blobs.push({ left, top: (seed / width) | 0, right, bottom, pixels: queue.subarray(start, end) });
+    const box = { left: width, top: (seed / width) | 0, right: 0, bottom: 0 };
+    for (let next: number | undefined = seed; next !== undefined; next = seeds.pop())
+      if (waiting[next]) takeRun(next, box);
+    blobs.push({
+      left: box.left,
+      top: box.top,
+      right: box.right,
+      bottom: box.bottom,
+      pixels: found.subarray(start, end),
+    });
   }
   return blobs;
 }

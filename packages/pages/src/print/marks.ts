@@ -1,4 +1,4 @@
-import { grown, shrunk } from '../paper/cells.ts';
+import { CELL, cellsIn, flagsWhere, grown, lightOf, shrunk } from '../paper/cells.ts';
 import {
   areaOf,
   type Blob,
@@ -14,6 +14,7 @@ import {
   lengthOf,
   widthOf,
 } from './blobs.ts';
+import { quantile } from '../statistics.ts';
 import { facingCells } from './facing-page.ts';
 import { cellOf, holds, type PageMarks, shareIn, shareWhere, touches } from './page-marks.ts';
 import { NEAR, type Patch, patchOf, SHORT_WORD, SMALLEST_LETTER, WORD_SPACE } from './patches.ts';
@@ -45,6 +46,8 @@ interface Surroundings {
   body: Box;
   /** Cells that show no paper, or lie next to one. */
   byOff: Uint8Array;
+  /** The same, within a word of one. */
+  nearOff: Uint8Array;
 }
 
 const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthOf(box) < SHORT_WORD / 2;
@@ -55,9 +58,26 @@ function withoutRim(page: Box): Box {
   return { left: page.left + x, top: page.top + y, right: page.right - x, bottom: page.bottom - y };
 }
 
+/** The tip of a stroke that reaches over the cut. */
+const isFromOtherHalf = ({ marks, sheetMarks }: PageMarks, blob: Blob): boolean =>
+  widthOf(blob) <= NEAR &&
+  blob.pixels.some((at) => marks[at - 1] !== sheetMarks[at - 1] || marks[at + 1] !== sheetMarks[at + 1]);
+
+/** The gap between two pages shows as a solid wedge at either end of the fold. */
+const isThick = (page: PageMarks, blob: Blob): boolean =>
+  shareWhere([blob], (at) =>
+    [-3, 3, -3 * page.width, 3 * page.width].every((step) => page.sheetMarks[at + step] !== 0),
+  ) > 0.2;
+
 /** A rule, a frame, a drawing or an edge, as against a letter or a word whose letters touch. */
 function isLine(page: PageMarks, blob: Blob, byOff: Uint8Array): boolean {
   if (lengthOf(blob) <= SHORT_WORD) return false;
+  if (
+    breadthOf(blob) > NEAR &&
+    touches(page, [blob], page.isEnd) &&
+    (isThick(page, blob) || shareIn(page, [blob], byOff) > 0.5)
+  )
+    return true;
   const isThin = lengthOf(blob) > 5 * breadthOf(blob);
   if (isThin && shareIn(page, [blob], byOff) > 0.7) return true;
   if (lengthOf(blob) < 3 * SHORT_WORD && !(isThin && heightOf(blob) > widthOf(blob))) return false;
@@ -70,56 +90,131 @@ const isLettering = (patch: Patch): boolean =>
   patch.texture >= TEXTURE.lettering &&
   patch.levelShare >= STREAKS;
 
-/** The pixels of a line that were printed. The rest are the book's edges or its fold. */
+/** How far a blob's pixels lie, on the whole, from the straight line through them. */
+function waverOf({ pixels }: Blob, width: number): number {
+  let [x, y, xx, xy, yy] = [0, 0, 0, 0, 0];
+  for (const at of pixels) {
+    const column = at % width;
+    const row = (at - column) / width;
+    x += column;
+    y += row;
+    xx += column * column;
+    xy += column * row;
+    yy += row * row;
+  }
+  const n = pixels.length;
+  const [a, b, c] = [xx / n - (x / n) ** 2, xy / n - (x * y) / n ** 2, yy / n - (y / n) ** 2];
+  return Math.sqrt(Math.max(0, (a + c) / 2 - Math.hypot((a - c) / 2, b)));
+}
+
+/** The pixels of a line that were printed or written. The rest are the book's edges or its fold. */
 function printedPart(
   line: Blob,
   isFigure: boolean,
   byEdge: Uint8Array,
-  { page, inner, body, byOff }: Surroundings,
+  { page, inner, body, byOff, nearOff }: Surroundings,
 ): Int32Array {
-  const isLoose = !touches(page, [line], page.isEnd) && shareIn(page, [line], byOff) < 0.1;
+  const isOnPaper = shareIn(page, [line], byOff) < 0.1;
+  const isLoose = isOnPaper && !touches(page, [line], page.isEnd);
   const around = inset(body, -1.5 * SHORT_WORD);
   const isInMargin = (at: number): boolean => holds(page, around, at) && !byEdge[cellOf(page, at)];
   const hugging = shareWhere([line], isInMargin);
+  const isWedge = !isLoose && isThick(page, line);
+  // Handwriting or a stamp may run off the paper, but the book's own edges are longer and straighter.
+  const isWritten =
+    isOnPaper &&
+    !isWedge &&
+    lengthOf(line) < widthOf(page.bounds) / 2 &&
+    sidewaysFrom(around, line) < 0 &&
+    waverOf(line, page.width) > 2;
+  if (isWritten || (isFigure && shareIn(page, [line], byEdge) < 0.05)) return line.pixels;
+
   function isPrinted(): boolean {
-    if (heightOf(line) > 8 * widthOf(line)) return sidewaysFrom(body, line) < -NEAR || (isLoose && hugging > 0.9);
-    if (isFigure || hugging > 0.6) return true;
-    if (widthOf(line) > 8 * heightOf(line)) return isLoose && line.left > around.left && line.right < around.right;
-    return isLoose && clearanceIn(page.bounds, line) > NEAR;
+    if (heightOf(line) > (line.pixels.length < 5 * heightOf(line) ? 4 : 8) * widthOf(line))
+      return sidewaysFrom(body, line) < -NEAR || (isLoose && hugging > 0.9 && shareIn(page, [line], nearOff) < 0.5);
+    if (isFigure || (hugging > 0.6 && !isWedge)) return true;
+    return isLoose && (clearanceIn(page.bounds, line) > NEAR || (line.left > around.left && line.right < around.right));
   }
-  if (!isPrinted()) return new Int32Array();
-  if (isFigure && shareIn(page, [line], byEdge) < 0.05) return line.pixels;
-  // A frame or a table can run into the fold, and then only its part by the text is kept.
-  return isLoose
-    ? line.pixels
-    : line.pixels.filter((at) => isInMargin(at) || holds(page, body, at) || holds(page, inner, at));
+  const printed = isPrinted();
+  if (printed && isLoose) return line.pixels;
+  if (!printed && (isWedge || waverOf(line, page.width) <= 2)) return new Int32Array();
+  // A frame, a table or a letter can run into the fold, and then only the part by the text is kept.
+  const isAmongPrint = (at: number): boolean =>
+    (holds(page, body, at) || holds(page, inner, at)) && !(printed ? byOff : byEdge)[cellOf(page, at)];
+  return line.pixels.filter((at) => isAmongPrint(at) || (printed && isInMargin(at)));
 }
 
-/** Whether an edge lies between a patch and the body. */
-function isBeyond(isEdge: Uint8Array, patch: Patch, { page, body }: Surroundings): boolean {
+/** Whether one of `edges` lies between a patch and the body, or the patch lies on a lighter table. */
+function isBeyond(edges: Uint8Array, patch: Patch, { page, body }: Surroundings): boolean {
   let [x, y] = [(patch.left + patch.right) >> 1, (patch.top + patch.bottom) >> 1];
+  const cell = (): number => cellOf(page, y * page.width + x);
+  const light = lightOf(page.paper[cell()]!);
   while (x < body.left - 1 || x > body.right + 1 || y < body.top - 1 || y > body.bottom + 1) {
-    if (isEdge[cellOf(page, y * page.width + x)]) return true;
+    if (edges[cell()]) return true;
     x += x < body.left ? 1 : x > body.right ? -1 : 0;
     y += y < body.top ? 1 : y > body.bottom ? -1 : 0;
   }
-  return false;
+  return light > 1.25 * lightOf(page.paper[cell()]!);
 }
 
-function kindOf(patch: Patch, isClear: boolean, { body }: Surroundings): keyof Sorted | null {
+/** A frayed edge has some texture too, so beside one it takes more than `isLettering` asks. */
+const isWriting = (patch: Patch): boolean =>
+  patch.levelShare >= STREAKS &&
+  patch.texture >= (heightOf(patch) > 1.5 * widthOf(patch) ? TEXTURE.tallByEdge : TEXTURE.wideByEdge);
+
+/** A note lies on even paper, and a frayed corner where one tone meets another. */
+function liesOnStep({ grid, paper }: PageMarks, { left, top, right, bottom }: Box): boolean {
+  const cells = {
+    left: Math.floor(left / CELL),
+    top: Math.floor(top / CELL),
+    right: Math.ceil(right / CELL),
+    bottom: Math.ceil(bottom / CELL),
+  };
+  const lights = cellsIn(grid, inset(cells, -2)).map((cell) => lightOf(paper[cell]!));
+  return lights.length < 400 && quantile(lights, 0.15) < 0.9 * quantile(lights, 0.85);
+}
+
+/** The cells of the book's edges, and those near them. */
+interface Edges {
+  isEdge: Uint8Array;
+  byEdge: Uint8Array;
+  /** False on a trimmed scan, where nearly any mark is print. */
+  areInView: boolean;
+}
+
+function kindOf(patch: Patch, { isEdge, byEdge, areInView }: Edges, around: Surroundings): keyof Sorted | null {
+  const { page, body } = around;
+  const isClear = shareIn(page, patch.blobs, byEdge) < 0.3 && !touches(page, patch.blobs, page.isEnd);
+  if (clearanceIn(body, patch) >= 0)
+    return isClear ||
+      isLettering(patch) ||
+      (!isSpeck(patch) && heightOf(patch) < SHORT_WORD && shareIn(page, patch.blobs, isEdge) < 0.3)
+      ? 'slight'
+      : null;
+  const isWord = isLettering(patch) && isWriting(patch);
+  // Words beyond a line may be a note beyond a printed rule.
+  if (isBeyond((isWord && isClear) || clearanceIn(around.inner, patch) > 0 ? page.isOff : isEdge, patch, around))
+    return null;
   const distance = distanceBetween(body, patch);
   const isInLine = sidewaysFrom(body, patch) < NEAR;
-  const isTall = heightOf(patch) > 1.5 * widthOf(patch);
+  if (areInView && sidewaysFrom(body, patch) > SHORT_WORD && liesOnStep(page, patch)) return null;
   if (!isClear) {
-    // A frayed edge has some texture too, so beside one it takes more.
-    const isWriting =
-      patch.texture >= (isTall ? TEXTURE.tallByEdge : TEXTURE.wideByEdge) && patch.levelShare >= STREAKS;
-    return isWriting && patch.depth >= PALE && !isSpeck(patch) && (isInLine || isLettering(patch)) ? 'slight' : null;
+    const isKnown =
+      isWord ||
+      (isInLine &&
+        (isWriting(patch) ||
+          (isLettering(patch) && heightOf(patch) < SHORT_WORD && shareIn(page, patch.blobs, isEdge) < 0.2)));
+    const isLastLetter = !areInView && distance < WORD_SPACE && heightOf(patch) < SHORT_WORD;
+    return (isKnown || isLastLetter) && patch.depth >= PALE && !isSpeck(patch) ? 'slight' : null;
   }
-  if (isLettering(patch) && (patch.depth >= PALE || patch.texture >= TEXTURE.wideByEdge)) return 'sure';
+  if (isWord || (isLettering(patch) && patch.depth >= PALE)) return 'sure';
   if (patch.depth < PALE || (isSpeck(patch) && distance > WORD_SPACE)) return 'doubtful';
-  if (heightOf(patch) > Math.max(SHORT_WORD, 4 * widthOf(patch)) && !isInLine) return null;
-  return isInLine || distance < SHORT_WORD || patch.texture >= TEXTURE.lettering ? 'slight' : 'doubtful';
+  if (isInLine || distance < NEAR) return 'slight';
+  if (heightOf(patch) > Math.max(SHORT_WORD, 4 * widthOf(patch))) return null;
+  const isNumber = areInView
+    ? isWriting(patch)
+    : patch.texture >= TEXTURE.lettering || clearanceIn(page.bounds, patch) > SHORT_WORD;
+  return isNumber ? 'slight' : 'doubtful';
 }
 
 /** Parts a scanned page's print from its edges, the fold, dirt, the facing page and whatever lies beside the book. */
@@ -133,6 +228,7 @@ export function sortMarks(page: PageMarks): Sorted {
   const byOff = grown(isOff, grid);
   const [lines, letters]: [Blob[], Blob[]] = [[], []];
   for (const blob of blobs) {
+    if (isFromOtherHalf(page, blob)) continue;
     if (isLine(page, blob, byOff)) lines.push(blob);
     else if (!isFar[cellOf(page, blob.pixels[blob.pixels.length >> 1]!)]) letters.push(blob);
   }
@@ -143,16 +239,25 @@ export function sortMarks(page: PageMarks): Sorted {
   const core = new Set(
     patches.filter((patch) => isLettering(patch) && patch.depth >= PALE && shareWhere(patch.blobs, isWellIn) > 0.2),
   );
-  const figures = lines.filter((line) => breadthOf(line) > SHORT_WORD && shareWhere([line], isWellIn) > 0.4);
+  const figures = lines.filter((line) => breadthOf(line) > SHORT_WORD && shareWhere([line], isWellIn) > 0.25);
   // A sparse figure that runs into an edge may be a frame and that edge in one.
   const standsAlone = (figure: Blob): boolean =>
     !touches(page, [figure], isOff) &&
     (figure.pixels.length > 0.06 * areaOf(figure) || !touches(page, [figure], isEnd));
   const coreBoxes = [...core, ...page.photos, ...figures.filter(standsAlone)];
-  const around = { page, inner, byOff, body: coreBoxes.length > 0 ? enclosing(coreBoxes) : inner };
+  const around = {
+    page,
+    inner,
+    byOff,
+    nearOff: grown(isOff, grid, 6),
+    body: coreBoxes.length > 0 ? enclosing(coreBoxes) : inner,
+  };
 
   const sorted: Sorted = { sure: [...core].flatMap((patch) => patch.blobs), slight: [], doubtful: [] };
-  const byEnd = grown(isEnd, grid).map((flag, cell) => flag | byOff[cell]!);
+  const byEnd = grown(
+    flagsWhere(grid, (cell) => isEnd[cell] === 1 || isOff[cell] === 1),
+    grid,
+  );
   const isEdge = isOff.slice();
   for (const line of lines) {
     const pixels = printedPart(line, figures.includes(line), byEnd, around);
@@ -162,17 +267,22 @@ export function sortMarks(page: PageMarks): Sorted {
     for (const at of line.pixels) if (!printed.has(at) && !holds(page, around.body, at)) isEdge[cellOf(page, at)] = 1;
   }
 
-  const byEdge = grown(isEdge, grid, 2);
+  let edgeCells = 0;
+  for (let cell = 0; cell < isEdge.length; cell++) if (isEdge[cell] && !isEnd[cell]) edgeCells++;
+  const edges = { isEdge, byEdge: grown(isEdge, grid, 2), areInView: edgeCells > grid.height / 2 };
+  const kinds = new Map<Patch, keyof Sorted | null>();
   for (const patch of patches) {
-    if (core.has(patch)) continue;
-    const isClear = shareIn(page, patch.blobs, byEdge) < 0.3 && !touches(page, patch.blobs, isEnd);
-    const isInBody = clearanceIn(around.body, patch) >= 0 && shareIn(page, patch.blobs, isOff) < 0.5;
-    const kind =
-      isInBody && (isClear || !isSpeck(patch))
-        ? 'slight'
-        : isBeyond(isEdge, patch, around)
-          ? null
-          : kindOf(patch, isClear, around);
+    if (!core.has(patch)) kinds.set(patch, kindOf(patch, edges, around));
+  }
+  // A pale letter next to a word, or a word in the binding's shadow, is the end of that word's line.
+  const words = patches.filter((patch) => core.has(patch) || (kinds.get(patch) && isLettering(patch)));
+  const endsLine = (patch: Patch, kind: keyof Sorted | null): boolean =>
+    (kind === 'doubtful'
+      ? !isSpeck(patch) && heightOf(patch) < SHORT_WORD
+      : !kind && isLettering(patch) && heightOf(patch) < SHORT_WORD) &&
+    words.some((word) => distanceBetween(word, patch) < 1.5 * NEAR);
+  for (const [patch, found] of kinds) {
+    const kind = endsLine(patch, found) ? 'slight' : found;
     if (kind) sorted[kind].push(...patch.blobs);
   }
   return sorted;

@@ -8,6 +8,7 @@ import { spanAt } from './hull.ts';
 export interface PageMarks extends Size, Pick<PaperSurvey, 'grid' | 'paper'> {
   /** As in the survey, and 0 beyond the page's outline. */
   marks: Uint8Array;
+  sheetMarks: Uint8Array;
   /** Cells that show no paper. */
   isOff: Uint8Array;
   /** Cells at the sheet's edge or the cut, and beyond. */
@@ -52,7 +53,7 @@ export function pageMarksOf(survey: PaperSurvey, outline: readonly Point[]): Pag
       bottom: bottom * CELL,
     }))
     .filter((photo) => widthOf(photo) > 2 * CELL);
-  return { width, height, marks, grid, paper, isOff, isEnd, bounds, photos };
+  return { width, height, marks, sheetMarks: survey.marks, grid, paper, isOff, isEnd, bounds, photos };
 }
 
 /** The cell that holds a pixel. */

@@ -19,22 +19,23 @@ export function blend(from: number, to: number, share: number): number {
   return (even & EVEN_BYTES) | (odd & ~EVEN_BYTES);
 }
 
-/** Paints every pixel whose centre lies outside a convex polygon, given in pixels. */
+/** Paints every pixel whose centre lies outside a polygon that no row enters twice, given in pixels. */
 export function fillOutside(picture: Picture, polygon: readonly Point[], colour: number): void {
   const { width, height } = picture;
+  const [lefts, rights] = [new Int32Array(height).fill(width), new Int32Array(height)];
+  polygon.forEach((from, i) => {
+    const to = polygon[(i + 1) % polygon.length]!;
+    const end = Math.min(height, Math.ceil(Math.max(from.y, to.y) - 0.5));
+    for (let row = Math.max(0, Math.ceil(Math.min(from.y, to.y) - 0.5)); row < end; row++) {
+      const x = Math.round(from.x + ((row + 0.5 - from.y) * (to.x - from.x)) / (to.y - from.y));
+      lefts[row] = Math.min(lefts[row]!, Math.max(0, x));
+      rights[row] = Math.max(rights[row]!, Math.min(width, x));
+    }
+  });
   for (let row = 0; row < height; row++) {
-    const y = row + 0.5;
-    let [left, right] = [width, 0];
-    polygon.forEach((from, i) => {
-      const to = polygon[(i + 1) % polygon.length]!;
-      if (from.y <= y === to.y <= y) return;
-      const x = Math.round(from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y));
-      left = Math.min(left, Math.max(0, x));
-      right = Math.max(right, Math.min(width, x));
-    });
-    if (left === 0 && right === width) continue;
+    if (lefts[row] === 0 && rights[row] === width) continue;
     const pixels = pixelsOf(picture);
-    pixels.fill(colour, row * width, row * width + left);
-    pixels.fill(colour, row * width + right, (row + 1) * width);
+    pixels.fill(colour, row * width, row * width + lefts[row]!);
+    pixels.fill(colour, row * width + rights[row]!, (row + 1) * width);
   }
 }

@@ -88,7 +88,9 @@ function printed(pixel: number, ground: number, { wiped, gains, tones, strengths
   const b = depthOf(blue(pixel) + noise, blue(ground));
   const depth = lumaOf(r, g, b);
   const near = ground >>> 24;
-  const share = strengths[Math.max(r, g, b) - Math.min(r, g, b)]!;
+  // Browned paper has little blue light, so a slight stain takes a large share of it.
+  const paleness = Math.min(255, Math.imul(blue(ground), RECIPROCALS[red(ground)]!) >> 8);
+  const share = strengths[Math.imul(Math.max(r, g, b) - Math.min(r, g, b), paleness + 1) >> 8]!;
   const tone = tones[limited(Math.imul(depth - wiped[near]!, gains[near]!) >> 8)]!;
   if (share === 0) return tone;
   return pack(
