@@ -1,6 +1,6 @@
 /** The value that `share` of `values` lie below. */
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(share * values.length))] ?? 0;
+  new Float64Array(values).sort()[Math.min(values.length - 1, Math.floor(share * values.length))] ?? 0;
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

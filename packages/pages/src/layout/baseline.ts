@@ -10,7 +10,7 @@ const STEEPEST = 0.08;
 
 /** The middle of the densest cluster of values. */
 function commonest(values: readonly number[], reach: number): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   let [best, most] = [0, 0];
   for (let from = 0, to = 0; from < sorted.length; from++) {
     while (to < sorted.length && sorted[to]! - sorted[from]! <= reach) to++;

@@ -1,5 +1,5 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { median, quantile } from '../statistics.ts';
+import { evenlySpaced, median, quantile } from '../statistics.ts';
 import { sumOf } from './boxes.ts';
 import type { Mark } from './ink-marks.ts';
 import { type Run, runsOf } from './runs.ts';
@@ -11,7 +11,10 @@ const CHARACTER_HEIGHT = 0.79;
 const LOWEST_LETTER = 4;
 /** Soft edges count as ink, and add this many pixels to a height. */
 const SPREAD = 0.6;
-const WORDS_MEASURED = 300;
+const MARKS_MEASURED = 2000;
+const WORDS_MEASURED = 240;
+/** In heights of a letter. */
+const BAND = 14;
 
 export interface BodyType {
   em: number;
@@ -21,7 +24,7 @@ export interface BodyType {
 
 /** The height of the rows that hold most of a word's ink: that of its small letters, or of square characters. */
 function coreHeight(word: Run, marks: readonly Mark[]): number {
-  const rows = new Int32Array(heightOf(word));
+  const rows = new Array<number>(word.bottom - word.top).fill(0);
   for (const member of word.members) {
     const { spans, first, end } = marks[member]!;
     for (let at = first; at < end; at += 3) rows[spans[at]! - word.top]! += spans[at + 2]! - spans[at + 1]!;
@@ -53,8 +56,11 @@ const lengthOfLines = (runs: readonly Run[]): number =>
 
 /** Null if the page has no level writing: it is blank, a picture, turned on its side or written downwards. */
 export function findBodyType(all: readonly Mark[]): BodyType | null {
-  const marks = all.filter((mark) => Math.max(heightOf(mark), widthOf(mark)) >= LOWEST_LETTER);
-  const letter = median(marks.map((mark) => Math.max(LOWEST_LETTER, heightOf(mark))));
+  const letters = all.filter(({ left, top, right, bottom }) => Math.max(bottom - top, right - left) >= LOWEST_LETTER);
+  const letter = median(evenlySpaced(letters, MARKS_MEASURED).map((mark) => Math.max(LOWEST_LETTER, heightOf(mark))));
+  // Of a full page, some level bands all the way down it tell as much.
+  const skipped = Math.ceil(letters.length / MARKS_MEASURED);
+  const marks = letters.filter(({ bottom }) => Math.floor(bottom / (BAND * letter)) % skipped === 0);
   const phrases = runsOf(marks, 0.8 * letter, letter);
   const across = lengthOfLines(phrases);
   const isLevel = across > 0.6 * sumOf(phrases, widthOf);
@@ -63,8 +69,7 @@ export function findBodyType(all: readonly Mark[]): BodyType | null {
   const words = runsOf(marks, 0.35 * letter, letter).filter(
     (word) => word.members.length > 1 && heightOf(word) >= LOWEST_LETTER && widthOf(word) > 1.8 * heightOf(word),
   );
-  const step = Math.ceil(words.length / WORDS_MEASURED);
-  const sample = words.filter((_, at) => at % step === 0);
+  const sample = evenlySpaced(words, WORDS_MEASURED);
   if (sample.length < 3) return null;
   const cores = sample.map((word) => coreHeight(word, marks));
   const commonest = median(cores);
@@ -79,7 +84,7 @@ export function findBodyType(all: readonly Mark[]): BodyType | null {
     return sumOf(near, (other) => other) / near.length - SPREAD;
   }
   const core = coreNear(usual);
-  const few = sample.filter((_, at) => at % Math.ceil(sample.length / 40) === 0);
+  const few = evenlySpaced(sample, 30);
   const isSquare =
     commonest > 0.8 * median(sample.map(heightOf)) && median(few.map((word) => strokesDown(word, marks))) > 1.75;
   if (isSquare) return { em: coreNear(commonest) / CHARACTER_HEIGHT, writing: 'square' };

@@ -22,13 +22,6 @@ export const grown = ({ left, top, right, bottom }: Box, by: number): Box => ({
   bottom: bottom + by,
 });
 
-export const shared = (a: Box, b: Box): Box => ({
-  left: Math.max(a.left, b.left),
-  top: Math.max(a.top, b.top),
-  right: Math.min(a.right, b.right),
-  bottom: Math.min(a.bottom, b.bottom),
-});
-
 /** A fresh box, with none of the other fields that `boxes` may have. */
 export function boxAround(boxes: readonly Box[]): Box {
   const around = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };

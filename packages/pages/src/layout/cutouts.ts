@@ -1,6 +1,6 @@
 import type { Size } from '../geometry.ts';
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, grown, overlaps, shared } from './boxes.ts';
+import { boxAround, grown, overlaps } from './boxes.ts';
 import { eachSpan, type Mark } from './ink-marks.ts';
 import type { Cutout } from './page-layout.ts';
 
@@ -31,29 +31,48 @@ function holesIn(mask: Uint8Array, box: Box): Box[] {
   return holes;
 }
 
-/** `all` is every mark on the page. One that was parted between two words may stand for its parts. */
+/** Finds the marks whose boxes touch a box, through a grid of `cell` pixels. */
+function createFinder(all: readonly Mark[], page: Size, cell: number): (box: Box) => Mark[] {
+  const columns = Math.floor(page.width / cell) + 1;
+  const cells = new Array<Mark[] | undefined>(columns * (Math.floor(page.height / cell) + 1)).fill(undefined);
+  for (const mark of all) {
+    for (let row = (mark.top / cell) | 0; row * cell <= mark.bottom; row++)
+      for (let column = (mark.left / cell) | 0; column * cell <= mark.right; column++)
+        (cells[row * columns + column] ??= []).push(mark);
+  }
+  return ({ left, top, right, bottom }) => {
+    const found: Mark[] = [];
+    const [firstRow, firstColumn] = [(top / cell) | 0, (left / cell) | 0];
+    for (let row = firstRow; row * cell <= bottom; row++) {
+      for (let column = firstColumn; column * cell <= right; column++) {
+        for (const mark of cells[row * columns + column] ?? []) {
+          // A mark in several cells is taken from the first.
+          const isFirst =
+            (row === firstRow || mark.top >= row * cell) && (column === firstColumn || mark.left >= column * cell);
+          if (isFirst && mark.left <= right && mark.right >= left && mark.top <= bottom && mark.bottom >= top)
+            found.push(mark);
+        }
+      }
+    }
+    return found;
+  };
+}
+
+/** `all` is every mark on the page. */
 export function createCutter(all: readonly Mark[], page: Size, em: number): Cutter {
   const edge = Math.max(1, Math.round(em / 20));
-  const whole = { left: 0, top: 0, right: page.width, bottom: page.height };
-  const cell = Math.ceil(2 * em);
-  const columns = Math.ceil(page.width / cell) + 1;
-  const cells = new Map<number, Mark[]>();
-  function eachCell({ left, top, right, bottom }: Box, visit: (key: number) => void): void {
-    for (let row = Math.floor(top / cell); row * cell < bottom; row++)
-      for (let column = Math.floor(left / cell); column * cell < right; column++) visit(row * columns + column);
-  }
-  for (const mark of all) eachCell(mark, (key) => cells.get(key)?.push(mark) ?? cells.set(key, [mark]));
+  const near = createFinder(all, page, Math.ceil(2 * em));
 
   return (marks, around = boxAround(marks)) => {
-    const box = shared(grown(around, edge), whole);
-    const reach = grown(box, 1);
+    const box = {
+      left: Math.max(0, around.left - edge),
+      top: Math.max(0, around.top - edge),
+      right: Math.min(page.width, around.right + edge),
+      bottom: Math.min(page.height, around.bottom + edge),
+    };
     const own = marks.length > 20 ? new Set(marks) : null;
-    const foreign = new Set<Mark>();
-    eachCell(reach, (key) => {
-      for (const mark of cells.get(key) ?? [])
-        if (overlaps(mark, reach) && !(own ? own.has(mark) : marks.includes(mark))) foreign.add(mark);
-    });
-    if (foreign.size === 0) return box;
+    const others = near(box).filter((mark) => !(own ? own.has(mark) : marks.includes(mark)));
+    if (others.length === 0) return box;
 
     const width = widthOf(box);
     const mask = new Uint8Array(width * heightOf(box));
@@ -63,7 +82,6 @@ export function createCutter(all: readonly Mark[], page: Size, em: number): Cutt
         for (let row = Math.max(y - spread, box.top); row <= y + spread && row < box.bottom && start < end; row++)
           mask.fill(value, (row - box.top) * width + start - box.left, (row - box.top) * width + end - box.left);
       });
-    const others = [...foreign];
     const touched = marks.filter((mark) => others.some((other) => overlaps(grown(mark, 2), other)));
     for (const spread of [1, 0]) {
       for (const mark of others) stamp(mark, spread, FOREIGN);

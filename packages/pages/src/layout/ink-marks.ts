@@ -2,18 +2,41 @@ import { blobsOf, type Box, heightOf, widthOf } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
 import { quantile } from '../statistics.ts';
 
-/** Connected ink: a letter, a dot, a rule, the lines of a figure. */
-export interface Mark extends Box {
+/**
+ * Connected ink: a letter, a dot, a rule, the lines of a figure. As plain objects, marks would share their hidden class
+ * with boxes of fractions, and each side of thousands of them would be boxed.
+ */
+export class Mark implements Box {
+  left = 0;
+  top = 0;
+  right = 0;
+  bottom = 0;
   /** Its pixels are entries `first` to `end` of `spans`, in threes: a row, its first column, and one past its last. */
-  spans: Int32Array;
-  first: number;
-  end: number;
+  readonly spans: Int32Array;
+  first = 0;
+  end = 0;
+
+  constructor(spans: Int32Array, first = 0, end = spans.length) {
+    let left = spans[first + 1]!;
+    let right = 0;
+    for (let at = first; at < end; at += 3) {
+      if (spans[at + 1]! < left) left = spans[at + 1]!;
+      if (spans[at + 2]! > right) right = spans[at + 2]!;
+    }
+    this.left = left;
+    this.top = spans[first]!;
+    this.right = right;
+    this.bottom = spans[end - 3]! + 1;
+    this.spans = spans;
+    this.first = first;
+    this.end = end;
+  }
 }
 
 /** Shares of the paper's tone. Ink is darker than the first, and a tint darker than the second. */
 const INK = 0.76;
 const TINT = 0.975;
-const TONE_SAMPLES = 4000;
+const TONE_SAMPLES = 997;
 /** In pixels. */
 const TINT_CELL = 4;
 const WHITE = -1;
@@ -85,30 +108,17 @@ function rootsOf(spans: Int32Array): Int32Array {
   return roots;
 }
 
-function markOf(spans: Int32Array, first: number, end: number): Mark {
-  let left = spans[first + 1]!;
-  let right = 0;
-  for (let at = first; at < end; at += 3) {
-    if (spans[at + 1]! < left) left = spans[at + 1]!;
-    if (spans[at + 2]! > right) right = spans[at + 2]!;
-  }
-  return { left, top: spans[first]!, right, bottom: spans[end - 3]! + 1, spans, first, end };
-}
-
-/** In order of their tops. */
-export function findInkMarks(picture: Picture, paperTone: number): Mark[] {
-  const spans = spansOf(picture, Math.round(INK * paperTone));
-  const roots = rootsOf(spans);
+/** Copies each mark's spans next to each other into `sorted`, and gives where each mark ends there. */
+function gather(spans: Int32Array, roots: Int32Array, sorted: Int32Array): number[] {
   const next = new Int32Array(roots.length);
   for (let span = 0; span < roots.length; span++) next[roots[span]!]! += 3;
-  const ends = [0];
-  const sorted = new Int32Array(spans.length);
-  for (let span = 0; span < roots.length; span++) {
+  const ends: number[] = [];
+  for (let span = 0, end = 0; span < roots.length; span++) {
     const root = roots[span]!;
     if (root === span) {
-      const start = ends[ends.length - 1]!;
-      ends.push(start + next[span]!);
-      next[span] = start;
+      const size = next[span]!;
+      next[span] = end;
+      ends.push((end += size));
     }
     const at = next[root]!;
     sorted[at] = spans[3 * span]!;
@@ -116,7 +126,14 @@ export function findInkMarks(picture: Picture, paperTone: number): Mark[] {
     sorted[at + 2] = spans[3 * span + 2]!;
     next[root] = at + 3;
   }
-  return ends.slice(1).map((end, at) => markOf(sorted, ends[at]!, end));
+  return ends;
+}
+
+/** In order of their tops. */
+export function findInkMarks(picture: Picture, paperTone: number): Mark[] {
+  const spans = spansOf(picture, Math.round(INK * paperTone));
+  const sorted = new Int32Array(spans.length);
+  return gather(spans, rootsOf(spans), sorted).map((end, at, ends) => new Mark(sorted, at > 0 ? ends[at - 1] : 0, end));
 }
 
 export function eachSpan({ spans, first, end }: Mark, visit: (y: number, from: number, to: number) => void): void {
@@ -135,14 +152,33 @@ export function partOf(mark: Mark, { left, top, right, bottom }: Box): Mark[] {
   eachSpan(mark, (y, from, to) => {
     if (y >= top && y < bottom && to > left && from < right) kept.push(y, Math.max(from, left), Math.min(to, right));
   });
-  return kept.length > 0 ? [markOf(Int32Array.from(kept), 0, kept.length)] : [];
+  return kept.length > 0 ? [new Mark(new Int32Array(kept))] : [];
 }
 
 /** As seen in a mirror, on a page of `width`. */
 export function mirrored(mark: Mark, width: number): Mark {
   const spans: number[] = [];
   eachSpan(mark, (y, from, to) => spans.push(y, width - to, width - from));
-  return markOf(Int32Array.from(spans), 0, spans.length);
+  return new Mark(new Int32Array(spans));
+}
+
+/** Sets those of a row's cells whose corners all have one pale tone, and counts them. */
+function markTints(pixels: Int32Array, start: number, width: number, paperTone: number, cells: Uint8Array): number {
+  const darkest = (INK * paperTone) | 0;
+  const lightest = (TINT * paperTone) | 0;
+  const far = TINT_CELL - 1;
+  let count = 0;
+  for (let cell = 0, at = start; cell < cells.length; cell++, at += TINT_CELL) {
+    const tone = toneOf(pixels[at]!);
+    if (tone > lightest || tone < darkest) continue;
+    const unevenness = Math.max(
+      Math.abs(toneOf(pixels[at + far]!) - tone),
+      Math.abs(toneOf(pixels[at + far * width]!) - tone),
+      Math.abs(toneOf(pixels[at + far * width + far]!) - tone),
+    );
+    if (unevenness < paperTone - lightest) count += cells[cell] = 1;
+  }
+  return count;
 }
 
 /** Shaded areas that are too pale to be ink, and at least `least` pixels each way. */
@@ -151,19 +187,15 @@ export function findTints(picture: Picture, paperTone: number, least: number): B
   const { width, height } = picture;
   const grid = { width: Math.floor(width / TINT_CELL), height: Math.floor(height / TINT_CELL) };
   const cells = new Uint8Array(grid.width * grid.height);
-  const [darkest, lightest, far] = [INK * paperTone, TINT * paperTone, TINT_CELL - 1];
   let count = 0;
-  for (let row = 0; row < grid.height; row++) {
-    for (let column = 0, at = row * TINT_CELL * width; column < grid.width; column++, at += TINT_CELL) {
-      const pixel = pixels[at]!;
-      if (pixel === WHITE || toneOf(pixel) < darkest || toneOf(pixel) > lightest) continue;
-      const isEven = (other: number): boolean =>
-        Math.abs(toneOf(pixels[other]!) - toneOf(pixel)) < paperTone - lightest;
-      if (!isEven(at + far) || !isEven(at + far * width) || !isEven(at + far * width + far)) continue;
-      cells[row * grid.width + column] = 1;
-      count++;
-    }
-  }
+  for (let row = 0; row < grid.height; row++)
+    count += markTints(
+      pixels,
+      row * TINT_CELL * width,
+      width,
+      paperTone | 0,
+      cells.subarray(row * grid.width, (row + 1) * grid.width),
+    );
   if (count * TINT_CELL ** 2 < least ** 2) return [];
   return blobsOf(cells, grid)
     .filter((blob) => Math.min(widthOf(blob), heightOf(blob)) * TINT_CELL >= least)

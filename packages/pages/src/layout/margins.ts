@@ -1,24 +1,22 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, byLeft, byTop, partition } from './boxes.ts';
-import { type Cluster, clustersOf } from './clusters.ts';
+import { boxAround, byLeft, partition } from './boxes.ts';
+import { type Cluster, clusterOf, clustersOf } from './clusters.ts';
 import type { Mark } from './ink-marks.ts';
 import { isRule, isSpeck } from './row.ts';
 
-interface Band extends Box {
-  marks: Mark[];
-}
+type Band = Cluster;
 
-/** Level strips of print with clear space between them. */
+/** Level strips of print with clear space between them. `marks` are in order of their tops. */
 function bandsOf(marks: readonly Mark[], em: number): Band[] {
-  const bands: Band[] = [];
-  for (const mark of marks.filter((any) => !isSpeck(any, em)).sort(byTop)) {
-    const open = bands.at(-1);
-    if (open && mark.top < open.bottom) {
-      open.marks.push(mark);
-      open.bottom = Math.max(open.bottom, mark.bottom);
-    } else bands.push({ ...boxAround([mark]), marks: [mark] });
+  const groups: Mark[][] = [];
+  let reach = -1;
+  for (const mark of marks) {
+    if (isSpeck(mark, em)) continue;
+    if (mark.top >= reach) groups.push([]);
+    groups[groups.length - 1]!.push(mark);
+    reach = Math.max(reach, mark.bottom);
   }
-  return bands.map((band) => ({ ...boxAround(band.marks), marks: band.marks }));
+  return groups.map(clusterOf);
 }
 
 /** Digits are all of one height. Where nothing else would stand, old-style and Roman numerals pass too. */

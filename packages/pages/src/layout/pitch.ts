@@ -14,6 +14,19 @@ export interface Pitch {
   evenness: number;
 }
 
+/** How many pixels of ink each column has. */
+function inkAlong(marks: readonly Mark[], left: number, width: number): Uint16Array {
+  const ink = new Uint16Array(width + 1);
+  for (const { spans, first, end } of marks) {
+    for (let at = first; at < end; at += 3) {
+      ink[spans[at + 1]! - left]!++;
+      ink[spans[at + 2]! - left]!--;
+    }
+  }
+  for (let x = 1; x <= width; x++) ink[x]! += ink[x - 1]!;
+  return ink;
+}
+
 /** The least ink that upright lines `pitch` apart cross between `from` and `to`, for each line. */
 function leastCrossed(ink: Uint16Array, from: number, to: number, pitch: number, toBeat: number): number {
   let least = toBeat;
@@ -33,9 +46,7 @@ function leastCrossed(ink: Uint16Array, from: number, to: number, pitch: number,
  */
 export function pitchOf(marks: readonly Mark[], line: Box, em: number): Pitch | null {
   const width = widthOf(line);
-  const ink = new Uint16Array(width + 1);
-  for (const { spans, first, end } of marks)
-    for (let at = first; at < end; at += 3) for (let x = spans[at + 1]!; x < spans[at + 2]!; x++) ink[x - line.left]!++;
+  const ink = inkAlong(marks, line.left, width);
   // A wide gap says nothing either way, so the stretches are of print.
   const stretches: [number, number][] = [];
   for (let from = 0, last = 0, x = 0; x <= width; x++) {
@@ -52,13 +63,14 @@ export function pitchOf(marks: readonly Mark[], line: Box, em: number): Pitch | 
     for (let x = from; x < to; x++) usual += ink[x]! / (to - from);
     const [low, high] = pitch > 0 ? [0.96 * pitch, 1.04 * pitch] : [NARROWEST * em, WIDEST * em];
     let [least, best] = [0.6 * usual, low];
-    for (let tried = low; tried < high; tried *= 1 + 1 / (to - from)) {
+    for (let tried = low; tried < high; tried *= 1 + 1.5 / (to - from)) {
       const crossed = leastCrossed(ink, from, to, tried, least);
       if (crossed < least) [least, best] = [crossed, tried];
     }
     pitch ||= best;
     evenness += (to - from) * (1 - least / (0.6 * usual));
     length += to - from;
+    if (evenness === 0) break;
   }
   return length > 0 ? { pitch, evenness: evenness / length - (length < 8 * em ? 0.12 : 0) } : null;
 }

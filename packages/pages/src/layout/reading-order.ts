@@ -92,11 +92,11 @@ export function readingOrder<Item extends Box>(
   const line = options.lineHeight ?? lineHeightOf(items);
   const gap = NARROWEST_GUTTER * line;
   const inOrder = (left: Run[], right: Run[]): [Run[], Run[]] => (options.rightToLeft ? [right, left] : [left, right]);
-  const itemsOf = (runs: Run[]): Item[] =>
-    runs
-      .flatMap((run) => run.members)
-      .sort((a, b) => a - b)
-      .map((index) => items[index]!);
+  function itemsOf(runs: Run[]): Item[] {
+    const isMember = new Uint8Array(items.length);
+    for (const { members } of runs) for (const index of members) isMember[index] = 1;
+    return items.filter((_, index) => isMember[index]);
+  }
 
   function isGutter([, left, right]: Division): boolean {
     const evidence = evidenceFor(left, right, gap, line);

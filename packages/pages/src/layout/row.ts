@@ -20,7 +20,8 @@ export const LOWEST_LETTER = 0.33;
 export const TALLEST_LETTER = 1.35;
 const SPECK = 0.22;
 
-export const isSpeck = (box: Box, em: number): boolean => widthOf(box) < SPECK * em && heightOf(box) < SPECK * em;
+export const isSpeck = (box: Box, em: number): boolean =>
+  box.bottom - box.top < SPECK * em && box.right - box.left < SPECK * em;
 
 /** A long thin stroke, which in a scan may slope or bend. */
 export const isRule = (mark: Mark, em: number): boolean =>

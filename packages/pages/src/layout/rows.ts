@@ -12,23 +12,31 @@ const REACH = 0.72;
 
 /** Follows letters from left to right at the height of their middles, which lets a line slope or bend. */
 function chainsOf(letters: Mark[], em: number): Mark[][] {
-  const chains: { marks: Mark[]; middle: number; height: number }[] = [];
-  for (const letter of letters.sort(byLeft)) {
-    const middle = middleOf(letter);
-    let nearest: (typeof chains)[number] | undefined;
-    let least = Infinity;
-    for (const chain of chains) {
-      const apart = Math.abs(chain.middle - middle);
-      if (apart < least && apart < Math.max(0.3 * em, 0.36 * chain.height)) [nearest, least] = [chain, apart];
+  const chains: Mark[][] = [];
+  const middles: number[] = [];
+  const heights: number[] = [];
+  for (const letter of letters.sort((a, b) => a.left - b.left)) {
+    const middle = (letter.top + letter.bottom) / 2;
+    const height = letter.bottom - letter.top;
+    let nearest = -1;
+    let least = em;
+    for (let chain = 0; chain < middles.length; chain++) {
+      const apart = Math.abs(middles[chain]! - middle);
+      if (apart >= least || apart >= Math.max(0.3 * em, 0.36 * heights[chain]!)) continue;
+      nearest = chain;
+      least = apart;
     }
-    if (!nearest) chains.push({ marks: [letter], middle, height: heightOf(letter) });
-    else {
-      const weight = Math.max(0.25, 1 / nearest.marks.push(letter));
-      nearest.middle += weight * (middle - nearest.middle);
-      nearest.height += weight * (heightOf(letter) - nearest.height);
+    if (nearest < 0) {
+      chains.push([letter]);
+      middles.push(middle);
+      heights.push(height);
+    } else {
+      const weight = Math.max(0.25, 1 / chains[nearest]!.push(letter));
+      middles[nearest]! += weight * (middle - middles[nearest]!);
+      heights[nearest]! += weight * (height - heights[nearest]!);
     }
   }
-  return chains.map(({ marks }) => marks);
+  return chains;
 }
 
 const inkWidth = (marks: readonly Mark[]): number => sumOf(marks, widthOf);
@@ -40,7 +48,9 @@ function nearestRow(rows: readonly Row[], mark: Box, em: number, reach: number, 
     if (row === except || mark.top > row.bottom + row.em || mark.bottom < row.top - row.em) continue;
     const aside = Math.max(0, -overlapAcross(row, mark)) / em;
     const distance = distanceTo(row, mark, em) + Math.min(0.4, 0.08 * aside);
-    if (distance < least) [nearest, least] = [row, distance];
+    if (distance >= least) continue;
+    nearest = row;
+    least = distance;
   }
   return nearest;
 }

@@ -17,28 +17,55 @@ export function usualHeight(boxes: readonly Box[]): number {
   return heightOf(lowestFirst.find((box) => (rest -= widthOf(box)) <= 0) ?? lowestFirst[0]!);
 }
 
+/** The indexes of `boxes` from the left. Sorting plain numbers is several times quicker than comparing boxes. */
+function fromTheLeft(boxes: readonly Box[]): Int32Array {
+  const lefts = new Float64Array(boxes.length);
+  for (let at = 0; at < boxes.length; at++) lefts[at] = boxes[at]!.left;
+  const order = Int32Array.from(lefts.keys());
+  if (!lefts.every((left) => left === (left & 0xffff))) return order.sort((a, b) => lefts[a]! - lefts[b]! || a - b);
+  const keys = lefts.map((left, at) => left * boxes.length + at).sort();
+  return order.map((_, at) => keys[at]! % boxes.length);
+}
+
 /** Joins boxes of one line that are less than `gap` apart. */
 export function runsOf(boxes: readonly Box[], gap: number, lineHeight: number): Run[] {
   const runs: Run[] = [];
-  const open: Run[] = [];
   const tallest = TALLEST_LETTERING * lineHeight;
-  for (const index of [...boxes.keys()].sort((a, b) => boxes[a]!.left - boxes[b]!.left)) {
+  const bandOf = (y: number): number => Math.floor(y / (lineHeight || 1));
+  // For each level band of the page, the runs in it that may still grow.
+  const open = new Map<number, number[]>();
+  function enter(run: number, from: number, to: number): void {
+    for (let band = from; band <= to; band++) if (!open.get(band)?.push(run)) open.set(band, [run]);
+  }
+
+  for (const index of fromTheLeft(boxes)) {
     const { left, top, right, bottom } = boxes[index]!;
-    let joined: Run | undefined;
-    for (let at = open.length - 1; at >= 0 && !joined && bottom - top <= tallest; at--) {
-      const run = open[at]!;
-      const shared = Math.min(run.bottom, bottom) - Math.max(run.top, top);
-      if (left - run.right >= gap) open.splice(at, 1);
-      else if (2 * shared >= Math.min(heightOf(run), bottom - top)) joined = run;
+    const isLettering = bottom - top <= tallest;
+    const first = bandOf(top);
+    const last = bandOf(bottom);
+    let latest = -1;
+    for (let band = first; isLettering && band <= last; band++) {
+      const own = open.get(band) ?? [];
+      for (let at = own.length - 1; at >= 0; at--) {
+        const run = runs[own[at]!]!;
+        const shared = Math.min(run.bottom, bottom) - Math.max(run.top, top);
+        if (left - run.right >= gap) {
+          own[at] = own[own.length - 1]!;
+          own.pop();
+        } else if (own[at]! > latest && 2 * shared >= Math.min(run.bottom - run.top, bottom - top)) latest = own[at]!;
+      }
     }
+    const joined = latest < 0 ? undefined : runs[latest];
     if (joined && Math.max(joined.bottom, bottom) - Math.min(joined.top, top) <= tallest) {
+      enter(latest, first, bandOf(joined.top) - 1);
+      enter(latest, bandOf(joined.bottom) + 1, last);
       joined.top = Math.min(joined.top, top);
       joined.bottom = Math.max(joined.bottom, bottom);
       joined.right = Math.max(joined.right, right);
       joined.members.push(index);
     } else {
+      if (isLettering) enter(runs.length, first, last);
       runs.push({ left, top, right, bottom, members: [index] });
-      if (bottom - top <= tallest) open.push(runs.at(-1)!);
     }
   }
   return runs;
