@@ -21,6 +21,7 @@ const environment = z.object({
   CROSSREF_URL: address,
   ARXIV_URL: address,
   OPEN_LIBRARY_URL: address,
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
 });
 
 export type Config = z.infer<typeof environment> & { TESSDATA_DIR: string };

@@ -1,8 +1,15 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { type FoundBook, foundBookSchema } from '@reader/core';
 import { XMLParser } from 'fast-xml-parser';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { Refusal } from '../http/refusal.ts';
-import { askUpstream, MAX_RESULTS, oneLine, plainWords } from './upstream.ts';
+import { askUpstream, type Catalogue, MAX_RESULTS, oneLine, searchTerms } from './upstream.ts';
+
+/** arXiv's terms allow one connection, and one request every three seconds. */
+const PAUSE_MS = 3000;
+/** A search that has to wait for more than these would outlast the app's patience. */
+const MAX_WAITING = 2;
 
 const atom = new XMLParser({
   ignoreAttributes: (name) => !['href', 'title'].includes(name),
@@ -20,12 +27,28 @@ const entrySchema = z.object({
   link: z.array(z.object({ href: foundBookSchema.shape.url, title: z.string().optional() })).default([]),
 });
 
-export async function searchArxiv(address: string, query: string): Promise<FoundBook[]> {
-  const terms = plainWords(query).map((word) => `all:${word}`);
-  if (terms.length === 0) return [];
+/** Gives the function that searches, which takes the searches of all readers in turn. */
+export function arxivSearch(arxiv: Catalogue): (query: string) => Promise<FoundBook[]> {
+  const inTurn = pLimit(1);
+  let lastAnsweredAt = -Infinity;
+  return async (query) => {
+    const terms = searchTerms(query).map((term) => `all:${term}`);
+    if (terms.length === 0) return [];
+    if (inTurn.pendingCount >= MAX_WAITING) throw new Refusal('busy', 'arXiv is busy. Try again in a few seconds.');
+    const deadline = performance.now() + arxiv.timeoutMs;
+    return inTurn(async () => {
+      await delay(Math.max(0, lastAnsweredAt + PAUSE_MS - performance.now()));
+      const timeoutMs = Math.max(0, Math.round(deadline - performance.now()));
+      return search({ ...arxiv, timeoutMs }, terms).finally(() => (lastAnsweredAt = performance.now()));
+    });
+  };
+}
+
+async function search(arxiv: Catalogue, terms: string[]): Promise<FoundBook[]> {
   const { feed } = await askUpstream({
+    ...arxiv,
     service: 'arXiv',
-    url: `${address}/api/query`,
+    url: `${arxiv.address}/api/query`,
     query: { search_query: terms.join(' AND '), max_results: String(MAX_RESULTS) },
     decode: (text) => atom.parse(text),
     answer: z.object({ feed: z.object({ entry: z.array(entrySchema).default([]) }) }),

@@ -1,7 +1,7 @@
 import type { FoundMetadata, MetadataQuery } from '@reader/core';
 import { decodeHTML } from 'entities';
 import { z } from 'zod';
-import { askUpstream, bareIsbn, MAX_RESULTS, oneLine } from './upstream.ts';
+import { askUpstream, type Catalogue, checkedIsbn, MAX_RESULTS, oneLine } from './upstream.ts';
 
 const texts = z.array(z.string()).default([]);
 const optional = z.string().optional();
@@ -25,15 +25,16 @@ type Work = z.infer<typeof workSchema>;
 const BOOK_TYPES = ['book', 'monograph', 'edited-book', 'reference-book', 'proceedings'];
 const isBook = (work: Work): boolean => BOOK_TYPES.includes(work.type);
 
-export async function lookUpInCrossref(address: string, query: MetadataQuery): Promise<FoundMetadata[]> {
+export async function lookUpInCrossref(crossref: Catalogue, query: MetadataQuery): Promise<FoundMetadata[]> {
   // Every chapter carries its book's ISBN, so ask for whole books. Filters of one name are alternatives.
   const wanted: Record<string, string> =
     'isbn' in query
-      ? { filter: [`isbn:${bareIsbn(query.isbn)}`, ...BOOK_TYPES.map((type) => `type:${type}`)].join(',') }
+      ? { filter: [`isbn:${checkedIsbn(query.isbn)}`, ...BOOK_TYPES.map((type) => `type:${type}`)].join(',') }
       : { 'query.bibliographic': query.title };
   const { message } = await askUpstream({
+    ...crossref,
     service: 'Crossref',
-    url: `${address}/works`,
+    url: `${crossref.address}/works`,
     query: { ...wanted, rows: String(MAX_RESULTS) },
     answer: z.object({ message: z.object({ items: z.array(workSchema) }) }),
   });

@@ -60,8 +60,10 @@ const hasWords = (text: string, query: string): boolean =>
 
 /** Crossref, arXiv, Open Library and LibreTranslate on one loopback port. `pdf` is the preprint's file. */
 export async function startUpstreams(pdf = new Uint8Array()) {
+  const calls: { url: URL; agent: string | undefined; at: number }[] = [];
   const app = new Hono()
     .use(async (c, next) => {
+      calls.push({ url: new URL(c.req.url), agent: c.req.header('User-Agent'), at: performance.now() });
       if (c.req.url.includes('throttled')) return c.text('Rate exceeded.', 429);
       if (c.req.url.includes('garbled')) return c.html('<html><body>Maintenance</body></html>');
       return next();
@@ -82,7 +84,7 @@ export async function startUpstreams(pdf = new Uint8Array()) {
     })
     .get('/api/query', (c) => {
       const terms = (c.req.query('search_query') ?? '').split(' AND ');
-      if (terms.some((term) => !/^all:\w+$/.test(term) || term === 'all:malformed')) return c.body(feed(ARXIV_ERROR));
+      if (terms.some((term) => !/^all:(\w+|"[^"]+")$/.test(term) || term === 'all:malformed')) return c.body(feed(ARXIV_ERROR));
       const entry = arxivEntry(new URL(c.req.url).origin);
       return c.body(feed(terms.every((term) => hasWords(entry, term.slice('all:'.length))) ? entry : ''));
     })
@@ -96,7 +98,7 @@ export async function startUpstreams(pdf = new Uint8Array()) {
     });
 
   const { address, close } = await serveOnLoopback(app);
-  return { address, close, env: { CROSSREF_URL: address, ARXIV_URL: address, OPEN_LIBRARY_URL: address } };
+  return { address, close, calls, env: { CROSSREF_URL: address, ARXIV_URL: address, OPEN_LIBRARY_URL: address } };
 }
 
 export async function serveOnLoopback({ fetch }: Pick<Hono, 'fetch'>) {
