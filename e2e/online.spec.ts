@@ -101,6 +101,6 @@ test("with no address set, a search opens the site's own page", async ({ page })
   await openTab(page, 'Discover');
   await radio(page, 'Book index').click();
   await searchInternet(page, 'C++ & optics');
-  await expect(page.getByText('This search is not set up on your server')).toBeVisible();
+  await expect(page.getByText('This search is not set up on your server')).toContainText('turn on the catalogues');
   await expect.poll(() => opened).toEqual(['https://openlibrary.org/search?q=C%2B%2B%20%26%20optics']);
 });

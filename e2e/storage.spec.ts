@@ -142,7 +142,7 @@ test('a book moves to the platform drive, downloads before opening, and moves ba
 
 test('the web build says what it lacks', async ({ page }) => {
   await openTab(page, 'Settings');
-  await expect(page.getByText('This build has no OAuth client id for it')).toHaveCount(2);
+  await expect(page.getByText('Can’t be connected in this app.')).toHaveCount(2);
   await expect(page.getByRole('switch', { name: 'Content server' })).toBeDisabled();
   await button(page, 'Add a share').click();
   await radio(page, 'SMB').click();

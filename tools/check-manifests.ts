@@ -26,7 +26,6 @@ function checkAndroid(): void {
     'mimeType="application/pdf"',
     'mimeType="image/vnd.djvu"',
     'scheme="djvupdfreader"',
-    'scheme="org.djvupdfreader.app"',
     'usesCleartextTraffic="true"',
     'fullBackupContent="@xml/secure_store_backup_rules"',
     'dataExtractionRules="@xml/secure_store_data_extraction_rules"',

@@ -25,8 +25,6 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    // Google ends a sign-in only at a scheme that is the app's id. Expo adds that one by itself on iOS.
-    intentFilters: [{ action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: APP_ID }] }],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#A85A3A' },
     // The template and the libraries ask for these, for features that the app doesn't use.
     blockedPermissions: [
@@ -42,9 +40,9 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: {
     backendUrl: process.env['BACKEND_URL'],
+    // None for Android, where Google has withdrawn the redirect to an app's own scheme.
     googleClientIds: {
       ios: process.env['GOOGLE_IOS_CLIENT_ID'],
-      android: process.env['GOOGLE_ANDROID_CLIENT_ID'],
       web: process.env['GOOGLE_WEB_CLIENT_ID'],
     },
     yandexClientId: process.env['YANDEX_CLIENT_ID'],

@@ -47,6 +47,17 @@ test('“Open with” reaches the running app, which asks about a duplicate', as
 });
 
 if (Platform.OS === 'android') {
+  test.each([
+    ['Том 2: Ряды.djvu', 'Том 2: Ряды.djvu'],
+    ['../../shared_prefs/Lectures', 'Lectures.djvu'],
+  ])('a book from an address that holds no name gets the one that its app shows: %s', async (displayName, fileName) => {
+    await launch();
+    const address = `content://org.example.downloads/document/${displayName.length}`;
+    openLink(placeFile(address, samplePath('sample-pages.djvu'), { displayName }));
+    await press('Keep both');
+    expect(await findBook(fileName)).toBeTruthy();
+  });
+
   test('a book that comes through a pipe, with no name, is imported whole', async () => {
     await launch();
     const address = 'content://org.example.mail/attachments/17';

@@ -1,6 +1,7 @@
 import { extensionOf } from '@reader/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { contentNames } from './content-names';
 import { files } from './files';
 import type { IncomingFile } from './incoming-file';
 
@@ -22,11 +23,12 @@ export async function pickFiles(type: string, multiple: boolean): Promise<Incomi
   return (assets ?? []).map(({ uri, name, size }) => incoming(uri, name, size ?? null));
 }
 
-/** A file that another app asked this one to open. Android's content addresses often hold no name. */
-export function openedFile(uri: string, fallbackName: string): IncomingFile {
-  const name = Paths.basename(uri).replace(/^.*[/:]/, '');
+/** A file that another app asked this one to open. That app need not answer when it is asked for the name. */
+export async function openedFile(uri: string, fallbackName: string): Promise<IncomingFile> {
+  const given = uri.startsWith('content:') ? await contentNames?.displayName(uri).catch(() => null) : null;
+  const name = given?.replace(/^.*\//, '') || Paths.basename(uri).replace(/^.*[/:]/, '');
   const isNamed = uri.startsWith('file:') || ['.pdf', '.djvu', '.djv'].includes(extensionOf(name));
-  return isNamed ? incoming(uri, name, null) : { ...incoming(uri, fallbackName, null), unnamed: true };
+  return isNamed ? incoming(uri, name, null) : { ...incoming(uri, given ? name : fallbackName, null), unnamed: true };
 }
 
 export interface DropEvents {

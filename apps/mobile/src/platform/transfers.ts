@@ -1,12 +1,19 @@
 import { messageOf } from '@reader/core';
-import { fetchSend, type Http, type HttpReply, StorageError, transferError } from '@reader/storage';
+import { fetchDownload, fetchSend, type Http, type HttpReply, StorageError, transferError } from '@reader/storage';
 import { DownloadTask, File, UploadTask } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { files } from './files';
 
 /** A background session on iOS would wait days for a server that is not there. */
 const sessionType = 'foreground';
 
 const nativeFile = async (path: string): Promise<File> => new File(await files.uri(path));
+
+/** Browsers leave these as they are, but Android's `java.net.URI` throws. An IPv6 host keeps its brackets. */
+const strictUrl = (url: string): string =>
+  url.replace(/^(\w+:\/\/[^/?#]*)([^#]*).*/s, (_, origin: string, rest: string) =>
+    origin.concat(rest.replace(/[\s"<>[\\\]^`{|}]|%(?![\da-f]{2})/gi, encodeURIComponent)),
+  );
 
 const bareReply = (status: number): HttpReply => ({ status, headers: {}, text: '' });
 
@@ -23,7 +30,7 @@ export const http: Http = {
 
   async download({ url, headers }, to, { signal, onProgress }) {
     let started = false;
-    const task = new DownloadTask(url, await nativeFile(to.location), {
+    const task = new DownloadTask(strictUrl(url), await nativeFile(to.location), {
       headers,
       sessionType,
       signal,
@@ -45,7 +52,7 @@ export const http: Http = {
   },
 
   async upload({ method, url, headers }, from, { signal, onProgress }) {
-    const task = new UploadTask(await nativeFile(from.location), url, {
+    const task = new UploadTask(await nativeFile(from.location), strictUrl(url), {
       httpMethod: method,
       headers,
       sessionType,
@@ -60,3 +67,6 @@ export const http: Http = {
     }
   },
 };
+
+/** With the in-app browser's cookies. On Android only `fetch` shares them, each with its own host across redirects. */
+export const downloadFromSite: Http['download'] = Platform.OS === 'android' ? fetchDownload('include') : http.download;

@@ -6,13 +6,15 @@ import * as expoFake from 'expo-file-system/mocks/FileSystem';
 import { Platform } from 'react-native';
 
 const piped = new Set<string>();
+const displayNames = new Map<string, string>();
 
 /** Puts a file where another app, or the app's own bundle, would have it. */
-export function placeFile(uri: string, from: string, { throughPipe = false } = {}): string {
+export function placeFile(uri: string, from: string, { throughPipe = false, displayName = '' } = {}): string {
   const file = new expoFake.FileSystemFile(uri);
   file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(readFileSync(from)));
   if (throughPipe) piped.add(uri);
+  if (displayName) displayNames.set(uri, displayName);
   return uri;
 }
 
@@ -32,7 +34,22 @@ class FileSystemFile extends expoFake.FileSystemFile {
   }
 }
 
-export const fileSystemModule = { ...expoFake, FileSystemFile };
+/** As the native task: Android's takes a `java.net.URI` and has no cookies, and neither gives a refusal's body. */
+class FileSystemDownloadTask extends expoFake.FileSystemDownloadTask {
+  override async start(url: string, to: FileSystemFile, { headers }: { headers?: Record<string, string> }) {
+    const isRefused = Platform.OS === 'android' && /^\w+:\/\/[^/]*\/.*([[\]^|{} ]|%(?![\da-f]{2}))/i.test(url);
+    if (isRefused) throw new Error(`Illegal character in path: ${url}`);
+    const response = await fetch(url, { headers, credentials: Platform.OS === 'android' ? 'omit' : 'include' });
+    if (!response.ok) throw new Error(`Unable to download a file: HTTP ${response.status}`);
+    to.create({ overwrite: true });
+    to.write(new Uint8Array(await response.arrayBuffer()));
+    return to.uri;
+  }
+}
+
+export const fileSystemModule = { ...expoFake, FileSystemFile, FileSystemDownloadTask };
+
+export const contentNamesModule = { displayName: async (uri: string) => displayNames.get(uri) ?? null };
 
 export const legacyFileSystem = {
   async readAsStringAsync(uri: string, { position, length }: { position: number; length: number }): Promise<string> {

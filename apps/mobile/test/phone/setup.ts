@@ -6,6 +6,7 @@ import './hermes';
 // jest-expo fakes the other native modules.
 jest.mock('expo-file-system/src/ExpoFileSystem', () => require('./disk').fileSystemModule);
 jest.mock('expo-file-system/legacy', () => require('./disk').legacyFileSystem);
+jest.mock('@/platform/content-names', () => ({ contentNames: require('./disk').contentNamesModule }));
 jest.mock('expo-asset/build/ExpoAsset', () => require('./disk').assetModule);
 jest.mock('expo-sqlite', () => {
   const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
@@ -30,6 +31,8 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
+  // On iOS it is the last `en*` interface that counts.
+  getIpAddressAsync: async () => require('./sockets').lastAddress(),
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
@@ -55,7 +58,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
-NativeModules['TcpSockets'] = { addListener() {}, removeListeners() {} };
+NativeModules['TcpSockets'] = require('./sockets').socketsModule;
 
 // The app runs on real timers and changes by itself, as on a phone, so tests wait for what they expect.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });

@@ -19,7 +19,11 @@ export function onlineHelpers(config: Config): OnlineHelpers {
   const { LIBRETRANSLATE_URL, LIBRETRANSLATE_KEY, CROSSREF_URL, ARXIV_URL, OPEN_LIBRARY_URL } = config;
   const translator = LIBRETRANSLATE_URL ? libreTranslate(LIBRETRANSLATE_URL, LIBRETRANSLATE_KEY) : apertium();
   let knownPairs: LanguagePair[] = [];
-  const catalogue = (address: string, timeoutMs = UPSTREAM_TIMEOUT_MS): Catalogue => ({ address, timeoutMs, contact: config.CONTACT_EMAIL });
+  const catalogue = (address: string, timeoutMs = UPSTREAM_TIMEOUT_MS): Catalogue => ({
+    address,
+    timeoutMs,
+    contact: config.CONTACT_EMAIL,
+  });
   const searchArxiv = ARXIV_URL && arxivSearch(catalogue(ARXIV_URL));
   const lookUps = [
     ...(CROSSREF_URL ? [{ address: CROSSREF_URL, lookUp: lookUpInCrossref }] : []),

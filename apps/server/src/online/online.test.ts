@@ -72,12 +72,15 @@ describe('lookupMetadata', () => {
   it('gives the catalogues the operator’s address', async () => {
     const online = await helpersWith({ ...upstreams.env, CONTACT_EMAIL: 'ada@example.org' });
     await online.lookupMetadata({ title: 'zebras' });
-    expect(upstreams.calls.map(({ agent }) => agent)).toEqual(Array(2).fill('djvu-pdf-reader (mailto:ada@example.org)'));
+    expect(upstreams.calls.map(({ agent }) => agent)).toEqual(
+      Array(2).fill('djvu-pdf-reader (mailto:ada@example.org)'),
+    );
   });
 
   it('sends no bad ISBN, and reads one with its label', async () => {
     const online = await helpersWith(upstreams.env);
-    for (const isbn of ['none', '978-0']) await expect(online.lookupMetadata({ isbn })).rejects.toThrow('10 or 13 digits');
+    for (const isbn of ['none', '978-0'])
+      await expect(online.lookupMetadata({ isbn })).rejects.toThrow('10 or 13 digits');
     expect(upstreams.calls).toEqual([]);
     expect(await online.lookupMetadata({ isbn: 'ISBN-13: 978-0-306-40615-7' })).toHaveLength(1);
   });
@@ -103,16 +106,18 @@ describe('searchBooks', () => {
 
   it('keeps the marks of C++ and C#, and no operator', async () => {
     const online = await helpersWith(upstreams.env);
-    for (const provider of ['preprints', 'books'] as const) await online.searchBooks(provider, 'C++17, C# OR +linear+maps');
-    expect(upstreams.calls.map(({ url }) => url.searchParams.get('search_query') ?? url.searchParams.get('q'))).toEqual([
-      'all:"c++17" AND all:"c#" AND all:or AND all:linear AND all:maps',
-      '"c++17" "c#" or linear maps',
-    ]);
+    for (const provider of ['preprints', 'books'] as const)
+      await online.searchBooks(provider, 'C++17, C# OR +linear+maps');
+    expect(upstreams.calls.map(({ url }) => url.searchParams.get('search_query') ?? url.searchParams.get('q'))).toEqual(
+      ['all:"c++17" AND all:"c#" AND all:or AND all:linear AND all:maps', '"c++17" "c#" or linear maps'],
+    );
   });
 
   it('asks arXiv once in three seconds, and turns away what would wait too long', async () => {
     const online = await helpersWith(upstreams.env);
-    const results = await Promise.allSettled(Array.from({ length: 5 }, () => online.searchBooks('preprints', 'zebras')));
+    const results = await Promise.allSettled(
+      Array.from({ length: 5 }, () => online.searchBooks('preprints', 'zebras')),
+    );
     expect(results).toContainEqual({ status: 'fulfilled', value: [] });
     expect(results).toContainEqual({ status: 'rejected', reason: expect.objectContaining({ code: 'busy' }) });
     const gaps = upstreams.calls.slice(1).map(({ at }, index) => at - upstreams.calls[index]!.at);

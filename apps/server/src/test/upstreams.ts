@@ -84,7 +84,8 @@ export async function startUpstreams(pdf = new Uint8Array()) {
     })
     .get('/api/query', (c) => {
       const terms = (c.req.query('search_query') ?? '').split(' AND ');
-      if (terms.some((term) => !/^all:(\w+|"[^"]+")$/.test(term) || term === 'all:malformed')) return c.body(feed(ARXIV_ERROR));
+      if (terms.some((term) => !/^all:(\w+|"[^"]+")$/.test(term) || term === 'all:malformed'))
+        return c.body(feed(ARXIV_ERROR));
       const entry = arxivEntry(new URL(c.req.url).origin);
       return c.body(feed(terms.every((term) => hasWords(entry, term.slice('all:'.length))) ? entry : ''));
     })

@@ -43,6 +43,7 @@ export interface ApiClient {
 }
 
 const MAX_BUSY_TRIES = 4;
+const TOO_MANY_REQUESTS = 429;
 
 /** The folder that books are moved into, on a drive that holds other things too. */
 export const APP_FOLDER = 'DjVu PDF Reader';
@@ -82,7 +83,16 @@ export function apiClient(
     backOff,
     get: async (url, schema, signal) => parseJson(await send({ method: 'GET', url }, signal), schema),
     async download(url, to, transfer) {
-      const call: Call = (headers) => http.download({ url, headers }, to, transfer);
+      const call: Call = async (headers) => {
+        const reply = await http.download({ url, headers }, to, transfer);
+        if (reply.status !== 403 || reply.text !== '') return reply;
+        // A phone's own download gives no body, and only that tells Google's rate limit from a real refusal.
+        const again = await http.send(
+          { method: 'GET', url, headers: { ...headers, Range: 'bytes=0-0' } },
+          transfer.signal,
+        );
+        return succeeded(again) ? { ...reply, status: TOO_MANY_REQUESTS } : again;
+      };
       expectSuccess(await patiently(call, transfer.signal), failureOf);
     },
     upload: async (method, url, from, transfer) =>

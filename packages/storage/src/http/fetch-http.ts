@@ -50,14 +50,12 @@ export const fetchSend: Http['send'] = ({ url, ...request }, cancel) =>
     return replyOf(await fetch(url, { ...request, credentials, signal }));
   });
 
-/** Transfers through `fetch`, for a browser. `blobOf` must give a Blob that stays on the disk. */
-export const fetchHttp = (blobOf: (file: LocalFile) => Promise<Blob>): Http => ({
-  send: fetchSend,
-
-  download: ({ url, headers }, to, transfer) =>
+export const fetchDownload =
+  (cookies: 'include' | 'omit'): Http['download'] =>
+  ({ url, headers }, to, transfer) =>
     exchange(transfer.signal, async ({ signal, heard }) => {
       heard();
-      const response = await fetch(url, { headers, credentials, signal, cache: 'no-store' });
+      const response = await fetch(url, { headers, credentials: cookies, signal, cache: 'no-store' });
       const body = response.ok && response.body?.getReader();
       if (!body) return replyOf(response);
       const next = async (): Promise<Uint8Array | null> => {
@@ -66,7 +64,13 @@ export const fetchHttp = (blobOf: (file: LocalFile) => Promise<Blob>): Http => (
       };
       await fillFile(to, next, Number(response.headers.get('Content-Length')) || null, transfer);
       return { status: response.status, headers: {}, text: '' };
-    }),
+    });
+
+/** Transfers through `fetch`, for a browser. `blobOf` must give a Blob that stays on the disk. */
+export const fetchHttp = (blobOf: (file: LocalFile) => Promise<Blob>): Http => ({
+  send: fetchSend,
+
+  download: fetchDownload(credentials),
 
   // fetch tells nothing while it sends, so there is no progress to show and no silence to time.
   upload: ({ url, ...request }, from, transfer) =>

@@ -2,7 +2,7 @@ import { joinBytes } from '../bytes.ts';
 import { StorageError } from '../errors.ts';
 import type { Network, RawSocket } from './network.ts';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 export const SILENCE_TIMEOUT_MS = 30_000;
 /** The socket rests after this much until the reader has caught up, which keeps memory flat. */
 const WINDOW_BYTES = 2 * 1024 * 1024;

@@ -1,4 +1,4 @@
-import { type FoundMetadata, MAX_ONLINE_QUERY_LENGTH } from '@reader/core';
+import { failedWith, type FoundMetadata, MAX_ONLINE_QUERY_LENGTH } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { defineQuery } from '@/data';
 import { Awaited } from '@/services/backend/awaited';
@@ -43,7 +43,11 @@ export function LookUpButton({ isbn, title, onFound }: Props): ReactElement {
 /** By ISBN where there is one, and by title where that finds nothing. */
 async function lookUp({ isbn, title }: Omit<Props, 'onFound'>, signal: AbortSignal): Promise<FoundMetadata[]> {
   const { lookupMetadata } = onlineHelpers(signal);
-  const byIsbn = isbn ? await lookupMetadata({ isbn }) : [];
+  const unlessBadIsbn = (error: unknown): [] => {
+    if (title.trim() && failedWith(error, 'invalid')) return [];
+    throw error;
+  };
+  const byIsbn = isbn ? await lookupMetadata({ isbn }).catch(unlessBadIsbn) : [];
   return byIsbn.length === 0 && title ? lookupMetadata({ title: title.slice(0, MAX_ONLINE_QUERY_LENGTH) }) : byIsbn;
 }
 

@@ -9,6 +9,6 @@ export function redirectSystemPath({ path, initial }: { path: string; initial: b
   const address = (initial && getLinkingURL()) || path;
   if (!/^(file|content):/.test(address)) return path;
   clearInitialURL();
-  void importFiles([openedFile(address, strings.importing.unnamed)]);
+  void openedFile(address, strings.importing.unnamed).then((file) => importFiles([file]));
   return '/import';
 }

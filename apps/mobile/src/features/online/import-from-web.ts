@@ -1,6 +1,6 @@
 import { fileNameInUrl, formatByName, isWebAddress } from '@reader/core';
 import { localFile } from '@/platform/local-file';
-import { http } from '@/platform/transfers';
+import { downloadFromSite } from '@/platform/transfers';
 import { importAndShow } from '@/services/import/device-import';
 import type { ImportSource } from '@/services/import/import-files';
 import { explainAs } from '@/services/storage/failure-text';
@@ -17,7 +17,7 @@ export function importFromWeb(url: string): void {
   const name = fileNameInUrl(url) || site;
   const copyTo: ImportSource['copyTo'] = async (path, { signal, onProgress }) => {
     const transfer = { signal, onProgress: paced(onProgress) };
-    const { status } = await http.download({ url }, localFile(path), transfer).catch(explainAs(site));
+    const { status } = await downloadFromSite({ url }, localFile(path), transfer).catch(explainAs(site));
     if (status >= 300) throw new Error(words.refused(site, status));
   };
   importAndShow([{ name, size: null, unnamed: 'unsupported' in formatByName(name), copyTo }]);

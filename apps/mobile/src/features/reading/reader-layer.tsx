@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { request } from '@/reader/request';
 import { ViewerView } from '@/services/viewer/viewer-view';
 import { useColours, useObservable } from '@/ui';
+import { EdgeSwipe } from './edge-swipe';
 import { Reader } from './reader';
 
 /**
@@ -19,7 +20,9 @@ export function ReaderLayer(): ReactElement {
       collapsable={false}
       style={[StyleSheet.absoluteFill, focused ? { backgroundColor } : styles.unseen]}
     >
-      <ViewerView active={focused} />
+      <EdgeSwipe testID="edge-swipe">
+        <ViewerView active={focused} />
+      </EdgeSwipe>
       <View style={[StyleSheet.absoluteFill, focused ? styles.overPages : styles.gone]}>
         {asked && <Reader key={asked.bookId} bookId={asked.bookId} focused={focused} />}
       </View>

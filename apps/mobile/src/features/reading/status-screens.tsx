@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useMetadata } from '@/data';
 import { Button, EmptyState, Field, goBack, Screen, Text, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
+import { EdgeSwipe } from './edge-swipe';
 
 interface StatusScreenProps {
   bookId?: string;
@@ -14,9 +15,11 @@ interface StatusScreenProps {
 export function StatusScreen({ bookId = '', actions, children }: StatusScreenProps): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Screen title={useMetadata(bookId)?.title ?? strings.common.appName} onBack={goBack} actions={actions}>
-        {children}
-      </Screen>
+      <EdgeSwipe testID="status-edge-swipe">
+        <Screen title={useMetadata(bookId)?.title ?? strings.common.appName} onBack={goBack} actions={actions}>
+          {children}
+        </Screen>
+      </EdgeSwipe>
     </View>
   );
 }

@@ -21,15 +21,14 @@ interface Service {
 }
 
 const inBrowser = Platform.OS === 'web';
-const { extra, ios, android } = Constants.expoConfig ?? {};
-const appId = Platform.OS === 'ios' ? ios?.bundleIdentifier : android?.package;
+const { extra, ios } = Constants.expoConfig ?? {};
 
 const SERVICES: Record<OAuthDrive, Service> = {
   gdrive: {
     clientId: extra?.['googleClientIds']?.[Platform.OS] ?? '',
     authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
     tokenEndpoint: 'https://oauth2.googleapis.com/token',
-    redirectUri: inBrowser ? homeBackend.signInRedirect : `${appId}:/signed-in`,
+    redirectUri: inBrowser ? homeBackend.signInRedirect : `${ios?.bundleIdentifier}:/signed-in`,
     // Read anything, and change only what the app has put there.
     scopes: ['https://www.googleapis.com/auth/drive.readonly', 'https://www.googleapis.com/auth/drive.file'],
   },

@@ -32,7 +32,8 @@ export const online = {
       web: 'A general search engine looks through the whole web.',
     },
     inBrowser: 'Search in the browser',
-    notSetUp: 'This search is not set up on your server, so it uses the site’s own page.',
+    notSetUp:
+      'This search is not set up on your server, so it uses the site’s own page. For results here, ask whoever runs the server to turn on the catalogues, as its README shows.',
     openSite: { preprints: 'Search on arXiv', books: 'Search on Open Library', web: 'Search the web' },
     none: 'Nothing found',
     tryAgain: 'Try fewer words, or another tab.',

@@ -13,7 +13,7 @@ export const storage = {
     disconnect: 'Disconnect',
     connected: 'Connected',
     notConnected: 'Not connected',
-    noClientId: 'This build has no OAuth client id for it',
+    noClientId: 'Can’t be connected in this app. Add its books through Device files.',
     keepSecret: 'Connected. Keep the library secret, under Sync: it is the only way back to these files.',
     stranded: (name: string, books: number) => ({
       title: `Disconnect ${name}?`,
