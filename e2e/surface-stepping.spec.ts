@@ -11,30 +11,16 @@ import {
   flick,
   longPress,
   stage,
+  step,
   tap,
+  tapEdge,
+  viewOf,
   viewerFrame,
 } from './support/surface.ts';
 import { findWord, PDF, SPLIT, test, wordsOnScreen } from './support/viewer-host/fixture.ts';
 import { callViewer, heard } from './support/viewer-host/index.ts';
 
 const PAPER = { name: 'paper', path: join(CORPUS, 'pdf/paper-two-columns.pdf'), choices: {} };
-
-const viewOf = (page: Page): Promise<string> =>
-  viewerFrame(page)
-    .locator('.leaf:not([hidden]) > .page')
-    .evaluateAll((faces: HTMLElement[]) => faces.map((face) => face.dataset['page'] + face.style.transform).join());
-
-/** Acts, and waits for the view that follows. */
-async function step(page: Page, act: () => Promise<unknown>): Promise<string> {
-  const before = await viewOf(page);
-  await act();
-  await expect.poll(() => viewOf(page), { intervals: [20] }).not.toBe(before);
-  await expectSharp(page);
-  return viewOf(page);
-}
-
-const tapEdge = (page: Page, side: 'left' | 'right'): Promise<string> =>
-  step(page, () => tap(page, { x: side === 'left' ? 4 : page.viewportSize()!.width - 4, y: 200 }));
 
 async function fitLeftColumn(page: Page, number: number): Promise<void> {
   const { x, y, w, h } = await boxOf(bookPage(page, number));

@@ -36,7 +36,15 @@ test('WebKit shows PDF, DjVu and split DjVu, zoomed and at night, over the phone
         zoom: 2,
         view: viewWith({ colours: NIGHT, split: { enabled: true } }),
         known: { sheets: null, splits: {} },
-        text: { pageName: '{page}', nextPage: '', previousPage: '', pageMissing: '', pageDamaged: '' },
+        text: {
+          pageName: '{page}',
+          nextPage: '',
+          previousPage: '',
+          pageMissing: '',
+          pageDamaged: '',
+          showDrawing: 'Show the drawing on the printed page',
+          enlarge: 'Enlarge',
+        },
       });
       await expect
         .poll(() => run(CURRENT_PAGE), { timeout: 60_000 })

@@ -126,3 +126,21 @@ export async function longPress(page: Page, at: Point): Promise<void> {
   await expect(stage(page)).toHaveAttribute('data-selecting', 'true');
   await fingers.up();
 }
+
+/** Differs for any two views. */
+export const viewOf = (page: Page): Promise<string> =>
+  viewerFrame(page)
+    .locator('.leaf:not([hidden]) > .page')
+    .evaluateAll((faces: HTMLElement[]) => faces.map((face) => face.dataset['page'] + face.style.transform).join());
+
+/** Acts, and waits for the view that follows. */
+export async function step(page: Page, act: () => Promise<unknown>): Promise<string> {
+  const before = await viewOf(page);
+  await act();
+  await expect.poll(() => viewOf(page), { intervals: [20] }).not.toBe(before);
+  await expectSharp(page);
+  return viewOf(page);
+}
+
+export const tapEdge = (page: Page, side: 'left' | 'right'): Promise<string> =>
+  step(page, () => tap(page, { x: side === 'left' ? 4 : page.viewportSize()!.width - 4, y: 200 }));

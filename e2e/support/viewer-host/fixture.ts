@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { centreOf, outOf, type Picture, type Rect, rectOnPage, transform, type Word } from '@reader/pages';
+import { centreOf, outOf, type Picture, type Rect, rectOnPage, rectsOnPage, transform, type Word } from '@reader/pages';
 import type { BookFile } from '@reader/viewer/protocol';
 import { SAMPLES } from '../../../tools/paths.ts';
 import { expectSharp } from '../surface.ts';
@@ -75,15 +75,17 @@ export interface WordOnScreen extends Word {
 export async function wordsOnScreen(page: Page, file: BookFile): Promise<WordOnScreen[]> {
   const { width, height } = page.viewportSize()!;
   const found: WordOnScreen[] = [];
-  for (const { frame, box: face } of await callViewer(page, 'pagesOnScreen', null)) {
+  for (const { frame, box: face, shown } of await callViewer(page, 'pagesOnScreen', null)) {
     const { sheet } = frame;
     for (const [at, word] of (await callViewer(page, 'words', { file, sheet })).entries()) {
-      const area = rectOnPage(frame, word.rect);
-      if (Object.values(centreOf(area)).some((share) => share < 0 || share > 1)) continue;
+      const onPrint = centreOf(rectOnPage(frame.reflow?.printed ?? frame, word.rect));
+      if (Object.values(onPrint).some((share) => share < 0 || share > 1)) continue;
+      const area = rectsOnPage(frame, word.rect)[0]!;
       const box = { ...transform(outOf(face), area), w: area.w * face.w, h: area.h * face.h };
       // A word's box has room for accents and descenders that it may not have.
       const slack = 0.25 * box.h;
-      const isWhole = Math.min(box.x, box.y, width - box.x - box.w, height - box.y - box.h) > -slack;
+      const [top, bottom] = [Math.max(0, shown.y), Math.min(height, shown.y + shown.h)];
+      const isWhole = Math.min(box.x, box.y - top, width - box.x - box.w, bottom - box.y - box.h) > -slack;
       found.push({ ...word, id: `${sheet} ${at}`, sheet, box, isWhole });
     }
   }

@@ -61,6 +61,8 @@ export const showing = (
     previousPage: 'Previous page',
     pageMissing: 'This page is missing',
     pageDamaged: 'This page is damaged',
+    showDrawing: 'Show the drawing on the printed page',
+    enlarge: 'Enlarge',
   },
 });
 

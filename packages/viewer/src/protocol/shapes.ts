@@ -28,7 +28,7 @@ export const sheetSplit = z.object({
 const matrix = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]).readonly();
 const size = z.object({ width: z.number(), height: z.number() });
 const bend = z.object({ area: rect, columns: index, shifts: z.array(z.number()).readonly() });
-export const frame = z.object({
+const printedFrame = z.object({
   sheet: index,
   sheetSize: size,
   size,
@@ -36,6 +36,16 @@ export const frame = z.object({
   bend: bend.optional(),
   outline: z.array(point).readonly(),
 });
+const reflow = z.object({
+  printed: printedFrame,
+  key: z.string(),
+  patches: z.array(
+    z.object({ from: rect, to: rect, holes: z.array(rect).optional(), scale: z.number(), line: index.optional() }),
+  ),
+  breaks: z.array(z.number()),
+  blocks: z.array(z.object({ rect, printedRect: rect, textSize: z.number() })),
+});
+export const frame = printedFrame.extend({ reflow: reflow.optional() });
 
 /** An encoded image, as base64. */
 export const image = z.object({

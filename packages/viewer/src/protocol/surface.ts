@@ -19,6 +19,9 @@ export interface PageColours {
   weight?: number;
 }
 
+/** The sizes of reflowed text, in CSS pixels. */
+export const TEXT_SIZES = { least: 12, usual: 17, most: 28 };
+
 export interface View {
   colours: PageColours;
   /** Paints pages as the file has them. The surroundings keep `colours`. */
@@ -26,6 +29,10 @@ export interface View {
   turnMode: 'scroll' | 'curl' | 'slide';
   split: SplitSettings;
   crop: CropSettings;
+  /** Rewraps the pages with body type of this size, in CSS pixels. */
+  reflow?: { textSize: number } | null;
+  /** Two pages at a time in slide and curl, where the screen has room. */
+  facingPages?: boolean;
   reducedMotion: boolean;
   /** The notch and the home bar, in CSS pixels. */
   safeArea: Insets;
@@ -42,6 +49,9 @@ export interface SurfaceText {
   previousPage: string;
   pageMissing: string;
   pageDamaged: string;
+  /** On a reflowed page: the names of the mark for ink, and of a block that is too small to read. */
+  showDrawing: string;
+  enlarge: string;
 }
 
 /** Something saved that is painted on a sheet. Rectangles and paths are in fractions of the sheet. */
@@ -78,6 +88,10 @@ export const surfaceCalls = {
    * clear of them, and so can any part of a page be. `movesPage` also shifts the page out from under the top bar.
    */
   setCovered: call<{ top: number; bottom: number; movesPage?: boolean }>()(z.null()),
+  /** True shows a reflowed book as printed at the same spot, for drawing. False ends that, or the reader's own look. */
+  showPrinted: call<boolean>()(z.null()),
+  /** How large the book's body type is on this screen as printed, in CSS pixels. Null if no prose is found. */
+  printedTypeSize: call<null>()(z.number().nullable()),
   /** Replaces the marks of the sheets named. */
   setMarks: call<{ sheets: number[]; marks: Mark[] }>()(z.null()),
   /** Paints a search hit or a spoken sentence, and brings it into view unless `follow` is false. Null clears it. */
@@ -100,14 +114,18 @@ export const surfaceCalls = {
   findSplit: call<{ sheet: number }>()(sheetSplit),
   /** Where reading would start: the top of what shows of the column in view. */
   firstPlaceInView: call<null>()(place),
-  /** Ends any motion, and says where the visible pages lie, in CSS pixels: for drawing over them. */
-  pagesOnScreen: call<null>()(z.array(z.object({ page: index, box: rect, frame }))),
+  /** Ends any motion, and says where the visible pages lie, in CSS pixels, and what part of each shows. */
+  pagesOnScreen: call<null>()(z.array(z.object({ page: index, box: rect, shown: rect, frame }))),
 };
 
 export const surfaceEvents = {
   /** The reader's place changed. `cause` tells the reader's own movement from a jump or a new layout. */
   moved: z.object({ place, page: index, pageCount: index, cause: z.enum(['reader', 'jump', 'layout']) }),
   zoomed: z.object({ zoom: z.number() }),
+  /** A gesture changed the size of reflowed text. */
+  textSizeChanged: z.object({ textSize: z.number() }),
+  /** The reader opened a block or a drawing of a reflowed book on its printed page, or went back. */
+  lookingAtPrint: z.boolean(),
   centreTapped: z.null(),
   splitFound: z.object({ sheet: index, split: sheetSplit }),
   /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */

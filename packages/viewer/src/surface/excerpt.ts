@@ -27,7 +27,7 @@ async function findExcerpt({ frames, findings }: ShownBook, target: ReferenceTar
     const excerpt = excerptAt(words, boundsOf(frame.outline), wanted);
     return excerpt && { ...excerpt, frame, place: wanted.place };
   }
-  const page = frames.pageOf(target.place);
+  const page = frames.printed.pageOf(target.place);
   const found = await on(page, target);
   if (found) return found;
   const next = Math.min(page + 1, frames.count - 1);

@@ -4,7 +4,9 @@ import type { Emit, Handlers, surfaceCalls, surfaceEvents } from '../protocol/in
 import { excerptImage } from './excerpt.ts';
 import { addTurningButtons, listenToKeys, listenToWheel } from './input/keys-and-wheel.ts';
 import { listenToPointers } from './input/pointers.ts';
+import { rectIn } from './layout/camera.ts';
 import { pageImage } from './page-image.ts';
+import { printedTypeSize } from './reflow/type-size.ts';
 import { ShownBook } from './shown-book.ts';
 import './surface.css';
 
@@ -61,6 +63,8 @@ export function createSurface(
     goTo: order((open, destination) => open.goTo(destination)),
     turn: order((open, { by }) => open.turn(by)),
     setCovered: order((open, covered) => open.setCovered(covered)),
+    showPrinted: order(({ reflow }, isHeld) => (isHeld ? reflow.holdPrinted() : reflow.returnToText())),
+    printedTypeSize: (_, signal) => printedTypeSize(required(), signal),
     setMarks: order((open, { sheets, marks }) => open.overlays.setMarks(sheets, marks)),
     spotlight: order((open, target) => open.spotlight(target)),
     clearSelection: order((open) => open.overlays.selection.clear()),
@@ -73,7 +77,12 @@ export function createSurface(
     pagesOnScreen() {
       const open = required();
       open.halt();
-      return open.stage.visible.map(({ page, box }) => ({ page, box, frame: open.frames.at(page) }));
+      return open.stage.visible.map(({ page, box }) => {
+        const range = open.frames.rangeOf(page);
+        const [top, bottom] = [Math.max(0, range.top), Math.min(1, range.bottom)];
+        const shown = rectIn(box, { x: 0, y: top, w: 1, h: bottom - top });
+        return { page: Math.floor(page), box, shown, frame: open.frames.at(page) };
+      });
     },
   };
 }

@@ -3,7 +3,7 @@ import { element, resize, setData } from './dom.ts';
 import { Pictures } from './paint/pictures.ts';
 import { scaled } from './paint/tiles.ts';
 
-type LayerName = 'marks' | 'spotlight' | 'selection' | 'text';
+type LayerName = 'marks' | 'blocks' | 'spotlight' | 'selection' | 'text';
 
 /** One page's elements. The leaf is the screen-sized paper that slides or curls, and the face is the page on it. */
 export class PageView {
@@ -14,12 +14,15 @@ export class PageView {
   readonly pictures: Pictures;
   /** Null until they have been read. */
   words: Word[] | null = null;
+  /** All that shows of it has its final pictures. */
+  isSharp = false;
   /** The keys of pictures that could not be made. */
   readonly failed = new Set<string>();
   private readonly layers = new Map<LayerName, { node: HTMLElement | null; inputs: unknown[] }>();
   private readonly folio = element('span', 'folio', { 'aria-hidden': 'true' });
   private readonly notice = element('p', 'notice');
   private transform = '';
+  private clip = '';
   private offset = 0;
   private laid = { width: 0, height: 0 };
 
@@ -28,7 +31,12 @@ export class PageView {
     this.source = source;
     this.pictures = pictures;
     this.face = element('div', 'page', { role: 'group' });
-    Object.assign(this.face.dataset, { page: page + 1, sheet: source.sheet + 1, side: source.side, sharp: false });
+    Object.assign(this.face.dataset, {
+      page: Math.floor(page) + 1,
+      sheet: source.sheet + 1,
+      side: source.side,
+      sharp: false,
+    });
     this.face.append(this.folio, pictures.layer);
     this.leaf.append(this.face);
     this.leaf.hidden = true;
@@ -37,6 +45,10 @@ export class PageView {
   setName(number: string, name: string): void {
     setData(this.folio, 'number', number);
     this.face.setAttribute('aria-label', name);
+  }
+
+  setSharp(isSharp: boolean): void {
+    setData(this.face, 'sharp', (this.isSharp = isSharp));
   }
 
   get isLaid(): boolean {
@@ -53,6 +65,20 @@ export class PageView {
     const transform = `translate(${snap(box.x)}px,${snap(box.y)}px)${scale}`;
     if (transform !== this.transform) this.face.style.transform = this.transform = transform;
     this.pictures.alignTo(frame);
+  }
+
+  /** Shows only this part of the face, in fractions of its height. */
+  clipTo({ top, bottom }: { top: number; bottom: number }): void {
+    const clip = Number.isFinite(top) ? `inset(${top * 100}% 0 ${(1 - bottom) * 100}%)` : '';
+    if (clip !== this.clip) this.face.style.clipPath = this.clip = clip;
+  }
+
+  /** The pictures alone, just as they lie. They are no longer this page's, and the caller clears them. */
+  detachPictures(): HTMLElement {
+    const still = element('div', 'still');
+    still.style.cssText = this.face.style.cssText;
+    still.append(this.pictures.layer);
+    return still;
   }
 
   /** Hiding restyles every element of the page, so its text is taken off first, and read again if it comes back. */

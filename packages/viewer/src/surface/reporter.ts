@@ -24,8 +24,9 @@ export class Reporter {
     this.last = { position: '', time: -Infinity };
   }
 
-  update(position: Omit<Moved, 'cause'>, zoom: number, isAtRest: boolean, now: number): void {
-    if (isAtRest && zoom !== this.zoom) this.emit('zoomed', { zoom: (this.zoom = zoom) });
+  /** `zoom` is null in a reflowed book, where it is not the reader's choice. */
+  update(position: Omit<Moved, 'cause'>, zoom: number | null, isAtRest: boolean, now: number): void {
+    if (isAtRest && zoom !== null && zoom !== this.zoom) this.emit('zoomed', { zoom: (this.zoom = zoom) });
     if (!isAtRest && this.cause !== 'jump' && now - this.last.time < REPORT_INTERVAL_MS) return;
     const { page, pageCount, place } = position;
     const key = [page, pageCount, place.sheet, place.x.toFixed(4), place.y.toFixed(4)].join();

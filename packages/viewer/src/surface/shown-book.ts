@@ -1,9 +1,16 @@
 import { clamp, type Place, type Point, rectOnPage, type Size, unionOf } from '@reader/pages';
 import { Findings } from '../engine/findings.ts';
 import type { OpenBook } from '../engine/open-book.ts';
-import type { Emit, ParamsOf, surfaceCalls, surfaceEvents, View } from '../protocol/index.ts';
+import {
+  type Emit,
+  type ParamsOf,
+  type surfaceCalls,
+  type surfaceEvents,
+  TEXT_SIZES,
+  type View,
+} from '../protocol/index.ts';
 import { setData } from './dom.ts';
-import { bringClear } from './layout/aim.ts';
+import { bringClear, readingPoint } from './layout/aim.ts';
 import {
   anchoredOn,
   type Camera,
@@ -11,23 +18,39 @@ import {
   constrain,
   layOutPages,
   MAX_ZOOM,
+  type PageBox,
+  safeBox,
   type Scene,
   shifted,
 } from './layout/camera.ts';
-import { cameraFor, type Destination, pageOfDestination, placeWithin, positionOf } from './layout/position.ts';
-import { ShownPages } from './layout/shown-pages.ts';
+import {
+  cameraFor,
+  type Destination,
+  type PlaceDestination,
+  pageOfDestination,
+  placeWithin,
+  positionOf,
+} from './layout/position.ts';
+import { PrintedPages } from './layout/printed-pages.ts';
+import { arrangementFor, sceneOf } from './layout/scene.ts';
+import { type Anchor, type PageSources, ShownPages } from './layout/shown-pages.ts';
 import { type Origin, type Step, Stepper } from './layout/stepper.ts';
 import type { DrawState } from './motion/draw-state.ts';
 import { CameraMover } from './motion/camera-mover.ts';
 import { Overlays } from './overlay/overlays.ts';
+import { distanceTo } from './overlay/word-picking.ts';
 import { Painter } from './paint/painter.ts';
 import { planWork } from './paint/plan.ts';
+import { ReflowControl } from './reflow/reflow-control.ts';
 import { type Drawn, RenderScheduler } from './render-scheduler.ts';
 import { Reporter } from './reporter.ts';
 import { Stage } from './stage.ts';
 
 /** Stands in for the size of a viewer that is not on show yet. */
 const USUAL_VIEWPORT: Size = { width: 390, height: 844 };
+
+/** In CSS pixels. */
+const BAND_PLAN_STEP = 200;
 
 const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
 
@@ -40,7 +63,9 @@ export class ShownBook {
   readonly stepper: Stepper;
   readonly overlays: Overlays;
   readonly lifetime = new AbortController();
+  readonly reflow: ReflowControl;
   view: View;
+  sources: PageSources;
   frames: ShownPages;
   scene: Scene;
   private readonly painter: Painter;
@@ -58,6 +83,8 @@ export class ShownBook {
   /** Steps that wait until the page's print has been found, so that they pass over none. */
   private waitingSteps = 0;
   private aimedWith = '';
+  /** Where the reader was when Split went on, until it is known whether that half is blank. */
+  private splitAt: PlaceDestination | null = null;
   /** What was last drawn, and the page being read then. */
   private drawn!: DrawState & { focus: number };
 
@@ -69,25 +96,32 @@ export class ShownBook {
     emit: ShownBook['emit'],
   ) {
     const { view, text, place } = opening;
-    const zoom = clamp(opening.zoom, 1, MAX_ZOOM);
+    const zoom = view.reflow ? 1 : clamp(opening.zoom, 1, MAX_ZOOM);
     this.emit = emit;
     this.view = view;
     this.destination = { place };
     this.findings = new Findings(book, opening.known.splits, (sheet, split) => emit('splitFound', { sheet, split }));
-    this.frames = new ShownPages(this.findings, view);
-    this.overlays = new Overlays(book, emit);
-    this.reporter = new Reporter(emit, zoom);
+    this.reflow = new ReflowControl(this, view.reflow?.textSize ?? null);
+    this.overlays = new Overlays(book, emit, {
+      text,
+      showInk: (at) => this.reflow.lookAtPrint({ place: at }),
+      enlarge: (page, block) => void this.reflow.openBlock(page, block),
+    });
+    this.sources = this.sourcesFor(view);
+    this.frames = new ShownPages(this.sources, arrangementFor(view, USUAL_VIEWPORT, null));
+    this.reporter = new Reporter(emit, opening.zoom);
     this.stage = new Stage(this.frames, text);
     this.stage.applyView(view);
     this.stage.node.append(...this.overlays.selection.handles);
     root.append(this.stage.node);
-    this.scene = this.sceneFor(USUAL_VIEWPORT);
+    this.scene = sceneOf(this.frames, view, USUAL_VIEWPORT, this.covered);
     this.stepper = new Stepper(zoom);
     this.mover = new CameraMover(
       { page: 0, x: 0, y: 0, zoom },
       {
         scene: () => this.scene,
         style: () => (this.view.reducedMotion ? 'instant' : this.view.turnMode === 'curl' ? 'curl' : 'slide'),
+        previewRange: () => this.previewRange,
         swipeTarget: (by) => this.swipeStep(by)?.camera ?? null,
       },
     );
@@ -96,10 +130,10 @@ export class ShownBook {
       readText: (page, signal) => this.overlays.readText(page, this.frames, signal),
       failed: (page, code) => {
         page.showFailure(code === 'incomplete' ? text.pageMissing : text.pageDamaged);
-        emit('pageFailed', { page: page.page, code });
+        emit('pageFailed', { page: Math.floor(page.page), code });
       },
     });
-    this.goTo({ place });
+    this.layOut({ place });
   }
 
   get position(): { page: number; place: Place } {
@@ -112,38 +146,70 @@ export class ShownBook {
     return placeWithin(this.frames.at(page), point);
   }
 
+  /** Of the pages in view, the one nearest to a point of the screen. */
+  pageNear(at: Point): PageBox {
+    const laid = layOutPages(this.scene, this.mover.camera);
+    const shown = this.stage.visible.filter(
+      ({ page }) => this.scene.continuous || laid.some((each) => each.page === page),
+    );
+    return (shown.length > 0 ? shown : laid).reduce((a, b) => (distanceTo(b.box, at) < distanceTo(a.box, at) ? b : a));
+  }
+
   setView(view: View): void {
     const { place } = this.position;
     const old = this.view;
     const reframes = differs([old.split, old.crop], [view.split, view.crop]);
+    const destination = reframes ? { place } : this.lastingDestination;
     this.view = view;
     this.scheduler.invalidatePlan();
     this.stage.applyView(view);
     this.reporter.repeat();
+    if (differs(old.reflow ?? null, view.reflow ?? null)) this.reflow.choose(view.reflow?.textSize ?? null);
     if (reframes) {
-      this.painter.stop();
-      this.overlays.selection.clear();
-      this.frames.close();
-      this.frames = new ShownPages(this.findings, view);
+      this.frames.printed.close();
+      this.sources = this.sourcesFor(view);
     }
-    if (reframes || differs([old.turnMode, old.safeArea], [view.turnMode, view.safeArea])) {
-      this.scene = this.sceneFor(this.scene.viewport);
-      this.jumpTo(reframes ? { place } : (this.destination ?? { place }));
-    }
-    if (reframes)
-      this.stage.repaginate(
-        this.frames,
-        layOutPages(this.scene, this.mover.camera).map(({ page }) => page),
-      );
+    if (view.split.enabled && !old.split.enabled) this.splitAt = destination as PlaceDestination;
+    const arrangement = arrangementFor(view, this.scene.viewport, this.reflow.textSize);
+    const rewraps = differs(arrangement.wrapping, this.frames.arrangement.wrapping);
+    if (reframes || differs([old.safeArea, this.frames.arrangement], [view.safeArea, arrangement]))
+      this.layOut(rewraps && !reframes ? { place } : destination);
   }
 
   /** The viewer may have changed size. */
   remeasure(): void {
-    const scene = this.sceneFor(this.scene.viewport);
-    if (!differs(scene.viewport, this.scene.viewport)) return;
-    const destination = this.destination ?? { place: this.position.place };
-    this.scene = scene;
-    this.jumpTo(destination);
+    if (differs(this.viewport, this.scene.viewport)) this.layOut(this.lastingDestination);
+  }
+
+  /** Lays the pages out afresh, for the present view and screen. `anchor` says where screenfuls are cut from. */
+  layOut(destination: Destination, options: { fitsColumn?: boolean; anchor?: Anchor | null } = {}): void {
+    const { view, viewport, stepper, frames: old } = this;
+    const arrangement = arrangementFor(view, viewport, this.reflow.textSize);
+    const isNew = old.printed !== this.sources.printed.frames || differs(arrangement, old.arrangement);
+    const switches = !arrangement.wrapping !== !old.arrangement.wrapping;
+    const asked = 'place' in destination ? destination.zoom : undefined;
+    const zoom = arrangement.wrapping ? 1 : (asked ?? (switches ? 1 : this.mover.camera.zoom));
+    if (options.fitsColumn) stepper.fitColumns();
+    else if (switches || arrangement.wrapping) stepper.zoomedTo(zoom);
+    if (isNew) {
+      const screen = { viewport, safeArea: view.safeArea, direction: view.split.direction };
+      const held = 'place' in destination && {
+        place: destination.place,
+        offset: (destination.at ?? readingPoint(screen)).y - safeBox(screen).y,
+      };
+      this.painter.stop();
+      this.overlays.selection.clear();
+      this.frames = new ShownPages(
+        this.sources,
+        arrangement,
+        (options.anchor === undefined ? held : options.anchor) || undefined,
+      );
+    }
+    this.scene = sceneOf(this.frames, view, viewport, this.covered);
+    this.jumpTo(destination, zoom);
+    const inView = layOutPages(this.scene, this.mover.camera).map(({ page }) => page);
+    if (isNew) this.stage.repaginate(this.frames, inView);
+    this.scheduler.invalidatePlan();
     this.render();
   }
 
@@ -158,7 +224,7 @@ export class ShownBook {
   turn(by: 1 | -1): void {
     const { scene, stepper, origin } = this;
     this.overlays.selection.clear();
-    if (!stepper.isReady(scene, origin)) return void (this.waitingSteps += by);
+    if (!this.isReadyToStep) return void (this.waitingSteps += by);
     const step = stepper.peek(scene, origin, by);
     if (!step) return;
     stepper.take(scene, origin, by, step);
@@ -166,10 +232,24 @@ export class ShownBook {
     this.readerMoved(step.destination);
   }
 
+  /** Turns, and gives the way to take that back at once. */
+  turnForNow(by: 1 | -1): () => void {
+    const { frames, origin } = this;
+    this.turn(by);
+    return () => {
+      if (frames !== this.frames) return;
+      this.waitingSteps = 0;
+      this.mover.jump(origin.camera);
+      this.readerMoved(origin.destination);
+      this.render();
+    };
+  }
+
   /** Ends a drag or a pinch. */
   release(velocity: Point): void {
     const { scene, mover, stepper, origin, overlays } = this;
-    const wasPinching = mover.isPinching;
+    const { isPinching: wasPinching, pinchCentre } = mover;
+    if (pinchCentre && this.previewRange && this.reflow.endPinch(pinchCentre, mover.camera.zoom)) return;
     const steps = { onward: this.swipeStep(1), back: this.swipeStep(-1) };
     const by = mover.release(velocity);
     if (wasPinching) stepper.zoomedTo(mover.camera.zoom);
@@ -242,18 +322,50 @@ export class ShownBook {
     this.lifetime.abort();
     this.scheduler.stop();
     this.painter.stop();
-    this.frames.close();
+    this.frames.printed.close();
     this.stage.remove();
     this.findings.book.release();
+  }
+
+  private get viewport(): Size {
+    const measured = this.stage.measure();
+    return measured.width > 0 && measured.height > 0 ? measured : this.scene.viewport;
+  }
+
+  /** Where the reader is, in terms that hold in another layout. */
+  private get lastingDestination(): Destination {
+    const { destination, frames } = this;
+    const holds =
+      destination &&
+      !('at' in destination) &&
+      !('page' in destination && (frames.arrangement.wrapping || destination.end === 'foot'));
+    return holds ? destination : { place: this.position.place };
   }
 
   private get origin(): Origin {
     return { camera: this.mover.camera, page: this.position.page, destination: this.destination };
   }
 
+  /** A page that is still to be reflowed may turn out to have many screenfuls. */
+  private get isReadyToStep(): boolean {
+    const { scene, frames, origin } = this;
+    return this.stepper.isReady(scene, origin) && (!frames.arrangement.wrapping || frames.isSettled(origin.page));
+  }
+
+  private get previewRange(): { least: number; most: number } | null {
+    const { textSize } = this.reflow;
+    return textSize === null ? null : { least: TEXT_SIZES.least / textSize, most: TEXT_SIZES.most / textSize };
+  }
+
+  private sourcesFor(view: View): PageSources {
+    const { findings, overlays } = this;
+    const printed = new PrintedPages(findings, view);
+    return { printed, sheets: findings.book.sheets, hasMarks: (page) => overlays.hasMarks(page) };
+  }
+
   private swipeStep(by: 1 | -1): Step | null {
     const { scene, stepper, origin } = this;
-    return stepper.isReady(scene, origin) ? stepper.peek(scene, origin, by, true) : null;
+    return this.isReadyToStep ? stepper.peek(scene, origin, by, true) : null;
   }
 
   private selectionBroughtClear(): Camera | null {
@@ -268,13 +380,13 @@ export class ShownBook {
     return cameraFor(this.scene, this.frames, this.stepper, destination, from);
   }
 
-  private jumpTo(destination: Destination): void {
+  private jumpTo(destination: Destination, zoom = this.mover.camera.zoom): void {
     const { camera } = this.mover;
-    const page = Math.min(camera.page, this.scene.pageCount - 1);
+    const page = Math.min(Math.floor(camera.page), this.scene.pageCount - 1);
     this.destination = destination;
     this.waitingSteps = 0;
     this.stepper.forget();
-    this.mover.jump(this.cameraFor(destination, { ...camera, page, zoom: clamp(camera.zoom, 1, MAX_ZOOM) }));
+    this.mover.jump(this.cameraFor(destination, { ...camera, page, zoom: clamp(zoom, 1, MAX_ZOOM) }));
     this.aimedWith = this.knowledgeOf(destination);
   }
 
@@ -286,34 +398,34 @@ export class ShownBook {
     return [page, width, height, this.frames.isSettled(page), hasBlocks].join();
   }
 
+  /** Just after a sheet has been split, the reader is shown the half that has the print. */
+  private leaveBlankHalf(): void {
+    const { frames, sources, splitAt } = this;
+    if (!splitAt || splitAt !== this.destination) return;
+    const page = frames.printed.pageOf(splitAt.place);
+    if (!sources.printed.blocksOf(page)) return;
+    this.splitAt = null;
+    const other = frames.printed.pagination.pagesOf(splitAt.place.sheet).find((each) => each !== page);
+    if (other !== undefined && sources.printed.isBlank(page)) this.jumpTo({ page: other });
+  }
+
   /** Some work has ended, so a page may have settled. */
   private progress(): void {
-    const { mover, destination } = this;
+    const { mover, frames, scene } = this;
+    const { page } = mover.camera;
+    // The reader may have touched a page before it was cut into screenfuls.
+    if (!scene.continuous && frames.endOf(page, 'head') !== page) this.destination ??= { page };
+    const { destination } = this;
     const known = destination ? this.knowledgeOf(destination) : '';
     mover.correct(destination && known !== this.aimedWith ? this.cameraFor(destination) : mover.camera);
     this.aimedWith = known;
-    while (this.waitingSteps !== 0 && this.stepper.isReady(this.scene, this.origin)) {
+    this.leaveBlankHalf();
+    while (this.waitingSteps !== 0 && this.isReadyToStep) {
       const by = this.waitingSteps > 0 ? 1 : -1;
       this.waitingSteps -= by;
       this.turn(by);
     }
     this.scheduler.workFinished();
-  }
-
-  private sceneFor(fallback: Size): Scene {
-    const { frames, view } = this;
-    const measured = this.stage.measure();
-    return {
-      viewport: measured.width > 0 && measured.height > 0 ? measured : fallback,
-      safeArea: view.safeArea,
-      covered: this.covered,
-      continuous: view.turnMode === 'scroll',
-      direction: view.split.direction,
-      pageCount: frames.count,
-      shapeOf: (page) => frames.at(page).size,
-      blocksOf: (page) => frames.blocksOf(page),
-      beside: (page, by) => (page + by >= 0 && page + by < frames.count ? page + by : null),
-    };
   }
 
   private draw(now: number): Drawn {
@@ -325,10 +437,16 @@ export class ShownBook {
     const position = this.position;
     const focus = this.anchor(position.page);
     this.drawn = { ...state, focus };
-    this.reporter.update({ ...position, pageCount: scene.pageCount }, mover.camera.zoom, isAtRest, now);
-    setData(stage.node, 'currentPage', position.page + 1);
+    const page = Math.floor(position.page);
+    const zoom = this.reflow.isOn ? null : mover.camera.zoom;
+    this.reporter.update({ ...position, page, pageCount: scene.pageCount }, zoom, isAtRest, now);
+    setData(stage.node, 'currentPage', page + 1);
+    setData(stage.node, 'textSize', this.reflow.textSize ?? 'printed');
     if (state.motion !== 'zooming') setData(stage.node, 'zoom', mover.camera.zoom.toFixed(2));
-    return { viewKey: [state.motion, mover.travel, focus, ...stage.visible.map(({ page }) => page)].join(), isAtRest };
+    // Which bands of a reflowed page are wanted depends on how far it has been scrolled.
+    const scrolled = frames.arrangement.wrapping ? Math.round(stage.visible[0]!.box.y / BAND_PLAN_STEP) : 0;
+    const pages = stage.visible.map((laid) => laid.page);
+    return { viewKey: [state.motion, mover.travel, focus, scrolled, ...pages].join(), isAtRest };
   }
 
   private plan(): boolean {
@@ -346,7 +464,7 @@ export class ShownBook {
   private anchor(current: number): number {
     const { scene, stage, mover } = this;
     if (!scene.continuous || this.destination) return current;
-    const appeared = stage.visible.filter(({ page }) => stage.viewOf(page).pictures.whole);
+    const appeared = stage.visible.filter(({ page }) => stage.viewOf(page).pictures.hasAppeared);
     const page = (appeared.find((laid) => laid.page === current) ?? appeared[0])?.page ?? current;
     mover.camera = anchoredOn(scene, mover.camera, page);
     return page;

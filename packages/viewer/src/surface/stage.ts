@@ -1,11 +1,12 @@
-import { isDarkPaper, type Size } from '@reader/pages';
+import { isDarkPaper, type Rect, type Size } from '@reader/pages';
 import type { SurfaceText, View } from '../protocol/index.ts';
 import { element, setData } from './dom.ts';
 import { boxOf, PAGE_GAP, type PageBox, layOutPages, type Scene } from './layout/camera.ts';
 import type { ShownPages } from './layout/shown-pages.ts';
-import { CurlView } from './motion/curl-view.ts';
+import { type CurledPage, CurlView } from './motion/curl-view.ts';
 import type { DrawState, Turn } from './motion/draw-state.ts';
 import { PageView } from './page-view.ts';
+import type { Pictures } from './paint/pictures.ts';
 
 const THUMB_LENGTH = 40;
 
@@ -20,6 +21,8 @@ export class Stage {
   private readonly text: SurfaceText;
   private views = new Map<number, PageView>();
   private frames: ShownPages;
+  /** The last layout's pictures, which cover the pages until those have their own. */
+  private outgoing: { node: HTMLElement; pictures: Pictures[] } | null = null;
   private curls = false;
   private pageNames = { names: [] as string[], last: '' };
 
@@ -42,6 +45,10 @@ export class Stage {
   repaginate(frames: ShownPages, inView: number[]): void {
     const old = this.views;
     const previous = new Set(this.visible.flatMap(({ page }) => old.get(page) ?? []));
+    if (frames.arrangement.wrapping || this.frames.arrangement.wrapping) {
+      this.holdPictures([...previous]);
+      previous.clear();
+    }
     this.frames = frames;
     this.views = new Map();
     this.visible = [];
@@ -72,32 +79,43 @@ export class Stage {
   }
 
   show(scene: Scene, { camera, turn, motion }: DrawState): void {
-    const cameras = turn ? [turn.from, turn.to] : [];
-    this.visible = turn
-      ? cameras.map((each) => ({ page: each.page, box: boxOf(scene, each) }))
-      : layOutPages(scene, camera);
-    for (const { page, box } of this.visible) this.viewOf(page).setBox(box, this.frames.at(page), motion === 'zooming');
-    const curling = turn && this.curls ? this.viewOf((turn.by > 0 ? turn.from : turn.to).page) : null;
+    const [leaving, coming] = [layOutPages(scene, turn?.from ?? camera), turn ? layOutPages(scene, turn.to) : []];
+    this.visible = [...leaving, ...coming];
+    if (motion !== 'none') this.dropOutgoing();
+    for (const { page, box } of this.visible) this.layOut(this.viewOf(page), box, motion === 'zooming');
+    const curls = turn !== null && this.curls;
     for (const view of this.views.values()) {
       const hidden = !this.visible.some(({ page }) => page === view.page);
       if (view.leaf.hidden !== hidden) view.setHidden(hidden);
       if (hidden && (motion === 'none' || !view.isLaid)) {
-        view.setBox(boxOf(scene, { page: view.page, x: 0, y: 0, zoom: camera.zoom }), this.frames.at(view.page), false);
+        const { screenful } = scene.wrappedShapeOf(view.page) ?? {};
+        this.layOut(view, boxOf(scene, { page: view.page, x: 0, y: -(screenful?.top ?? 0), zoom: camera.zoom }), false);
       }
-      view.slide(turn && !curling && !hidden ? slideOffset(scene, turn, view.page) : 0);
+      // Of two facing pages, the first has the paper behind both.
+      setData(view.leaf, 'second', scene.groupOf(view.page)[1] === view.page);
+      const isLeaving = leaving.some(({ page }) => page === view.page);
+      view.slide(turn && !curls && !hidden ? slideOffset(scene, turn, isLeaving) : 0);
     }
-    if (turn && curling)
-      this.curl.show(curling, this.visible.find(({ page }) => page === curling.page)!.box, turn, scene);
-    else this.curl.hide();
+    const withViews = (laid: PageBox[]): CurledPage[] =>
+      laid.map(({ page, box }) => ({ view: this.viewOf(page), box }));
+    if (!curls) this.curl.hide();
+    else if (turn.by > 0) this.curl.show(withViews(leaving), withViews(coming), turn, scene);
+    else this.curl.show(withViews(coming), withViews(leaving), turn, scene);
     setData(this.node, 'motion', motion);
     const isScrolling = scene.continuous && motion === 'moving';
     setData(this.thumb, 'shown', isScrolling);
     if (isScrolling) this.moveThumb(scene);
   }
 
+  /** To be called once the pages in view may have got their pictures. */
+  uncoverIfPainted(): void {
+    const isPainted = ({ page }: PageBox): boolean => this.viewOf(page).isSharp || this.viewOf(page).failed.size > 0;
+    if (this.outgoing && this.visible.every(isPainted)) this.dropOutgoing();
+  }
+
   /** For a frame in which nothing moves. */
   prepareToTurn(): void {
-    if (this.curls) this.curl.copyPrint(this.viewOf(this.visible[0]!.page));
+    if (this.curls) this.curl.copyPrint(this.viewOf(this.visible.at(-1)!.page));
   }
 
   setPageNames(pageNames: Stage['pageNames']): void {
@@ -114,8 +132,29 @@ export class Stage {
   }
 
   remove(): void {
+    this.dropOutgoing();
     this.keepOnly(new Set());
     this.node.remove();
+  }
+
+  private layOut(view: PageView, box: Rect, isZooming: boolean): void {
+    view.setBox(box, this.frames.at(view.page), isZooming);
+    view.clipTo(this.frames.rangeOf(view.page));
+  }
+
+  /** If earlier pictures are still covering these pages, they stay. */
+  private holdPictures(views: readonly PageView[]): void {
+    if (this.outgoing || !views.some(({ pictures }) => pictures.hasAppeared)) return;
+    const node = element('div', 'outgoing', { 'aria-hidden': 'true' });
+    node.append(...views.map((view) => view.detachPictures()));
+    this.leaves.after(node);
+    this.outgoing = { node, pictures: views.map(({ pictures }) => pictures) };
+  }
+
+  private dropOutgoing(): void {
+    this.outgoing?.node.remove();
+    for (const pictures of this.outgoing?.pictures ?? []) pictures.clear();
+    this.outgoing = null;
   }
 
   private moveThumb({ pageCount, viewport, safeArea }: Scene): void {
@@ -129,7 +168,8 @@ export class Stage {
   private name(view: PageView): void {
     const { names, last } = this.pageNames;
     const { count } = this.frames;
-    const [number, of] = names.length === count ? [names[view.page]!, last] : [`${view.page + 1}`, `${count}`];
+    const page = Math.floor(view.page);
+    const [number, of] = names.length === count ? [names[page]!, last] : [`${page + 1}`, `${count}`];
     view.setName(
       number,
       this.text.pageName.replace('{page}', () => number).replace('{count}', () => of),
@@ -147,7 +187,7 @@ export class Stage {
   }
 }
 
-function slideOffset({ viewport, direction }: Scene, { by, from, progress }: Turn, page: number): number {
+function slideOffset({ viewport, direction }: Scene, { by, progress }: Turn, isLeaving: boolean): number {
   const way = direction === 'rtl' ? -by : by;
-  return way * (viewport.width + PAGE_GAP) * (page === from.page ? -progress : 1 - progress);
+  return way * (viewport.width + PAGE_GAP) * (isLeaving ? -progress : 1 - progress);
 }

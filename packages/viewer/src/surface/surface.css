@@ -34,6 +34,7 @@
 }
 
 .leaves,
+.outgoing,
 .leaf,
 .pictures,
 .layer,
@@ -64,6 +65,18 @@
   overflow: clip;
   background: var(--paper);
 }
+.stage:not([data-mode='scroll']) .leaf[data-second='true']:not(.opaque) {
+  background: none;
+}
+.outgoing {
+  z-index: 4;
+  background: var(--paper);
+  pointer-events: none;
+}
+.still {
+  position: absolute;
+  transform-origin: 0 0;
+}
 /* A page in waiting lies just off the screen, so that the compositor has its pixels before it is needed. */
 .stage .leaf[hidden] {
   display: block;
@@ -90,6 +103,10 @@
 }
 .leaf.turning {
   z-index: 2;
+}
+.leaf.turned-over {
+  z-index: 4;
+  transform-origin: 0 0;
 }
 .page {
   position: absolute;
@@ -201,8 +218,30 @@
   border-radius: 2px 2px 7px 2px;
   rotate: -5deg;
 }
+.badge.drawing::before {
+  border-radius: 50%;
+  background:
+    linear-gradient(-45deg, #0000 42%, var(--paper) 0 58%, #0000 0) center / 60% 60% no-repeat,
+    var(--colour);
+}
 .badge:active::before {
   scale: 1.2;
+}
+
+.enlarge {
+  --corner: linear-gradient(var(--faint) 0 0) no-repeat;
+  position: absolute;
+  box-sizing: content-box;
+  margin: -4px;
+  pointer-events: none;
+  background:
+    var(--corner) top right / 9px 1.5px,
+    var(--corner) top right / 1.5px 9px,
+    var(--corner) bottom left / 9px 1.5px,
+    var(--corner) bottom left / 1.5px 9px;
+}
+.stage .enlarge {
+  padding: 4px;
 }
 
 .passage {
@@ -305,6 +344,10 @@
 }
 .stage[data-dark='true'] .back {
   background: color-mix(in srgb, var(--ink) 12%, var(--paper));
+}
+.stage[data-mode] .back.clear {
+  z-index: 5;
+  background: none;
 }
 .show-through {
   opacity: 0.16;

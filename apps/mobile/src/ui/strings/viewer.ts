@@ -8,6 +8,8 @@ export const viewer = {
     previousPage: 'Previous page',
     pageMissing: 'This page is missing: the file ends before it.',
     pageDamaged: 'This page is damaged and can’t be shown.',
+    showDrawing: 'Show the drawing on the printed page',
+    enlarge: 'Enlarge',
   } satisfies SurfaceText,
   failures: {
     'password-needed': 'This PDF needs a password.',

@@ -1,5 +1,5 @@
 import { centreOf, clamp, type Point } from '@reader/pages';
-import type { SurfaceText } from '../../protocol/index.ts';
+import { type SurfaceText, TEXT_SIZES } from '../../protocol/index.ts';
 import { element } from '../dom.ts';
 import { constrain, constrainCentred, isAtLimit, MAX_ZOOM, safeBox, shifted, zoomedAbout } from '../layout/camera.ts';
 import type { ShownBook } from '../shown-book.ts';
@@ -23,7 +23,9 @@ export function listenToKeys(shown: ShownBook): void {
   }
 
   function zoomBy(factor: number): void {
-    const { scene } = shown;
+    const { scene, reflow } = shown;
+    if (reflow.textSize !== null)
+      return void reflow.resize(factor === 0 ? TEXT_SIZES.usual : reflow.textSize + Math.sign(factor - 1));
     const zoom = clamp(mover.camera.zoom * factor, 1, MAX_ZOOM);
     mover.glide(constrainCentred(scene, zoomedAbout(mover.camera, centreOf(safeBox(scene)), zoom)));
     shown.stepper.zoomedTo(zoom);
@@ -46,6 +48,7 @@ export function listenToKeys(shown: ShownBook): void {
     '-': () => zoomBy(1 / KEY_ZOOM),
     '0': () => zoomBy(0),
     Escape: () => {
+      if (shown.overlays.selection.page === null && shown.reflow.isLookingAtPrint) shown.reflow.returnToText();
       shown.overlays.selection.clear();
       shown.requestRender();
     },

@@ -1,9 +1,10 @@
 import { type Point, type Rect, unionOf } from '@reader/pages';
 import { setData } from '../dom.ts';
-import { anchoredOn, constrainCentred, layOutPages, type PageBox, rectIn, zoomedAbout } from '../layout/camera.ts';
+import { anchoredOn, constrainCentred, layOutPages, rectIn, zoomedAbout } from '../layout/camera.ts';
 import { Selection } from '../overlay/selection.ts';
 import { distanceTo } from '../overlay/word-picking.ts';
 import type { PageView } from '../page-view.ts';
+import { smallBlocksOf } from '../reflow/small-blocks.ts';
 import type { ShownBook } from '../shown-book.ts';
 import type { GestureListener } from './recogniser.ts';
 
@@ -11,6 +12,7 @@ import type { GestureListener } from './recogniser.ts';
 const EDGE_SHARE = 0.25;
 /** Where a page's print is taken to be until it has been found. */
 const USUAL_PRINT: Rect = { x: 0.06, y: 0, w: 0.88, h: 1 };
+const FILLING_SHARE = 0.7;
 /** How far from a word, in CSS pixels, a finger or a mouse still takes it. */
 const FINGER_REACH = 14;
 const MOUSE_REACH = 4;
@@ -20,6 +22,7 @@ export class TouchControls implements GestureListener {
   /** Set as each touch begins. */
   contact: { isMouse: boolean; tappable: HTMLElement | null } = { isMouse: false, tappable: null };
   private readonly shown: ShownBook;
+  private hastyTurn: { undo(): void } | null = null;
   /** Where a selecting finger is, and null when none is down. */
   private selecting: Point | null = null;
 
@@ -33,37 +36,57 @@ export class TouchControls implements GestureListener {
   }
 
   earlyTap(at: Point): boolean {
+    this.hastyTurn = null;
     const { selection } = this.shown.overlays;
     if (selection.page !== null) {
       selection.clear();
       this.shown.requestRender();
       return true;
     }
+    if (this.turnAt(at) !== 0 && this.missesLink(at)) this.contact.tappable = null;
     const { tappable } = this.contact;
     // Print, links included, may be double-tapped for its column. Nobody aims at a page that is still turning.
     const isSure = tappable
       ? tappable.classList.contains('badge')
       : this.turnAt(at) !== 0 && (this.shown.mover.isAnimating || !this.isOnPrint(at));
     if (isSure) this.tap(at);
+    // Reflowed text turns so often that it can't wait. If a second tap comes, the turn is taken back.
+    else if (!tappable && this.shown.reflow.textSize !== null) {
+      const by = this.turnAt(at);
+      if (by !== 0) this.hastyTurn = { undo: this.shown.turnForNow(by) };
+    }
     return isSure;
   }
 
   tap(at: Point): void {
+    if (this.hastyTurn) return void (this.hastyTurn = null);
     if (this.contact.tappable) return this.contact.tappable.click();
     const by = this.turnAt(at);
-    if (by === 0) return this.shown.emit('centreTapped', null);
-    this.shown.turn(by);
+    const { reflow, frames, scene } = this.shown;
+    if (by !== 0) return this.shown.turn(by);
+    if (reflow.isLookingAtPrint) return reflow.returnToText();
+    const { page, box } = this.shown.pageNear(at);
+    const block = reflow.blockAt(at, smallBlocksOf(frames.at(page)));
+    // A block that fills the screen would leave no way to the bars, so it takes a double tap.
+    if (block && block.rect.h * box.h < FILLING_SHARE * scene.viewport.height) void reflow.openBlock(page, block);
+    else this.shown.emit('centreTapped', null);
   }
 
   async doubleTap(at: Point): Promise<void> {
     const { shown } = this;
     const { mover, frames, stepper } = shown;
+    if (shown.reflow.textSize !== null) {
+      this.hastyTurn?.undo();
+      this.hastyTurn = null;
+      return shown.reflow.doubleTap(at);
+    }
+    if (shown.reflow.isLookingAtPrint) return shown.reflow.returnToText();
     if (mover.camera.zoom > 1) {
       mover.glide(constrainCentred(shown.scene, zoomedAbout(mover.camera, at, 1)));
       stepper.zoomedTo(1);
       return shown.readerMoved();
     }
-    const { page } = this.pageNear(at);
+    const { page } = this.shown.pageNear(at);
     await frames.findBlocks(page, shown.lifetime.signal).catch(() => null);
     // The reader may have gone elsewhere while the columns were being found.
     if (frames !== shown.frames || !layOutPages(shown.scene, mover.camera).some((laid) => laid.page === page)) return;
@@ -94,7 +117,7 @@ export class TouchControls implements GestureListener {
 
   async hold(at: Point): Promise<void> {
     const { stage, overlays, lifetime } = this.shown;
-    const under = (): PageView => stage.viewOf(this.pageNear(at).page);
+    const under = (): PageView => stage.viewOf(this.shown.pageNear(at).page);
     this.selecting = at;
     // Another page may have come under the finger while the words of the first were being read.
     while (!under().words) {
@@ -121,7 +144,7 @@ export class TouchControls implements GestureListener {
 
   private select(at: Point, reach: number, takesBareSpot: boolean): boolean {
     const { stage, frames, overlays } = this.shown;
-    const { page, box } = this.pageNear(at);
+    const { page, box } = this.shown.pageNear(at);
     const on = { page, box, frame: frames.at(page), words: stage.viewOf(page).words ?? [] };
     const word = Selection.wordUnder(on, at, reach);
     if (word === null && !takesBareSpot) return false;
@@ -130,16 +153,16 @@ export class TouchControls implements GestureListener {
     return true;
   }
 
-  private pageNear(at: Point): PageBox {
-    const { stage, scene, mover } = this.shown;
-    const pages = stage.visible.filter(({ page }) => scene.continuous || page === mover.camera.page);
-    return (pages.length > 0 ? pages : stage.visible).reduce((a, b) =>
-      distanceTo(b.box, at) < distanceTo(a.box, at) ? b : a,
-    );
+  /** A link takes taps from some way around it, but not those that are meant to turn the page. */
+  private missesLink(at: Point): boolean {
+    const { tappable } = this.contact;
+    if (!tappable?.classList.contains('link')) return false;
+    const { x, y, width, height } = tappable.getBoundingClientRect();
+    return distanceTo({ x, y, w: width, h: height }, at) > MOUSE_REACH;
   }
 
   private isOnPrint(at: Point): boolean {
-    const { page, box } = this.pageNear(at);
+    const { page, box } = this.shown.pageNear(at);
     const blocks = this.shown.frames.blocksOf(page) ?? [USUAL_PRINT];
     return blocks.length > 0 && distanceTo(rectIn(box, unionOf(blocks)), at) === 0;
   }

@@ -7,12 +7,15 @@ import {
   clearBox,
   constrain,
   constrainCentred,
+  extentOf,
+  fitsScreen,
   fractionIn,
   isAtLimit,
   PAGE_GAP,
   pointIn,
   rectIn,
   safeBox,
+  SCREENFUL_MARGIN,
   type Scene,
   shifted,
 } from './camera.ts';
@@ -30,7 +33,7 @@ export interface Spot extends Point {
   page: number;
 }
 
-export function readingPoint(scene: Scene): Point {
+export function readingPoint(scene: Pick<Scene, 'viewport' | 'safeArea' | 'direction'>): Point {
   return pointIn(safeBox(scene), {
     x: scene.direction === 'rtl' ? 1 - READING_SHARE : READING_SHARE,
     y: READING_SHARE,
@@ -40,8 +43,15 @@ export function readingPoint(scene: Scene): Point {
 /** The point of this page that is nearest to the reading point. */
 export function spotOn(scene: Scene, camera: Camera, page: number): Spot {
   const { x, y } = fractionIn(boxOf(scene, anchoredOn(scene, camera, page)), readingPoint(scene));
-  return { page, x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+  const { size, screenful } = scene.wrappedShapeOf(page) ?? {};
+  // A short screenful ends above the reading point, and what lies there belongs to the next.
+  const lowest = size && screenful ? Math.max(screenful.top + 1, screenful.bottom - SCREENFUL_MARGIN) / size.height : 1;
+  return { page, x: clamp(x, 0, 1), y: clamp(y, 0, lowest) };
 }
+
+/** Facing pages count as the first of them, but the last two must count as the book's end. */
+const pageCountedAs = (scene: Scene, page: number): number =>
+  scene.groupOf(page).at(-1) === scene.pageCount - 1 ? scene.pageCount - 1 : page;
 
 /** The first and last pages may never reach the reading point, so the book's ends count as them. */
 export function currentPage(scene: Scene, camera: Camera, travel: 1 | -1): number {
@@ -51,19 +61,19 @@ export function currentPage(scene: Scene, camera: Camera, travel: 1 | -1): numbe
   return atStart ? 0 : anchoredAt(scene, camera, readingPoint(scene).y).page;
 }
 
-/** Brings a spot to the reading point. A spot on a page's top edge means the page, which goes to the top. */
-export function aimAt(scene: Scene, spot: Spot, zoom: number): Camera {
+/** Brings a spot to a point of the screen. A spot on a page's top edge means the page, which goes to the top. */
+export function aimAt(scene: Scene, spot: Spot, zoom: number, { x, y } = readingPoint(scene)): Camera {
   const origin: Camera = { page: spot.page, x: 0, y: 0, zoom };
   const within = pointIn(boxOf(scene, origin), spot);
-  const { x, y } = readingPoint(scene);
   return constrainCentred(scene, { ...origin, x: x - within.x, y: spot.y > 0 ? y - within.y : clearBox(scene).y });
 }
 
 /** A page's head or foot, at the same zoom and the same distance across. */
 export function openPage(scene: Scene, camera: Camera, page: number, end: 'head' | 'foot' = 'head'): Camera {
   const clear = clearBox(scene);
-  const box = boxOf(scene, { ...camera, page });
-  return constrainCentred(scene, { ...camera, page, y: end === 'head' ? clear.y : clear.y + clear.h - box.h });
+  const origin = { ...(scene.continuous ? camera : anchoredOn(scene, camera, page)), page, y: 0 };
+  const { y, h } = extentOf(scene, origin);
+  return constrainCentred(scene, { ...origin, y: (end === 'head' ? clear.y : clear.y + clear.h - h) - y });
 }
 
 export function screenfulAt(scene: Scene, camera: Camera): number {
@@ -79,15 +89,15 @@ export interface PageStep {
 /** One step that takes no notice of columns: to the next page, or by one screenful where that would skip print. */
 export function stepThroughPages(scene: Scene, camera: Camera, page: number, by: 1 | -1): PageStep | null {
   const clear = clearBox(scene);
-  const target = scene.beside(page, by);
+  const beyond = scene.beside(scene.groupOf(page).at(by > 0 ? -1 : 0)!, by);
+  const target = beyond === null ? null : pageCountedAs(scene, scene.groupOf(beyond)[0]!);
   const screenful = { camera: constrain(scene, shifted(camera, { x: 0, y: -by * screenfulAt(scene, camera) })) };
   const enter = (to: number, end: 'head' | 'foot'): PageStep => ({
     camera: openPage(scene, camera, to, end),
     entered: { page: to, end },
   });
   if (!scene.continuous) {
-    const isLong = boxOf(scene, camera).h > safeBox(scene).h + 1;
-    if (isLong && !isAtLimit(scene, camera, by)) return screenful;
+    if (!fitsScreen(scene, camera) && !isAtLimit(scene, camera, by)) return screenful;
     return target === null ? null : enter(target, by > 0 ? 'head' : 'foot');
   }
   if (target === null) return screenful;
@@ -106,7 +116,7 @@ export function reveal(scene: Scene, camera: Camera, area: Rect): Camera {
   const fitsDown = shown.y >= clear.y + BAR_CLEARANCE && shown.y + shown.h <= clear.y + clear.h - BAR_CLEARANCE;
   const x = fitsAcross ? 0 : shown.w > safe.w ? 0 : centreOf(safe).x - centreOf(shown).x;
   // Where pages turn, one that fits the screen moves only to get out from under a bar.
-  const staysPut = fitsDown || (!scene.continuous && boxOf(scene, camera).h <= safe.h);
+  const staysPut = fitsDown || fitsScreen(scene, camera);
   return bringClear(scene, shifted(camera, { x, y: staysPut ? 0 : readingPoint(scene).y - shown.y }), area);
 }
 

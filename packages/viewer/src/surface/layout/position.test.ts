@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { Findings } from '../../engine/findings.ts';
 import type { OpenBook } from '../../engine/open-book.ts';
 import { between, sceneOf } from '../test/scenes.ts';
+import { PrintedPages } from './printed-pages.ts';
 import { ShownPages } from './shown-pages.ts';
 import { Stepper } from './stepper.ts';
 import { cameraFor, positionOf } from './position.ts';
@@ -17,10 +18,12 @@ function setUp(mode: 'off' | 'auto', direction: 'ltr' | 'rtl' = 'ltr', findSplit
   const findShape: OpenBook['findShape'] = async ({ side }) => ({ tilt: side === 'left' ? 3 : -2 });
   const book = { sheets, findSplit, findShape, findPrint: async () => PRINT } as unknown as OpenBook;
   const onSplit = vi.fn();
-  const frames = new ShownPages(new Findings(book, { 3: LEANING }, onSplit), {
+  const printed = new PrintedPages(new Findings(book, { 3: LEANING }, onSplit), {
     split: { enabled: true, direction, straighten: true, cutForAll: null, overrides: {} },
     crop: { mode, scope: 'all', insets: NO_INSETS, oddInsets: null, evenInsets: null },
   });
+  const arrangement = { continuous: true, facing: false, wrapping: null };
+  const frames = new ShownPages({ printed, sheets, hasMarks: () => false }, arrangement);
   const scene = sceneOf([], { direction, pageCount: 24, shapeOf: (page) => frames.at(page).size });
   return { frames, scene, findSplit, onSplit };
 }

@@ -7,6 +7,8 @@ import {
   pointOnPage,
   type Rect,
   rectOnPage,
+  rectsOnPage,
+  type Point,
   centreOf,
 } from '@reader/pages';
 import { aimAt, currentPage, openPage, readingPoint, reveal, spotOn } from './aim.ts';
@@ -22,13 +24,25 @@ const CLEARANCE = 0.001;
  * a new layout or a frame that settles late finds the same spot again.
  */
 export type Destination =
-  { place: Place } | { page: number; end?: 'head' | 'foot'; byColumns?: boolean } | { sheet: number; area: Rect };
+  PlaceDestination | { page: number; end?: 'head' | 'foot'; byColumns?: boolean } | { sheet: number; area: Rect };
 
+export interface PlaceDestination {
+  place: Place;
+  /** Where on the screen, if not at the reading point, and at what zoom, if not the present one. */
+  at?: Point;
+  zoom?: number;
+}
+
+/** On a reflowed page an area may be spread over lines, and its first stands for it. */
 export function pageOfDestination(frames: ShownPages, destination: Destination): number {
-  if ('page' in destination) return clamp(destination.page, 0, frames.count - 1);
-  return frames.pageOf(
-    'place' in destination ? destination.place : { sheet: destination.sheet, ...centreOf(destination.area) },
-  );
+  if ('place' in destination) return frames.pageOf(destination.place);
+  if ('page' in destination) {
+    const page = destination.page < frames.count ? Math.max(0, destination.page) : frames.count - 1;
+    return frames.endOf(page, destination.end ?? 'head');
+  }
+  const page = frames.pageOf({ sheet: destination.sheet, ...centreOf(destination.area) });
+  const frame = frames.at(page);
+  return frame.reflow ? frames.pageOf(placeOnSheet(frame, centreOf(rectsOnPage(frame, destination.area)[0]!))) : page;
 }
 
 /** The view of a destination. It keeps the zoom, or the fit if the stepper has a column fitted. */
@@ -57,10 +71,12 @@ export function cameraFor(
     return reveal(scene, stepper.fitAround(scene, from, area, rectIn(boxOf(scene, from), area).y) ?? from, area);
   }
   const { x, y } = pointOnPage(frame, destination.place);
+  const { at, zoom = camera.zoom } = destination;
+  if (at) return aimAt(scene, { page, x, y: Math.max(y, Number.EPSILON) }, zoom, at);
   const isHead = destination.place.y <= 0 || y < 2 * CLEARANCE;
   if (isHead && stepper.isFitted) return enter('head');
   const spot = { page, x: clamp(x, 0, 1), y: isHead ? 0 : Math.min(y, 1) };
-  const aimed = aimAt(scene, spot, camera.zoom);
+  const aimed = aimAt(scene, spot, zoom);
   const area = { ...spot, w: 0, h: 0 };
   const level = { ...aimed, y: readingPoint(scene).y - spot.y * boxOf(scene, aimed).h };
   return stepper.fitAround(scene, level, area, readingPoint(scene).y) ?? aimed;

@@ -9,6 +9,7 @@ import {
   fractionIn,
   layOutPages,
   safeBox,
+  SCREENFUL_MARGIN,
   type Scene,
   shifted,
   zoomedAbout,
@@ -71,6 +72,11 @@ export class Stepper {
   zoomedTo(zoom: number): void {
     this.zoomLimit = zoom;
     this.forget();
+  }
+
+  /** From now on, wherever the reader is sent is shown with its column fitted. */
+  fitColumns(): void {
+    this.zoomedTo(Infinity);
   }
 
   /** The reader was sent elsewhere, or the layout changed. */
@@ -146,7 +152,9 @@ export class Stepper {
     const shown = followed ?? blocks.find((block) => prominenceOf(scene, from.camera, block) > 0);
     const { page, area } = shown ?? { page: from.page, area: WHOLE };
     const { y } = fractionIn(boxOf(scene, anchoredOn(scene, from.camera, page)), { x: 0, y: top });
-    return { page, x: area.x + (scene.direction === 'rtl' ? 0.98 : 0.02) * area.w, y: Math.max(y, area.y) };
+    const { size, screenful } = scene.wrappedShapeOf(page) ?? {};
+    const first = size && screenful ? (screenful.top + SCREENFUL_MARGIN) / size.height : 0;
+    return { page, x: area.x + (scene.direction === 'rtl' ? 0.98 : 0.02) * area.w, y: Math.max(y, area.y, first) };
   }
 
   private isOnTrail(scene: Scene, camera: Camera): boolean {

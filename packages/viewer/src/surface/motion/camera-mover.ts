@@ -30,6 +30,8 @@ type Animation = (elapsed: number) => DrawState | null;
 export interface MoverContext {
   scene(): Scene;
   style(): 'curl' | 'slide' | 'instant';
+  /** A pinch of reflowed text only previews another size of it, within these zooms. Null for printed pages. */
+  previewRange(): { least: number; most: number } | null;
   /** Where a swipe this way leads, if anywhere. */
   swipeTarget(by: 1 | -1): Camera | null;
 }
@@ -38,9 +40,9 @@ export interface MoverContext {
 export class CameraMover {
   camera: Camera;
   travel: 1 | -1 = 1;
+  pinchCentre: Point | null = null;
   private readonly context: MoverContext;
   private drag: Drag | null = null;
-  private pinchCentre: Point | null = null;
   private animation: { play: Animation; start: number | null; flingSpeed?: number } | null = null;
   private now = 0;
   private lastState: DrawState | null = null;
@@ -135,7 +137,8 @@ export class CameraMover {
 
   pinch(centre: Point, factor: number, by: Point): void {
     const scene = this.context.scene();
-    const zoom = clamp(this.camera.zoom * factor, 1 / ZOOM_GIVE, MAX_ZOOM * ZOOM_GIVE);
+    const { least, most } = this.context.previewRange() ?? { least: 1, most: MAX_ZOOM };
+    const zoom = clamp(this.camera.zoom * factor, least / ZOOM_GIVE, most * ZOOM_GIVE);
     const moved = zoomedAbout(shifted(this.camera, by), centre, zoom);
     // The print stays under the fingers, though a column may not leave the screen altogether.
     this.jump(anchoredAt(scene, scene.continuous ? { ...moved, y: constrain(scene, moved).y } : moved, centre.y));
@@ -150,7 +153,7 @@ export class CameraMover {
     const by = drag?.completesTurn(scene, velocity) ? drag.wayIn(scene) : 0;
     const to = by === 0 ? null : this.context.swipeTarget(by);
     if (pinchCentre) {
-      const zoom = camera.zoom < 1.04 ? 1 : Math.min(camera.zoom, MAX_ZOOM);
+      const zoom = camera.zoom < 1.04 || this.context.previewRange() ? 1 : Math.min(camera.zoom, MAX_ZOOM);
       this.glide(constrainCentred(scene, zoomedAbout(camera, pinchCentre, zoom)));
     } else if (turn) this.finishTurn(turn, to !== null, easeOut);
     else if (by !== 0 && to) this.step(by, to);

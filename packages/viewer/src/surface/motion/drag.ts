@@ -58,7 +58,7 @@ export class Drag {
     if (by === 0) return moving(shifted(camera, { x: 0, y: stretch(y, height) }));
     if (!to || !turnsLeaf(scene, camera, to)) return moving(shifted(camera, { x: stretch(x, width / 2), y: 0 }));
     // The edge of a curling leaf travels two widths: across its own page, and across the one opposite.
-    const span = curls && by > 0 ? 2 * width : width + PAGE_GAP;
+    const span = curls && by > 0 && scene.groupOf(camera.page).length === 1 ? 2 * width : width + PAGE_GAP;
     const progress = Math.min(1, Math.abs(x) / span);
     return moving(camera, { by, from: camera, to, progress, gripY: this.gripY, sway: y });
   }

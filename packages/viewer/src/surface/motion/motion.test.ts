@@ -47,6 +47,7 @@ function steer(scene: Scene, page: number, zoom = 1, style: 'curl' | 'slide' | '
   const mover = new CameraMover(constrain(scene, { page, x: 0, y: 0, zoom }), {
     scene: () => scene,
     style: () => style,
+    previewRange: () => null,
     swipeTarget: (by): Camera | null => stepThroughPages(scene, mover.camera, mover.camera.page, by)?.camera ?? null,
   });
   let now = 0;

@@ -6,7 +6,10 @@ import {
   type PageFrame,
   pointOnPage,
   type Rect,
-  rectOnPage,
+  rectsOnPage,
+  boundsOf,
+  centreOf,
+  type Point,
   type Side,
   type Size,
   strokePath,
@@ -16,6 +19,10 @@ import { cover, element } from '../dom.ts';
 import { type Badge, badgeButtons } from './badges.ts';
 
 const SVG = 'http://www.w3.org/2000/svg';
+/** From the lowest layer up. */
+const INK_TOOLS = ['highlighter', 'pen'] as const;
+/** Drawings this near each other on a reflowed page, in CSS pixels, share a badge. */
+const INK_BADGE_REACH = 120;
 
 /** All that is needed to put things from a sheet on one of its pages. */
 export interface Ground {
@@ -23,11 +30,19 @@ export interface Ground {
   sheet: Size;
   side: Side;
   cut: Cut;
+  /** The part of the frame's height that shows, in fractions. */
+  range: { top: number; bottom: number };
 }
 
 /** Those of a sheet's rectangles that belong to this page, in fractions of it. */
-export const rectsOn = ({ frame, side, cut }: Ground, rects: readonly Rect[]): Rect[] =>
-  rects.filter((rect) => isOnSide(rect, side, cut)).map((rect) => rectOnPage(frame, rect));
+export const rectsOn = (ground: Ground, rects: readonly Rect[]): Rect[] =>
+  rects
+    .filter((rect) => isOnSide(rect, ground.side, ground.cut))
+    .flatMap((rect) => rectsOnPage(ground.frame, rect))
+    .filter((rect) => isInRange(ground, rect));
+
+export const isInRange = ({ range }: Pick<Ground, 'range'>, { y, h }: Rect): boolean =>
+  y + h / 2 >= range.top && y + h / 2 < range.bottom;
 
 /** Boxes that tint the paper and leave the print readable. */
 export function wash(className: string, rects: readonly Rect[]): HTMLElement[] {
@@ -75,31 +90,54 @@ function inkLayer(
   return [svg];
 }
 
+export interface MarkActions {
+  onTap(id: string): void;
+  /** Ink can't be rewrapped, so a reflowed page has a badge that leads to it. The point is in fractions of the sheet. */
+  onShowInk(at: Point): void;
+  inkLabel: string;
+}
+
 export function drawMarks(
   ground: Ground,
   marks: readonly Mark[],
   blocks: readonly Rect[] | null,
   colours: PageColours,
-  onTap: (id: string) => void,
+  { onTap, onShowInk, inkLabel }: MarkActions,
 ): Node[] {
   const washes = element('div', 'wash');
-  const badges: (Badge & { mark: Mark })[] = [];
-  function belongsTo<Part extends HTMLElement>(mark: Mark, node: Part): Part {
+  const badges: (Badge & { mark: Mark; act(): void })[] = [];
+  function belongsTo<Part extends HTMLElement>(mark: Mark, node: Part, act = () => onTap(mark.id)): Part {
     node.style.setProperty('--colour', mark.colour);
     Object.assign(node.dataset, { mark: mark.id, tappable: '' });
-    node.addEventListener('click', () => onTap(mark.id));
+    node.addEventListener('click', act);
     return node;
   }
   for (const mark of marks) {
-    if (mark.kind === 'ink') continue;
+    if (mark.kind === 'ink') {
+      if (!ground.frame.reflow) continue;
+      const middle = centreOf(boundsOf(mark.strokes.flatMap(({ points }) => points.map(([x, y]) => ({ x, y })))));
+      const [at] = rectsOn(ground, [{ ...middle, w: 0, h: 0 }]);
+      const isMarked = ({ kind, at: { y } }: Badge): boolean =>
+        kind === 'drawing' && Math.abs(y - at!.y) * ground.frame.size.height < INK_BADGE_REACH;
+      const colour = inkColour(mark.colour, colours);
+      if (at && !badges.some(isMarked))
+        badges.push({
+          mark: { ...mark, colour },
+          kind: 'drawing',
+          label: inkLabel,
+          at: { ...at, w: Number.EPSILON },
+          act: () => onShowInk(middle),
+        });
+      continue;
+    }
     const rects = rectsOn(ground, mark.rects);
     washes.append(...rects.map((rect) => belongsTo(mark, cover(element('div', rect.w > 0 ? 'box' : 'spot'), rect))));
-    if (mark.kind !== 'highlight' && rects[0]) badges.push({ mark, kind: mark.kind, label: mark.label, at: rects[0] });
+    if (mark.kind !== 'highlight' && rects[0])
+      badges.push({ mark, kind: mark.kind, label: mark.label, at: rects[0], act: () => onTap(mark.id) });
   }
   return [
     ...(washes.firstChild ? [washes] : []),
-    ...inkLayer(ground, marks, 'highlighter', colours),
-    ...inkLayer(ground, marks, 'pen', colours),
-    ...badgeButtons(badges, blocks).map((button, at) => belongsTo(badges[at]!.mark, button)),
+    ...(ground.frame.reflow ? [] : INK_TOOLS.flatMap((tool) => inkLayer(ground, marks, tool, colours))),
+    ...badgeButtons(badges, blocks).map((button, at) => belongsTo(badges[at]!.mark, button, badges[at]!.act)),
   ];
 }

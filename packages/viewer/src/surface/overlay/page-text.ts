@@ -1,7 +1,14 @@
+import { type Rect, unionOf } from '@reader/pages';
 import type { PageText } from '../../engine/open-book.ts';
 import type { LinkTarget } from '../../protocol/index.ts';
 import { cover, element } from '../dom.ts';
-import { type Ground, rectsOn } from './marks.ts';
+import { type Ground, isInRange, rectsOn } from './marks.ts';
+
+/** A paragraph that is rewrapped over several screenfuls is read whole, on the first. */
+function areaOfPassage(ground: Ground, rect: Rect): Rect[] {
+  const lines = rectsOn({ ...ground, range: { top: -Infinity, bottom: Infinity } }, [rect]);
+  return lines[0] && isInRange(ground, lines[0]) ? [unionOf(lines)] : [];
+}
 
 /** The page's words, unseen, where they are printed, and its links over them. */
 export function drawText(
@@ -10,7 +17,7 @@ export function drawText(
   onFollow: (target: LinkTarget) => void,
 ): Node[] {
   const paragraphs = passages.flatMap(({ text, rect }) =>
-    rectsOn(ground, [rect]).map((area) => {
+    areaOfPassage(ground, rect).map((area) => {
       const paragraph = cover(element('p', 'passage', { dir: 'auto' }), area);
       paragraph.textContent = text;
       return paragraph;

@@ -6,7 +6,7 @@ import {
   type PageFrame,
   type Point,
   type Rect,
-  rectOnPage,
+  rectsOnPage,
   type Word,
 } from '@reader/pages';
 import type { Emit, surfaceEvents } from '../../protocol/index.ts';
@@ -98,7 +98,7 @@ export class Selection {
     if (!range || rects === this.reported) return;
     this.reported = rects;
     const words = chosen(range);
-    const point = words[0] ? centreOf(rectOnPage(range.frame, words[0].rect)) : range.spot;
+    const point = words[0] ? centreOf(rectsOnPage(range.frame, words[0].rect)[0]!) : range.spot;
     this.emit('selected', { text: this.text, place: placeWithin(range.frame, point), rects });
   }
 
@@ -117,7 +117,7 @@ export class Selection {
       const word = words.at(-at);
       if (handle.hidden !== !word) handle.hidden = !word;
       if (!word || !range) return;
-      const shown = rectIn(range.box, rectOnPage(range.frame, word.rect));
+      const shown = rectIn(range.box, rectsOnPage(range.frame, word.rect).at(-at)!);
       handle.style.height = `${shown.h}px`;
       handle.style.transform = `translate(${handleX(shown, word, at === 0 ? 'start' : 'end')}px,${shown.y}px)`;
     });
@@ -140,8 +140,14 @@ function chosen({ words, ends }: Range): Word[] {
   return words.slice(first, last + 1);
 }
 
-const boxesOf = ({ box, frame, words }: Selectable): Rect[] =>
-  words.map(({ rect }) => rectIn(box, rectOnPage(frame, rect)));
+const areas = new WeakMap<readonly Word[], { frame: PageFrame; rects: Rect[] }>();
+
+/** Finding every word on a reflowed page is too slow for each move of a finger. A word broken there goes by its start. */
+function boxesOf({ box, frame, words }: Selectable): Rect[] {
+  if (areas.get(words)?.frame !== frame)
+    areas.set(words, { frame, rects: words.map(({ rect }) => rectsOnPage(frame, rect)[0]!) });
+  return areas.get(words)!.rects.map((rect) => rectIn(box, rect));
+}
 
 const handleX = (box: Rect, { text }: Word, end: 'start' | 'end'): number =>
   (end === 'start') === RIGHT_TO_LEFT.test(text) ? box.x + box.w : box.x;

@@ -2,7 +2,6 @@ import { frameKey } from '@reader/pages';
 import type { OpenBook, PaintRequest } from '../../engine/open-book.ts';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import type { FailureCode, PageColours } from '../../protocol/index.ts';
-import { setData } from '../dom.ts';
 import type { ShownPages } from '../layout/shown-pages.ts';
 import type { DrawState } from '../motion/draw-state.ts';
 import type { PageView } from '../page-view.ts';
@@ -41,7 +40,7 @@ export class Painter {
 
   follow(plan: readonly Task[], frames: ShownPages, colours: PageColours | null, motion: DrawState['motion']): void {
     const jobs: Job[] = [];
-    const wanted = new Map(plan.map(({ page }) => [page, new Set<string>()]));
+    const wanted = new Map(plan.map(({ page }) => [page, new Map<string, PictureTask>()]));
     const unfinished = new Set<number>();
     this.planned = new Set(wanted.keys());
     // In motion, a page that has dropped out is left for a frame with less to do.
@@ -55,8 +54,8 @@ export class Painter {
         const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink}`;
         const picture = view.pictures.get(key);
         // A page that is waited for comes all at once: nothing is moving, so no frame can be dropped.
-        const isAwaited = task.kind === 'whole' && task.need === 'now' && motion === 'none';
-        wanted.get(task.page)?.add(key);
+        const isAwaited = task.kind !== 'tile' && task.need === 'now' && motion === 'none';
+        wanted.get(task.page)?.set(key, task);
         if (picture?.waiting[0] && isAwaited) view.pictures.showStrips(picture, Infinity);
         if (picture && picture.waiting.length === 0) continue;
         if (task.need === 'now' || task.kind === 'whole') unfinished.add(task.page);
@@ -82,8 +81,9 @@ export class Painter {
       const view = this.stage.viewOf(page);
       const isWaiting = motion === 'zooming' || unfinished.has(page);
       view.pictures.keep(keys, isWaiting && !view.leaf.hidden ? SPARE_TILES : 0);
-      setData(view.face, 'sharp', !isWaiting && view.pictures.whole !== undefined);
+      view.setSharp(!isWaiting && view.pictures.hasAppeared);
     }
+    this.stage.uncoverIfPainted();
     this.runner.want(jobs);
   }
 
@@ -121,11 +121,11 @@ export class Painter {
         request.frame,
         bitmaps.map((bitmap, at) => ({ bitmap, rect: parts[at]! })),
       );
-      if (task.kind === 'whole') view.showFailure(null);
+      if (task.kind !== 'tile') view.showFailure(null);
     } catch (error) {
       if (signal.aborted) return;
       view.failed.add(key);
-      if (task.kind === 'whole') this.listener.failed(view, error instanceof ViewerFailure ? error.code : 'internal');
+      if (task.kind !== 'tile') this.listener.failed(view, error instanceof ViewerFailure ? error.code : 'internal');
     }
   }
 }

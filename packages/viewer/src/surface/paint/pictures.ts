@@ -43,6 +43,11 @@ export class Pictures {
     return undefined;
   }
 
+  get hasAppeared(): boolean {
+    for (const { kind } of this.held.values()) if (kind !== 'tile') return true;
+    return false;
+  }
+
   /** Nothing of it shows until `showStrips`. */
   add(key: string, { kind, size, tile }: PictureTask, frame: PageFrame, strips: Strip[]): void {
     const area = fractionsOf(tile, size);
@@ -71,7 +76,7 @@ export class Pictures {
 
   /** Moves pictures that were made for another crop or split to where their print now lies. */
   alignTo(frame: PageFrame): void {
-    if (frame === this.frame) return;
+    if (frame === this.frame || frame.reflow) return;
     this.frame = frame;
     for (const { node, area, frame: own } of this.held.values()) {
       cover(node, own === frame ? area : rectOnPage(frame, rectOnSheet(own, area)));
@@ -79,7 +84,10 @@ export class Pictures {
   }
 
   /** Drops what is not wanted. Up to `spare` of the newest such tiles stay, and so then does the whole page. */
-  keep(wanted: ReadonlySet<string>, spare: number): void {
+  keep(wanted: ReadonlyMap<string, PictureTask>, spare: number): void {
+    // A band in old colours stays for its successor, but not one that has been scrolled away from.
+    const rows = new Set([...wanted.values()].map(({ tile, size }) => tile.y / size.height));
+    this.drop(({ kind, area }) => kind === 'band' && !rows.has(area.y));
     const unwanted = [...this.held].filter(([key, { kind }]) => !wanted.has(key) && (spare === 0 || kind === 'tile'));
     const doomed = new Set(unwanted.slice(0, Math.max(0, unwanted.length - spare)).map(([, picture]) => picture));
     if (doomed.size > 0) this.drop((picture) => doomed.has(picture));

@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@reader/pages';
 import { type Camera, fittedSize, type PageBox, layOutPages, type Scene, shifted } from '../layout/camera.ts';
-import { cappedSize, scaled, tilesInView } from './tiles.ts';
+import { bandsBetween, cappedSize, scaled, tilesInView } from './tiles.ts';
 
 /** Pictures out of sight are planned only while all the pictures together stay under this. */
 export const PICTURE_BUDGET_BYTES = 96 * 2 ** 20;
@@ -8,13 +8,15 @@ export const PICTURE_BUDGET_BYTES = 96 * 2 ** 20;
 const PAGES_AHEAD = { inColumn: 2, oneAtATime: 3 };
 /** In a zoomed column, tiles are made this many screens ahead. */
 const SCREENS_AHEAD = 0.4;
+/** Bands are made this many screens from the view. */
+const BAND_REACH = { next: 1, ahead: 2, behind: 1 };
 
 /** In view, the next to come into view, or further off. */
 type Need = 'now' | 'next' | 'later';
 
 export interface PictureTask {
-  /** A whole page at its fitted size, or a tile of it at the zoom. */
-  kind: 'whole' | 'tile';
+  /** A whole page at its fitted size, or a screenful; a tile of it at the zoom; or a band of a reflowed page in a column. */
+  kind: 'whole' | 'tile' | 'band';
   page: number;
   size: Size;
   tile: Rect;
@@ -57,24 +59,56 @@ export function planWork(input: PlanInput): Task[] {
   }
 
   function whole(page: number, need: Need): Task[] {
-    if (page < 0 || page >= scene.pageCount) return [];
     if (!isFixed(page)) return [{ kind: 'frame', page }];
+    const wrapped = scene.wrappedShapeOf(page);
+    if (wrapped) {
+      const size = scaled(wrapped.size, pixelRatio);
+      if (!wrapped.screenful) return [];
+      const [y, bottom] = [wrapped.screenful.top, wrapped.screenful.bottom].map((at) =>
+        Math.min(size.height, Math.round(at * pixelRatio)),
+      ) as [number, number];
+      return [{ kind: 'whole', page, size, tile: { x: 0, y, w: size.width, h: Math.max(1, bottom - y) }, need }];
+    }
     const size = wholeSize(page);
     return [{ kind: 'whole', page, size, tile: { x: 0, y: 0, w: size.width, h: size.height }, need }];
   }
 
   function tiles({ page, box }: PageBox, need: Need): Task[] {
-    if (motion === 'zooming' || !isFixed(page)) return [];
+    if (motion === 'zooming' || !isFixed(page) || scene.wrappedShapeOf(page)) return [];
     const size = scaled(scaled({ width: box.w, height: box.h }, 1), pixelRatio);
     if (size.width <= wholeSize(page).width) return [];
     return tilesInView(size, box, screen).map((tile) => ({ kind: 'tile', page, size, tile, need }));
   }
 
+  /** The bands that lie within so many screens of the view, in the direction of travel or against it. */
+  function bands(screens: number, need: Need): Task[] {
+    if (!scene.continuous) return [];
+    const reach = travel * screens * screen.h;
+    const [top, bottom] = [Math.min(0, reach), screen.h + Math.max(0, reach)];
+    const found = layOutPages(scene, camera, top, bottom).flatMap(({ page, box }): Task[] => {
+      const wrapped = scene.wrappedShapeOf(page);
+      if (!wrapped || !isFixed(page)) return [];
+      const size = scaled(wrapped.size, pixelRatio);
+      const rows = bandsBetween(size, (top - box.y) / box.h, (bottom - box.y) / box.h);
+      return rows.map((tile) => ({ kind: 'band', page, size, tile, need }));
+    });
+    return reach < 0 ? found.reverse() : found;
+  }
+
   const pages = visible.map(({ page }) => page);
   const [first, last] = [Math.min(...pages), Math.max(...pages)];
-  const beyond = (way: number, count: number): number[] =>
-    Array.from({ length: count }, (_, step) => (way > 0 ? last : first) + way * (step + 1));
-  const ahead = beyond(travel, scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime);
+  /** The pages of each of the next views. */
+  function beyond(way: 1 | -1, count: number, from = way > 0 ? last : first): (readonly number[])[] {
+    const page = count > 0 ? scene.beside(from, way) : null;
+    if (page === null) return [];
+    const group = scene.groupOf(page);
+    return [group, ...beyond(way, count - group.length, group.at(way > 0 ? -1 : 0))];
+  }
+  const [ahead = [], second = [], ...further] = beyond(
+    travel,
+    scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime,
+  );
+  const behind = beyond(travel > 0 ? -1 : 1, 1).flat();
   const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));
 
   /** Tiles for another zoom are not made ahead on a page in view, where they would cover the right ones. */
@@ -87,17 +121,21 @@ export function planWork(input: PlanInput): Task[] {
   }
 
   const blocks = (wanted: boolean, ...of: number[]): Task[] =>
-    of.flatMap((page) => (wanted && page >= 0 && page < scene.pageCount ? [{ kind: 'blocks' as const, page }] : []));
+    of.flatMap((page) => (wanted ? [{ kind: 'blocks' as const, page }] : []));
 
   const candidates: Task[] = [
     ...inView.flatMap(({ page }) => whole(page, 'now')),
     ...inView.flatMap((laid) => tiles(laid, 'now')),
-    ...blocks(followsColumns, ...pages, ahead[0]!),
-    ...whole(ahead[0]!, 'next'),
+    ...bands(0, 'now'),
+    ...blocks(followsColumns, ...pages, ...ahead),
+    ...bands(BAND_REACH.next, 'next'),
+    ...ahead.flatMap((page) => whole(page, 'next')),
     ...inView.flatMap(({ page }) => (motion === 'none' && isFixed(page) ? [{ kind: 'text' as const, page }] : [])),
     ...nextView().flatMap((laid) => tiles(laid, 'next')),
-    ...[ahead[1]!, ...beyond(-travel, 1), ...ahead.slice(2)].flatMap((page) => whole(page, 'later')),
-    ...blocks(followsColumns, ...beyond(-travel, 1)),
+    ...bands(BAND_REACH.ahead, 'next'),
+    ...bands(-BAND_REACH.behind, 'later'),
+    ...[...second, ...behind, ...further.flat()].flatMap((page) => whole(page, 'later')),
+    ...blocks(followsColumns, ...behind),
     ...blocks(motion === 'none', ...pages),
   ];
   return withinBudget(candidates);

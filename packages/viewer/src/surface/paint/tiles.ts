@@ -51,16 +51,27 @@ const STRIP_PIXELS = 1_150_000;
 /** Strips' heights are multiples of this, which are whole CSS pixels. They overlap by as much, so no seam shows. */
 const STRIP_GRAIN = 6;
 
+const halfStripRows = (width: number): number => STRIP_GRAIN * Math.ceil(STRIP_PIXELS / width / 2 / STRIP_GRAIN);
+
 /**
  * Cuts a picture into strips, to be shown one a frame. The last overlaps by more, so that all tall pictures of one
  * width share two sizes of strip, and their canvases can be reused.
  */
 export function stripsOf({ w, h }: Rect): Rect[] {
-  const half = STRIP_GRAIN * Math.ceil(STRIP_PIXELS / w / 2 / STRIP_GRAIN);
+  const half = halfStripRows(w);
   const count = Math.max(1, Math.ceil((h - STRIP_GRAIN) / (2 * half)));
   return Array.from({ length: count }, (_, at) => {
     const top = 2 * half * at;
     const rows = Math.min(h, (h - top > half + STRIP_GRAIN ? 2 * half : half) + STRIP_GRAIN);
     return { x: 0, y: Math.min(top, h - rows), w, h: rows };
   });
+}
+
+/** Cuts a reflowed page into bands of one strip each, and gives those between two heights, in fractions of it. */
+export function bandsBetween({ width, height }: Size, top: number, bottom: number): Rect[] {
+  const pitch = 2 * halfStripRows(width);
+  const bands: Rect[] = [];
+  for (let y = Math.max(0, Math.floor((top * height) / pitch)) * pitch; y < Math.min(1, bottom) * height; y += pitch)
+    if (top < 1) bands.push({ x: 0, y, w: width, h: Math.min(pitch + STRIP_GRAIN, height - y) });
+  return bands;
 }

@@ -12,7 +12,9 @@ export const sceneOf = (shapes: Size[], changes: Partial<Scene> = {}): Scene => 
   direction: 'ltr',
   pageCount: shapes.length,
   shapeOf: (page) => shapes[page] ?? BOOK_PAGE,
+  wrappedShapeOf: () => null,
   blocksOf: () => null,
+  groupOf: (page) => [page],
   beside: (page, by) => (page + by >= 0 && page + by < (changes.pageCount ?? shapes.length) ? page + by : null),
   ...changes,
 });

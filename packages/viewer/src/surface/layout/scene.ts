@@ -1,0 +1,40 @@
+import type { Size } from '@reader/pages';
+import type { View } from '../../protocol/index.ts';
+import { safeBox, type Scene } from './camera.ts';
+import { hasRoomToFace } from './facing.ts';
+import type { Arrangement, ShownPages } from './shown-pages.ts';
+
+/** In ems. Longer lines are hard to follow. */
+const LONGEST_LINE = 42;
+
+/** `textSize` is null for pages as printed. */
+export function arrangementFor(
+  { turnMode, safeArea, facingPages }: View,
+  viewport: Size,
+  textSize: number | null,
+): Arrangement {
+  const { w, h } = safeBox({ viewport, safeArea });
+  const continuous = turnMode === 'scroll';
+  return {
+    continuous,
+    facing: facingPages === true && !continuous && textSize === null && hasRoomToFace(viewport),
+    wrapping:
+      textSize === null
+        ? null
+        : { width: Math.floor(Math.min(w, LONGEST_LINE * textSize)), height: Math.floor(h), textSize },
+  };
+}
+
+export const sceneOf = (pages: ShownPages, view: View, viewport: Size, covered: Scene['covered']): Scene => ({
+  viewport,
+  safeArea: view.safeArea,
+  covered,
+  continuous: pages.arrangement.continuous,
+  direction: view.split.direction,
+  pageCount: pages.count,
+  shapeOf: (page) => pages.at(page).size,
+  wrappedShapeOf: (page) => pages.wrappedShapeOf(page),
+  blocksOf: (page) => pages.blocksOf(page),
+  beside: (page, by) => pages.beside(page, by),
+  groupOf: (page) => pages.groupOf(page),
+});
