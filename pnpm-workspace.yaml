@@ -27,3 +27,5 @@ minimumReleaseAgeExclude:
 patchedDependencies:
   '@shopify/flash-list': patches/@shopify__flash-list.patch
   expo-sqlite: patches/expo-sqlite.patch
+  react-native-pdf: patches/react-native-pdf.patch
+  react-native-tcp-socket: patches/react-native-tcp-socket.patch

@@ -34,6 +34,16 @@ function checkAndroid(): void {
   }
 }
 
+/** No test here can run this Java, so at least see that an upgrade has not dropped it. */
+function checkPlainViewPatch(): void {
+  const [view = ''] = read('node_modules/react-native-pdf/android/src/main/java/org/wonday/pdf/PdfView.java');
+  assert.match(
+    view,
+    /void recycle\(\)[^]*idle\.await[^]*super\.recycle\(\)/,
+    'The PDF view does not wait for its renderer',
+  );
+}
+
 function checkIos(): void {
   const [text = ''] = read('apps/mobile/ios/*/Info.plist');
   const info = parse(text);
@@ -59,3 +69,4 @@ function checkIos(): void {
 
 checkAndroid();
 checkIos();
+checkPlainViewPatch();

@@ -10,7 +10,7 @@ import { localFile } from '@/platform/local-file';
 import { network } from '@/platform/sockets';
 import { http } from '@/platform/transfers';
 import { findBook, launch, samplePath } from './phone/app';
-import { interfaces, listening, SILENT_HOST } from './phone/sockets';
+import { interfaces, listening, nativeBase64, SILENT_HOST } from './phone/sockets';
 
 jest.mock('expo-constants', () => {
   for (const name of ['IOS', 'ANDROID']) process.env[`GOOGLE_${name}_CLIENT_ID`] = 'client';
@@ -92,6 +92,16 @@ test('two hosts that never answer don’t block the next connection for good', a
     network!.connect(host, 445, connected).on('error', () => {});
   await jest.advanceTimersByTimeAsync(11_000);
   expect(connected).toHaveBeenCalledTimes(1);
+});
+
+test('a socket’s bytes become base64 and back in native code', async () => {
+  const sent = BOOK.subarray(3, 70_000);
+  const echo = await new Promise<Uint8Array>((resolve) => {
+    const socket = network!.connect('nas.invalid', 445, () => socket.write(sent, undefined, () => {}));
+    socket.on('data', resolve);
+  });
+  expect(Buffer.from(echo).equals(sent)).toBe(true);
+  for (const convert of Object.values(nativeBase64)) expect(convert).toHaveBeenCalledTimes(1);
 });
 
 test('the content server listens on Wi-Fi alone, and not at all without it', async () => {

@@ -48,6 +48,7 @@ jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
 jest.mock('expo-linking/build/ExpoLinking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
 jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => require('./web-view').webViewComponent);
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+jest.mock('react-native-quick-base64', () => require('./sockets').nativeBase64);
 jest.mock('react-native-blob-util', () => require('./disk').blobUtil);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // Installed for the router's drawer, which the app doesn't use, and slow to load.

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+import { jest } from '@jest/globals';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 /** The phone's interfaces and their addresses. `en0` is Wi-Fi, and `en2` a cable to a computer. */
@@ -9,8 +11,10 @@ export const lastAddress = (): string =>
 /** The addresses that are being listened on, by socket. */
 export const listening = new Map<number, string>();
 
-/** What the app has written, as it crossed the bridge. */
-export const written: string[] = [];
+export const nativeBase64 = {
+  fromByteArray: jest.fn((bytes: Uint8Array) => Buffer.from(bytes).toString('base64')),
+  toByteArray: jest.fn((text: string) => new Uint8Array(Buffer.from(text, 'base64'))),
+};
 
 /** Connections to this host get no answer. */
 export const SILENT_HOST = 'silent.invalid';
@@ -43,7 +47,6 @@ export const socketsModule = {
     }),
 
   write(id: number, data: string, msgId: number) {
-    written.push(data);
     emit('written', { id, msgId });
     emit('data', { id, data });
   },
