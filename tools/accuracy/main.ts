@@ -23,8 +23,11 @@ async function forEachBook(figuresOf: (path: string) => Promise<string | null>):
 const CHECKS: Record<string, () => Promise<void>> = {
   async gutters() {
     for (const [name, variant] of hasCorpus ? Object.entries(VARIANTS) : []) {
-      const { spreads, clean, folds, atFold } = await scoreGutters(variant);
-      report(name, `${clean} of ${spreads} cuts miss all print; ${atFold} of ${folds} at the fold`);
+      const { spreads, clean, cleanAtEnds, folds, atFold } = await scoreGutters(variant);
+      report(
+        name,
+        `${clean} of ${spreads} cuts miss all print, ${cleanAtEnds} at both ends; ${atFold} of ${folds} at the fold`,
+      );
     }
   },
   crop: () =>

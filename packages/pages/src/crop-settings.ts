@@ -10,6 +10,8 @@ export interface CropSettings {
   insets: Insets;
   oddInsets: Insets | null;
   evenInsets: Insets | null;
+  /** Insets that suit a half would cut into a whole sheet, and the other way round. Pages of the other kind are auto-cropped. */
+  madeFor?: 'halves' | 'sheets';
 }
 
 export const DEFAULT_CROP: CropSettings = {
@@ -22,6 +24,10 @@ export const DEFAULT_CROP: CropSettings = {
 
 /** `page` counts from 0, so the first page is odd. Halves go by side, since a lone cover would flip their parity. */
 export const isOddPage = (page: number, side: Side): boolean => (side === 'whole' ? page % 2 === 0 : side === 'right');
+
+export function cropModeOf({ mode, madeFor }: CropSettings, side: Side): CropSettings['mode'] {
+  return mode === 'manual' && madeFor === (side === 'whole' ? 'halves' : 'sheets') ? 'auto' : mode;
+}
 
 export function manualInsets(settings: CropSettings, page: number, side: Side): Insets {
   if (settings.scope === 'all') return settings.insets;

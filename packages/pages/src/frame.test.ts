@@ -82,6 +82,7 @@ describe('the mapping', () => {
       y: 0.5 + (300 * Math.sin(angle)) / 700,
     });
     expect(end.y).toBeCloseTo(start.y, 9);
+    expect(pages.tiltOf(frame)).toBeCloseTo(3, 9);
     expect((end.x - start.x) * frame.size.width).toBeCloseTo(300, 6);
   });
 
@@ -102,6 +103,17 @@ describe('pagination', () => {
     const pagination = pages.paginate(sheets, { ...SPLIT, direction: 'rtl' });
     const sideAt = (x: number, y: number) => pagination.pages[pagination.pageOf({ sheet: 1, x, y })]!.side;
     expect([pagination.pages[1]!.side, sideAt(0, 0), sideAt(0.2, 0.5)]).toEqual(['right', 'right', 'left']);
+  });
+
+  it('auto-crops the kind of page that a manual crop was not made for', () => {
+    const modes = (madeFor: 'halves' | 'sheets') =>
+      (['whole', 'left'] as const).map((side) =>
+        pages.cropModeOf({ ...pages.DEFAULT_CROP, mode: 'manual', madeFor }, side),
+      );
+    expect([modes('halves'), modes('sheets')]).toEqual([
+      ['auto', 'manual'],
+      ['manual', 'auto'],
+    ]);
   });
 
   it('gives odd insets to odd pages and to right halves', () => {

@@ -99,6 +99,10 @@ export function frameKey(frame: PageFrame): string {
   return key;
 }
 
+/** The tilt that the frame cancels, in degrees. */
+export const tiltOf = ({ toFlat, sheetSize }: PageFrame): number =>
+  (Math.atan2(toFlat[1] * sheetSize.height, toFlat[0] * sheetSize.width) * 180) / Math.PI;
+
 /** Whether the page is a plain rectangle of its sheet, which can be drawn with no resampling. */
 export const isUpright = ({ toFlat, bend }: PageFrame): boolean =>
   !bend && Math.abs(toFlat[1]) + Math.abs(toFlat[2]) < 1e-9;

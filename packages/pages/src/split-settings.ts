@@ -27,7 +27,7 @@ export interface SplitSettings {
   cutForAll: Cut | null;
   /** By sheet. */
   overrides: Record<string, SheetOverride>;
-  /** The tilts that the reader set, by `pageKey`. Each takes the place of all that was found on its page. */
+  /** The tilts that the reader set, by `pageKey`. Each takes the place of the one that was found. */
   tilts?: Record<string, number>;
 }
 

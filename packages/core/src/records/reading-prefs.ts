@@ -12,10 +12,13 @@ const choices = z.object({
   cropInsets: insets,
   oddInsets: insets.nullable(),
   evenInsets: insets.nullable(),
+  cropMadeFor: z.enum(['halves', 'sheets']),
   splitSpreads: z.boolean(),
   splitOffered: z.boolean(),
   direction: z.enum(['ltr', 'rtl']),
   straighten: z.boolean(),
+  /** The tilts that the reader set, in degrees, by sheet and side. */
+  pageTilts: z.record(z.string(), z.number().min(-45).max(45)),
   cutForAll: cut.nullable(),
   sheetOverrides: z.record(
     z.string(),

@@ -10,9 +10,9 @@ import {
   type Chord,
   chordsOf,
   endsOf,
+  longChords,
   slopeOf,
   SPAN,
-  textChords,
   type Trace,
   traceLines,
 } from './traces.ts';
@@ -48,7 +48,12 @@ function levels({ keystone, levelOf }: BentSheet, text: readonly Chord[], bend: 
 /** Fits the page's curl and perspective. Null for a flat page, and where the fit does not measurably level its text. */
 export function fitBentSheet(greys: Greys, ridges: Ridges, firstTraces: readonly Trace[]): BentSheet | null {
   const { pitch } = ridges;
-  const slopes = localSlopes(textChords(firstTraces, pitch));
+  const firstChords = longChords(firstTraces, pitch);
+  const textSlopes = localSlopes(firstChords.filter(({ isText }) => isText));
+  // A table or a plot goes by its rules. Those may be drawn curved, so its upright lines must show a camera too.
+  const goesByText = textSlopes.length >= FEWEST_PARTS;
+  const counts = ({ isText }: { isText: boolean }): boolean => isText || !goesByText;
+  const slopes = goesByText ? textSlopes : localSlopes(firstChords);
   if (slopes.length < FEWEST_PARTS) return null;
   const tilt = median(slopes.map(({ degrees }) => degrees));
   const bend = unevenness(slopes, tilt);
@@ -56,9 +61,9 @@ export function fitBentSheet(greys: Greys, ridges: Ridges, firstTraces: readonly
   if (!isBent && !isAskew(findMargins(greys, pitch, firstTraces), tilt, greys.height)) return null;
 
   // Steep lines are followed wrongly at first, so they are followed again along a rough fit.
-  const rough = fitLevels(chordsOf(firstTraces, SPAN.short + 1), [8, 2, 1], asScanned);
+  const rough = fitLevels(chordsOf(firstTraces.filter(counts), SPAN.short + 1), [8, 2, 1], asScanned);
   const traces = traceLines(greys, ridges, rough);
-  const text = textChords(traces, pitch);
+  const text = longChords(traces, pitch).filter(counts);
   if (text.length === 0) return null;
   const box = boundsOf(endsOf(text));
   const keystone = fitKeystone(
@@ -67,10 +72,12 @@ export function fitBentSheet(greys: Greys, ridges: Ridges, firstTraces: readonly
     -median(text.map(slopeOf)),
   );
   const isTapered = keystone.support > greys.height && Math.abs(degreesOf(keystone.taper * box.w)) > LEAST_TAPER;
-  if (!isBent && !isTapered) return null;
+  if (!isTapered && !(isBent && goesByText)) return null;
 
   // What lies beside the page's own long lines is on the table, the page edges or the facing page.
-  const chords = [...chordsOf(traces, SPAN.short), ...chordsOf(traces, SPAN.medium)].filter(
+  // A line's first and last ridges lie partly past its ends, and so are out of place where it is steep.
+  const inner = traces.map((trace) => ({ ...trace, ridges: trace.ridges.slice(1, -1) }));
+  const chords = [...chordsOf(inner, SPAN.short), ...chordsOf(inner, SPAN.medium)].filter(
     ({ from, to }) => from.x >= box.x - SLICE && to.x <= box.x + box.w + SLICE,
   );
   const upright = moved(chords, (point) => stoodUp(keystone, point));

@@ -7,8 +7,12 @@ const COLUMNS = 13;
 /** Down the page, the lift is a polynomial with this many terms. A cylinder seen in perspective needs only two. */
 const TERMS = 4;
 /** For each term, what it costs to change slope from column to column, and to have a slope at all. */
-const STIFFNESS = [0.05, 0.05, 0.5, 1.5];
+const STIFFNESS = [0.02, 0.02, 0.5, 1.5];
 const SHYNESS = [1e-4, 0.01, 0.3, 0.6];
+/** What it costs to change curvature. A page curls ever more tightly towards its fold, also past the last ridge. */
+const STEADINESS = 0.2;
+/** In pixels: lines run on for about this far beyond their chords. */
+export const OVERRUN = 10;
 /** A rule may belong to a figure, so it counts for less than a line of text. */
 const RULE_WEIGHT = 0.5;
 
@@ -59,6 +63,7 @@ function priorOf(): LeastSquares {
     for (let column = 1; column < COLUMNS; column++) {
       prior.add([at(column - 1), at(column)], [-1, 1], 0, SHYNESS[term]!);
       if (column > 1) prior.add([at(column - 2), at(column - 1), at(column)], [1, -2, 1], 0, STIFFNESS[term]!);
+      if (column > 2) prior.add([column - 3, column - 2, column - 1, column].map(at), [1, -3, 3, -1], 0, STEADINESS);
     }
     prior.add([at(COLUMNS >> 1)], [1], 0, 1e4);
   }
@@ -72,8 +77,8 @@ const PRIOR = priorOf();
  * time chords that missed by more than that count for little. `guess` judges them the first time.
  */
 export function fitLevels(chords: readonly Chord[], tolerances: readonly number[], guess: LevelOf): LevelOf {
-  const area = boundsOf(endsOf(chords));
-  area.h ||= 1;
+  const { x, y, w, h } = boundsOf(endsOf(chords));
+  const area = { x: x - OVERRUN, y, w: w + 2 * OVERRUN, h: h || 1 };
   const row = new Float64Array(COLUMNS * TERMS);
   const equations = chords.map(({ from, to }) => {
     addFactors(area, to, 1, row.fill(0));

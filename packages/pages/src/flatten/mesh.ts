@@ -1,6 +1,7 @@
 import { alongEdges, boundsOf, clamp, cornersOf, type Point, type Rect, type Size } from '../geometry.ts';
 import type { Bend } from './bend.ts';
 import { type Keystone, laidBack, stoodUp } from './keystone.ts';
+import { OVERRUN } from './levels.ts';
 import { knotAt } from './spline.ts';
 import type { LevelOf } from './traces.ts';
 
@@ -12,8 +13,6 @@ const STRETCH = { least: 0.7, most: 1.8 };
 const MOST_SCALING = 3;
 /** In pixels. */
 const WIDTH_STEP = 4;
-/** Lines run on for about this far beyond where they were traced. */
-const LAST_LETTERS = 8;
 
 /** A bent page, in pixels of the part of the sheet that was examined. `print` and `levelOf` come after the keystone. */
 export interface BentSheet {
@@ -41,8 +40,8 @@ function solve(rising: (x: number) => number, value: number): number {
  */
 function widthsOf({ levelOf, print }: BentSheet, axis: number, focalLength: number): (x: number) => number {
   const depthAt = (x: number): number => (levelOf({ x, y: print.y + print.h }) - levelOf({ x, y: print.y })) / print.h;
-  const left = print.x - LAST_LETTERS;
-  const steps = Math.ceil((print.w + 2 * LAST_LETTERS) / WIDTH_STEP);
+  const left = print.x - OVERRUN;
+  const steps = Math.ceil((print.w + 2 * OVERRUN) / WIDTH_STEP);
   const lengths = [0];
   for (let step = 0; step < steps; step++) {
     const [from, to] = [left + step * WIDTH_STEP, left + (step + 1) * WIDTH_STEP];

@@ -6,8 +6,8 @@ const LARGEST_STEP = 0.3;
 /** A trace may skip this many slices, as at a wide space. */
 const LARGEST_GAP = 1;
 const FEWEST_RIDGES = 4;
-/** Along letters the tone changes from pixel to pixel by at least this share of their depth. Along a rule it does not. */
-const LETTER_ROUGHNESS = 0.3;
+/** Along letters the tone changes from pixel to pixel by at least this share of their ink. Along a rule it does not. */
+const LETTER_ROUGHNESS = 0.35;
 
 /** In slices: chords that follow a tight curl, that steady a fit, and that judge a page. */
 export const SPAN = { short: 3, medium: 8, long: 14 };
@@ -33,14 +33,16 @@ export interface Chord {
 }
 
 function isRough(ridges: Ridge[], { data, start, stepX, stepY }: Greys): boolean {
+  // Three rows are summed, since a sloping rule moves from one to the next.
+  const toneAt = (at: number): number => data[at - stepY]! + data[at]! + data[at + stepY]!;
   let change = 0;
-  let depth = 0;
+  let ink = 0;
   for (const ridge of ridges) {
     const at = start + Math.floor(ridge.y) * stepY + ridge.x * stepX;
-    change += Math.abs(data[at]! - data[at - stepX]!) + Math.abs(data[at + 2 * stepX]! - data[at + stepX]!);
-    depth += 2 * ridge.depth;
+    change += Math.abs(toneAt(at) - toneAt(at - stepX));
+    ink += 3 * ridge.paper - toneAt(at);
   }
-  return change > LETTER_ROUGHNESS * depth;
+  return change > LETTER_ROUGHNESS * ink;
 }
 
 /** Joins each ridge to the one at its own level in the next slice. `levelOf` is the best guess so far of that level. */
@@ -89,9 +91,9 @@ export const slopeOf = ({ from, to }: Chord): number => (to.y - from.y) / (to.x 
 
 export const endsOf = (chords: readonly Chord[]): Point[] => chords.flatMap(({ from, to }) => [from, to]);
 
-/** A word or two may seem to slope, as after a capital, so pages are judged by longer runs of text. */
-export const textChords = (traces: readonly Trace[], pitch: number): Chord[] =>
+/** A word or two may seem to slope, as after a capital, so pages are judged by longer runs. */
+export const longChords = (traces: readonly Trace[], pitch: number): Chord[] =>
   chordsOf(
-    traces.filter(({ isText, ridges }) => isText && ridges.length * SLICE > SHORTEST_LINE * pitch),
+    traces.filter(({ ridges }) => ridges.length * SLICE > SHORTEST_LINE * pitch),
     SPAN.long,
   );

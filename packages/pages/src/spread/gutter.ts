@@ -1,6 +1,7 @@
 import { clamp } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 import type { Cut } from '../split-settings.ts';
+import { besidePrint, clearRunNear, readTracks } from './clearance.ts';
 import { alongLines, foldAlong, readStrip, type Strip } from './strip.ts';
 
 /** Where the cut may cross mid-height, and how much further we look for the ends of a gap, in fractions of the width. */
@@ -19,10 +20,15 @@ const VISIBLE_FOLD = 0.07;
 const CLEAR_INK = 0.03;
 const CROSSING_INK = 0.25;
 
+/** How far a cut moves to pass print too pale, smooth or thin for the bands to show, in fractions of the width. */
+const DETOUR = { fold: 0.007, gap: 0.05 };
+
 export interface Gutter {
   cut: Cut;
   /** `none` when print runs right across, or when a side is blank and no fold shows. Then `cut` is only a guess. */
   evidence: 'fold' | 'gap' | 'none';
+  /** Whether the line shows two pages, and not just a thin place in the print of one. */
+  partsPages: boolean;
   /** Where else a cut could cross mid-height at no more cost. */
   clear: { from: number; to: number };
 }
@@ -77,11 +83,25 @@ export function findGutter(picture: Picture): Gutter {
     const shift = (line.slope * picture.height) / picture.width / 2;
     return { top: inWindow(x) - shift, bottom: inWindow(x) + shift };
   };
-  if (line.ink > CROSSING_INK) return { cut: cutThrough(line.x), evidence: 'none', clear: WINDOW };
+  if (line.ink > CROSSING_INK) return { cut: cutThrough(line.x), evidence: 'none', partsPages: false, clear: WINDOW };
 
-  const room = Math.min((line.to - line.from) / 2, (CLEARANCE / 2) * picture.width);
-  const clear = { from: inWindow(line.from + room), to: inWindow(line.to - room) };
-  if (line.fold >= VISIBLE_FOLD) return { cut: cutThrough(line.x), evidence: 'fold', clear };
+  const tracks = readTracks(picture, strip.left, strip.width, line.slope);
+  const detour = (kind: keyof typeof DETOUR): number => Math.round(DETOUR[kind] * picture.width);
+  if (line.fold >= VISIBLE_FOLD) {
+    const x = besidePrint(tracks, line.x, detour('fold'));
+    return { cut: cutThrough(x), evidence: 'fold', partsPages: true, clear: { from: inWindow(x), to: inWindow(x) } };
+  }
+
+  const middle = Math.round((line.from + line.to) / 2);
+  const run = clearRunNear(tracks, middle, detour('gap'));
+  const room = Math.min((run.to - run.from) / 2, (CLEARANCE / 2) * picture.width);
+  // What lies in the middle may be a fold too faint to count, so the cut goes no further from it than it must.
+  const spare = Math.min(room, 1);
   const hasTwoSides = line.from > 0 && line.to < strip.width - 1;
-  return { cut: cutThrough((line.from + line.to) / 2), evidence: hasTwoSides ? 'gap' : 'none', clear };
+  return {
+    cut: cutThrough(clamp(middle, run.from + spare, run.to - spare)),
+    evidence: hasTwoSides ? 'gap' : 'none',
+    partsPages: hasTwoSides && line.ink < CLEAR_INK,
+    clear: { from: inWindow(run.from + room), to: inWindow(run.to - room) },
+  };
 }

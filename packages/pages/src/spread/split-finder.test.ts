@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { fill, type Layer, noise, pictureOf, shadow, text, together, turned } from '../../test/pictures.ts';
+import { type AwkwardSpread, drawSpread } from '../../test/spreads.ts';
 import { createSplitFinder, cutAt, findGutter, type Gutter } from '../index.ts';
 
 const SHEET = { width: 720, height: 500 };
@@ -29,6 +30,25 @@ describe('the gutter', () => {
     expect(found.evidence).toBe('gap');
     expect(Math.abs(cutOf(found) - FOLD)).toBeLessThan(3);
   });
+
+  it.each(['ornament', 'photograph', 'frame'] as const)(
+    'shaves no %s beside the fold, from top to foot',
+    async (kind) => {
+      const trait = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
+      const traits = fc.tuple(trait, trait, trait, trait, trait, trait);
+      await fc.assert(
+        fc.property(
+          fc.record<AwkwardSpread>({ kind: fc.constant(kind), traits, isMirrored: fc.boolean() }),
+          (spread) => {
+            const { picture, shaved } = drawSpread(spread);
+            const { cut } = findGutter(picture);
+            expect(shaved((y) => cutAt(cut, y))).toBeLessThan(1);
+          },
+        ),
+        { numRuns: 6, endOnFailure: true },
+      );
+    },
+  );
 
   it('leans with the fold', () => {
     const found = survey(turned(together(left, right, shadow(FOLD, 6, 0.5)), 3, FOLD, 250));

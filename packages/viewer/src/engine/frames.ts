@@ -5,7 +5,9 @@ import {
   autoInsets,
   chosenCut,
   cropFrame,
+  cropModeOf,
   cropSamples,
+  type CropSettings,
   type Cut,
   frameOf,
   type Insets,
@@ -64,15 +66,15 @@ export class Frames {
 
   isSettled(page: number): boolean {
     return (
-      this.settled.has(page) || (this.view.crop.mode !== 'auto' && !this.lacksGutter(page) && !!this.shapeOf(page))
+      this.settled.has(page) || (this.cropModeOf(page) !== 'auto' && !this.lacksGutter(page) && !!this.shapeOf(page))
     );
   }
 
   at(page: number): PageFrame {
     const known = this.settled.get(page);
     if (known) return known;
-    const { crop } = this.view;
-    const insets = crop.mode === 'manual' ? manualInsets(crop, page, this.pageAt(page).side) : this.firstAutoInsets;
+    const isManual = this.cropModeOf(page) === 'manual';
+    const insets = isManual ? manualInsets(this.view.crop, page, this.pageAt(page).side) : this.firstAutoInsets;
     const frame = cropFrame(this.wholeFrame(page), insets ?? NO_INSETS);
     if (this.isSettled(page)) this.settled.set(page, frame);
     return frame;
@@ -104,7 +106,7 @@ export class Frames {
   }
 
   private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
-    if (this.view.crop.mode !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
+    if (this.cropModeOf(page) !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
     const [own, samples] = await Promise.all([this.printed(page, signal), this.samplesFor(page)]);
     this.firstAutoInsets ??= autoInsets(own, samples);
     return autoFrame(own, samples);
@@ -123,6 +125,10 @@ export class Frames {
     return samples;
   }
 
+  private cropModeOf(page: number): CropSettings['mode'] {
+    return cropModeOf(this.view.crop, this.pageAt(page).side);
+  }
+
   private lacksGutter(page: number): boolean {
     const { sheet, side } = this.pageAt(page);
     return side !== 'whole' && !this.findings.splits.has(sheet) && !chosenCut(sheet, this.view.split);
@@ -132,9 +138,8 @@ export class Frames {
   private shapeOf(page: number): PageShape | undefined {
     const found = this.pageAt(page);
     const { straighten, tilts } = this.view.split;
-    const tilt = tilts?.[pageKey(found)];
-    if (tilt !== undefined) return { tilt };
-    return straighten ? this.findings.knownShape({ ...found, cut: this.cutOf(found.sheet) }) : AS_SCANNED;
+    const shape = straighten ? this.findings.knownShape({ ...found, cut: this.cutOf(found.sheet) }) : AS_SCANNED;
+    return shape && { ...shape, tilt: tilts?.[pageKey(found)] ?? shape.tilt };
   }
 
   private wholeFrame(page: number): PageFrame {

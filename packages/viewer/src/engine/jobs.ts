@@ -9,6 +9,7 @@ import {
 } from '../protocol/index.ts';
 import type { Book } from './book.ts';
 import type { BookEngine } from './engine.ts';
+import { scanFactsOf } from './scan-facts.ts';
 import { pacedReport } from './search/paced-report.ts';
 import { searchBook } from './search/search-book.ts';
 
@@ -57,6 +58,7 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
       cover: await findCover(book, coverWidth, signal),
     })),
     hash: async ({ file }, signal) => ({ sha256: await engine.hash(file, signal) }),
+    scanFacts: onBook((book, _, signal) => scanFactsOf(book, signal)),
     sheetImage: onBook((book, { sheet, width }, signal) => sheetImage(book, sheet, width, signal)),
     words: onBook((book, { sheet }, signal) => book.words(sheet, signal)),
     sheetsWithoutText: onBook((book, _, signal) => book.text.sheetsWithoutText(signal)),

@@ -22,7 +22,7 @@ export interface SizedSheet {
 }
 
 export interface SheetGeometry {
-  findGutter(request: SizedSheet, signal: AbortSignal): Promise<Gutter>;
+  findGutter(request: SizedSheet, signal: AbortSignal): Promise<Gutter & { isScan: boolean }>;
   findShape(request: SizedSheet & ShapeRequest, signal: AbortSignal): Promise<PageShape>;
 }
 
@@ -33,7 +33,10 @@ export function createSheetGeometry(document: Pick<BookDocument, 'draw' | 'isSca
     drawn.use(sheet, () => document.draw(wholeSheet(sheet, size), signal), find);
 
   return {
-    findGutter: (request, signal) => examine(request, signal, findGutter),
+    findGutter: async (request, signal) => ({
+      ...(await examine(request, signal, findGutter)),
+      isScan: await document.isScan(request.sheet, signal),
+    }),
     async findShape(request, signal) {
       const { sheet, side, cut } = request;
       if (!(await document.isScan(sheet, signal))) return AS_SCANNED;

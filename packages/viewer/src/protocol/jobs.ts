@@ -7,6 +7,10 @@ import { type BookFile, fileMetadata, hit, image, index, outlineEntry, rect, she
 const searchSummary = z.object({ stoppedAtLimit: z.boolean(), sheetsWithText: index, sheetsUnreadable: index });
 export type SearchSummary = z.infer<typeof searchSummary>;
 
+/** `hasSpreads` is true where most wide sheets are scans that show two pages, which slides do not. */
+const scanFacts = z.object({ isScanned: z.boolean(), hasSpreads: z.boolean() });
+export type ScanFacts = z.infer<typeof scanFacts>;
+
 /** Work on a file that needs nothing on screen. A job shares the open book when it names the same file. */
 export const jobCalls = {
   /** All that Import needs. The cover is the first of the opening sheets that is not nearly blank, uncropped. */
@@ -20,6 +24,7 @@ export const jobCalls = {
     }),
   ),
   hash: call<{ file: Pick<BookFile, 'path' | 'size'> }>()(z.object({ sha256: z.string() })),
+  scanFacts: call<{ file: BookFile }>()(scanFacts),
   sheetImage: call<{ file: BookFile; sheet: number; width: number }>()(image),
   /** In reading order. Recognised words count as the sheet's own. */
   words: call<{ file: BookFile; sheet: number }>()(z.array(word)),

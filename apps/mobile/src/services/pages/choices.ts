@@ -15,10 +15,13 @@ export function choicesOf(prefs: Partial<ReadingPrefs> | undefined, scheme: Sche
     cropInsets: NO_INSETS,
     oddInsets: null,
     evenInsets: null,
+    // Format 1 did not record it.
+    cropMadeFor: prefs?.splitSpreads ? 'halves' : 'sheets',
     splitSpreads: false,
     splitOffered: false,
     direction: 'ltr',
     straighten: true,
+    pageTilts: {},
     cutForAll: null,
     sheetOverrides: {},
     printedPage: null,
@@ -37,6 +40,7 @@ export const splitSettingsOf = (choices: ReadingChoices): SplitSettings => ({
   straighten: choices.straighten,
   cutForAll: choices.cutForAll,
   overrides: choices.sheetOverrides,
+  tilts: choices.pageTilts,
 });
 
 export const cropSettingsOf = (choices: ReadingChoices): CropSettings => ({
@@ -45,4 +49,5 @@ export const cropSettingsOf = (choices: ReadingChoices): CropSettings => ({
   insets: choices.cropInsets,
   oddInsets: choices.oddInsets,
   evenInsets: choices.evenInsets,
+  madeFor: choices.cropMadeFor,
 });

@@ -129,6 +129,10 @@ export const reader = {
     adjust: 'Adjust crop',
     applyTo: 'Apply to',
     scopes: { all: 'All pages', odd: 'Odd pages', even: 'Even pages' },
+    madeFor: {
+      halves: 'This crop was made for split pages. Whole sheets are cropped automatically.',
+      sheets: 'This crop was made for whole sheets. Split pages are cropped automatically.',
+    },
     splitScopes: { all: 'All pages', odd: 'Right pages', even: 'Left pages' },
     edges: { top: 'Top edge', right: 'Right edge', bottom: 'Bottom edge', left: 'Left edge' },
     hint: 'Drag each edge in to the print.',
@@ -141,7 +145,10 @@ export const reader = {
     offer: 'This book is scanned two pages to a sheet',
     offerText: 'Split it to read one page at a time. Display settings can undo this.',
     notNow: 'Not now',
+    splitSheet: 'Split this sheet',
+    wideSheets: 'Wide sheets',
     straighten: 'Straighten pages',
+    straightenDetail: 'Level and flatten tilted or curled pages',
     adjust: 'Adjust split',
     sheet: (sheet: number, sheets: number) => `Sheet ${sheet} of ${sheets}`,
     hint: 'Drag the line, or either end of it, on to the fold.',
@@ -151,5 +158,16 @@ export const reader = {
     applyTo: 'Apply to',
     scopes: { sheet: 'This sheet', all: 'All sheets' },
     automatic: 'Back to automatic',
+    setForAll: (kept: number) =>
+      kept === 0 ? 'Cut set for all sheets' : `Cut set for all sheets but the ${kept} that you adjusted`,
+    automaticForAll: 'All sheets are back to automatic',
+    undo: 'Undo',
+  },
+  tilt: {
+    adjust: 'Adjust tilt',
+    hint: 'Drag sideways until the text lies along the lines.',
+    left: 'Turn anticlockwise',
+    right: 'Turn clockwise',
+    degrees: (degrees: number) => `${degrees < 0 ? '−' : ''}${Math.abs(degrees).toFixed(1)}°`,
   },
 } as const;

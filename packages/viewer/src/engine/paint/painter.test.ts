@@ -1,4 +1,4 @@
-import { frameOf, type Picture, pointOnPage } from '@reader/pages';
+import { type Bend, frameOf, type Picture, pointOnPage, WHOLE } from '@reader/pages';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { wholeOf } from '../documents/document.ts';
@@ -8,15 +8,25 @@ const NIGHT = { paper: '#1A1A1A', ink: '#E0E0E0' };
 const between = (min: number, max: number) =>
   fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
 
+const bendOf = (curl: number): Bend => ({
+  area: WHOLE,
+  columns: 6,
+  shifts: Array.from({ length: 36 }, (_, at) => [
+    curl * Math.sin(at % 6),
+    curl * Math.cos(at % 6) * (at / 18 - 1),
+  ]).flat(),
+});
+
 const pages = fc
   .record({
     side: fc.constantFrom('left', 'right'),
     tilt: fc.oneof(fc.constant(0), between(-4, 4)),
+    curl: fc.oneof(fc.constant(0), between(-0.04, 0.04)),
     inset: between(0, 0.15),
     width: fc.integer({ min: 150, max: 300 }),
   })
-  .map(({ side, tilt, inset, width }) => {
-    const split = { cut: { top: 0.48, bottom: 0.52 }, tilt };
+  .map(({ side, tilt, curl, inset, width }) => {
+    const split = { cut: { top: 0.48, bottom: 0.52 }, tilt, ...(curl !== 0 && { bend: bendOf(curl) }) };
     const frame = frameOf({ sheet: 0, side }, SHEET, split, { top: inset, right: inset / 2, bottom: 0, left: inset });
     const size = { width, height: Math.round((width * frame.size.height) / frame.size.width) };
     return { side, request: { frame, size, tile: wholeOf(size), colours: null } };

@@ -17,7 +17,7 @@ import { createScratch } from './scratch.ts';
 import { type PixelMap, warp } from './warp.ts';
 
 /** A page to be straightened is drawn this much finer, so that turning it costs no sharpness. */
-const OVERSAMPLING = 1.5;
+const OVERSAMPLING = 1.25;
 const MAX_OVERSAMPLED_PIXELS = 6e6;
 /** Pixels drawn beyond a tile's own, which resampling reads at its edges. */
 const SPARE = 2;

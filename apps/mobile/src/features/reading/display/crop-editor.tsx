@@ -49,29 +49,38 @@ function CropFrame({ size: { width, height }, insets, onChange }: FrameProps): R
 
 export function CropEditor(): ReactElement {
   const { pages, page: current, choices, choose } = useReading();
+  const halves = pages.count > pages.sheets.length;
+  const madeFor = halves ? 'halves' : 'sheets';
   const parityOf = (page: number): Scope => (isOddPage(page, pages.pages[page]?.side ?? 'whole') ? 'odd' : 'even');
   const [scope, setScope] = useState<Scope>(choices.cropScope === 'all' ? 'all' : parityOf(current));
   // Odd or even pages follow `all` until they are set on their own.
-  const [draft, setDraft] = useState({ all: choices.cropInsets, odd: choices.oddInsets, even: choices.evenInsets });
+  const [draft, setDraft] = useState(
+    madeFor === choices.cropMadeFor
+      ? { all: choices.cropInsets, odd: choices.oddInsets, even: choices.evenInsets }
+      : { all: NO_INSETS, odd: null, even: null },
+  );
   const insets = draft[scope] ?? draft.all;
   const setInsets = (next: Insets): void =>
     setDraft(scope === 'all' ? { all: next, odd: null, even: null } : { ...draft, [scope]: next });
 
-  const nearby = [0, 1, -1, 2, -2].map((by) => current + by).filter((page) => page >= 0 && page < pages.count);
-  const page = nearby.find((each) => parityOf(each) === scope) ?? current;
+  // In a split book the crop is for its halves, so one is shown even from a cover or a map.
+  const nearby = [...pages.pages.keys()]
+    .filter((each) => !halves || pages.pages[each]?.side !== 'whole')
+    .sort((a, b) => Math.abs(a - current) - Math.abs(b - current));
+  const page = nearby.find((each) => scope === 'all' || parityOf(each) === scope) ?? current;
   const width = usePictureWidth();
   const { latest, error } = usePageImage({ page, width, style: 'uncropped' });
 
   const save = (): void =>
     choose({
       cropMode: 'manual',
+      cropMadeFor: madeFor,
       cropScope: scope === 'all' ? 'all' : 'oddEven',
       cropInsets: draft.all,
       oddInsets: draft.odd,
       evenInsets: draft.even,
     });
 
-  const halves = pages.count > pages.sheets.length;
   return (
     <EditorScreen
       title={text.adjust}

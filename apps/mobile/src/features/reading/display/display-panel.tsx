@@ -11,8 +11,8 @@ import { OriginalColours, ThemeChoices } from './theme-choices';
 const { display, theme, crop } = strings.reader;
 
 export function DisplayPanel(): ReactElement {
-  const { book, pages, choices, choose, close } = useReading();
-  const scan = book.format === 'djvu' && <ScanSection />;
+  const { pages, choices, choose, close } = useReading();
+  const scan = <ScanSection />;
   // In a book of spreads, splitting is what the reader has come for.
   const scanFirst = mostlySpreads(pages.sheets);
   return (

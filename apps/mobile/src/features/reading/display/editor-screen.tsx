@@ -21,6 +21,8 @@ interface Props {
   title: string;
   caption: string;
   picture: CallResult<'sheetImage'> | undefined;
+  /** Clockwise, in degrees. */
+  turn?: number;
   error: unknown;
   /** Drawn in a box that is `HANDLE_ROOM` larger than the picture on every side. */
   handles(size: Size): ReactNode;
@@ -29,7 +31,16 @@ interface Props {
 }
 
 /** A whole screen with a picture to drag handles on, and controls beside it. */
-export function EditorScreen({ title, caption, picture, error, handles, onSave, children }: Props): ReactElement {
+export function EditorScreen({
+  title,
+  caption,
+  picture,
+  turn = 0,
+  error,
+  handles,
+  onSave,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { accent } = useColours();
   const { close } = useReading();
@@ -46,7 +57,13 @@ export function EditorScreen({ title, caption, picture, error, handles, onSave, 
     const size = { width: picture.width * scale, height: picture.height * scale };
     return (
       <View style={styles.box}>
-        <Image testID="editor-picture" accessibilityLabel={caption} source={source} cachePolicy="none" style={size} />
+        <Image
+          testID="editor-picture"
+          accessibilityLabel={caption}
+          source={source}
+          cachePolicy="none"
+          style={[size, { transform: [{ rotate: `${turn}deg` }] }]}
+        />
         {handles(size)}
       </View>
     );
@@ -75,7 +92,7 @@ export function EditorScreen({ title, caption, picture, error, handles, onSave, 
 const useStyles = themedStyles((colours) => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  stage: { flex: 1, backgroundColor: colours.border, ...DRAGGABLE },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colours.border, ...DRAGGABLE },
   centre: { alignItems: 'center', justifyContent: 'center' },
   box: { padding: HANDLE_ROOM },
   below: { flexGrow: 0, maxHeight: '45%' },

@@ -7,12 +7,12 @@ import { defineQuery } from '@/data';
 import { useReading } from '@/reader/reading';
 import { splitSettingsOf } from '@/services/pages/choices';
 import { viewer } from '@/services/viewer/viewer';
-import { Button, Choices, optionsOf, SwitchRow, useColours } from '@/ui';
+import { Button, Choices, optionsOf, SwitchRow, toast, useColours } from '@/ui';
 import { useDrag } from '@/ui/drag';
 import * as strings from '@/ui/strings';
 import { EditorScreen, HANDLE_ROOM, usePictureWidth } from './editor-screen';
 import { Handle } from './handle';
-import { AUTOMATIC_ALL, automaticOne, keepWhole, splitAll, splitOne } from './split-rules';
+import { automaticAll, automaticOne, keepWhole, splitAll, splitOne, type SplitRulings } from './split-rules';
 
 const text = strings.reader.split;
 /** Each half keeps at least this share of the sheet. */
@@ -79,13 +79,22 @@ export function SplitEditor(): ReactElement {
   const shownCut = cut ?? found?.cut;
   const forAll = scope === 'all' && !whole;
 
+  function chooseForAll(rulings: SplitRulings, done: string): void {
+    const { cutForAll, sheetOverrides } = choices;
+    choose(rulings);
+    toast(done, { action: { label: text.undo, onPress: () => choose({ cutForAll, sheetOverrides }) } });
+  }
+
   function save(): void {
-    if (whole) choose(keepWhole(choices, sheet));
-    else choose(forAll ? splitAll(choices, pages.sheets, sheet, cut) : splitOne(choices, sheet, cut));
+    if (whole) return choose(keepWhole(choices, sheet));
+    if (!forAll) return choose(splitOne(choices, sheet, cut));
+    const rulings = splitAll(choices, pages.sheets, sheet, cut);
+    const mended = Object.values(rulings.sheetOverrides).filter((ruling) => ruling.kind === 'split' && ruling.cut);
+    chooseForAll(rulings, text.setForAll(mended.length));
   }
 
   function automatic(): void {
-    if (forAll) choose(AUTOMATIC_ALL);
+    if (forAll) chooseForAll(automaticAll(choices, pages.sheets), text.automaticForAll);
     else if (size && found) choose(automaticOne(choices, size, sheet, found.cut));
     close();
   }

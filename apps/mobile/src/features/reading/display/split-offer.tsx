@@ -1,24 +1,20 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBarStyles } from '@/reader/bar-styles';
 import { useReading } from '@/reader/reading';
-import { Button, GUTTER, Text } from '@/ui';
+import { useScanFacts } from '@/services/pages/scan-facts';
+import { Button, GUTTER, IconButton, Text } from '@/ui';
 import * as strings from '@/ui/strings';
-import { mostlySpreads } from './split-rules';
+import { isPassedOver, keepWhole, mostlySpreads, splitOne, splitSwitched } from './split-rules';
 
-/** Made once for a book that is mostly spreads, whether or not it is answered. */
-export function SplitOffer(): ReactElement | null {
+const text = strings.reader.split;
+
+/** For a book that is mostly scanned spreads, each time it is opened until the reader answers. */
+function BookOffer(): ReactElement | null {
   const bar = useBarStyles();
-  const { book, pages, choices, choose, selection } = useReading();
-  const [offering, setOffering] = useState(
-    () => book.format === 'djvu' && !choices.splitOffered && mostlySpreads(pages.sheets),
-  );
-  if (offering && choices.splitSpreads) setOffering(false);
-  useEffect(() => {
-    if (offering) choose({ splitOffered: true });
-  }, [offering, choose]);
-  if (!offering || selection) return null;
-  const text = strings.reader.split;
+  const { book, file, pages, choices, choose, selection } = useReading();
+  const facts = useScanFacts(mostlySpreads(pages.sheets) ? { bookId: book.id, file } : null).value;
+  if (!facts?.hasSpreads || selection) return null;
   return (
     <View style={[bar.floating, styles.card]}>
       <Text role="heading" variant="strong">
@@ -28,11 +24,42 @@ export function SplitOffer(): ReactElement | null {
         {text.offerText}
       </Text>
       <View style={styles.buttons}>
-        <Button kind="plain" label={text.notNow} onPress={() => setOffering(false)} />
-        <Button kind="primary" label={text.title} onPress={() => choose({ splitSpreads: true })} />
+        <Button kind="plain" label={text.notNow} onPress={() => choose({ splitOffered: true })} />
+        <Button kind="primary" label={text.title} onPress={() => choose(splitSwitched(choices, true))} />
       </View>
     </View>
   );
+}
+
+/** For a near-square sheet amid split ones, which the shape rule has left whole. */
+function SheetOffer(): ReactElement | null {
+  const bar = useBarStyles();
+  const { pages, page, choices, choose, selection } = useReading();
+  const sheet = pages.pages[page]?.sheet ?? 0;
+  if (selection || !isPassedOver(choices, pages.sheets, sheet)) return null;
+  return (
+    <View style={[bar.floating, bar.pill]}>
+      <Button
+        kind="plain"
+        icon="cut-outline"
+        label={text.splitSheet}
+        onPress={() => choose(splitOne(choices, sheet, null))}
+      />
+      <IconButton
+        icon="close"
+        size={18}
+        tone="muted"
+        label={text.keepWhole}
+        onPress={() => choose(keepWhole(choices, sheet))}
+      />
+    </View>
+  );
+}
+
+export function SplitOffer(): ReactElement | null {
+  const { splitSpreads, splitOffered } = useReading().choices;
+  if (splitSpreads) return <SheetOffer />;
+  return splitOffered ? null : <BookOffer />;
 }
 
 const styles = StyleSheet.create({
