@@ -21,6 +21,8 @@ export interface SearchScore {
 /** Books that the other tool gives no right answer for, with the reason. */
 export const LEFT_OUT: Record<string, string> = {
   'password.pdf': 'it is locked',
+  'arabic-rotated.pdf': 'its map gives one glyph a whole phrase, which pdftotext reverses',
+  'gamma-2.5.djvu': 'its text is not UTF-8',
 };
 
 /** Page by page, the paragraphs that the other tool finds, each with its lines. */
@@ -42,11 +44,22 @@ function pagesByPeer(path: string, count: number): string[][][] {
   );
 }
 
-/** pdftotext leaves some accents beside their letters. */
+/** Search finds ß, æ and œ as two letters, but never one of the two. They are written Ss, Ae and Oe here. */
 const plain = (text: string): string =>
-  withoutOptionalMarks(text.replace(/[´`¨ˆ˜˝ˇ˘˚¸](?=\p{L})/gu, '').normalize('NFKC'))
+  text
+    // pdftotext leaves some accents beside their letters, and a space after a soft hyphen that is not printed.
+    .replace(/[´`¨ˆ˜˝ˇ˘˚¸](?=\p{L})|\u00AD *(?=\p{Ll})/gu, '')
+    .normalize('NFKC')
+    .replace(/[^ßæœ]+|./gi, (part) =>
+      withoutOptionalMarks(part).replace(/^./, (first) => (/^[ßæœ]$/i.test(part) ? first.toUpperCase() : first)),
+    )
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+
+const countOf = (query: string, text: string): number =>
+  [...text.matchAll(new RegExp(query, 'gi'))].filter(
+    ({ 0: found, index }) => !/[A-Z]/.test((text[index - 1] ?? '') + found.at(-1)!),
+  ).length;
 
 function phrasesAcross(lines: readonly string[]): string[] {
   return lines.slice(1).flatMap((line, at) => {
@@ -76,7 +89,7 @@ export async function scoreSearch(path: string, queryCount: number): Promise<Sea
       result.queries++;
       // A search that stops at its limit is held to the pages that it finished.
       texts.slice(0, hits[MAX_HITS - 1]?.sheet).forEach((theirs, sheet) => {
-        const [shown, found] = [theirs.split(text).length - 1, hits.filter((hit) => hit.sheet === sheet).length];
+        const [shown, found] = [countOf(text, theirs), hits.filter((hit) => hit.sheet === sheet).length];
         result.occurrences += shown;
         if (found !== shown) result[found < shown ? 'missed' : 'falseHits'].push(`“${text}” on page ${sheet + 1}`);
       });

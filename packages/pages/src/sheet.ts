@@ -21,6 +21,8 @@ export interface Word {
   endsLine: boolean;
   /** No space parts it from the word before: that one is a dash, or the rest of the same word. */
   isTight?: boolean;
+  /** The name of its font, where the file has fonts. */
+  face?: string;
 }
 
 /** RGBA, row by row from the top. */

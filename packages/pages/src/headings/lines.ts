@@ -11,12 +11,18 @@ const LIST_ENTRIES = 5;
 
 /** Lengths are fractions of the sheet's height. */
 export interface PrintedLine {
+  /** Only its start, if it is too long for a title. */
   text: string;
+  isLong: boolean;
   start: Point;
   /** The height of its type. */
   size: number;
   /** The mean width of its letters, as a fraction of the sheet's width. */
   pitch: number;
+  /** As a fraction of the sheet's width. */
+  width: number;
+  /** The font of nearly all of it. Empty where it has several, or the file has none. */
+  face: string;
   /** The space to the lines before and after it, or 1 where there is none. */
   above: number;
   below: number;
@@ -29,6 +35,8 @@ export interface Body {
   size: number;
   pitch: number;
   leading: number;
+  width: number;
+  face: string;
 }
 
 /** What finding headings needs of one sheet. */
@@ -74,6 +82,19 @@ function typeOf(line: Word[]): Pick<PrintedLine, 'size' | 'pitch'> {
   };
 }
 
+/** The value that most of the weight is on, and its share. */
+export function commonest(weighted: readonly (readonly [value: string, weight: number])[]): [string, number] {
+  const weights = new Map<string, number>();
+  for (const [value, weight] of weighted) weights.set(value, (weights.get(value) ?? 0) + weight);
+  const [value = '', most = 0] = [...weights].sort((a, b) => b[1] - a[1])[0] ?? [];
+  return [value, most / (weighted.reduce((sum, [, weight]) => sum + weight, 0) || 1)];
+}
+
+function faceOf(line: readonly Word[]): string {
+  const [face, share] = commonest(line.map((word) => [word.face ?? '', word.text.length]));
+  return share >= 0.8 ? face : '';
+}
+
 export function outlineLines(words: readonly Word[]): SheetLines {
   const lines = linesOf(words);
   if (lines.length === 0) return { body: null, isList: false, lines: [] };
@@ -85,12 +106,15 @@ export function outlineLines(words: readonly Word[]): SheetLines {
     return box && next && next.y > box.y ? next.y - box.y - box.h : 1;
   };
   const printed = lines.map((line, i): PrintedLine => {
-    const { x, y, h } = boxes[i]!;
+    const { x, y, w, h } = boxes[i]!;
     const isOutermost = y < all.y + 1.5 * h || y + h > all.y + all.h - 1.5 * h;
     return {
       text: copyText(line),
+      isLong: false,
       start: { x, y },
       ...typeOf(line),
+      width: w,
+      face: faceOf(line),
       above: spaceAfter(i - 1),
       below: spaceAfter(i),
       isOutermost,
@@ -104,9 +128,13 @@ export function outlineLines(words: readonly Word[]): SheetLines {
       size: median(long.map((line) => line.size)),
       pitch: median(long.map((line) => line.pitch)),
       leading: median(long.map((line) => line.below)),
+      width: median(long.map((line) => line.width)),
+      face: commonest(long.map((line) => [line.face, 1]))[0],
       lines: long.length,
     },
     isList: entries >= Math.max(LIST_ENTRIES, printed.length / 3),
-    lines: printed.map((line) => (line.text.length > LONGEST_LINE ? { ...line, text: '' } : line)),
+    lines: printed.map((line) =>
+      line.text.length > LONGEST_LINE ? { ...line, text: line.text.slice(0, 20), isLong: true } : line,
+    ),
   };
 }

@@ -43,6 +43,25 @@ it('skips running heads, captions, list items and the entries of a contents page
   ).toEqual(['0: Contents', '1: >1.1 Pebbles']);
 });
 
+it('keeps both lines of a numbered heading in the size of the text', () => {
+  const lines = [{ text: '2.4 Application of the calculus to stochastic differential', skip: 2 }, 'equations'];
+  expect(
+    propose([...prose, ...lines, 'The sum of the first few terms is found by pairing them off', ...prose]),
+  ).toEqual(['0: 2.4 Application of the calculus to stochastic differential equations']);
+});
+
+it('finds a paper’s unnumbered headings by their bold type or their name, and passes over a chart’s labels', () => {
+  const text = ['The sum of the first few terms is found by pairing them off', ...prose];
+  const bold = (title: string, skip = 1) => ({ text: title, skip, face: 'Times-Bold' });
+  const chart = [{ text: 'Heat Against Time', size: 1.6, skip: 2 }, '100', '50', '0', 'Figure 1: A chart.'];
+  const first = [...text, bold('Heating the water over a slow flame without a lid on'), bold('the kettle', 0), ...text];
+  const second = [...text, ...chart, ...text, { text: 'Results and Discussion', skip: 1 }, ...text];
+  expect(propose(first, second)).toEqual([
+    '0: Heating the water over a slow flame without a lid on the kettle',
+    '1: Results and Discussion',
+  ]);
+});
+
 it('proposes nothing for a book without text', () => {
   expect(propose([], [])).toEqual([]);
 });

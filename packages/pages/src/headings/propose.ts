@@ -1,6 +1,8 @@
 import type { Place } from '../sheet.ts';
+import { WHOLE } from '../geometry.ts';
 import { median } from '../statistics.ts';
-import type { Body, PrintedLine, SheetLines } from './lines.ts';
+import { copyText } from '../text/join.ts';
+import { type Body, commonest, type PrintedLine, type SheetLines } from './lines.ts';
 
 /** Type this many times the size of the book's text is display type. */
 const LARGE = 1.15;
@@ -21,6 +23,20 @@ const DIVISION =
 /** Captions and theorems are set like headings, but a book has too many to list. */
 const LABEL = /^\p{L}+\.? ?\d+(?:[.-]\d+)*\b/u;
 
+const CAPTION =
+  /^(?:fig(?:ure|ura|\.)|table|tab(?:elle|leau|\.)|scheme|chart|abb(?:ildung|\.)|рис(?:унок|\.)|таблица) ?S?\d/iu;
+const TICKS = /^[-−+\d\s.,%]+$/;
+const BOLD = /bold|black|heavy|demi|medi|[-.]Bd?(?:It?)?\b|^CM(?:SS)?BX?\d|^CMBX|^SF[BS]X/i;
+/** The parts of a paper, which are headings in whatever type they are set. */
+const PARTS = [
+  'abstract|introduction|background|related work|(?:materials|patients|data) (?:and|&) methods|method(?:s|ology)?',
+  'experiment(?:s|al(?: section| details)?)|results?(?: (?:and|&) discussion)?|discussion|conclusions?|summary',
+  'acknowledge?ments?|references|bibliography|literature cited',
+  'введение|аннотация|результаты(?: и (?:их )?обсуждение)?|обсуждение|выводы|заключение|(?:список )?литератур[аы]',
+  'einleitung|ergebnisse(?: und diskussion)?|diskussion|zusammenfassung|literatur',
+];
+const PART_OF_PAPER = new RegExp(`^(?:[IVX]+\\. )?(?:${PARTS.join('|')})$`, 'iu');
+
 /** A numbered paragraph: a sentence ends and the next goes on. */
 const RUNS_ON = /\p{Ll}\. \p{Lu}\S* \S+ \S+ /u;
 
@@ -34,6 +50,12 @@ export interface Heading {
 /** One to three lines that read as one title. Its size and spaces are in multiples of the text's size. */
 interface Title extends PrintedLine {
   sheet: number;
+  /** Its width, in multiples of a line of the text's. */
+  width: number;
+  /** In a bold font, where the text is not. */
+  isBold: boolean;
+  /** It is a line of the text. */
+  isProse: boolean;
 }
 
 const isSameSize = (a: number, b: number): boolean => a < b * SAME_SIZE && b < a * SAME_SIZE;
@@ -55,8 +77,21 @@ function runningHeadTest(sheets: readonly SheetLines[]): (line: PrintedLine) => 
     line.isOutermost && (carriesPageNumber(line) || (counts.get(`${rowOf(line)} ${keyOf(line)}`) ?? 0) >= RUNNING);
 }
 
-function continues(title: Title, line: Title): boolean {
-  if (NUMBERED.test(line.text) || DIVISION.test(line.text)) return false;
+/** A title in the text's own size goes on if it fills its line, and the next is set like it or ends as it would. */
+function wraps(title: Title, line: Title, next: Title | undefined): boolean {
+  const isClose = line.above < 2 * SPACE.slight && line.above > SPACE.sameRow;
+  if (!isClose || title.width < 0.65 || /[.?!]$/.test(title.text) || title.above < SPACE.slight) return false;
+  if (title.isBold || line.isBold) return title.isBold && line.isBold && isSameSize(title.size, line.size);
+  const isLast = line.width < 0.85 && !/[.:,;]$/.test(line.text) && !/^\p{Ll}/u.test(next?.text ?? '');
+  const isSetLikeIt = title.face === line.face || !title.face || !line.face;
+  return (
+    NUMBERED.test(title.text) && isSetLikeIt && isLast && (/^[\p{Ll}(]/u.test(line.text) || line.below >= SPACE.slight)
+  );
+}
+
+function continues(title: Title, line: Title, next: Title | undefined): boolean {
+  if (NUMBERED.test(line.text) || DIVISION.test(line.text) || line.isLong) return false;
+  if (wraps(title, line, next)) return true;
   const isLabelAlone = DIVISION.exec(title.text)?.[0] === title.text.replace(/[.:]$/, '');
   if (isLabelAlone) return line.above < 6 && (line.size >= LARGE || isCapitals(line.text));
   const isDisplay = line.size >= LARGE || (isCapitals(title.text) && isCapitals(line.text));
@@ -77,26 +112,46 @@ function sizeOf(line: PrintedLine, body: Body): number {
 function titlesOf(lines: PrintedLine[], sheet: number, body: Body): Title[] {
   const runs: Title[][] = [];
   const space = (gap: number): number => (gap - body.leading) / body.size;
-  for (const printed of lines) {
-    const line = {
+  const scaled = lines.map((printed): Title => {
+    const [size, width] = [sizeOf(printed, body), printed.width / body.width];
+    const isBold = BOLD.test(printed.face) && !BOLD.test(body.face);
+    const isProse =
+      !isBold && width > 0.6 && size < LARGE && (printed.isLong || /\p{L}{2} \S+ \S+ \p{L}{2}/u.test(printed.text));
+    return {
       ...printed,
       sheet,
-      size: sizeOf(printed, body),
+      size,
+      width,
+      isBold,
+      isProse,
       above: space(printed.above),
       below: space(printed.below),
     };
+  });
+  scaled.forEach((line, at) => {
     const run = runs.at(-1);
-    if (run && continues(run.at(-1)!, line)) run.push(line);
+    // Only a title's first line has the space above it.
+    if (run && continues({ ...run.at(-1)!, above: run[0]!.above }, line, scaled[at + 1])) run.push(line);
     else runs.push([line]);
-  }
-  return runs
-    .filter((run) => run.length <= MAX_TITLE_LINES)
-    .map((run) => ({
-      ...run[0]!,
-      text: run.map((line) => line.text).join(' '),
-      size: Math.max(...run.map((line) => line.size)),
-      below: run.at(-1)!.below,
-    }));
+  });
+  return runs.map((run) => ({
+    ...run[0]!,
+    text: copyText(run.map(({ text }) => ({ text, rect: WHOLE, endsLine: true }))),
+    isLong: run[0]!.isLong || run.length > MAX_TITLE_LINES,
+    size: Math.max(...run.map((line) => line.size)),
+    below: run.at(-1)!.below,
+  }));
+}
+
+/** No text comes between it and a caption, or it stands among the numbers of an axis. */
+function liesInFigure(title: Title, all: readonly Title[]): boolean {
+  const at = all.indexOf(title);
+  const isText = (line: Title): boolean => line.isProse || CAPTION.test(line.text);
+  const next = all.findIndex((line, index) => index > at && isText(line));
+  const following = all.slice(at + 1, next < 0 ? undefined : next);
+  if (following.length === 0 && !CAPTION.test(all[next]?.text ?? '')) return false;
+  const isCaptioned = next >= 0 && CAPTION.test(all[next]!.text);
+  return isCaptioned || following.filter(({ text }) => TICKS.test(text)).length >= Math.max(3, following.length / 3);
 }
 
 function readsAsTitle(text: string): boolean {
@@ -108,7 +163,9 @@ function readsAsTitle(text: string): boolean {
 }
 
 /** The less a title's type sets it apart, the more its number, its capitals or the space around it must. */
-function isHeading({ text, size, above, below }: Title): boolean {
+function isHeading({ text, size, above, below, isBold, isLong }: Title, next: Title | undefined): boolean {
+  if (isLong) return false;
+  if (PART_OF_PAPER.test(text) && /^\p{Lu}/u.test(text) && above >= SPACE.slight && next?.isProse) return true;
   if (above < SPACE.slight || below < SPACE.sameRow || size < 1 / LARGE ** 2 || !readsAsTitle(text)) return false;
   const level = levelOf(text) ?? 0;
   const standsApart = above >= SPACE.wide && below >= SPACE.slight;
@@ -117,9 +174,11 @@ function isHeading({ text, size, above, below }: Title): boolean {
   if (DIVISION.test(text)) return size >= LARGE || standsApart;
   if (level > 0 && (size >= LARGE || isCapitals(text))) return true;
   if (level > 1 || (level > 0 && text.startsWith('§'))) return !RUNS_ON.test(text);
+  if (level > 0 && isBold && next?.isProse) return !/[.:]$/.test(text);
   if (level > 0) return standsApart && isShort && !/[.:?]$/.test(text);
   if (LABEL.test(text)) return false;
   if (size >= LARGE) return isShort && below >= 0 && !/:$|\p{Ll}\.(?: |$)/u.test(text);
+  if (isBold && next?.isProse && !/^\p{Ll}/u.test(next.text)) return !/[.:\d]$|\p{Ll}\. |\d \(/u.test(text);
   return isCapitals(text) && standsApart && !/^\d/.test(text);
 }
 
@@ -157,18 +216,40 @@ export function proposeHeadings(sheets: readonly SheetLines[]): Heading[] {
     size: median(bodies.map(({ size }) => size)),
     pitch: median(bodies.map(({ pitch }) => pitch)),
     leading: median(bodies.map(({ leading }) => leading)),
+    width: median(bodies.map(({ width }) => width)),
+    face: commonest(bodies.map(({ face }) => [face, 1]))[0],
   };
   const isRunningHead = runningHeadTest(sheets);
-  const titles = withoutEchoes(
+  const inFigures = new Set<Title>();
+  const candidates = withoutEchoes(
     sheets.flatMap(({ lines, isList, body: own }, sheet) => {
-      const found = titlesOf(lines, sheet, body).filter(
-        (title) => isHeading(title) && !(isRunningHead(title) && title.size < LARGE ** 2),
+      const all = titlesOf(lines, sheet, body);
+      const found = all.filter(
+        (title, at) => isHeading(title, all[at + 1]) && !(isRunningHead(title) && title.size < LARGE ** 2),
       );
+      for (const title of found) if (liesInFigure(title, all)) inFigures.add(title);
       // Of a contents page, an index or a title page, only its own title is a heading.
-      if (isList) return found.slice(0, 1).filter((title) => title.size * body.size >= LARGE * own!.size);
+      const isOwnTitle = (title: Title, at: number): boolean =>
+        title.size * body.size >= LARGE * own!.size &&
+        (at === 0 || (NUMBERED.test(title.text) && !/\d$/.test(title.text) && title.size >= LARGE ** 2));
+      if (isList) return found.filter(isOwnTitle);
       const isTitlePage = lines.length < TITLE_PAGE_LINES && own !== null && own.size >= SAME_SIZE * body.size;
       return isTitlePage ? found.sort((a, b) => b.size - a.size).slice(0, 1) : found;
     }),
+  );
+
+  // A heading may stand just above a figure, but then it is numbered or set like headings elsewhere.
+  const clear = candidates.filter((title) => !inFigures.has(title));
+  const isSetLikeOthers = ({ face, size, start }: Title): boolean =>
+    clear.some(
+      (other) =>
+        other.face === face &&
+        isSameSize(other.size, size) &&
+        (face !== '' || Math.abs(other.start.x - start.x) < 0.01),
+    );
+  const titles = candidates.filter(
+    (title) =>
+      !inFigures.has(title) || NUMBERED.test(title.text) || DIVISION.test(title.text) || isSetLikeOthers(title),
   );
 
   const open: number[] = [];

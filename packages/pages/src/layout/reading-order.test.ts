@@ -52,6 +52,10 @@ it('keeps the ends of a running head and foot out of the columns', () => {
 
 it.each<[string, Boxes[]]>([
   ['a last column of three lines', [lines('a', 0, 0, full(40, 240)), lines('b', 250, 0, [240, 240, 90])]],
+  [
+    'columns though one line sticks out into the gutter',
+    [lines('a', 0, 0, full(30, 240).with(14, 248)), lines('b', 250, 0, full(30, 240))],
+  ],
   ['text beside a figure', [lines('a', 0, 0, full(8, 240)), figure('b', 260, 0, 150, 94)]],
   ['notes in the margin', [lines('a', 0, 0, full(30, 300)), lines('b', 320, 40, ragged(7, 80), 9.5)]],
   [

@@ -1,4 +1,4 @@
-import { type Box, enclosing, heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, distanceBetween, enclosing, heightOf, widthOf } from '../print/blobs.ts';
 import { evidenceFor } from './column-evidence.ts';
 import { lineHeightOf, middleOf, type Run, runsOf, TALLEST_LETTERING } from './runs.ts';
 
@@ -44,6 +44,43 @@ function channelsOf(runs: readonly Run[], gap: number, line: number): Box[] {
     if (bottom - top >= SHORTEST_GUTTER * line && top < y && y < bottom) channels.push({ left, top, right, bottom });
   }
   return channels.sort((a, b) => heightOf(b) - heightOf(a)).slice(0, CHANNELS_TRIED);
+}
+
+/** Cuts the odd line that sticks out into a gutter. A title across the columns has space above or below it. */
+function withIntrudersCut(runs: Run[], channels: readonly Box[], items: readonly Box[], line: number): Run[] {
+  const isTight = (channel: Box, edge: (run: Box) => number, y: number): boolean =>
+    runs.some(
+      (run) =>
+        Math.abs(run.left - channel.right) < line &&
+        Math.abs(edge(run) - y) < 0.6 * line &&
+        middleOf(run) > channel.top &&
+        middleOf(run) < channel.bottom,
+    );
+  const crossings = channels.flatMap((upper) =>
+    channels
+      .filter((lower) => {
+        const isInLine = Math.abs(lower.right - upper.right) < 0.3 * line && lower.top > upper.bottom;
+        if (!isInLine || lower.top - upper.bottom > 1.7 * line || heightOf(upper) + heightOf(lower) < 12 * line)
+          return false;
+        return isTight(upper, (run) => run.bottom, upper.bottom) && isTight(lower, (run) => run.top, lower.top);
+      })
+      .map((lower) => ({
+        left: Math.min(upper.left, lower.left),
+        right: Math.max(upper.right, lower.right),
+        top: upper.bottom,
+        bottom: lower.top,
+      })),
+  );
+  if (crossings.length === 0) return runs;
+  return runs.flatMap((run) => {
+    const gutter = crossings.find((crossing) => distanceBetween(crossing, run) < 0);
+    if (!gutter) return [run];
+    const isLeft = (index: number): boolean => items[index]!.left < gutter.right - 0.3 * line;
+    return [
+      { ...run, right: Math.min(run.right, gutter.left), members: run.members.filter(isLeft) },
+      { ...run, left: gutter.right, members: run.members.filter((index) => !isLeft(index)) },
+    ].filter(({ members }) => members.length > 0);
+  });
 }
 
 /** How many of `spans`, which are in order of their start, make a head that stands clear of the rest. */
@@ -106,9 +143,11 @@ export function readingOrder<Item extends Box>(
     return options.areColumns?.(itemsOf(first), itemsOf(second), guess) ?? guess;
   }
 
-  function divide(runs: Run[], isColumn: boolean): { runs: Run[]; isColumn: boolean }[] {
-    if (runs.length === 0) return [];
-    for (const channel of channelsOf(runs, gap, line)) {
+  function divide(whole: Run[], isColumn: boolean): { runs: Run[]; isColumn: boolean }[] {
+    if (whole.length === 0) return [];
+    const channels = channelsOf(whole, gap, line);
+    const runs = withIntrudersCut(whole, channels, items, line);
+    for (const channel of runs === whole ? channels : channelsOf(runs, gap, line)) {
       const division = divideAt(channel, runs, line);
       if (!division || !isGutter(division)) continue;
       const [above, left, right, below] = division;
@@ -134,7 +173,8 @@ export function readingOrder<Item extends Box>(
       ? [{ runs: all, isColumn: false }]
       : [...parts, ...loose.map((ruling) => ({ runs: [ruling], isColumn: false }))];
   return withRulings.map(({ runs, isColumn }) => {
-    const { left, top, right, bottom } = enclosing(runs);
-    return { left, top, right, bottom, items: itemsOf(runs), isColumn };
+    const held = itemsOf(runs);
+    const { left, top, right, bottom } = enclosing(held);
+    return { left, top, right, bottom, items: held, isColumn };
   });
 }

@@ -1,5 +1,5 @@
 // Within a column, the file's order is kept as long as it reads on: it knows best how a formula or a table goes.
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, clearanceIn, heightOf, widthOf } from '../print/blobs.ts';
 import { gapBetween, type Phrase, sharesRow, splitAt } from './phrases.ts';
 
 /** Phrases that follow each other in the file and on the page: a paragraph, a formula, a cell. */
@@ -76,8 +76,23 @@ function bandsOf(passages: Passage[], line: number): Passage[][] {
 const isAbove = (upper: Box, lower: Box): boolean =>
   upper.top < lower.top && !sharesRow(upper, lower) && gapBetween(upper, lower) < 0;
 
+/** A paragraph is never shuffled into the lines beside it, however close they are. */
+type Kind = 'cells' | 'paragraph' | 'pieces';
+
+function kindOf(passage: Passage, line: number): Kind {
+  if (heightOf(passage) < 2 * line) return 'cells';
+  // The lines within one cell run on in lower case, and a table's column is more than a few.
+  const runOn = passage.phrases.filter(({ words }) => /^\p{Ll}/u.test(words[0]!.text) && words.length > 1);
+  const isColumn = passage.phrases.every((phrase, at, all) => at === 0 || isAbove(all[at - 1]!, phrase));
+  if (isColumn && passage.phrases.length >= 4 && runOn.length === 0 && widthOf(passage) < NARROWEST_PROSE * line)
+    return 'cells';
+  return passage.phrases.filter((phrase) => widthOf(phrase) > WIDEST_SYMBOLS * line).length >= 3
+    ? 'paragraph'
+    : 'pieces';
+}
+
 /** Where in `placed` a phrase goes that the file draws later, as a browser does inline formulas. */
-function placeFor(phrase: Phrase, placed: readonly Phrase[], next: number, isOneLine: boolean, line: number): number {
+function placeFor(phrase: Phrase, placed: readonly Phrase[], next: number, kind: Kind, line: number): number {
   let [before, after, lastAbove, firstBelow] = [-1, -1, -1, placed.length];
   placed.forEach((other, at) => {
     if (isAbove(other, phrase)) lastAbove = at;
@@ -87,27 +102,35 @@ function placeFor(phrase: Phrase, placed: readonly Phrase[], next: number, isOne
       before = before < 0 || other.right >= placed[before]!.right - 0.1 * line ? at : before;
     else if (after < 0 || other.left < placed[after]!.left) after = at;
   });
-  const isClose = (at: number): boolean => at >= 0 && gapBetween(placed[at]!, phrase) < WORD_SPACE * line;
+  const isClose = (at: number): boolean =>
+    kind !== 'paragraph' && at >= 0 && gapBetween(placed[at]!, phrase) < WORD_SPACE * line;
   // A cell or an equation's number joins its row, but a label does not break into the prose beside it.
-  const joinsRow = (at: number): boolean => isOneLine && at >= 0 && widthOf(placed[at]!) < NARROWEST_PROSE * line;
+  const joinsRow = (at: number): boolean =>
+    kind === 'cells' && at >= 0 && widthOf(placed[at]!) < NARROWEST_PROSE * line;
   if (isClose(before) || joinsRow(before))
     return next > before && (after < 0 || next <= after) && isClose(next - 1) ? next : before + 1;
   if (isClose(after) || joinsRow(after)) return after;
   return Math.max(Math.min(next, firstBelow), Math.min(lastAbove + 1, firstBelow));
 }
 
-function merged([first, ...others]: Passage[], line: number): Phrase[] {
+function merged(band: Passage[], line: number): Phrase[] {
+  // What goes into the gaps of a paragraph may have been drawn before it.
+  const isInGap = (piece: Passage): boolean =>
+    kindOf(piece, line) !== 'paragraph' &&
+    band.some((other) => clearanceIn(other, piece) > -0.5 * line && kindOf(other, line) === 'paragraph');
+  const inGaps = band.length > 1 && band.length < MOST_PHRASES_PLACED ? band.filter(isInGap) : [];
+  const [first, ...others] = [...band.filter((passage) => !inGaps.includes(passage)), ...inGaps];
   const placed = first!.phrases;
   let left = first!.left;
   for (const passage of others) {
-    const isOneLine = heightOf(passage) < 2 * line;
+    const kind = kindOf(passage, line);
     let next = passage.right <= left ? 0 : placed.length;
     for (const phrase of passage.phrases) {
       const isPlaceable = placed.length < MOST_PHRASES_PLACED;
-      const host = isPlaceable ? placed.findIndex((other) => liesWithin(phrase, other)) : -1;
+      const host = isPlaceable && kind !== 'paragraph' ? placed.findIndex((other) => liesWithin(phrase, other)) : -1;
       if (host >= 0) placed.splice(host, 1, ...splitAt(placed[host]!, (phrase.left + phrase.right) / 2)!);
       if (host >= 0) next = host + 1;
-      else next = isPlaceable ? placeFor(phrase, placed, next, isOneLine, line) : placed.length;
+      else next = isPlaceable ? placeFor(phrase, placed, next, kind, line) : placed.length;
       placed.splice(next++, 0, phrase);
     }
     left = Math.min(left, passage.left);

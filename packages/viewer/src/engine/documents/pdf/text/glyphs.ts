@@ -2,6 +2,7 @@ import { chain, type Matrix, type Size } from '@reader/pages';
 
 /** What is read of pdf.js's fonts. */
 export interface Font {
+  name: string;
   ascent?: number;
   descent?: number;
   vertical?: boolean;
@@ -56,6 +57,7 @@ export interface Glyph {
 
 export const UNKNOWN = '\uFFFD';
 
+const COMPUTER_MODERN = /^(?:[A-Z]{6}\+)?CM/i;
 /** The usual width of a letter, in ems. */
 const LETTER_WIDTH = 0.52;
 const usualWidths = new WeakMap<Font, number>();
@@ -137,7 +139,7 @@ export class GlyphReader {
       const spacing = charSpacing + (isSpace ? wordSpacing : 0);
       pen += advance + (font.vertical ? -spacing : spacing);
       // TeX's stroke for ł lies at the code of a space, in fonts that draw no spaces.
-      if (text === ' ' && !span && !font.isType3Font) this.#followsSpace = true;
+      if (text === ' ' && !span && !font.isType3Font && !COMPUTER_MODERN.test(font.name)) this.#followsSpace = true;
       else if (em > 0 && step > 0 && this.#isOnSheet(x + (dx * width) / 2, y + (dy * width) / 2)) {
         const code = font.composite ? -1 : codes.charCodeAt(at);
         this.glyphs.push({ text, code, font, span, x, y, dx, dy, width, em, followsSpace: this.#followsSpace });

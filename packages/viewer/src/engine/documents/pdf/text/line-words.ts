@@ -1,9 +1,9 @@
 import { clamp, letterSpacedGaps, type Size, type Word } from '@reader/pages';
-import { alongFrom, type Glyph, sharesLine } from './glyphs.ts';
+import { alongFrom, type Font, type Glyph, sharesLine } from './glyphs.ts';
 import { inReadingOrder, RIGHT_TO_LEFT } from './right-to-left.ts';
 
 /** These are in ems. A change of font or baseline brings a little space with it, which parts no words. */
-const NARROWEST_SPACE = { inOneFont: 0.115, betweenFonts: 0.2 };
+const NARROWEST_SPACE = { inOneFont: 0.115, betweenFonts: 0.18 };
 /** Typesetters put a space after a ligature and take it back. Within this, it parts no words. */
 const NO_GAP = 0.03;
 /** A stacked index steps back by about one letter. A longer step starts another word. */
@@ -46,7 +46,9 @@ function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
   let mayBeSpacedOut = false;
   for (let at = 1; at < line.length; at++) {
     const [last, glyph] = [line[at - 1]!, line[at]!];
-    const gap = (alongFrom(last, glyph) - last.width) / Math.max(last.em, glyph.em);
+    // A space may be set in either size, but an index is much smaller than any that it would be.
+    const em = Math.max(Math.min(last.em, glyph.em), 0.8 * Math.max(last.em, glyph.em));
+    const gap = (alongFrom(last, glyph) - last.width) / em;
     const least = isSameType(last, glyph) ? NARROWEST_SPACE.inOneFont : NARROWEST_SPACE.betweenFonts;
     const isSpace = glyph.followsSpace && (Math.abs(gap) > NO_GAP || (last.text.length === 1 && last.text < '\uFB00'));
     gaps.push(gap);
@@ -56,15 +58,18 @@ function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
   }
   if (mayBeSpacedOut && !isRightToLeft) {
     // Variables and their operators come from several fonts, and a heading from one.
-    const letters = line.map(({ text, font, followsSpace }, at) => ({
+    const letters = line.map(({ text, font, em, followsSpace }, at) => ({
       text,
-      gap: gaps[at]! > NO_GAP && font !== line[at - 1]?.font ? Infinity : gaps[at]!,
+      gap: gaps[at]! > NO_GAP && (font !== line[at - 1]?.font || em > 1.1 * line[at - 1]!.em) ? Infinity : gaps[at]!,
       followsSpace,
     }));
     for (const at of letterSpacedGaps(letters)) starts[at] = false;
   }
   return starts;
 }
+
+/** A font may be embedded in several subsets, each with a prefix of its own. Fonts of bitmaps have no name. */
+const faceOf = ({ name, isType3Font }: Font): string => (isType3Font ? '' : name.slice(name.indexOf('+') + 1));
 
 /** Fonts state wild ascents and descents, maths fonts above all. */
 function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeight }: Size): Word {
@@ -88,6 +93,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
       h: (bottom - top) / sheetHeight,
     },
     endsLine: false,
+    face: faceOf(glyphs[glyphs.length >> 1]!.font),
   };
 }
 

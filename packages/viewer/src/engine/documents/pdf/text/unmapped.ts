@@ -107,10 +107,15 @@ function spell(usage: Usage): void {
   }
 }
 
-/** TeX draws ≠ and ↦ as a stroke with no width before = and →. The strokes lie at the codes of 6 and 7. */
-function spellOverlay(stroke: Glyph, sign: Glyph | undefined): void {
-  if (stroke.text === '6' && sign && sign.width > 0) stroke.text = '\u0338';
-  else if (stroke.text === '7' && sign?.text === '→') [stroke.text, sign.text] = ['', '↦'];
+/** TeX draws ≠, ∉, ↦ and ł as a stroke and then a sign or letter under it. The strokes lie at these codes. */
+const STROKES = new Set('6/7 ');
+
+function spellStroke(stroke: Glyph, under: Glyph | undefined): void {
+  if (!under || !sharesLine(stroke, under) || Math.abs(alongFrom(stroke, under)) > 0.15 * under.em) return;
+  if (stroke.text === '6' && stroke.width === 0) stroke.text = '\u0338';
+  else if (stroke.text === '/' && under.text === '∈') [stroke.text, under.text] = ['', '∉'];
+  else if (stroke.text === '7' && under.text === '→') [stroke.text, under.text] = ['', '↦'];
+  else if (stroke.text === ' ' && /^l$/i.test(under.text)) stroke.text = '\u0337';
 }
 
 /** Gives their letters to the glyphs that the file leaves without. */
@@ -118,7 +123,7 @@ export function spellUnmapped(glyphs: readonly Glyph[]): void {
   const fonts = new Set<Font>();
   for (let at = 0; at < glyphs.length; at++) {
     const glyph = glyphs[at]!;
-    if (glyph.width === 0) spellOverlay(glyph, glyphs[at + 1]);
+    if (STROKES.has(glyph.text)) spellStroke(glyph, glyphs[at + 1]);
     const { font, text } = glyph;
     if (font.composite ? font.toUnicode?.firstChar !== undefined : isBare(glyph)) fonts.add(font);
     if (text >= '\uF730' && text <= '\uF77A') glyph.text = String.fromCharCode(text.charCodeAt(0) - SMALL_CAPITALS);
