@@ -31,6 +31,8 @@ export const MISSING_GLOBALS = [
 export const MISSING_SYNTAX = [
   `MemberExpression[object.name='Intl'][property.name!=/^(${INTL_PARTS.join('|')})$/]`,
   'MemberExpression[property.name=/^(toSorted|throwIfAborted)$/]',
+  // Its arrays have these two, but its typed arrays don't, and a selector can't tell them apart.
+  'CallExpression > MemberExpression.callee[property.name=/^(toReversed|with)$/]',
   "MemberExpression[object.name='AbortSignal'][property.name='abort']",
   "MemberExpression[object.name='signal'][property.name='reason']",
   // Expo's decoder knows only UTF-8.

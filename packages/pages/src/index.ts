@@ -5,6 +5,7 @@ export * from './frame.ts';
 export * from './geometry.ts';
 export { outlineLines, type SheetLines } from './headings/lines.ts';
 export * from './headings/propose.ts';
+export * from './headings/title.ts';
 export * from './ink.ts';
 export * from './layout/analyse.ts';
 export type * from './layout/page-layout.ts';

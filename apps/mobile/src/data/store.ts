@@ -7,6 +7,7 @@ import { createPersistence } from './persistence';
 import { queries } from './query';
 import { createRows } from './rows';
 import { displaySlice } from './settings/display';
+import { importsSlice } from './settings/imports';
 import { languagesSlice } from './settings/languages';
 import { markingSlice } from './settings/marking';
 import { searchesSlice } from './settings/searches';
@@ -33,6 +34,7 @@ export const store = configureStore({
     device: deviceSlice.reducer,
     queries: queries.reducer,
     storage: persistence.settings(storageSlice),
+    imports: persistence.settings(importsSlice),
     marking: persistence.settings(markingSlice),
     searches: persistence.settings(searchesSlice),
     speech: persistence.settings(speechSlice),

@@ -94,25 +94,27 @@ function Dialog({ id, title, text, input, buttons, dismiss }: Question): ReactEl
 
   return (
     <Overlay label={title} onClose={() => finish(dismiss)} style={styles.window}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Text role="heading" variant="panelTitle">
-          {title}
-        </Text>
-        {text ? <Text tone="muted">{text}</Text> : null}
-        {input && (
-          <Field
-            autoFocus
-            selectTextOnFocus
-            label={input.label}
-            value={typed}
-            error={error}
-            secureTextEntry={input.secret}
-            autoCapitalize={input.secret ? 'none' : 'sentences'}
-            inputMode={input.numeric ? 'numeric' : 'text'}
-            onChangeText={setTyped}
-            onSubmitEditing={() => submit(buttons[0])}
-          />
-        )}
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <Text role="heading" variant="panelTitle" numberOfLines={4}>
+            {title}
+          </Text>
+          {text ? <Text tone="muted">{text}</Text> : null}
+          {input && (
+            <Field
+              autoFocus
+              selectTextOnFocus
+              label={input.label}
+              value={typed}
+              error={error}
+              secureTextEntry={input.secret}
+              autoCapitalize={input.secret ? 'none' : 'sentences'}
+              inputMode={input.numeric ? 'numeric' : 'text'}
+              onChangeText={setTyped}
+              onSubmitEditing={() => submit(buttons[0])}
+            />
+          )}
+        </ScrollView>
         <View style={styles.buttons}>
           {input && <Button label={strings.common.cancel} style={styles.button} onPress={() => finish(dismiss)} />}
           {buttons.map((button) => (
@@ -125,7 +127,7 @@ function Dialog({ id, title, text, input, buttons, dismiss }: Question): ReactEl
             />
           ))}
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -133,7 +135,6 @@ function Dialog({ id, title, text, input, buttons, dismiss }: Question): ReactEl
 const useStyles = themedStyles((colours) => ({
   window: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: 24 },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 400,
     maxHeight: '90%',
@@ -142,7 +143,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radii.panel,
     backgroundColor: colours.background,
   },
-  content: { padding: 20, gap: 12 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  content: { padding: 20, paddingBottom: 4, gap: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 20, paddingTop: 12 },
   button: { flexGrow: 1, minWidth: 120, borderRadius: radii.button },
 }));

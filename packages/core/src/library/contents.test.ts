@@ -7,9 +7,11 @@ import {
   contentsRows,
   indentRow,
   insertRow,
+  moveRow,
   outdentRow,
   removeRow,
   rowsFromOutline,
+  setRowPlace,
 } from './contents.ts';
 
 const at = (sheet: number) => ({ sheet, x: 0, y: 0 });
@@ -25,6 +27,27 @@ function outline(...depths: number[]): ContentsRow[] {
   }));
   return rowsFromOutline(entries, 'file', () => `e${count++}`);
 }
+
+it.each<[number, -1 | 1, string]>([
+  [0, 1, 'd >e a >b >c f'],
+  [3, -1, 'd >e a >b >c f'],
+  [2, -1, 'a >c >b d >e f'],
+  [1, -1, 'b a >c d >e f'],
+  [2, 1, 'a >b c d >e f'],
+  [0, -1, 'a >b >c d >e f'],
+  [5, 1, 'a >b >c d >e f'],
+])('moves entry %i by %i, with its sub-entries', (index, by, expected) => {
+  expect(shape(moveRow(outline(0, 1, 1, 0, 1, 0), index, by))).toBe(expected);
+});
+
+it.each([
+  [1, 15, 'a >b >c d >e'],
+  [1, 35, 'a >c d >b >e'],
+  [3, 5, 'a >d >b >c e'],
+  [0, 99, 'b c d >e a'],
+])('keeps the order of pages when entry %i is set to page %i', (index, page, expected) => {
+  expect(shape(setRowPlace(outline(0, 1, 1, 0, 1), index, at(page), pageOf))).toBe(expected);
+});
 
 it('closes gaps in the levels of an outline', () => {
   expect(shape(outline(1, 3, 3, 2, 0))).toBe('a >b >c >d e');

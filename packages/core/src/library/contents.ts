@@ -53,6 +53,48 @@ export function insertRow(
   return [...rows.slice(0, index), { ...row, depth: rows[index]?.depth ?? 0 }, ...rows.slice(index)];
 }
 
+/** Where the entry before or after this one, under the same parent, starts. -1 if there is none. */
+function siblingOf(rows: readonly ContentsRow[], index: number, by: -1 | 1): number {
+  const { depth } = rows[index]!;
+  let other = by > 0 ? subtreeEnd(rows, index) : index - 1;
+  while ((rows[other]?.depth ?? 0) > depth) other--;
+  return rows[other]?.depth === depth ? other : -1;
+}
+
+export const canMove = (rows: readonly ContentsRow[], index: number, by: -1 | 1): boolean =>
+  by < 0 ? index > 0 : rows[index]!.depth > 0 || subtreeEnd(rows, index) < rows.length;
+
+/** Past its neighbour, with its sub-entries. The first or last under a parent steps out to that parent's level. */
+export function moveRow(rows: readonly ContentsRow[], index: number, by: -1 | 1): ContentsRow[] {
+  if (!canMove(rows, index, by)) return [...rows];
+  const [end, sibling] = [subtreeEnd(rows, index), siblingOf(rows, index, by)];
+  const moved = rows.slice(index, end).map((row) => (sibling < 0 ? { ...row, depth: row.depth - 1 } : row));
+  const others = [...rows.slice(0, index), ...rows.slice(end)];
+  const at = sibling < 0 ? index + Math.min(0, by) : by < 0 ? sibling : subtreeEnd(others, index);
+  return [...others.slice(0, at), ...moved, ...others.slice(at)];
+}
+
+/** Gives an entry another place. If that puts it out of order, it moves to its page, and its sub-entries stay at theirs. */
+export function setRowPlace(
+  rows: readonly ContentsRow[],
+  index: number,
+  place: Place,
+  pageOf: (place: Place) => number,
+): ContentsRow[] {
+  const row = { ...rows[index]!, place, origin: 'manual' as const };
+  const pageAt = (other: ContentsRow | undefined): number => pageOf(other?.place ?? place);
+  const [before, after] = [
+    rows
+      .slice(0, index)
+      .filter((other) => other.place)
+      .at(-1),
+    rows.slice(index + 1).find((other) => other.place),
+  ];
+  if (pageAt(before) <= pageOf(place) && pageOf(place) <= pageAt(after))
+    return rows.map((other, at) => (at === index ? row : other));
+  return insertRow(removeRow(rows, index), row, pageOf);
+}
+
 const samePlace = (a: Place | null, b: Place | null): boolean =>
   a?.sheet === b?.sheet && a?.x === b?.x && a?.y === b?.y;
 

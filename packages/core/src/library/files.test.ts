@@ -45,9 +45,26 @@ describe('file names', () => {
     ['2101.00027v2.pdf', '2101.00027v2'],
     ['теория%20поля.djvu', 'Теория поля'],
     ['iOS.Internals.PDF', 'iOS Internals'],
+    ['%D0%A2%D0%B5%D0%BE%D1%80%D0%B8%D1%8F%20%D0%BF%D0%BE%D0%BB%D1%8F.djvu', 'Теория поля'],
+    ['Caf%25C3%25A9%2520maths.pdf', 'Café maths'],
+    ['100% proof %E9.pdf', '100% proof %E9'],
+    ['Linear+Algebra+Done+Right.pdf', 'Linear Algebra Done Right'],
+    ['C+++Primer.pdf', 'C++ Primer'],
+    ['Effective_C++.pdf', 'Effective C++'],
+    ['Kolmogorov_A.N._Probability.djvu', 'Kolmogorov A.N. Probability'],
+    ['Ландау.Л.Д.Механика.djvu', 'Ландау Л.Д.Механика'],
+    ['Learning-Node.js.pdf', 'Learning Node.js'],
+    ['Learning.Node.js.pdf', 'Learning Node.js'],
     ['___.pdf', '___.pdf'],
   ])('tidies %s', (fileName, title) => {
     expect(titleFromFileName(fileName)).toBe(title);
+  });
+
+  it.each([20, 400])('keeps two volumes apart after %i words of title', (count) => {
+    const [first, second] = [1, 2].map((volume) => safeFileName(`${'Курс '.repeat(count)}том ${volume}.djvu`));
+    expect(first).toMatch(/^Курс Курс .*том 1\.djvu$/);
+    expect(second).toMatch(/том 2\.djvu$/);
+    expect(first!.includes('…')).toBe(count > 20);
   });
 
   it('makes any name safe to write, and keeps its extension', async () => {
@@ -80,16 +97,31 @@ describe('extracted metadata', () => {
     'Untitled-1',
     'Microsoft Word - draft',
     'main.dvi',
+    'Adobe Photoshop PDF',
+    'Microsoft Word Document',
+    'Scanned with CamScanner',
+    'ARRAY(0x2c7cf020)',
+    '[object Object]',
+    'Eulerâ€™s gem',
+    'þÿBook',
     'C:\\scans\\a',
     'Th\uFFFDorie',
     'ÐšÐ½Ð¸Ð³Ð°',
     'Âûñøàÿ ìàòåìàòèêà',
   ])('takes the file name over the title %j', (title) => expect(extracted({ titles: [title] }).title).toBe('My book'));
 
-  it.each(['1984', 'Learning Node.js', 'Document Engineering', 'Þættir úr sögu stærðfræðinnar', '解析概論', 'Ñandú'])(
-    'keeps the title %s',
-    (title) => expect(extracted({ titles: ['untitled', title] }).title).toBe(title),
-  );
+  it.each([
+    '1984',
+    'Learning Node.js',
+    'Document Engineering',
+    'Adobe Photoshop for Scientists',
+    'Microsoft Excel',
+    'SÃO PAULO',
+    '« Âge d’or »',
+    'Þættir úr sögu stærðfræðinnar',
+    '解析概論',
+    'Ñandú',
+  ])('keeps the title %s', (title) => expect(extracted({ titles: ['untitled', title] }).title).toBe(title));
 
   it.each([
     ['Петрова, А. Б.; Müller, J.', ['Петрова, А. Б.', 'Müller, J.']],
@@ -100,6 +132,22 @@ describe('extracted metadata', () => {
   ])('reads the authors in %s', (text, authors) => {
     expect(extracted({ authors: [text] }).authors).toEqual(authors);
   });
+
+  it.each([
+    ['SchrÃ¶dinger operators', 'Schrödinger operators'],
+    [Buffer.from('Теория поля').toString('latin1'), 'Теория поля'],
+    ['Fields &amp; waves', 'Fields & waves'],
+  ])('decodes the twice encoded %s', (title, expected) => expect(extracted({ titles: [title] }).title).toBe(expected));
+
+  it.each(['2001.01v1', 'arXiv-2001.01v1', 'fulltext', 'download (2)', '9f86d081884c7d65', 'scan0001'])(
+    'looks elsewhere for the title of %s.pdf',
+    (name) => {
+      expect(extractedDetails(nothing, `${name}.pdf`, ['On sums']).title).toBe('On sums');
+      expect(extractedDetails({ ...nothing, titles: ['Own'] }, `${name}.pdf`, ['On sums']).title).toBe('Own');
+      expect(extractedDetails(nothing, `${name}.pdf`, ['']).title).toBe(titleFromFileName(`${name}.pdf`));
+      expect(extractedDetails(nothing, `${name}_topology.pdf`, ['On sums']).title).toContain('topology');
+    },
+  );
 
   it('takes keywords as subjects, but no abstract', () => {
     const abstract =

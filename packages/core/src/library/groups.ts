@@ -1,5 +1,5 @@
 import { compareNames, nameKey } from './names.ts';
-import type { ShelfBook } from './shelf.ts';
+import { type ShelfBook, sortShelf } from './shelf.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RECENT_DAYS = 30;
@@ -28,9 +28,9 @@ export const namesIn: Record<Facet, (entry: ShelfBook) => readonly string[]> = {
   tags: ({ tags }) => tags,
 };
 
-/** Popular is a ranking and a sequence is numbered, so the shelf's sort only breaks their ties. */
+/** Popular is a ranking, Recent a history and a sequence is numbered, so they ignore the shelf's sort. */
 export const hasOwnOrder = (scope: Scope): boolean =>
-  scope.kind === 'popular' || (scope.kind === 'facet' && scope.facet === 'sequences');
+  scope.kind === 'popular' || scope.kind === 'recent' || (scope.kind === 'facet' && scope.facet === 'sequences');
 
 /** Keeps the order of `books`, unless the scope has its own. */
 export function booksIn(books: readonly ShelfBook[], scope: Scope, now: number): readonly ShelfBook[] {
@@ -47,7 +47,10 @@ export function booksIn(books: readonly ShelfBook[], scope: Scope, now: number):
         .slice(0, POPULAR_COUNT);
     case 'recent': {
       const since = daysAgo(RECENT_DAYS);
-      return books.filter(({ book }) => book.lastOpenedAt !== null && book.lastOpenedAt >= since);
+      return sortShelf(
+        books.filter(({ book }) => book.lastOpenedAt !== null && book.lastOpenedAt >= since),
+        'lastOpened',
+      );
     }
     case 'new': {
       const since = daysAgo(NEW_DAYS);

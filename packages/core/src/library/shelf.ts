@@ -26,27 +26,66 @@ export function shelfBooks(catalogue: Catalogue): ShelfBook[] {
   }));
 }
 
-type Order = (a: ShelfBook, b: ShelfBook) => number;
+/** What a book is sorted by, worked out once and not in every comparison. */
+interface SortKey extends Pick<Book, 'id' | 'addedAt'> {
+  title: string;
+  author: string;
+  lastOpenedAt: string;
+  shelfOrder: number;
+}
+
+type Order = (a: SortKey, b: SortKey) => number;
+
+const sortKeyOf = ({ book, metadata }: ShelfBook): SortKey => ({
+  id: book.id,
+  addedAt: book.addedAt,
+  title: metadata.title.replace(/^["'“‘„«([¿¡]+/, ''),
+  author: metadata.authors[0] ?? '',
+  lastOpenedAt: book.lastOpenedAt ?? '',
+  shelfOrder: book.shelfOrder,
+});
 
 const latestFirst = (a: string, b: string): number => (a > b ? -1 : a < b ? 1 : 0);
-const withoutOpeningMarks = (title: string): string => title.replace(/^["'“‘„«([¿¡]+/, '');
 
-const byAdded: Order = (a, b) => latestFirst(a.book.addedAt, b.book.addedAt) || latestFirst(a.book.id, b.book.id);
-const byTitle: Order = (a, b) =>
-  compareNames(withoutOpeningMarks(a.metadata.title), withoutOpeningMarks(b.metadata.title)) || byAdded(a, b);
+const byAdded: Order = (a, b) => latestFirst(a.addedAt, b.addedAt) || latestFirst(a.id, b.id);
+const byTitle: Order = (a, b) => compareNames(a.title, b.title) || byAdded(a, b);
 
 const ORDERS: Record<ShelfSort, Order> = {
   title: byTitle,
-  author(a, b) {
-    const [first, second] = [a.metadata.authors[0], b.metadata.authors[0]];
-    return (first && second ? compareNames(first, second) : Number(!first) - Number(!second)) || byTitle(a, b);
-  },
+  author: (a, b) =>
+    (a.author && b.author ? compareNames(a.author, b.author) : Number(!a.author) - Number(!b.author)) || byTitle(a, b),
   added: byAdded,
-  lastOpened: (a, b) => latestFirst(a.book.lastOpenedAt ?? '', b.book.lastOpenedAt ?? '') || byAdded(a, b),
-  manual: (a, b) => a.book.shelfOrder - b.book.shelfOrder || byAdded(a, b),
+  lastOpened: (a, b) => latestFirst(a.lastOpenedAt, b.lastOpenedAt) || byAdded(a, b),
+  manual: (a, b) => a.shelfOrder - b.shelfOrder || byAdded(a, b),
 };
 
-export const sortShelf = (books: readonly ShelfBook[], sort: ShelfSort): ShelfBook[] => [...books].sort(ORDERS[sort]);
+function orderOf(books: readonly ShelfBook[], sort: ShelfSort): number[] {
+  const [keys, compare] = [books.map(sortKeyOf), ORDERS[sort]];
+  return keys.map((_, index) => index).sort((a, b) => compare(keys[a]!, keys[b]!));
+}
+
+export const sortShelf = (books: readonly ShelfBook[], sort: ShelfSort): ShelfBook[] =>
+  orderOf(books, sort).map((index) => books[index]!);
+
+const isNamedAlike = (a: ShelfBook, b: ShelfBook): boolean =>
+  a.book.id === b.book.id &&
+  a.book.addedAt === b.book.addedAt &&
+  a.metadata.title === b.metadata.title &&
+  a.metadata.authors[0] === b.metadata.authors[0];
+
+/** Like `sortShelf`, but it compares names again only when one has changed: reading a book changes none. */
+export function createShelfSorter(): typeof sortShelf {
+  let last: { books: readonly ShelfBook[]; sort: ShelfSort; order: number[] } | undefined;
+  return (books, sort) => {
+    const isByName = sort === 'title' || sort === 'author';
+    const known = isByName && last?.sort === sort && last.books.length === books.length ? last : undefined;
+    const order = known?.books.every((entry, index) => isNamedAlike(entry, books[index]!))
+      ? known.order
+      : orderOf(books, sort);
+    last = { books, sort, order };
+    return order.map((index) => books[index]!);
+  };
+}
 
 /** Puts a new book first under manual sort. */
 export const nextShelfOrder = (catalogue: Catalogue): number =>

@@ -1,6 +1,6 @@
 import { newStamp, revised, type TypedRecord } from '../records/index.ts';
 import { type Catalogue, live, liveRecords } from './catalogue.ts';
-import { distinctNames, nameKey } from './names.ts';
+import { distinctNames, nameKey, tidyName } from './names.ts';
 
 export const MAX_TAG_LENGTH = 80;
 
@@ -45,3 +45,13 @@ export function tagBook(
   }
   return records;
 }
+
+/** `maths, exam` is two tags. */
+export const tagsInText = (text: string): string[] =>
+  distinctNames(text.split(/[,;，、،]/).map((name) => tidyName(name).slice(0, MAX_TAG_LENGTH)));
+
+/** The records that rename a tag on every book. Tags of one name are one tag, so a name in use joins the two. */
+export const renameTag = (catalogue: Catalogue, from: string, to: string): TypedRecord[] =>
+  liveRecords(catalogue.tag)
+    .filter(({ name }) => [nameKey(from), nameKey(to)].includes(nameKey(name)) && name !== tidyName(to))
+    .map((tag) => ({ type: 'tag', record: revised(tag, { name: tidyName(to) }) }));

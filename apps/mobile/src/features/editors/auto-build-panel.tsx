@@ -1,11 +1,12 @@
 import { type Book, type ContentsRow, rowsFromOutline } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { bookFileOf, defineQuery, isOnDevice } from '@/data';
+import { defineQuery, isOnDevice } from '@/data';
 import { newId } from '@/platform/ids';
 import { causeText } from '@/services/cause-text';
 import type { BookPages } from '@/services/pages/book-pages';
 import { viewer } from '@/services/viewer/viewer';
+import { withUnlockedBook } from '@/services/viewer/with-password';
 import { Button, EmptyState, GUTTER, Panel, Text, useColours } from '@/ui';
 import * as strings from '@/ui/strings';
 import { ContentsList } from './contents-list';
@@ -14,8 +15,7 @@ const words = strings.editors.contents.auto;
 
 async function propose(book: Book, signal: AbortSignal): Promise<ContentsRow[]> {
   if (!isOnDevice(book.id)) throw new Error(words.notDownloaded);
-  const file = await bookFileOf(book);
-  const outline = await viewer.call('proposeContents', { file }, signal);
+  const outline = await withUnlockedBook(book, (file) => viewer.call('proposeContents', { file }, signal));
   return rowsFromOutline(outline, 'auto', newId);
 }
 

@@ -44,7 +44,15 @@ function ContentsEditor({ book, entries, pages }: Props): ReactElement {
   const rows = useMemo(() => draft?.rows ?? contentsRows(entries), [draft, entries]);
   const selected = rows.find(({ id }) => id === selectedId);
   const leave = useDiscardGuard(draft !== undefined);
-  const change = (next: ContentsRow[]): void => setDraft({ base: draft?.base ?? entries, rows: next });
+
+  /** The selected entry may have moved out of sight. */
+  function change(next: ContentsRow[], id = selectedId): void {
+    setDraft({ base: draft?.base ?? entries, rows: next });
+    setSelectedId(id);
+    const index = next.findIndex((row) => row.id === id);
+    if (index >= 0 && rows[index]?.id !== id)
+      requestAnimationFrame(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  }
 
   async function add(): Promise<void> {
     const title = await askEntryTitle({ title: words.add, action: words.next });
@@ -53,10 +61,7 @@ function ContentsEditor({ book, entries, pages }: Props): ReactElement {
     if (page === null) return;
     const id = newId();
     const next = insertRow(rows, { id, title, place: pages.placeOf(page), origin: 'manual' }, pages.pageOf);
-    change(next);
-    setSelectedId(id);
-    const index = next.findIndex((row) => row.id === id);
-    requestAnimationFrame(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+    change(next, id);
   }
 
   function save(): void {

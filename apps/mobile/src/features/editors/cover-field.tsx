@@ -10,6 +10,7 @@ import { causeText } from '@/services/cause-text';
 import { BookCover } from '@/services/covers/book-cover';
 import { drawSheetCover, LETTERED_COVER, sheetCoverPath } from '@/services/covers/cover-files';
 import { loadPagination } from '@/services/pages/pagination';
+import { withUnlockedBook } from '@/services/viewer/with-password';
 import { ListRow, toast } from '@/ui';
 import * as strings from '@/ui/strings';
 import { askPage } from './ask-page';
@@ -48,7 +49,7 @@ async function coverFromPage(book: Book): Promise<NewCover | undefined> {
   if (page === null) return undefined;
   const { sheet } = pages.placeOf(page);
   const path = temporaryPath();
-  await drawSheetCover(book, sheet, path);
+  await withUnlockedBook(book, (file) => drawSheetCover(file, sheet, path));
   return waiting(path, sheetCoverPath(book.id, sheet));
 }
 

@@ -1,11 +1,14 @@
 import {
   canIndent,
+  canMove,
   canOutdent,
   type ContentsRow,
   indentRow,
   MAX_DETAIL_LENGTH,
+  moveRow,
   outdentRow,
   removeRow,
+  setRowPlace,
   tidyName,
 } from '@reader/core';
 import type { ReactElement } from 'react';
@@ -37,18 +40,16 @@ interface Props {
 export function EntryTools({ rows, row, pages, onChange }: Props): ReactElement {
   const index = rows.indexOf(row);
   const action = strings.common.done;
-  const replace = (changes: Partial<ContentsRow>): void =>
-    onChange(rows.map((other) => (other === row ? { ...row, ...changes, origin: 'manual' } : other)));
 
   async function rename(): Promise<void> {
     const title = await askEntryTitle({ title: words.rename, action }, row.title);
-    if (title !== null) replace({ title });
+    if (title !== null) onChange(rows.map((other) => (other === row ? { ...row, title, origin: 'manual' } : other)));
   }
 
   async function setPage(): Promise<void> {
     const current = row.place && pages.pageOf(row.place);
     const page = await askPage(pages, current ?? 0, { title: words.setPage, action });
-    if (page !== null && page !== current) replace({ place: pages.placeOf(page) });
+    if (page !== null && page !== current) onChange(setRowPlace(rows, index, pages.placeOf(page), pages.pageOf));
   }
 
   const tool = (icon: IconName, label: string, onPress: () => unknown, enabled = true): ReactElement => (
@@ -61,6 +62,8 @@ export function EntryTools({ rows, row, pages, onChange }: Props): ReactElement 
   );
   return (
     <View style={styles.tools}>
+      {tool('arrow-up', words.up, () => onChange(moveRow(rows, index, -1)), canMove(rows, index, -1))}
+      {tool('arrow-down', words.down, () => onChange(moveRow(rows, index, 1)), canMove(rows, index, 1))}
       {tool('arrow-back', words.outdent, () => onChange(outdentRow(rows, index)), canOutdent(rows, index))}
       {tool('arrow-forward', words.indent, () => onChange(indentRow(rows, index)), canIndent(rows, index))}
       {tool('create-outline', words.rename, rename)}
@@ -71,6 +74,13 @@ export function EntryTools({ rows, row, pages, onChange }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row' },
-  tool: { flex: 1, minHeight: TOUCH_TARGET + 4, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: {
+    flexGrow: 1,
+    width: '25%',
+    minHeight: TOUCH_TARGET + 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

@@ -14,6 +14,7 @@ const LOOKS: Record<ImportJob['state']['status'], { icon: IconName; tone: keyof 
   extracting: { icon: 'scan-outline', tone: 'accentText' },
   done: { icon: 'checkmark-circle', tone: 'success' },
   skipped: { icon: 'remove-circle-outline', tone: 'muted' },
+  cancelled: { icon: 'close-circle-outline', tone: 'muted' },
   failed: { icon: 'alert-circle', tone: 'error' },
 };
 

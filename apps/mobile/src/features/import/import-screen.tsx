@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { importJobs, isFinished } from '@/services/import/import-files';
-import { shelfScope } from '@/services/routes/shelf-scope';
+import { ALL_BOOKS, showOnShelf } from '@/services/routes/shelf-scope';
 import { Button, CONTENT_WIDTH, goBack, GUTTER, Screen, Section, Text, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { ImportRow } from './import-row';
@@ -14,7 +14,7 @@ const words = strings.importing;
 const clearFinished = (): void => importJobs.set(importJobs.get().filter((job) => !isFinished(job)));
 
 function showLibrary(): void {
-  shelfScope.set({ kind: 'all' });
+  showOnShelf(ALL_BOOKS);
   router.dismissTo('/');
 }
 

@@ -4,6 +4,7 @@ import { importSamples } from '@/services/import/device-import';
 import { ALL_BOOKS, shelfScope } from '@/services/routes/shelf-scope';
 import { Button, EmptyState } from '@/ui';
 import * as strings from '@/ui/strings';
+import { subfoldersOf } from './subfolders';
 import { UnreadableNotice } from './unreadable-notice';
 import type { Shelf } from './use-shelf';
 
@@ -22,7 +23,9 @@ export function EmptyLibrary(): ReactElement {
 }
 
 /** The library has books, but none in this group or for this search. */
-export function EmptyShelf({ shelf: { scope, searching } }: { shelf: Shelf }): ReactElement {
+export function EmptyShelf({ shelf }: { shelf: Shelf }): ReactElement | null {
+  const { scope, searching } = shelf;
+  if (subfoldersOf(shelf).length > 0) return null;
   if (searching) return <EmptyState icon="search-outline" title={search.none} text={search.noneText} />;
   return (
     <EmptyState icon="albums-outline" title={emptyScope.title} text={emptyScope.text[scope.kind]}>

@@ -21,12 +21,13 @@ function askName(
   title: string,
   action: string,
   folder: Partial<Folder> & Pick<Folder, 'parentId'>,
+  text?: string,
 ): Promise<string | null> {
   function check(name: string): string | null {
     const problem = folderNameProblem(folders(), name, folder);
     return problem && words.problems[problem];
   }
-  return askText({ title, action, input: { label: words.name, initial: folder.name, check } });
+  return askText({ title, text, action, input: { label: words.name, initial: folder.name, check } });
 }
 
 /** Gives the new folder's id, or null when the reader cancels. */
@@ -44,9 +45,14 @@ export async function renameFolder(folder: Folder): Promise<void> {
   if (name !== null && current) saveRecords([{ type: 'folder', record: revised(current, { name: tidyName(name) }) }]);
 }
 
-export function moveFolder(folder: Folder, parentId: string | null): void {
-  const record = nestFolder(folders(), folder, parentId);
-  if (record) saveRecords([{ type: 'folder', record }]);
+export async function moveFolder(folder: Folder, parentId: string | null): Promise<void> {
+  const isTaken = folderNameProblem(folders(), folder.name, { ...folder, parentId }) === 'taken';
+  const name = isTaken
+    ? await askName(words.rename, words.move, { ...folder, parentId }, words.nameTaken)
+    : folder.name;
+  const current = live(folders()[folder.id]);
+  const moved = current && name !== null && nestFolder(folders(), current, parentId);
+  if (moved) saveRecords([{ type: 'folder', record: isTaken ? revised(moved, { name: tidyName(name) }) : moved }]);
 }
 
 export async function removeFolder({ id, name }: Folder): Promise<void> {

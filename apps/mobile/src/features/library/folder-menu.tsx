@@ -21,7 +21,7 @@ export function FolderMenu({ folder, onClose }: { folder: Folder; onClose(): voi
       <FolderPicker
         current={folder.parentId}
         excluded={folderFamily(folders, folder.id)}
-        onPick={(parentId) => moveFolder(folder, parentId)}
+        onPick={(parentId) => void moveFolder(folder, parentId)}
         onClose={onClose}
       />
     );

@@ -1,11 +1,11 @@
 import { hasOwnOrder, type LibraryQuery, reorderShelf, type Scope } from '@reader/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { saveRecords, useAppSelector } from '@/data';
 import { openAddPanel } from '@/services/import/add-panel';
-import { scopeKey, shelfScope } from '@/services/routes/shelf-scope';
-import { IconButton, Screen, themedStyles } from '@/ui';
+import { scopeKey, shelfSearchText, showOnShelf } from '@/services/routes/shelf-scope';
+import { IconButton, Screen, themedStyles, useObservable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { BookMenu } from './book-menu';
 import { EmptyLibrary, EmptyShelf } from './empty-shelf';
@@ -25,7 +25,9 @@ export function LibraryScreen(): ReactElement {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
   const isTablet = width >= TABLET_WIDTH;
-  const [query, setQuery] = useState<LibraryQuery>({ text: '', field: 'any', mode: 'contains' });
+  const text = useObservable(shelfSearchText);
+  const [manner, setManner] = useState<Omit<LibraryQuery, 'text'>>({ field: 'any', mode: 'contains' });
+  const query = useMemo(() => ({ ...manner, text }), [manner, text]);
   const [panel, setPanel] = useState<'groups' | 'view' | null>(null);
   const [menuBookId, setMenuBookId] = useState<string | null>(null);
   const isManual = useAppSelector((state) => state.shelf.sort === 'manual');
@@ -34,9 +36,13 @@ export function LibraryScreen(): ReactElement {
   const canDrag = isManual && !searching && !hasOwnOrder(scope) && shown.length > 1;
   const menuEntry = menuBookId === null ? undefined : books.find(({ book }) => book.id === menuBookId);
 
+  function setQuery({ text: typed, field, mode }: LibraryQuery): void {
+    shelfSearchText.set(typed);
+    setManner({ field, mode });
+  }
+
   function choose(next: Scope): void {
-    shelfScope.set(next);
-    setQuery({ ...query, text: '' });
+    showOnShelf(next);
     setPanel(null);
   }
 

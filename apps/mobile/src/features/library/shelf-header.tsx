@@ -17,6 +17,8 @@ import {
 } from '@/ui';
 import * as strings from '@/ui/strings';
 import { ResumeCard } from './resume-card';
+import { Subfolders } from './subfolders';
+import { renameTagAsked } from './tag-actions';
 import { UnreadableNotice } from './unreadable-notice';
 import type { Shelf } from './use-shelf';
 
@@ -93,6 +95,7 @@ export function ShelfHeader({ shelf, query, canDrag, onQuery }: Props): ReactEle
           {canDrag && ` · ${view.dragHint}`}
         </Text>
       </View>
+      <Subfolders shelf={shelf} />
     </View>
   );
 }
@@ -107,6 +110,15 @@ function ScopeBar({ shelf: { scope, folders } }: { shelf: Shelf }): ReactElement
         <Text role="heading" variant="strong" tone="accentText" numberOfLines={1} style={styles.chipName}>
           {scopeName(scope, folders)}
         </Text>
+        {scope.kind === 'facet' && scope.facet === 'tags' && (
+          <IconButton
+            icon="create-outline"
+            size={18}
+            tone="accentText"
+            label={strings.library.tags.rename}
+            onPress={() => void renameTagAsked(scope.name)}
+          />
+        )}
         <IconButton
           icon="close"
           size={18}

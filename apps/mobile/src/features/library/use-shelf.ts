@@ -1,16 +1,16 @@
 import {
   booksIn,
   type Catalogue,
+  createShelfSorter,
   type LibraryQuery,
   librarySearch,
   live,
   type Scope,
   type ShelfBook,
   shelfBooks,
-  sortShelf,
 } from '@reader/core';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppSelector, useCatalogue } from '@/data';
 import { ALL_BOOKS, shelfScope } from '@/services/routes/shelf-scope';
 import { useObservable } from '@/ui';
@@ -38,7 +38,8 @@ export function useShelf(query: LibraryQuery): Shelf {
   const scope = isGone ? ALL_BOOKS : chosen;
   const searching = query.text.trim() !== '';
 
-  const books = useMemo(() => sortShelf(shelfBooks(catalogue), sort), [catalogue, sort]);
+  const [sorted] = useState(createShelfSorter);
+  const books = useMemo(() => sorted(shelfBooks(catalogue), sort), [sorted, catalogue, sort]);
   const search = useMemo(() => librarySearch(books), [books]);
   const shown = useMemo(
     () => (searching ? search(query) : booksIn(books, scope, Date.now())),

@@ -11,7 +11,7 @@ import * as strings from '@/ui/strings';
 const words = strings.online.download;
 
 /** Downloads a book through Import, which checks it like any other file. */
-export function importFromWeb(url: string): void {
+export function importFromWeb(url: string, title?: string): void {
   if (!isWebAddress(url)) return toast(words.noAddress, { tone: 'error' });
   const site = new URL(url).hostname;
   const name = fileNameInUrl(url) || site;
@@ -20,5 +20,5 @@ export function importFromWeb(url: string): void {
     const { status } = await downloadFromSite({ url }, localFile(path), transfer).catch(explainAs(site));
     if (status >= 300) throw new Error(words.refused(site, status));
   };
-  importAndShow([{ name, size: null, unnamed: 'unsupported' in formatByName(name), copyTo }]);
+  importAndShow([{ name, title, size: null, unnamed: 'unsupported' in formatByName(name), copyTo }]);
 }

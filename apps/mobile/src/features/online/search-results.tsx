@@ -70,7 +70,7 @@ export function SearchResults({ search }: { search: BookSearch }): ReactElement 
 
 function Result({ book: { title, authors, year, url, fileUrl } }: { book: FoundBook }): ReactElement {
   async function download(): Promise<void> {
-    if (fileUrl && (await requireOnline())) importFromWeb(fileUrl);
+    if (fileUrl && (await requireOnline())) importFromWeb(fileUrl, title);
   }
   return (
     <ListRow

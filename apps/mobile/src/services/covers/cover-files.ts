@@ -1,4 +1,5 @@
-import { type Book, type Metadata, safeFileName } from '@reader/core';
+import { type Metadata, safeFileName } from '@reader/core';
+import type { BookFile } from '@reader/viewer/protocol';
 import { toUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import { bookFileOf, currentCatalogue, defineQuery, useAppSelector } from '@/data';
@@ -28,8 +29,8 @@ export function localCoverPath({ id, coverPath }: Covered): string | null {
 export const writeImage = (path: string, image: { base64: string }): Promise<void> =>
   writeFile(path, toUint8Array(image.base64));
 
-export async function drawSheetCover(book: Book, sheet: number, path: string): Promise<void> {
-  await writeImage(path, await viewer.call('sheetImage', { file: await bookFileOf(book), sheet, width: COVER_WIDTH }));
+export async function drawSheetCover(file: BookFile, sheet: number, path: string): Promise<void> {
+  await writeImage(path, await viewer.call('sheetImage', { file, sheet, width: COVER_WIDTH }));
 }
 
 const knownUris = new Map<string, string>();
@@ -40,7 +41,8 @@ const oneAtATime = pLimit(1);
 function redraw(bookId: string, path: string): Promise<void> {
   async function draw(): Promise<void> {
     const book = currentCatalogue().book[bookId];
-    if (book && !book.deleted) await drawSheetCover(book, Number(/sheet-(\d+)\.jpg$/.exec(path)?.[1] ?? 0), path);
+    if (book && !book.deleted)
+      await drawSheetCover(await bookFileOf(book), Number(/sheet-(\d+)\.jpg$/.exec(path)?.[1] ?? 0), path);
   }
   const drawing = redrawn.get(path) ?? oneAtATime(draw).catch(console.warn);
   redrawn.set(path, drawing);

@@ -1,7 +1,9 @@
 import {
   type Book,
+  extractedDetails,
   formatByContent,
   formatByName,
+  lacksTitle,
   MAX_BOOK_BYTES,
   metadataOf,
   SIGNATURE_WINDOW,
@@ -14,7 +16,7 @@ import type { IncomingFile } from '@/platform/incoming-file';
 import { ask } from '@/ui';
 import * as strings from '@/ui/strings';
 import { findTwins } from './book-hashes';
-import { probeFile } from './probe-file';
+import { probeFile, titleOnFirstPage } from './probe-file';
 import { shelveBook } from './shelve-book';
 
 const words = strings.importing;
@@ -22,7 +24,9 @@ const words = strings.importing;
 export type ImportSource = IncomingFile;
 
 export type ImportOutcome =
-  { status: 'done'; bookId: string; attached?: boolean } | { status: 'skipped' } | { status: 'failed'; cause: string };
+  | { status: 'done'; bookId: string; attached?: boolean }
+  | { status: 'skipped' | 'cancelled' }
+  | { status: 'failed'; cause: string };
 
 export type ImportProgress = { status: 'queued' | 'extracting' } | { status: 'copying'; bytes: number };
 
@@ -80,5 +84,8 @@ export async function importFile(
   const probe = await probeFile({ path, size, format }, source.name, signal);
   const fileName = named ? source.name : `${source.name}.${format}`;
   const facts = { fileName, format, sizeBytes: size, sha256, ...(duplicate && { isCopy: true }) };
-  return { status: 'done', bookId: await shelveBook(path, facts, probe) };
+  const file = { path, size, format, password: probe.password };
+  const titles = lacksTitle(probe.metadata, fileName) ? [source.title ?? (await titleOnFirstPage(file, signal))] : [];
+  const details = extractedDetails(probe.metadata, fileName, titles);
+  return { status: 'done', bookId: await shelveBook(path, facts, details, probe) };
 }

@@ -1,7 +1,7 @@
 import {
   type Book,
+  type BookDetails,
   contentsChanges,
-  extractedDetails,
   live,
   newStamp,
   nextShelfOrder,
@@ -28,7 +28,7 @@ const UNFINISHED_FOLDER = 'unfinished';
 
 type FileFacts = Pick<Book, 'fileName' | 'format' | 'sizeBytes' | 'sha256' | 'isCopy'>;
 
-function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
+function saveToCatalogue(id: string, facts: FileFacts, details: BookDetails, probe: Probe): void {
   const stamp = newStamp(id);
   const book: Book = {
     ...stamp,
@@ -46,7 +46,6 @@ function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
     folderId: null,
     shelfOrder: nextShelfOrder(currentCatalogue()),
   };
-  const details = extractedDetails(probe.metadata, facts.fileName);
   const coverPath = probe.cover ? sheetCoverPath(id, probe.cover.sheet) : LETTERED_COVER;
   saveRecords([
     { type: 'book', record: book },
@@ -55,7 +54,12 @@ function saveToCatalogue(id: string, facts: FileFacts, probe: Probe): void {
 }
 
 /** Makes a book of a checked temporary file. Its record is written last, so a listed book is always whole. */
-export async function shelveBook(temporaryPath: string, facts: FileFacts, probe: Probe): Promise<string> {
+export async function shelveBook(
+  temporaryPath: string,
+  facts: FileFacts,
+  details: BookDetails,
+  probe: Probe,
+): Promise<string> {
   const id = newId();
   const marker = `${UNFINISHED_FOLDER}/${id}`;
   try {
@@ -67,7 +71,7 @@ export async function shelveBook(temporaryPath: string, facts: FileFacts, probe:
     const contents = contentsChanges(id, [], rowsFromOutline(probe.outline, 'file', newId));
     saveRecords(contents.map((record) => ({ type: 'tocEntry', record })));
     await flushStore();
-    saveToCatalogue(id, facts, probe);
+    saveToCatalogue(id, facts, details, probe);
     await flushStore();
   } catch (error) {
     updateBook(id, { deleted: true });

@@ -1,4 +1,4 @@
-import { compareNames, distinctNames, MAX_TAG_LENGTH, nameKey, tagNamesByBook } from '@reader/core';
+import { compareNames, distinctNames, nameKey, tagNamesByBook, tagsInText } from '@reader/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { currentCatalogue } from '@/data';
@@ -16,7 +16,7 @@ export interface TagDraft {
   typed: string;
 }
 
-export const tagsOf = ({ names, typed }: TagDraft): string[] => distinctNames([...names, typed]);
+export const tagsOf = ({ names, typed }: TagDraft): string[] => distinctNames([...names, ...tagsInText(typed)]);
 
 export const tagDraftOf = (bookId: string): TagDraft => ({
   names: tagNamesByBook(currentCatalogue()).get(bookId) ?? [],
@@ -43,7 +43,6 @@ export function TagEditor({ draft, onChange }: { draft: TagDraft; onChange(draft
           icon="pricetag-outline"
           label={words.new}
           value={typed}
-          maxLength={MAX_TAG_LENGTH}
           autoCapitalize="none"
           containerStyle={styles.field}
           submitBehavior="submit"

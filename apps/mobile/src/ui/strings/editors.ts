@@ -1,5 +1,6 @@
 export const editors = {
   discard: { title: 'Discard your changes?', action: 'Discard' },
+  locked: { gaveUp: 'The password was wrong three times.', declined: 'The book can’t be read without its password.' },
   page: { label: 'Page', outOfRange: (first: string, last: string) => `Enter a page from ${first} to ${last}.` },
   metadata: {
     title: 'Edit metadata',
@@ -46,6 +47,8 @@ export const editors = {
     titleRequired: 'An entry needs a title.',
     indent: 'Indent',
     outdent: 'Outdent',
+    up: 'Move up',
+    down: 'Move down',
     rename: 'Rename',
     setPage: 'Set page',
     auto: {

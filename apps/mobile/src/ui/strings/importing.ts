@@ -18,10 +18,15 @@ export const importing = {
     extracting: 'Extracting',
     done: 'Done',
     skipped: 'Skipped',
+    cancelled: 'Cancelled',
     failed: 'Failed',
   },
   attached: 'Added to the book that was already listed.',
-  cancelled: 'Cancelled.',
+  interrupted: {
+    notice: (names: string[]) => `${names.length === 1 ? names[0] : `${names.length} files`} didn’t finish importing.`,
+    cause: 'The app was closed before it finished. Import it again.',
+    show: 'Show',
+  },
   unsupported: (cause: string) => `Unsupported file. ${cause}`,
   causes: {
     'wrong-extension': 'Only .pdf and .djvu files can be imported.',

@@ -67,6 +67,7 @@ export const library = {
     rename: 'Rename',
     move: 'Move',
     moveTo: 'Move to',
+    nameTaken: 'A folder there has this name already. Give this one another.',
     moved: (name: string) => `Moved to ${name}`,
     menu: (name: string) => `Actions for folder ${name}`,
     problems: { length: 'Use 1 to 80 characters.', taken: 'There is already a folder with this name.' },
@@ -114,7 +115,14 @@ export const library = {
     deleteTitle: (title: string) => `Delete “${title}”?`,
     deleteText: 'Its file, annotations, summary, contents and reading settings are deleted too.',
   },
-  tags: { title: 'Tags', new: 'New tag', add: 'Add tag' },
+  tags: {
+    title: 'Tags',
+    new: 'New tag',
+    add: 'Add tag',
+    rename: 'Rename tag',
+    name: 'Tag name',
+    oneName: (most: number) => `Use 1 to ${most} characters, with no comma.`,
+  },
   storage: {
     elsewhere: {
       title: 'Open in another tab',
