@@ -54,7 +54,7 @@ test('acceptance 7: a note and a drawing on page 10 are in the hub, and the note
 
   await openTab(page, 'Annotations');
   await expect(hubCards(page)).toHaveCount(2);
-  await expect(hubCards(page, 'Drawing · Page 10').locator('path')).toBeAttached();
+  await expect(hubCards(page, 'Drawing · Page 10').locator('img')).toBeAttached();
   await expect(hubCards(page, 'Note · Page 10')).toContainText('Check this limit');
   await page.getByText('Check this limit').click();
   await expectReading(page, 10);

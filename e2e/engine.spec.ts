@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { type Matrix, MAX_HITS, type SearchQuery } from '@reader/pages';
 import { colourAt, isInk, MIDDLES, pdfWith } from '../tools/inspect/packed-pdf.ts';
@@ -153,14 +152,6 @@ test('a right-to-left line of a PDF reads from the right, with its Latin phrases
   );
   expect(words.map(({ text }) => text).join(' ')).toBe(`${line} ${line}`);
   expect(words[0]!.rect.x).toBeGreaterThan(words[1]!.rect.x + words[1]!.rect.w);
-});
-
-test('the hash is SHA-256, over a file of several blocks', async ({ page }, info) => {
-  const bytes = Buffer.concat(Array.from({ length: 9 }, () => readFileSync(SAMPLES.pdf).subarray(3)));
-  writeFileSync(info.outputPath('long.pdf'), bytes);
-  const file = await (await openEngineRig(page)).add(info.outputPath('long.pdf'));
-  const { sha256 } = await page.evaluate(async (book) => window.rig.jobs.hash({ file: book }, window.rig.signal), file);
-  expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
 });
 
 test('a large black-and-white image or stencil in a PDF is drawn in its place', async ({ page }, info) => {

@@ -1,3 +1,4 @@
+import { toUint8Array } from 'js-base64';
 import binary from '#kernels';
 import { damaged, overLimit } from './errors.ts';
 import { LIMITS } from './limits.ts';
@@ -68,7 +69,7 @@ let idle: Kernels | undefined;
 
 /** Must have finished before the first job. */
 export async function loadKernels(): Promise<void> {
-  compiling ??= WebAssembly.compile(Uint8Array.from(atob(binary), (character) => character.charCodeAt(0)));
+  compiling ??= WebAssembly.compile(toUint8Array(binary) as Uint8Array<ArrayBuffer>);
   compiled = await compiling;
 }
 

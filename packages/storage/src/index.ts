@@ -7,7 +7,6 @@ export { downloadVerified, uploadVerified } from './drives/verified.ts';
 export { YANDEX_DISK_ORIGIN, yandexDisk } from './drives/yandex-disk.ts';
 export { failedWith, StorageError, type StorageFailure, transferError } from './errors.ts';
 export type { HashAlgorithm, LocalFile, Transfer } from './files.ts';
-export { hashByReading } from './hash-by-reading.ts';
 export { fetchDownload, fetchHttp, fetchSend } from './http/fetch-http.ts';
 export type { Http, HttpReply } from './http/http.ts';
 export { CONNECT_TIMEOUT_MS } from './net/connection.ts';

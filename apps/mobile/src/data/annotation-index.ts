@@ -2,8 +2,11 @@ import type { Annotation, AnnotationType, ListedAnnotation } from '@reader/core'
 import { bookRecordQueue } from './book-records';
 import { withDatabase } from './database';
 import { loadRecords } from './records';
+import { wordPattern } from './word-pattern';
 
 export interface AnnotationFilter {
+  /** Each must be in the quote or the text. */
+  words?: readonly string[];
   bookId?: string;
   type?: AnnotationType;
   /** As #RRGGBB, in capitals. */
@@ -13,6 +16,11 @@ export interface AnnotationFilter {
   createdBefore?: string;
 }
 
+const HOLDS_WORDS = `NOT EXISTS (
+  SELECT 1 FROM book_records AS record, json_each(?) AS pattern
+  WHERE record.type = 'annotation' AND record.id = annotation_index.id
+    AND coalesce(record.json ->> '$.quote', '') || ' ' || coalesce(record.json ->> '$.text', '') NOT GLOB pattern.value)`;
+
 function select<Row>(filter: AnnotationFilter, query: (matches: string) => string): Promise<Row[]> {
   const conditions = Object.entries({
     'book_id = ?': filter.bookId,
@@ -21,6 +29,7 @@ function select<Row>(filter: AnnotationFilter, query: (matches: string) => strin
     'sheet IN (SELECT value FROM json_each(?))': filter.sheets && JSON.stringify(filter.sheets),
     'created_at >= ?': filter.createdSince,
     'created_at < ?': filter.createdBefore,
+    [HOLDS_WORDS]: filter.words && JSON.stringify(filter.words.map(wordPattern)),
   }).filter((condition): condition is [string, string] => condition[1] !== undefined);
   const matches = `annotation_index WHERE ${conditions.map(([clause]) => clause).join(' AND ') || 'TRUE'}`;
   const values = conditions.map(([, value]) => value);

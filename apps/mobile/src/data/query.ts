@@ -3,11 +3,10 @@ import { createApi, fakeBaseQuery, skipToken } from '@reduxjs/toolkit/query/reac
 /** Results are held in a closure, so that Immer does not walk and freeze thousands of records. */
 type Held<Value> = () => Value;
 
-/** Nothing is kept once no screen shows it, and a load that nobody waits for is aborted. */
+/** A value goes once no screen shows it, and its load is then aborted. */
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: fakeBaseQuery<Held<unknown>>(),
-  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
 
@@ -32,6 +31,8 @@ export interface Refresh<Value> {
 interface Definition<Args, Value> {
   /** Unique in the app. */
   name: string;
+  /** How long a value that is slow to make stays after it was last shown. */
+  keepSeconds?: number;
   load(args: Args, signal: AbortSignal): Promise<Value>;
   /** Watches the source for as long as the value is shown. Gives the function that stops it. */
   follow?(args: Args, refresh: Refresh<Value>): () => void;
@@ -40,6 +41,7 @@ interface Definition<Args, Value> {
 /** The one way that a screen waits for anything. Arguments are plain JSON, and null loads nothing. */
 export function defineQuery<Args extends object, Value>({
   name,
+  keepSeconds = 0,
   load,
   follow,
 }: Definition<Args, Value>): (args: Args | null) => Query<Value> {
@@ -47,6 +49,7 @@ export function defineQuery<Args extends object, Value>({
     overrideExisting: true,
     endpoints: (build) => ({
       [name as 'load']: build.query<Held<unknown>, object>({
+        keepUnusedDataFor: keepSeconds,
         queryFn: (args, { signal }) =>
           load(args as Args, signal).then(
             (value) => ({ data: () => value }),

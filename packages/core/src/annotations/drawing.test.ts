@@ -3,7 +3,15 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { annotationSchema, MAX_STROKE_POINTS } from '../records/index.ts';
 import { newAnnotation } from './annotation.ts';
-import { pageUnder, splitStroke, type Stroke, strokeOnSheet, strokesLeft, withStrokes } from './drawing.ts';
+import {
+  boxOnSheet,
+  partsInside,
+  splitStroke,
+  type Stroke,
+  strokeOnSheet,
+  strokesLeft,
+  withStrokes,
+} from './drawing.ts';
 
 const SHEET = { width: 800, height: 600 };
 const stroke = (width: number, ...points: [number, number][]): Stroke => ({
@@ -41,13 +49,28 @@ test('a point drawn on a split, straightened, cropped page is shown where it was
   );
 });
 
-test('a stroke belongs to the first page that it touches', () => {
-  const pages = [0, 1].map((sheet) => ({
-    box: { x: 0, y: sheet * 110, w: 100, h: 100 },
-    frame: frameOf({ sheet, side: 'whole' }, SHEET),
-  }));
-  expect(pageUnder(pages, stroke(3, [50, 105], [50, 120], [50, 20]))).toBe(pages[1]);
-  expect(pageUnder(pages, stroke(3, [50, 105]))).toBeUndefined();
+const PAGES = [0, 1].map((sheet) => ({
+  box: { x: 0, y: sheet * 110, w: 100, h: 100 },
+  frame: frameOf({ sheet, side: 'whole' }, SHEET),
+}));
+
+test('a stroke that crosses to the next page and back is cut at the edges, and keeps its course', () => {
+  const crossing = stroke(3, [10, 80], [50, 160], [90, 80]);
+  expect(partsInside(crossing, PAGES[0]!.box)).toEqual([
+    stroke(3, [10, 80], [20, 100]),
+    stroke(3, [80, 100], [90, 80]),
+  ]);
+  expect(partsInside(crossing, PAGES[1]!.box)).toEqual([stroke(3, [25, 110], [50, 160], [75, 110])]);
+  expect(partsInside(stroke(3, [50, 50]), PAGES[0]!.box)).toEqual([stroke(3, [50, 50])]);
+  expect(partsInside(stroke(3, [50, 105]), PAGES[0]!.box)).toEqual([]);
+});
+
+test('a dragged box takes in part of the page that it covers most', () => {
+  expect(boxOnSheet({ x: 50, y: 90, w: 80, h: 70 }, PAGES)).toEqual({
+    sheet: 1,
+    rect: { x: 0.5, y: 0, w: 0.5, h: 0.5 },
+  });
+  expect(boxOnSheet({ x: 10, y: 102, w: 80, h: 5 }, PAGES)).toBeNull();
 });
 
 test('the eraser takes what it crosses between two points, and what it only touches', () => {
@@ -67,5 +90,8 @@ test('a drawing goes with its last stroke, and comes back valid', () => {
   const restored = withStrokes(erased, [stroke(0.01, [0.25, 0.5], [0.75, 0.5])]);
   expect(annotationSchema.parse(erased).deleted).toBe(true);
   expect(annotationSchema.parse(restored)).toMatchObject({ deleted: false, rect: { x: 0.25, y: 0.5, w: 0.5, h: 0 } });
+  const commented = withStrokes({ ...restored, text: 'Why?' }, []);
+  expect(commented).toMatchObject({ deleted: false, type: 'sticker', text: 'Why?', rect: restored.rect });
+  expect(withStrokes(commented, restored.strokes).type).toBe('drawing');
   expect(restored.updatedAt > erased.updatedAt).toBe(true);
 });

@@ -1,10 +1,12 @@
 import {
   boundsOf,
   clamp,
+  cornersOf,
   type PageFrame,
   placeOnSheet,
   type Point,
   type Rect,
+  regionOnSheet,
   type Size,
   unionOf,
 } from '@reader/pages';
@@ -23,16 +25,63 @@ export interface PageOnScreen {
 
 const rounded = (value: number, steps: number): number => Math.round(value * steps) / steps;
 
-/** The page that a stroke touches first. */
-export function pageUnder<Page extends PageOnScreen>(pages: Page[], { points }: Stroke): Page | undefined {
-  for (const [x, y] of points) {
-    const page = pages.find(({ box }) => x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h);
-    if (page) return page;
+type StrokePoint = Stroke['points'][number];
+
+/** The part of a line that lies in a box, as shares of its length: Liang and Barsky's clipping. */
+function spanInside(from: StrokePoint, to: StrokePoint, { x, y, w, h }: Rect): [start: number, end: number] | null {
+  let [start, end] = [0, 1];
+  for (const [axis, low, high] of [
+    [0, x, x + w],
+    [1, y, y + h],
+  ] as const) {
+    const change = to[axis] - from[axis];
+    if (change === 0 && (from[axis] < low || from[axis] > high)) return null;
+    if (change === 0) continue;
+    const [a, b] = [(low - from[axis]) / change, (high - from[axis]) / change];
+    [start, end] = [Math.max(start, Math.min(a, b)), Math.min(end, Math.max(a, b))];
   }
-  return undefined;
+  return start <= end ? [start, end] : null;
 }
 
-/** From screen pixels to fractions of the sheet. What runs off the page follows its edge. */
+/** The parts of a stroke that lie on one page's box, each cut where it crosses the edge. */
+export function partsInside(stroke: Stroke, box: Rect): Stroke[] {
+  const parts: StrokePoint[][] = [];
+  let isInside = false;
+  for (const [at, to] of stroke.points.entries()) {
+    const from = stroke.points[at - 1] ?? to;
+    const along = (share: number): StrokePoint => [
+      from[0] + (to[0] - from[0]) * share,
+      from[1] + (to[1] - from[1]) * share,
+      to[2],
+    ];
+    const span = spanInside(from, to, box);
+    if (span && !isInside) parts.push(at === 0 ? [] : [along(span[0])]);
+    if (span) parts.at(-1)!.push(along(span[1]));
+    isInside = span?.[1] === 1;
+  }
+  return parts.map((points) => ({ ...stroke, points }));
+}
+
+/** The part of its sheet that a box dragged on the screen takes in, on the page that it covers most. */
+export function boxOnSheet(dragged: Rect, pages: readonly PageOnScreen[]): { sheet: number; rect: Rect } | null {
+  const overlaps = pages.map(({ box, frame }) => {
+    const corners = cornersOf(dragged).map(({ x, y }) => ({
+      x: clamp((x - box.x) / box.w, 0, 1),
+      y: clamp((y - box.y) / box.h, 0, 1),
+    }));
+    const rect = boundsOf(corners);
+    return { frame, rect, area: rect.w * box.w * rect.h * box.h };
+  });
+  const [most] = overlaps.sort((a, b) => b.area - a.area);
+  if (!most?.area) return null;
+  const corners = cornersOf(regionOnSheet(most.frame, most.rect));
+  return {
+    sheet: most.frame.sheet,
+    rect: boundsOf(corners.map(({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }))),
+  };
+}
+
+/** From screen pixels, inside the page's box, to fractions of the sheet. */
 export function strokeOnSheet({ points, width, tool }: Stroke, { box, frame }: PageOnScreen, sheet: Size): Stroke {
   return {
     tool,
@@ -57,11 +106,12 @@ export function splitStroke(stroke: Stroke): Stroke[] {
 export const boundsOfStrokes = (strokes: readonly Stroke[]): Rect =>
   unionOf(strokes.map(({ points }) => boundsOf(points.map(([x, y]) => ({ x, y })))));
 
-/** A drawing with no strokes left is deleted, and one that gets some back is restored. */
+/** A drawing with no strokes left is deleted, or becomes a sticker that holds its comment. Strokes restore it. */
 export const withStrokes = (drawing: Annotation, strokes: Stroke[]): Annotation =>
   revised(drawing, {
     strokes,
-    deleted: strokes.length === 0,
+    type: strokes.length === 0 && drawing.text ? 'sticker' : 'drawing',
+    deleted: strokes.length === 0 && !drawing.text,
     rect: strokes.length > 0 ? boundsOfStrokes(strokes) : drawing.rect,
   });
 

@@ -1,2 +1,3 @@
 export * from './annotation.ts';
 export * from './drawing.ts';
+export * from './piece.ts';

@@ -82,3 +82,41 @@ test('an inserted quote is one block that reads as it was printed', async () => 
   );
   expect(withQuote('one\ntwo', 'q', 'p. 1', 3)).toBe('one\n\n> q (p. 1)\n\ntwo');
 });
+
+test.each([
+  ['a table', '| a | b |\n|---|---|\n| 1 | 2 |'],
+  ['a list', '- a\n\n  more\n- b'],
+  ['a code block', '```\na\n\nb\n```'],
+  ['indented code', '    a\n    b'],
+])('a quote goes after %s that holds the caret, and before one that follows it', (_, block) => {
+  for (let at = 0; at <= block.length; at++)
+    expect(withQuote(`${block}\n\nEnd`, 'q', 'p. 1', at)).toBe(`${block}\n\n> q (p. 1)\n\nEnd`);
+  expect(withQuote(`Start\n\n${block}`, 'q', 'p. 1', 2)).toBe(`Start\n\n> q (p. 1)\n\n${block}`);
+});
+
+test('a quote does not fall into a code block that was left open', () => {
+  expect(withQuote('```js\na', 'q', 'p. 1')).toBe('```js\na\n```\n\n> q (p. 1)\n\n');
+});
+
+test('right-to-left paragraphs run from the right, each by its own first letter', () => {
+  const summary = { title: 't', markdown: '# משפט\n\n1. مبرهنة Cauchy\n2. Proof\n\nPlain שלום' };
+  expect(toHtml(summary).match(/<\w+ dir="(rtl|ltr)"/g)).toEqual(['<h1 dir="rtl"', '<ol dir="rtl"', '<li dir="ltr"']);
+  const paragraphs = toRtf(summary).split('\\pard').slice(2);
+  expect(paragraphs.map((each) => each.includes('\\rtlpar'))).toEqual([true, true, false, false]);
+  expect(paragraphs[1]).toMatch(/\{\\rtlch (\\u\d+\?){6}\} Cauchy/);
+  expect(toRtf(exported('2. משפט')).match(/\\rtlpar/g)).toHaveLength(6);
+});
+
+test('a piece of the page stands in for a formula’s glyphs, in HTML and in RTF', () => {
+  const content = exported('∑ x = 1', { type: 'scrap', text: null });
+  if (!('books' in content)) throw new Error('It holds books');
+  content.books[0]!.annotations[0]!.piece = {
+    base64: '/9j/',
+    width: 30,
+    height: 9,
+    rect: { x: 0, y: 0, w: 0.5, h: 0.1 },
+  };
+  expect(toHtml(content)).toContain('style="width: 240.0pt" src="data:image/jpeg;base64,/9j/"');
+  expect(toHtml(content)).not.toContain('<blockquote');
+  expect(toRtf(content)).toContain('\\jpegblip\\picw30\\pich9\\picwgoal4800\\pichgoal1440\nffd8ff}');
+});

@@ -1,8 +1,10 @@
 import { strokePath } from '@reader/pages';
+import { quoteBesidePiece } from '../annotations/piece.ts';
 import { escapeHtml } from '../text.ts';
 import type { ExportContent, ExportedAnnotation, ExportedBook } from './content.ts';
+import { isRightToLeft } from './direction.ts';
 import { summaryParser } from './markdown.ts';
-import { drawingPicture } from './picture.ts';
+import { drawingPicture, pieceSize } from './picture.ts';
 
 const STYLE = `
 @page { margin: 18mm }
@@ -13,21 +15,21 @@ body { max-width: 42em; margin: 0 auto; padding: 24px 16px; background: #fff; co
 h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.4em; line-height: 1.25; break-after: avoid }
 h1:first-child { margin-top: 0 }
 a { color: #9c4f30 }
-blockquote { margin: 0.8em 0; padding-left: 12px; border-left: 4px solid #c4704b; font-style: italic }
+blockquote { margin: 0.8em 0; padding-inline-start: 12px; border-inline-start: 4px solid #c4704b; font-style: italic }
 pre { padding: 10px; background: #f3f4f6; white-space: pre-wrap }
 code { font-size: 0.9em }
 table { border-collapse: collapse }
 th, td { padding: 4px 10px; border: 1px solid #9ca3af }
 .aside { margin: 0; color: #5f6673; font: 9.5pt/1.5 system-ui, sans-serif; break-after: avoid }
-article { margin: 14px 0; padding-left: 12px; border-left: 4px solid; break-inside: avoid }
+article { margin: 14px 0; padding-inline-start: 12px; border-inline-start: 4px solid; break-inside: avoid }
 article p, article blockquote { margin: 4px 0; padding: 0; border: 0; white-space: pre-wrap }
-svg { display: block; max-width: 100%; height: auto; margin: 6px 0 }
+svg, img { display: block; max-width: 100%; height: auto; margin: 6px 0 }
 `;
 
 const tagged = (tag: string, text: string | null, attributes = 'dir="auto"'): string =>
   text ? `<${tag} ${attributes}>${escapeHtml(text)}</${tag}>` : '';
 
-const aside = (text: string): string => tagged('p', text, 'class="aside"');
+const aside = (text: string): string => tagged('p', text, 'class="aside" dir="auto"');
 
 function drawing({ caption, annotation: { strokes, color }, sheet }: ExportedAnnotation): string {
   if (strokes.length === 0) return '';
@@ -39,9 +41,14 @@ function drawing({ caption, annotation: { strokes, color }, sheet }: ExportedAnn
 }
 
 function article(entry: ExportedAnnotation): string {
-  const { quote, text, color } = entry.annotation;
-  const parts = aside(entry.caption) + tagged('blockquote', quote) + drawing(entry) + tagged('p', text);
-  return `<article style="border-color: ${escapeHtml(color)}">${parts}</article>\n`;
+  const { annotation, piece, caption, sheet } = entry;
+  const { quote, text, color } = annotation;
+  const shown = piece
+    ? tagged('blockquote', quoteBesidePiece(annotation)) +
+      `<img alt="${escapeHtml(quote ?? caption)}" style="width: ${pieceSize(piece.rect, sheet).width.toFixed(1)}pt" src="data:image/jpeg;base64,${escapeHtml(piece.base64)}">`
+    : tagged('blockquote', quote) + drawing(entry);
+  const parts = aside(caption) + shown + tagged('p', text);
+  return `<article${isRightToLeft(quote ?? text ?? '') ? ' dir="rtl"' : ''} style="border-color: ${escapeHtml(color)}">${parts}</article>\n`;
 }
 
 const section = ({ title, authors, annotations }: ExportedBook): string =>
@@ -58,7 +65,7 @@ export function toHtml(content: ExportContent): string {
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <title>${escapeHtml(content.title)}</title>
 <style>${STYLE}</style>
 </head>

@@ -1,5 +1,5 @@
 export * from './content.ts';
 export { toHtml } from './html.ts';
 export * from './markdown.ts';
-export { drawingPicture } from './picture.ts';
+export { drawingPicture, pieceSize } from './picture.ts';
 export { toRtf } from './rtf.ts';

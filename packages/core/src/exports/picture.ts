@@ -15,6 +15,15 @@ export interface DrawingPicture {
   size: Size;
 }
 
+function fitted(width: number, height: number): Size {
+  const scale = Math.min(1, LARGEST.width / width, LARGEST.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
+/** How large to show a piece of a sheet, in points. */
+export const pieceSize = ({ w, h }: Rect, sheet: Size): Size =>
+  fitted((w * SHEET_HEIGHT * sheet.width) / sheet.height, h * SHEET_HEIGHT);
+
 export function drawingPicture(strokes: readonly Stroke[], sheet: Size): DrawingPicture {
   const ground = { width: (SHEET_HEIGHT * sheet.width) / sheet.height, height: SHEET_HEIGHT };
   const margin = strokes.reduce((widest, { width }) => Math.max(widest, width * ground.width), 1);
@@ -25,6 +34,5 @@ export function drawingPicture(strokes: readonly Stroke[], sheet: Size): Drawing
     w: w * ground.width + 2 * margin,
     h: h * ground.height + 2 * margin,
   };
-  const scale = Math.min(1, LARGEST.width / box.w, LARGEST.height / box.h);
-  return { ground, box, size: { width: box.w * scale, height: box.h * scale } };
+  return { ground, box, size: fitted(box.w, box.h) };
 }

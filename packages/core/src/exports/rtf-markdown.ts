@@ -1,13 +1,13 @@
 import type { Token } from 'markdown-it';
 import { summaryParser } from './markdown.ts';
-import { escapeRtf, headingStyle, LINK, MONOSPACE, paragraph } from './rtf-text.ts';
+import { BOLD, directionOf, escapeRtf, headingStyle, ITALIC, LINK, MONOSPACE, paragraph, sized } from './rtf-text.ts';
 
 /** In twips, of which a point has 20. */
 const INDENT = 400;
 const TABLE_WIDTH = 8600;
 const CELL_BORDERS = ['t', 'l', 'b', 'r'].map((side) => `\\clbrdr${side}\\brdrs\\brdrw10`).join('');
 
-const SPANS: Record<string, string> = { strong: '\\b', em: '\\i', s: '\\strike' };
+const SPANS: Record<string, string> = { strong: BOLD, em: ITALIC, s: '\\strike' };
 
 function span(token: Token): string {
   const { type, tag, nesting, content } = token;
@@ -20,10 +20,17 @@ function span(token: Token): string {
   return type === 'code_inline' ? `{${MONOSPACE} ${escapeRtf(content)}}` : escapeRtf(content);
 }
 
-function tableRow(cells: string[]): string {
+const ALIGNMENTS: Record<string, string> = {
+  'text-align:left': '\\ql',
+  'text-align:center': '\\qc',
+  'text-align:right': '\\qr',
+};
+
+/** Each cell is its paragraph's commands and then its content. */
+function tableRow(cells: string[], isFromRight: boolean): string {
   const edges = cells.map((_, at) => `${CELL_BORDERS}\\cellx${Math.round((TABLE_WIDTH * (at + 1)) / cells.length)}`);
-  const contents = cells.map((cell) => `\\pard\\plain\\intbl\\fs24 ${cell}\\cell`);
-  return `\\trowd\\trgaph100${edges.join('')}${contents.join('')}\\row\n`;
+  const contents = cells.map((cell) => `\\pard\\plain\\intbl${sized(24)}${cell}\\cell`);
+  return `\\trowd\\trgaph100${isFromRight ? '\\rtlrow' : ''}${edges.join('')}${contents.join('')}\\row\n`;
 }
 
 export function markdownToRtf(markdown: string): string {
@@ -33,11 +40,16 @@ export function markdownToRtf(markdown: string): string {
   let cells: string[] = [];
   let bullet = '';
 
-  function write(style: string, content: string): void {
+  function write(style: string, content: string, direction = ''): void {
     const depth = open.filter(({ tag }) => tag === 'li' || tag === 'blockquote').length;
-    const quoted = open.some(({ tag }) => tag === 'blockquote') ? '\\i' : '';
+    const quoted = open.some(({ tag }) => tag === 'blockquote') ? ITALIC : '';
     const hanging = bullet && `\\fi-${INDENT}\\tx${depth * INDENT}`;
-    parts.push(paragraph(`\\li${depth * INDENT}${hanging}${quoted}${style}`, bullet + content));
+    parts.push(
+      paragraph(
+        `${direction && `${direction}\\ri${depth * INDENT}`}\\li${direction ? 0 : depth * INDENT}\\lin${depth * INDENT}${hanging}${quoted}${style}`,
+        bullet + content,
+      ),
+    );
     bullet = '';
   }
 
@@ -49,8 +61,11 @@ export function markdownToRtf(markdown: string): string {
 
     if (type === 'inline') {
       const text = (children ?? []).map(span).join('');
-      if (parent === 'th' || parent === 'td') cells.push(parent === 'th' ? `{\\b ${text}}` : text);
-      else write(/^h\d$/.test(parent) ? headingStyle(Number(parent[1])) : '', text);
+      if (parent === 'th' || parent === 'td')
+        cells.push(
+          `${directionOf(content)}${ALIGNMENTS[String(open.at(-1)?.attrGet('style'))] ?? ''}${parent === 'th' ? BOLD : ''} ${text}`,
+        );
+      else write(/^h\d$/.test(parent) ? headingStyle(Number(parent[1])) : '', text, directionOf(content));
     } else if (type === 'list_item_open') {
       if (bullet) write('', '');
       bullet = `${parent === 'ol' ? numberIn(open.at(-2)) : '\\bullet'}\\tab `;
@@ -61,7 +76,12 @@ export function markdownToRtf(markdown: string): string {
     } else if (type === 'hr') {
       write('\\brdrb\\brdrs\\brdrw10', ' ');
     } else if (type === 'tr_close') {
-      parts.push(tableRow(cells));
+      parts.push(
+        tableRow(
+          cells,
+          open.some((block) => block.tag === 'table' && block.attrGet('dir') === 'rtl'),
+        ),
+      );
       cells = [];
     } else if (type === 'table_close') {
       write('', ' ');

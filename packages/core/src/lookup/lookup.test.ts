@@ -7,6 +7,7 @@ import {
   isSearchAddress,
   searchAddress,
   termOf,
+  withoutOuterPunctuation,
 } from './index.ts';
 
 const entries = (part: DictionaryEntry[1], headwords: string): DictionaryEntry[] =>
@@ -39,6 +40,19 @@ test.each([
   const found = define(termOf(selected), (file) => ENTRIES.filter(([headword]) => dictionaryFileOf(headword) === file));
   expect(found.map(([headword, part]) => `${headword} ${part}`).join(', ')).toBe(expected);
 });
+
+test.each([
+  ['“entropy,”', 'entropy'],
+  ['(see entropy).', 'see entropy'],
+  ['entropy);', 'entropy'],
+  ['[Noether', 'Noether'],
+  ['sin(x),', 'sin(x)'],
+  ['(a+b)(a-b)', '(a+b)(a-b)'],
+  ['[0, 1)', '[0, 1)'],
+  ['n!', 'n!'],
+  ['C#.', 'C#'],
+  ['?', '?'],
+])('%s is looked up as %s', (selected, expected) => expect(withoutOuterPunctuation(selected)).toBe(expected));
 
 test('selected text stays one value of the address', () => {
   const address = new URL(searchAddress(DEFAULT_SEARCHES.knowledge, ' ∫ x&y=1 #$& %s\n\ud835 Я'));

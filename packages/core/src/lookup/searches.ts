@@ -16,8 +16,16 @@ export type SearchKind = keyof typeof DEFAULT_SEARCHES;
 export const isSearchAddress = (address: string): boolean =>
   isWebAddress(address) && /^[^/]*\/\/[^/?#%\s]+[/?#]\S*$/.test(address) && address.includes(QUERY);
 
+/** Without the quotes, stops and odd brackets around it. `f(x)`, `n!`, `.5` and `C#` stay whole. */
+export function withoutOuterPunctuation(text: string): string {
+  const trimmed = text.replace(/^[\s"'‘“„«‹¿¡,;:—]+|(?:[\s"’”“»›.,;:?…—。，、]|(?<=\p{L}{2})[!'])+$/gu, '');
+  const unwrapped = /^[([][^()[\]]*[)\]]$/.test(trimmed) && /\p{L}{2}/u.test(trimmed) ? trimmed.slice(1, -1) : trimmed;
+  const balanced = unwrapped.replace(/^[([](?![^]*[)\]])/, '').replace(/^([^([]*)[)\]]$/, '$1');
+  return balanced === text || balanced === '' ? text : withoutOuterPunctuation(balanced);
+}
+
 export function searchAddress(address: string, text: string): string {
   // Half a surrogate pair, which a broken text layer can hold, would make the encoder throw.
-  const characters = [...text.replace(/[\s\p{Cs}]+/gu, ' ').trim()];
+  const characters = [...withoutOuterPunctuation(text.replace(/[\s\p{Cs}]+/gu, ' ').trim())];
   return address.replaceAll(QUERY, encodeURIComponent(characters.slice(0, MAX_QUERY_CHARACTERS).join('')));
 }

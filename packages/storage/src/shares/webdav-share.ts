@@ -1,4 +1,4 @@
-import { utf8 } from '../bytes.ts';
+import { encode } from 'js-base64';
 import { StorageError, type StorageFailure } from '../errors.ts';
 import type { LocalFile, Transfer } from '../files.ts';
 import { expectSuccess, failureOfStatus, type Http, type HttpReply } from '../http/http.ts';
@@ -18,8 +18,7 @@ function failureOf(reply: HttpReply): StorageFailure {
   return /\bbasic\b/i.test(reply.headers['www-authenticate'] ?? 'basic') ? 'wrong-password' : 'unsupported';
 }
 
-const basic = ({ username, password }: Account): string =>
-  `Basic ${btoa(String.fromCharCode(...utf8(`${username}:${password}`)))}`;
+const basic = ({ username, password }: Account): string => `Basic ${encode(`${username}:${password}`)}`;
 
 export function webDavShare(http: Http, origin: string, top: string[], account: Account): WebDavShare {
   const headers: Record<string, string> = account.username === '' ? {} : { Authorization: basic(account) };

@@ -1,3 +1,4 @@
+import { toUint8Array } from 'js-base64';
 import type { ReadRange } from '../engine/open-book.ts';
 import {
   type ByteRange,
@@ -21,13 +22,7 @@ export interface Reads {
   answer(id: number, answers: ReadAnswer[]): void;
 }
 
-function decode(bytes: EncodedBytes): Uint8Array {
-  if (typeof bytes !== 'string') return bytes;
-  const text = atob(bytes);
-  const decoded = new Uint8Array(text.length);
-  for (let at = 0; at < text.length; at++) decoded[at] = text.charCodeAt(at);
-  return decoded;
-}
+const decode = (bytes: EncodedBytes): Uint8Array => (typeof bytes === 'string' ? toUint8Array(bytes) : bytes);
 
 function join(parts: Uint8Array[]): Uint8Array {
   if (parts.length === 1) return parts[0]!;

@@ -19,7 +19,7 @@ type AllHandlers = Parameters<Bridge['serve']>[0];
 
 const BOOK = Uint8Array.from({ length: 5.5 * MAX_BATCH_BYTES }, (_, at) => (at * 7 + (at >> 11)) & 255);
 const file = { path: 'books/a.pdf', size: BOOK.length };
-const answerHash = { hash: () => ({ sha256: 'abc' }) };
+const answerSheets = { sheetsWithoutText: () => [7] };
 const never = () => new Promise<never>(() => undefined);
 
 function setUp() {
@@ -61,24 +61,24 @@ afterEach(() => void vi.useRealTimers());
 describe('calls', () => {
   test('a call made before the viewer is ready waits for it', async () => {
     const { client, load } = setUp();
-    const answer = client.call('hash', { file });
-    load(answerHash);
-    expect(await answer).toEqual({ sha256: 'abc' });
+    const answer = client.call('sheetsWithoutText', { file });
+    load(answerSheets);
+    expect(await answer).toEqual([7]);
   });
 
   test('a failure keeps its code, and a malformed answer is refused', async () => {
     const { client, load } = setUp();
-    load({ hash: () => Promise.reject(new ViewerFailure('damaged')), hide: () => 5 as never });
-    await expect(client.call('hash', { file })).rejects.toMatchObject({ code: 'damaged' });
+    load({ sheetsWithoutText: () => Promise.reject(new ViewerFailure('damaged')), hide: () => 5 as never });
+    await expect(client.call('sheetsWithoutText', { file })).rejects.toMatchObject({ code: 'damaged' });
     await expect(client.call('hide', null)).rejects.toMatchObject({ code: 'internal' });
   });
 
   test('an abort reaches the handler', async () => {
     const { client, load } = setUp();
     const signals: AbortSignal[] = [];
-    load({ hash: (_, signal) => (signals.push(signal), never()), hide: () => null });
+    load({ sheetsWithoutText: (_, signal) => (signals.push(signal), never()), hide: () => null });
     const controller = new AbortController();
-    const answer = client.call('hash', { file }, controller.signal);
+    const answer = client.call('sheetsWithoutText', { file }, controller.signal);
     await client.call('hide', null);
     controller.abort();
     await expect(answer).rejects.toMatchObject({ code: 'cancelled' });
@@ -89,8 +89,8 @@ describe('calls', () => {
 describe.each(['base64', 'binary'] as const)('reads as %s', (encoding) => {
   async function open() {
     const world = setUp();
-    const page = world.load(answerHash, encoding);
-    await world.client.call('hash', { file });
+    const page = world.load(answerSheets, encoding);
+    await world.client.call('sheetsWithoutText', { file });
     return { ...world, ...page };
   }
 
@@ -117,7 +117,7 @@ describe.each(['base64', 'binary'] as const)('reads as %s', (encoding) => {
 
   test('only the pack and the files named in calls are served, and one bad read fails alone', async () => {
     const { client, bridge, served } = await open();
-    await client.call('hash', { file: { path: 'books/gone.pdf', size: 9 } });
+    await client.call('sheetsWithoutText', { file: { path: 'books/gone.pdf', size: 9, format: 'pdf' } });
     const paths = [PACK_PATH, '../records.db', 'books/gone.pdf', file.path];
     const results = await Promise.allSettled(paths.map((path) => bridge.read(path, 0, 4)));
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'rejected', 'fulfilled']);
@@ -129,21 +129,21 @@ describe.each(['base64', 'binary'] as const)('reads as %s', (encoding) => {
 describe('a viewer that stops', () => {
   test('fails its calls, is not heard again, and is replaced on the next call', async () => {
     const { client, load, remount } = setUp();
-    const first = load({ hash: never, hide: () => null });
+    const first = load({ sheetsWithoutText: never, hide: () => null });
     const [stopped, tapped] = [vi.fn(), vi.fn()];
     client.on('stopped', stopped);
     client.on('centreTapped', tapped);
-    const lost = client.call('hash', { file });
+    const lost = client.call('sheetsWithoutText', { file });
     await client.call('hide', null);
     first.link.lost();
     await expect(lost).rejects.toMatchObject({ code: 'viewer-stopped' });
     expect(remount).not.toHaveBeenCalled();
 
-    const again = client.call('hash', { file });
+    const again = client.call('sheetsWithoutText', { file });
     expect(remount).toHaveBeenCalledOnce();
-    load(answerHash);
+    load(answerSheets);
     first.bridge.emit('centreTapped', null);
-    expect(await again).toEqual({ sha256: 'abc' });
+    expect(await again).toEqual([7]);
     expect([stopped.mock.calls.length, tapped.mock.calls.length]).toEqual([1, 0]);
   });
 
@@ -151,8 +151,8 @@ describe('a viewer that stops', () => {
     const { client, load } = setUp();
     const stopped = vi.fn();
     client.on('stopped', stopped);
-    load({ hash: never });
-    const slow = client.call('hash', { file }).catch((error: ViewerFailure) => error.code);
+    load({ sheetsWithoutText: never });
+    const slow = client.call('sheetsWithoutText', { file }).catch((error: ViewerFailure) => error.code);
     await vi.advanceTimersByTimeAsync(20 * HEARTBEAT_MS);
     expect(stopped).not.toHaveBeenCalled();
 
@@ -189,7 +189,7 @@ describe('malformed messages', () => {
   const payload = fc.oneof(
     fc.jsonValue(),
     fc.record({ zoom: number, place, page: number, pageCount: number, cause: fc.constantFrom('jump', 'x') }),
-    fc.record({ sha256: fc.oneof(fc.string(), number) }),
+    fc.array(fc.oneof(fc.string(), number), { maxLength: 1 }),
   );
   const shaped = fc.record({
     kind: fc.constantFrom('ready', 'too-old', 'pong', 'result', 'failure', 'event', 'read', 'other'),
@@ -215,15 +215,16 @@ describe('malformed messages', () => {
         for (const [name, schema] of Object.entries(viewerEvents)) {
           client.on(name as keyof typeof viewerEvents, (heard) => void schema.parse(heard));
         }
-        const { link } = load({ hash: never, hide: () => null });
-        const outcome = client.call('hash', { file }).catch((error: unknown) => error);
+        const { link } = load({ sheetsWithoutText: never, hide: () => null });
+        const outcome = client.call('sheetsWithoutText', { file }).catch((error: unknown) => error);
         await client.call('hide', null);
         for (const each of messages) link.receive(each);
 
-        load(answerHash);
-        expect(await client.call('hash', { file })).toEqual({ sha256: 'abc' });
+        load(answerSheets);
+        expect(await client.call('sheetsWithoutText', { file })).toEqual([7]);
         const ended = await outcome;
-        if (!(ended instanceof ViewerFailure)) expect(ended).toEqual({ sha256: expect.any(String) });
+        if (!(ended instanceof ViewerFailure))
+          expect(ended).toSatisfy((sheets: number[]) => sheets.every(Number.isInteger));
         for (const range of served) {
           expect([file.path, PACK_PATH]).toContain(range.path);
           expect(range.length).toBeLessThanOrEqual(MAX_BATCH_BYTES);

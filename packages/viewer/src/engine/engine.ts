@@ -9,7 +9,6 @@ export type HeldBook = Book & { release(): void };
 
 export interface BookEngine extends Engine {
   open(file: BookFile, knownSheets: readonly Sheet[] | null, signal: AbortSignal): Promise<HeldBook>;
-  hash(file: Pick<BookFile, 'path' | 'size'>, signal: AbortSignal): Promise<string>;
 }
 
 interface Shared {
@@ -89,10 +88,6 @@ export function createEngine(read: ReadRange, kept: KeptText): BookEngine {
         release();
         throw error;
       }
-    },
-    hash(file, signal) {
-      const lane = newLane('hash');
-      return lane.run('hash', file, signal).finally(() => lane.stop());
     },
   };
 }

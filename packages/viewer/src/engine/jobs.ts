@@ -10,6 +10,7 @@ import {
 import type { Book } from './book.ts';
 import type { BookEngine } from './engine.ts';
 import { scanFactsOf } from './scan-facts.ts';
+import { pieceImage } from './piece-image.ts';
 import { pacedReport } from './search/paced-report.ts';
 import { searchBook } from './search/search-book.ts';
 
@@ -57,7 +58,7 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
       ...(await book.run('describe', 0, {}, signal)),
       cover: await findCover(book, coverWidth, signal),
     })),
-    hash: async ({ file }, signal) => ({ sha256: await engine.hash(file, signal) }),
+    pieceImage: onBook((book, request, signal) => pieceImage(book, request, signal)),
     scanFacts: onBook((book, _, signal) => scanFactsOf(book, signal)),
     sheetImage: onBook((book, { sheet, width }, signal) => sheetImage(book, sheet, width, signal)),
     words: onBook((book, { sheet }, signal) => book.words(sheet, signal)),

@@ -1,4 +1,4 @@
-import type { Cut, Hit, Page, SearchQuery } from '@reader/pages';
+import type { Cut, Hit, InkStroke, Page, Rect, SearchQuery } from '@reader/pages';
 import { z } from 'zod';
 import { call } from './call.ts';
 import { type BookFile, fileMetadata, hit, image, index, outlineEntry, rect, sheet, word } from './shapes.ts';
@@ -23,7 +23,14 @@ export const jobCalls = {
       cover: z.object({ sheet: index, image }).nullable(),
     }),
   ),
-  hash: call<{ file: Pick<BookFile, 'path' | 'size'> }>()(z.object({ sha256: z.string() })),
+  /** Part of a sheet, with ink on it. */
+  pieceImage: call<{
+    file: BookFile;
+    sheet: number;
+    rect: Rect;
+    width: number;
+    ink: { strokes: InkStroke[]; colour: string };
+  }>()(image),
   scanFacts: call<{ file: BookFile }>()(scanFacts),
   sheetImage: call<{ file: BookFile; sheet: number; width: number }>()(image),
   /** In reading order. Recognised words count as the sheet's own. */

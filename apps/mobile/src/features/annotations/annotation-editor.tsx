@@ -1,6 +1,6 @@
 import { type Annotation, revised, tombstoneOf } from '@reader/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { onRecordsSaved, recordsAmong, saveRecords, useAppDispatch } from '@/data';
 import { markingChosen } from '@/data/settings/marking';
 import { deleteAnnotations, saveAnnotations } from '@/services/annotations';
@@ -46,9 +46,11 @@ export function AnnotationEditor({ opened, isNew, onClose }: Props): ReactElemen
   return (
     <Panel title={words.types[type]} onClose={close}>
       {quote ? (
-        <Text variant="quote" numberOfLines={4} style={[styles.quote, { borderColor: color }]}>
-          {quote}
-        </Text>
+        <ScrollView nestedScrollEnabled tabIndex={0} style={[styles.quote, { borderColor: color }]}>
+          <Text variant="quote" selectable>
+            {quote}
+          </Text>
+        </ScrollView>
       ) : null}
       <Field
         label={words.text}
@@ -77,7 +79,7 @@ export function AnnotationEditor({ opened, isNew, onClose }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  quote: { paddingLeft: 12, borderLeftWidth: 4 },
+  quote: { maxHeight: 170, paddingLeft: 12, borderLeftWidth: 4 },
   text: { maxHeight: 220 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
 });

@@ -7,18 +7,20 @@ import { saveAnnotations } from '@/services/annotations';
 import * as strings from '@/ui/strings';
 import { AnnotationEditor } from './annotation-editor';
 import { Dot } from './colour-dots';
+import { DrawingMode } from './drawing/drawing-mode';
 import { typeIcons } from './type-icons';
 
 function NextColour(): ReactElement {
   return <Dot colour={useAppSelector((state) => state.marking.noteColour)} size={22} />;
 }
 
-/** A scrap is only a highlight, so it needs words and opens no editor. */
+/** A scrap opens no editor. Where there are no words to take, it is a dragged box. */
 const adding = (type: 'note' | 'sticker' | 'scrap'): SelectionAction => ({
   label: strings.annotations.types[type],
   icon: type === 'scrap' ? <NextColour /> : typeIcons[type],
-  withoutText: type !== 'scrap',
+  withoutText: true,
   onPress(selection, { book, open, close, clearSelection }) {
+    if (type === 'scrap' && selection.rects.length === 0) return open(<DrawingMode firstTool="scrap" />);
     const color = store.getState().marking.noteColour;
     const annotation = newAnnotation({ id: newId(), bookId: book.id, type, color }, selection);
     saveAnnotations([annotation]);

@@ -1,4 +1,4 @@
-import { define, type DictionaryEntry, messageOf, termOf } from '@reader/core';
+import { define, type DictionaryEntry, type DictionaryFile, messageOf, termOf } from '@reader/core';
 import { strFromU8, unzipSync } from 'fflate';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ async function bundledEntries(term: string): Promise<DictionaryEntry[]> {
   const archive = await readBundledDictionary();
   return define(term, (wanted) => {
     const file = unzipSync(archive, { filter: ({ name }) => name === wanted })[wanted];
-    return file ? (JSON.parse(strFromU8(file)) as DictionaryEntry[]) : [];
+    return file ? (JSON.parse(strFromU8(file)) as DictionaryFile) : [];
   });
 }
 

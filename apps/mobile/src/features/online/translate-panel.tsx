@@ -1,4 +1,4 @@
-import { type LanguagePair, MAX_TRANSLATION_LENGTH } from '@reader/core';
+import { type LanguagePair, MAX_TRANSLATION_LENGTH, withoutOuterPunctuation } from '@reader/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineQuery, useAppDispatch, useAppSelector } from '@/data';
@@ -20,7 +20,7 @@ export const translateAction: SelectionAction = {
   onPress({ text }, { open, close }) {
     const line = text.replace(/\s+/g, ' ').trim();
     if (line.length > MAX_TRANSLATION_LENGTH) toast(words.tooLong(MAX_TRANSLATION_LENGTH), { tone: 'error' });
-    else open(<TranslatePanel text={line} onClose={close} />);
+    else open(<TranslatePanel text={line.includes(' ') ? line : withoutOuterPunctuation(line)} onClose={close} />);
   },
 };
 

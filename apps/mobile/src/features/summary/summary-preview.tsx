@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Markdown, { type ASTNode, parser, type RenderFunction, renderRules } from 'react-native-markdown-display';
 import { openInBrowser } from '@/services/online/open-in-browser';
 import { type Colours, fonts, GUTTER, radii, typeScale, useColours } from '@/ui';
+import { tableRules } from './table-rules';
 
 const HEADINGS = [typeScale.title, typeScale.heading, typeScale.bookTitle, ...Array(3).fill(typeScale.strong)];
 
@@ -19,7 +20,11 @@ const heading: RenderFunction = (node, children) => (
 const listItem: RenderFunction = (node, children, parents, ...rest) =>
   renderRules['list_item']?.(node, children, parents.slice(0, 1), ...rest);
 
-const rules = { ...Object.fromEntries(HEADINGS.map((_, at) => [`heading${at + 1}`, heading])), list_item: listItem };
+const rules = {
+  ...Object.fromEntries(HEADINGS.map((_, at) => [`heading${at + 1}`, heading])),
+  ...tableRules,
+  list_item: listItem,
+};
 
 function markdownStyles(colours: Colours): StyleSheet.NamedStyles<Record<string, unknown>> {
   const boxed = { backgroundColor: colours.card, borderColor: colours.border };

@@ -42,8 +42,7 @@ function SummaryEditor({ book, metadata }: EditorProps): ReactElement {
   const closePanel = (): void => setPanel(null);
 
   function insert(quote: string, page: string): void {
-    const lineEnd = markdown.indexOf('\n', caret.current ?? markdown.length);
-    save(withQuote(markdown, quote, words.source(page), lineEnd < 0 ? undefined : lineEnd));
+    save(withQuote(markdown, quote, words.source(page), caret.current));
     closePanel();
   }
 

@@ -11,11 +11,11 @@ import {
   type Size,
   type Word,
 } from '@reader/pages';
-import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
 import { type BookDocument, type DrawnPicture, type Opening, sheetsOf, wholeSheet } from '../documents/document.ts';
+import { encodeCanvas } from '../encode.ts';
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
 import { createPainter } from '../paint/painter.ts';
@@ -33,7 +33,6 @@ export interface BookRef extends Pick<Opening, 'pageObjects'> {
 type OpenDocument = (source: ByteSource, opening: Opening) => Promise<BookDocument>;
 
 const SHEETS_SAMPLED_FOR_TEXT = 9;
-const JPEG_QUALITY = 0.86;
 
 const imageDataOf = ({ data, width, height }: Picture): ImageData =>
   new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
@@ -48,12 +47,10 @@ async function cutUp(picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap
   return Promise.all(strips.map(({ x, y, w, h }) => createImageBitmap(whole, x, y, w, h))).finally(() => whole.close());
 }
 
-async function encode(picture: Picture): Promise<EncodedImage> {
-  const { width, height } = picture;
-  const canvas = new OffscreenCanvas(width, height);
+function encode(picture: Picture): Promise<EncodedImage> {
+  const canvas = new OffscreenCanvas(picture.width, picture.height);
   canvas.getContext('2d', { willReadFrequently: true })!.putImageData(imageDataOf(picture), 0, 0);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  return { base64: fromUint8Array(new Uint8Array(await blob.arrayBuffer())), type: 'image/jpeg', width, height };
+  return encodeCanvas(canvas);
 }
 
 /** Looks at sheets spread through the book: a scan often has text on its title page alone, or on all but that. */

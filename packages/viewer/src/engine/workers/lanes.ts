@@ -2,7 +2,6 @@ import { LRUCache } from 'lru-cache';
 import type { ReadRange } from '../open-book.ts';
 import { readPacked } from '../pack.ts';
 import type { BookTasks } from './book-tasks.ts';
-import type { HashTasks } from './hash.worker.ts';
 import { Lane } from './lane.ts';
 import type { MatchTasks } from './match.worker.ts';
 import type { PageSide } from './wire.ts';
@@ -10,7 +9,6 @@ import type { PageSide } from './wire.ts';
 interface Scripts {
   pdf: BookTasks;
   djvu: BookTasks;
-  hash: HashTasks;
   match: MatchTasks;
 }
 

@@ -1,29 +1,23 @@
-import type { Stroke } from '@reader/core';
+import { boundsOfStrokes, type Stroke } from '@reader/core';
 import { inkColour, isDarkPaper, strokePath } from '@reader/pages';
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGestureHandlerEventPayload,
-  PointerType,
-} from 'react-native-gesture-handler';
-import Svg, { G, Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+import { PointerArea } from '@/platform/pointer-area';
 import { viewer } from '@/services/viewer/viewer';
 import { useColours } from '@/ui';
 import * as strings from '@/ui/strings';
 import type { Sketch } from './sketch';
+import { type StrokePoints, type StrokeUnderWay, trackStrokes } from './stroke-tracker';
 
-/** A finger or a mouse presses evenly. */
-const EVEN_PRESSURE = 0.5;
-/** A stroke is drawn in pieces of this many points, so that a move redraws only the last. */
-const PIECE = 48;
+/** A stroke is drawn in stretches of this many points, so that a move redraws only the last. */
+const STRETCH = 48;
 /** A saved stroke stays this long, for the viewer to paint its own. */
 const HANDOVER_MS = 200;
 const PIXELS = { width: 1, height: 1 };
 
 export interface Nib {
-  tool: 'pen' | 'highlighter' | 'eraser';
+  tool: 'pen' | 'highlighter' | 'eraser' | 'scrap';
   colour: string;
   /** In screen pixels. */
   width: number;
@@ -37,62 +31,63 @@ interface Trace {
   stroke: Stroke;
 }
 
-type Touch = PanGestureHandlerEventPayload & { pointerType: PointerType };
+/** From where a stroke began to where it is now. */
+const boxOf = (stroke: Stroke): ReturnType<typeof boundsOfStrokes> =>
+  boundsOfStrokes([{ ...stroke, points: [...stroke.points.slice(0, 1), ...stroke.points.slice(-1)] }]);
 
-const pointOf = ({ x, y, stylusData, pointerType }: Touch): Stroke['points'][number] => [
-  x,
-  y,
-  (pointerType === PointerType.STYLUS && stylusData?.pressure) || EVEN_PRESSURE,
-];
-
-/** Turns touches into strokes of the sketch, and tells `show` which are still to be drawn here. */
-function follow(sketch: Sketch, nibNow: () => Nib, show: (traces: Trace[]) => void) {
+/** Hands strokes to the sketch, and tells `show` which are still to be drawn here. */
+function strokeStarter(sketch: Sketch, nibNow: () => Nib, show: (traces: Trace[]) => void) {
   let [traces, lastId] = [[] as Trace[], 0];
-  let held: { stroke: Stroke; grown?(): void; finish(): void } | null = null;
   const keep = (kept: Trace[]): void => show((traces = kept));
 
-  function begin(touch: Touch): void {
+  return (points: StrokePoints): StrokeUnderWay => {
     const nib = nibNow();
-    if (nib.stylusOnly && touch.pointerType !== PointerType.STYLUS) return;
-    const stroke: Stroke = {
-      tool: nib.tool === 'pen' ? 'pen' : 'highlighter',
-      width: nib.width,
-      points: [pointOf(touch)],
-    };
+    const stroke: Stroke = { tool: nib.tool === 'pen' ? 'pen' : 'highlighter', width: nib.width, points };
     const trace = { id: ++lastId, nib, stroke };
     const pages = viewer.call('pagesOnScreen', null);
     // The sketch reports a failure when it comes to need the pages.
     pages.catch(() => {});
-    const drop = (): void => keep(traces.filter((each) => each !== trace));
-    const save = (): void => void sketch.draw(stroke, nib.colour, pages).then(() => setTimeout(drop, HANDOVER_MS));
-    held =
-      nib.tool === 'eraser' ? { stroke, grown: sketch.erase(stroke, pages), finish: drop } : { stroke, finish: save };
-    held.grown?.();
+    const sweep = nib.tool === 'eraser' ? sketch.erase(stroke, pages) : null;
+    const discard = (): void => keep(traces.filter((each) => each !== trace));
     keep([...traces, trace]);
-  }
-
-  function move(touch: Touch): void {
-    if (!held) return;
-    held.stroke.points.push(pointOf(touch));
-    held.grown?.();
-    keep([...traces]);
-  }
-
-  /** Also when the system takes the touch away: what was drawn until then is kept. */
-  function end(): void {
-    held?.finish();
-    held = null;
-  }
-
-  return { begin, move, end };
+    return {
+      discard,
+      grown() {
+        sweep?.();
+        keep([...traces]);
+      },
+      finish() {
+        if (sweep) return (sweep(), discard());
+        const saving =
+          nib.tool === 'scrap'
+            ? sketch.scrap(boxOf(stroke), nib.colour, pages)
+            : sketch.draw(stroke, nib.colour, pages);
+        void saving.then(() => setTimeout(discard, HANDOVER_MS));
+      },
+    };
+  };
 }
 
-const Piece = memo(function Piece({ stroke, from, to }: { stroke: Stroke; from: number; to: number }): ReactElement {
+const Stretch = memo(function Stretch({
+  stroke,
+  from,
+  to,
+}: {
+  stroke: Stroke;
+  from: number;
+  to: number;
+}): ReactElement {
   return <Path d={strokePath({ ...stroke, points: stroke.points.slice(from, to) }, PIXELS)} />;
 });
 
 function LiveStroke({ nib, stroke }: Trace): ReactElement {
-  const { background: paper, outline } = useColours();
+  const { background: paper, outline, accent } = useColours();
+  if (nib.tool === 'scrap') {
+    const { x, y, w, h } = boxOf(stroke);
+    return (
+      <Rect x={x} y={y} width={w} height={h} fill={nib.colour} fillOpacity={0.3} stroke={accent} strokeWidth={1.5} />
+    );
+  }
   const { length } = stroke.points;
   const looks = {
     pen: { fill: inkColour(nib.colour, { paper }), opacity: 1 },
@@ -101,8 +96,13 @@ function LiveStroke({ nib, stroke }: Trace): ReactElement {
   }[nib.tool];
   return (
     <G {...looks}>
-      {Array.from({ length: Math.ceil(length / PIECE) }, (_, at) => (
-        <Piece key={at} stroke={stroke} from={Math.max(0, at * PIECE - 1)} to={Math.min(length, (at + 1) * PIECE)} />
+      {Array.from({ length: Math.ceil(length / STRETCH) }, (_, at) => (
+        <Stretch
+          key={at}
+          stroke={stroke}
+          from={Math.max(0, at * STRETCH - 1)}
+          to={Math.min(length, (at + 1) * STRETCH)}
+        />
       ))}
     </G>
   );
@@ -113,36 +113,26 @@ export function DrawingArea({ sketch, nib }: { sketch: Sketch; nib: Nib }): Reac
   const [traces, setTraces] = useState<Trace[]>([]);
   const latest = useRef(nib);
   useEffect(() => void (latest.current = nib));
-  const touches = useMemo(() => follow(sketch, () => latest.current, setTraces), [sketch]);
-  useEffect(() => touches.end, [touches]);
-  const pan = useMemo(
+  const tracker = useMemo(
     () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .minDistance(0)
-        .maxPointers(1)
-        .onBegin(touches.begin)
-        .onUpdate(touches.move)
-        .onFinalize(touches.end),
-    [touches],
+      trackStrokes(
+        () => latest.current.stylusOnly,
+        strokeStarter(sketch, () => latest.current, setTraces),
+      ),
+    [sketch],
   );
+  useEffect(() => tracker.end, [tracker]);
 
   return (
-    <GestureDetector gesture={pan}>
-      <View
-        role="img"
-        aria-label={strings.annotations.drawing.surface}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
-        <Svg width="100%" height="100%" style={styles.ink}>
-          {traces.map((trace) => (
-            <LiveStroke key={trace.id} {...trace} />
-          ))}
-        </Svg>
-      </View>
-    </GestureDetector>
+    <>
+      <PointerArea label={strings.annotations.drawing.surface} listener={tracker} stylusOnly={nib.stylusOnly} />
+      <Svg aria-hidden width="100%" height="100%" style={styles.ink}>
+        {traces.map((trace) => (
+          <LiveStroke key={trace.id} {...trace} />
+        ))}
+      </Svg>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ ink: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ ink: { position: 'absolute', pointerEvents: 'none' } });

@@ -16,6 +16,7 @@ import {
   radii,
   SwitchRow,
   themedStyles,
+  toast,
   TOUCH_TARGET,
   Touchable,
   useHeight,
@@ -34,14 +35,15 @@ const TOOLS: [Nib['tool'] | 'move', IconName][] = [
   ['pen', 'pencil-outline'],
   ['highlighter', 'color-fill-outline'],
   ['eraser', 'backspace-outline'],
+  ['scrap', 'scan-outline'],
   ['move', 'hand-left-outline'],
 ];
 
 /** In screen pixels, so a stroke made while zoomed in is finer on the page. */
 const WIDTHS: Record<Marking['width'], Record<Nib['tool'], number>> = {
-  thin: { pen: 1.5, highlighter: 9, eraser: 8 },
-  medium: { pen: 3, highlighter: 15, eraser: 18 },
-  thick: { pen: 6, highlighter: 24, eraser: 32 },
+  thin: { pen: 1.5, highlighter: 9, eraser: 8, scrap: 1 },
+  medium: { pen: 3, highlighter: 15, eraser: 18, scrap: 1 },
+  thick: { pen: 6, highlighter: 24, eraser: 32, scrap: 1 },
 };
 
 export const drawTool: Tool = {
@@ -50,23 +52,25 @@ export const drawTool: Tool = {
   onPress: ({ open }) => open(<DrawingMode />),
 };
 
-function DrawingMode(): ReactElement {
+export function DrawingMode({ firstTool = 'pen' }: { firstTool?: Nib['tool'] }): ReactElement {
   const [styles, bar] = [useStyles(), useBarStyles()];
   const { book, pages, close, clearSelection } = useReading();
   const { top, right, bottom, left } = useSteadyInsets();
   const dispatch = useAppDispatch();
   const { penColour, highlighterColour, width, stylusOnly } = useAppSelector((state) => state.marking);
-  const [tool, setTool] = useState<(typeof TOOLS)[number][0]>('pen');
+  const [tool, setTool] = useState<(typeof TOOLS)[number][0]>(firstTool);
   const [sketch] = useState(() => createSketch(book.id, pages.sheets));
   const canUndo = useObservable(sketch.steps).length > 0;
   const choose = (changes: Partial<Marking>): void => void dispatch(markingChosen(changes));
-  const isHighlighter = tool === 'highlighter';
+  const isHighlighter = tool === 'highlighter' || tool === 'scrap';
   const colour = isHighlighter ? highlighterColour : penColour;
   const sides = { paddingLeft: left, paddingRight: right };
   const [topHeight, measureTop] = useHeight();
   const [bottomHeight, measureBottom] = useHeight();
   useCovered({ top: topHeight, bottom: bottomHeight, movesPage: true });
   useEffect(clearSelection, [tool, clearSelection]);
+
+  useEffect(() => (tool === 'scrap' ? toast(words.scrapHint) : undefined), [tool]);
 
   function chooseColour(chosen: string): void {
     choose(isHighlighter ? { highlighterColour: chosen } : { penColour: chosen });
@@ -93,7 +97,6 @@ function DrawingMode(): ReactElement {
               />
             ))}
           </View>
-          <IconButton icon="arrow-undo-outline" label={words.undo} disabled={!canUndo} onPress={sketch.undo} />
           <Button kind="plain" label={strings.common.done} onPress={close} />
         </View>
       </View>
@@ -114,6 +117,7 @@ function DrawingMode(): ReactElement {
               </Touchable>
             ))}
           </View>
+          <IconButton icon="arrow-undo-outline" label={words.undo} disabled={!canUndo} onPress={sketch.undo} />
           <SwitchRow
             label={words.stylusOnly}
             value={stylusOnly}

@@ -1,8 +1,16 @@
-import { type Annotation, type ExportContent, type ExportedBook, live, metadataOf } from '@reader/core';
+import {
+  type Annotation,
+  type ExportContent,
+  type ExportedAnnotation,
+  type ExportedBook,
+  live,
+  metadataOf,
+} from '@reader/core';
 import { currentCatalogue, loadRecords } from '@/data';
 import { captionOf, cited } from '@/services/annotations';
 import { loadPagination } from '@/services/pages/pagination';
 import * as strings from '@/ui/strings';
+import { loadPiecePicture } from './piece-picture';
 
 export async function loadExport(ids: readonly string[]): Promise<ExportContent> {
   const byBook = new Map<string, Annotation[]>();
@@ -18,11 +26,12 @@ export async function loadExport(ids: readonly string[]): Promise<ExportContent>
     if (!book) continue;
     const { title, authors } = metadataOf(book, catalogue.metadata[bookId]);
     const pages = await loadPagination(bookId);
-    const annotations = cited(group, pages).map((each) => ({
+    const annotations: ExportedAnnotation[] = cited(group, pages).map((each) => ({
       annotation: each.annotation,
       caption: captionOf(each),
       sheet: pages.sheets[each.annotation.sheet] ?? { width: 1, height: 1 },
     }));
+    for (const each of annotations) each.piece = await loadPiecePicture(each.annotation, each.sheet);
     books.push({ title, authors, annotations });
   }
   return { title: strings.common.tabs.annotations, books: books.sort((a, b) => a.title.localeCompare(b.title)) };

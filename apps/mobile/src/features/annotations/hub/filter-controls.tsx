@@ -1,8 +1,8 @@
-import { compareNames, metadataOf } from '@reader/core';
+import { compareNames, live, metadataOf } from '@reader/core';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { countAnnotations, currentCatalogue, defineQuery } from '@/data';
-import { Button, type Choice, Choices, GUTTER, optionsOf, PickerField, Section, Panel, Text } from '@/ui';
+import { Button, type Choice, Choices, Field, GUTTER, optionsOf, PickerField, Section, Panel, Text } from '@/ui';
 import * as strings from '@/ui/strings';
 import { highlightColours, penColours } from '@/ui/theme/mark-colours';
 import { ColourDots } from '../colour-dots';
@@ -20,6 +20,18 @@ interface Props {
 export function FilterBar({ filters, onChange, total }: Props & { total: number }): ReactElement {
   return (
     <View>
+      <Field
+        hideLabel
+        icon="search"
+        label={words.search}
+        value={filters.text}
+        maxLength={200}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        containerStyle={styles.search}
+        onChangeText={(text) => onChange({ ...filters, text })}
+      />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.types}>
         <Choices
           label={words.type}
@@ -46,7 +58,7 @@ async function annotatedBooks(): Promise<Choice<string>[]> {
   const counts = await countAnnotations({});
   const { book: books, metadata } = currentCatalogue();
   return counts
-    .flatMap(({ bookId }) => books[bookId] ?? [])
+    .flatMap(({ bookId }) => live(books[bookId]) ?? [])
     .map((book) => ({ value: book.id, label: metadataOf(book, metadata[book.id]).title }))
     .sort((a, b) => compareNames(a.label, b.label));
 }
@@ -79,6 +91,7 @@ export function FilterPanel({ filters, onChange, onClose }: Props & { onClose():
 }
 
 const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 10 },
   types: { paddingHorizontal: GUTTER, paddingBottom: 4 },
   colours: {
     paddingLeft: GUTTER - 9,

@@ -3,6 +3,7 @@ import type { AnnotationFilter } from '@/data';
 import { highlightColours, type MarkColourName, penColours } from '@/ui/theme/mark-colours';
 
 export interface Filters {
+  text: string;
   /** Empty for all books. */
   bookId: string;
   type: AnnotationType | 'all';
@@ -10,11 +11,10 @@ export interface Filters {
   date: 'any' | 'today' | 'week' | 'month' | 'older';
 }
 
-export const NO_FILTERS: Filters = { bookId: '', type: 'all', colour: null, date: 'any' };
+export const NO_FILTERS: Filters = { text: '', bookId: '', type: 'all', colour: null, date: 'any' };
 
 /** The start of the reader's own day, so many days back. */
-function dayStart(daysAgo: number): string {
-  const now = new Date();
+export function dayStart(daysAgo: number, now = new Date()): string {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo).toISOString();
 }
 
@@ -24,13 +24,14 @@ const DAYS: Partial<Record<Filters['date'], number>> = { today: 1, week: 7, mont
 const shadesOf = (name: MarkColourName): string[] =>
   [highlightColours, penColours].flatMap((shades: Partial<Record<MarkColourName, string>>) => shades[name] ?? []);
 
-export function queryOf({ bookId, type, colour, date }: Filters): AnnotationFilter {
+export function queryOf({ text, bookId, type, colour, date }: Filters, today: Date): AnnotationFilter {
   const days = DAYS[date];
   return {
+    words: text.match(/\S+/g) ?? undefined,
     bookId: bookId || undefined,
     type: type === 'all' ? undefined : type,
     colours: colour ? shadesOf(colour) : undefined,
-    createdSince: days ? dayStart(days - 1) : undefined,
-    createdBefore: date === 'older' ? queryOf({ ...NO_FILTERS, date: 'month' }).createdSince : undefined,
+    createdSince: days ? dayStart(days - 1, today) : undefined,
+    createdBefore: date === 'older' ? queryOf({ ...NO_FILTERS, date: 'month' }, today).createdSince : undefined,
   };
 }

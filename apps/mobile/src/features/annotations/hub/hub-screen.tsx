@@ -1,7 +1,7 @@
 import { type Annotation, messageOf } from '@reader/core';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { findAnnotations } from '@/data';
 import { deleteAnnotations, reportLoadFailure, withAnnotation } from '@/services/annotations';
@@ -11,8 +11,9 @@ import * as strings from '@/ui/strings';
 import { AnnotationEditor } from '../annotation-editor';
 import { loadExport } from './exported';
 import { FilterBar, FilterPanel } from './filter-controls';
-import { type Filters, NO_FILTERS, queryOf } from './filters';
+import { type Filters, NO_FILTERS } from './filters';
 import { AnnotationCard, BookHeading } from './rows';
+import { useFilters } from './use-filters';
 import { isInLibrary, useListing } from './use-listing';
 
 const words = strings.annotations.hub;
@@ -25,13 +26,12 @@ function toggled(set: ReadonlySet<string> | null, id: string): ReadonlySet<strin
 
 export function HubScreen(): ReactElement {
   const { accent } = useColours();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { filters, setFilters, query } = useFilters();
   const [folded, setFolded] = useState<ReadonlySet<string>>(new Set());
   const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
   const [edited, setEdited] = useState<Annotation | null>(null);
   const [panel, setPanel] = useState<'filters' | 'export' | null>(null);
-  const query = useMemo(() => queryOf(filters), [filters]);
-  const { latest: listing, error, more, retry } = useListing(query, folded, edited !== null);
+  const { value, latest: listing, error, more, retry } = useListing(query, folded, edited !== null);
   const total = listing?.total ?? 0;
   const isFiltered = Object.values(query).some((value) => value !== undefined);
   const isPanelFiltering = filters.bookId !== '' || filters.date !== 'any';
@@ -96,7 +96,7 @@ export function HubScreen(): ReactElement {
       );
     }
     if (!listing) return <ActivityIndicator color={accent} aria-hidden style={styles.column} />;
-    if (total === 0 && !isFiltered) {
+    if (total === 0 && !isFiltered && value) {
       return (
         <EmptyState icon="bookmarks-outline" {...words.empty}>
           <Button kind="primary" label={words.toLibrary} onPress={() => router.navigate('/')} />
@@ -118,6 +118,7 @@ export function HubScreen(): ReactElement {
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
         onEndReached={more}
         onEndReachedThreshold={4}
         contentContainerStyle={styles.list}

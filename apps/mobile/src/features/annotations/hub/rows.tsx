@@ -8,12 +8,10 @@ import { openBookAt } from '@/services/routes/book-routes';
 import { GUTTER, Icon, IconButton, radii, Text, themedStyles, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { typeIcons } from '../type-icons';
-import { DrawingThumbnail } from './drawing-thumbnail';
+import { CardContent } from './card-content';
 import type { AnnotationRow, BookRow } from './use-listing';
 
 const words = strings.annotations.hub;
-/** More than fills a card's lines, and spares laying out a whole essay. */
-const SHOWN_CHARACTERS = 500;
 
 let dates: Intl.DateTimeFormat | undefined;
 const dateOf = ({ createdAt }: ListedAnnotation): string =>
@@ -49,7 +47,7 @@ interface Props {
 export const AnnotationCard = memo(function AnnotationCard({ row, isSelected, onSelect, onEdit }: Props): ReactElement {
   const styles = useStyles();
   const { annotation, sheet } = row;
-  const { id, bookId, type, quote, text, color } = annotation;
+  const { id, bookId, type, color } = annotation;
   const isSelecting = isSelected !== undefined;
   return (
     <View testID="annotation" style={[styles.card, isSelected && styles.selected]}>
@@ -61,13 +59,7 @@ export const AnnotationCard = memo(function AnnotationCard({ row, isSelected, on
         onPress={() => (isSelecting ? onSelect(id) : openBookAt(bookId, placeToShow(annotation)))}
         onLongPress={() => onSelect(id)}
       >
-        {quote ? (
-          <Text variant="quote" numberOfLines={4}>
-            {quote.slice(0, SHOWN_CHARACTERS)}
-          </Text>
-        ) : null}
-        {type === 'drawing' && sheet && <DrawingThumbnail listed={annotation} sheet={sheet} />}
-        {text ? <Text numberOfLines={4}>{text.slice(0, SHOWN_CHARACTERS)}</Text> : null}
+        <CardContent annotation={annotation} sheet={sheet} />
         <View style={styles.caption}>
           <Icon name={typeIcons[type]} size={14} tone="muted" />
           <Text variant="caption" tone="muted" style={styles.title}>

@@ -21,7 +21,7 @@ export interface BookRow {
 }
 
 export interface AnnotationRow extends Cited<ListedAnnotation> {
-  sheet: Size | undefined;
+  sheet: Size;
 }
 
 export type Row = BookRow | AnnotationRow;
@@ -53,7 +53,9 @@ async function load({ filter, folded, limit }: Wanted): Promise<Listing> {
     groups.push([{ bookId, count, isFolded }]);
     if (isFolded) continue;
     const { listed, pages } = await listOnPages({ ...filter, bookId }, room);
-    groups.push(listed.map((each) => ({ ...each, sheet: pages.sheets[each.annotation.sheet] })));
+    groups.push(
+      listed.map((each) => ({ ...each, sheet: pages.sheets[each.annotation.sheet] ?? { width: 1, height: 1 } })),
+    );
     room -= count;
   }
   return { rows: groups.flat(), total: books.reduce((sum, { count }) => sum + count, 0), hasMore: room <= 0 };
