@@ -5,5 +5,7 @@ import { dirname, join } from 'node:path';
 
 export const WEB_BUILD = join(import.meta.dirname, '../../mobile/dist');
 
-const englishPackage = createRequire(import.meta.url).resolve('@tesseract.js-data/eng/package.json');
-export const ENGLISH_RECOGNITION_DATA = join(dirname(englishPackage), '4.0.0_best_int', 'eng.traineddata.gz');
+export const BUNDLED_RECOGNITION_DATA = ['eng', 'deu', 'fra'].map((code) => {
+  const manifest = createRequire(import.meta.url).resolve(`@tesseract.js-data/${code}/package.json`);
+  return join(dirname(manifest), '4.0.0_best_int', `${code}.traineddata.gz`);
+});

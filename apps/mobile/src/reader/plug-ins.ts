@@ -27,6 +27,8 @@ export interface PlugIns {
   companions: ComponentType[];
   /** Rows among a scan's display settings. */
   scanRows: ComponentType[];
+  /** Shown where text is missed. Given a page, it shows only if that page has none. */
+  MissingText?: ComponentType<{ page?: number }>;
 }
 
 export const PlugInsContext = createContext<PlugIns>({ tools: [], selectionActions: [], companions: [], scanRows: [] });

@@ -8,6 +8,7 @@ import { limitPerMinute } from '../http/rate-limit.ts';
 import { Refusal } from '../http/refusal.ts';
 import { named } from '../language-names.ts';
 import { recognitionLanguages } from './languages.ts';
+import { isSure, legibilityOf } from './legibility.ts';
 import type { Recogniser } from './recogniser.ts';
 
 const MAX_BODY_BYTES = (recognitionLimits.imageBytes * 4) / 3 + SMALL_BODY_BYTES;
@@ -36,7 +37,11 @@ export function recognitionRoutes(config: Config, recogniser: Recogniser): Hono 
       const size = checkedSize(image);
       const blocks = await recogniser.read(image, language, c.req.raw.signal);
       const lines = blocks.flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
-      return { words: lines.flatMap((line) => wordsOf(line, size)) };
+      const legibility = legibilityOf(lines.flatMap(({ words }) => words));
+      if (legibility === 'illegible') return { words: [], isLegible: false };
+      const kept =
+        legibility === 'sparse' ? lines.map((line) => ({ ...line, words: line.words.filter(isSure) })) : lines;
+      return { words: kept.flatMap((line) => wordsOf(line, size)), isLegible: true };
     },
     MAX_BODY_BYTES,
   );

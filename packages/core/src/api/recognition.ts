@@ -9,11 +9,11 @@ export const recognisedWordSchema = z.object({ text: z.string(), rect, endsLine:
 
 export const recognitionApi = {
   languages: endpoint('GET', '/ocr/languages', noInput, z.object({ languages: z.array(languageSchema) })),
-  /** Takes a PNG or JPEG. The words' rectangles are in fractions of the image. */
+  /** Takes a PNG or JPEG. The words' rectangles are in fractions of the image. An illegible page has none. */
   recognise: endpoint(
     'POST',
     '/ocr/page',
     z.object({ base64: z.string(), language: languageSchema.shape.code }),
-    z.object({ words: z.array(recognisedWordSchema) }),
+    z.object({ words: z.array(recognisedWordSchema), isLegible: z.boolean().default(true) }),
   ),
 };

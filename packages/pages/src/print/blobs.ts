@@ -76,9 +76,12 @@ export function blobsOf(mask: Uint8Array, { width }: Size): Blob[] {
 /** Sorts blobs into groups whose members lie in the same or neighbouring cells of `cell` pixels. */
 export function groupsOf(blobs: readonly Blob[], { width, height }: Size, cell: number): Blob[][] {
   const grid = { width: Math.ceil(width / cell), height: Math.ceil(height / cell) };
-  const cellOf = (at: number): number => ((at / width / cell) | 0) * grid.width + (((at % width) / cell) | 0);
+  const cellOf = (at: number): number => {
+    const y = (at / width) | 0;
+    return ((y / cell) | 0) * grid.width + (((at - y * width) / cell) | 0);
+  };
   const cells = new Uint8Array(grid.width * grid.height);
-  for (const blob of blobs) for (const at of blob.pixels) cells[cellOf(at)] = 1;
+  for (const { pixels } of blobs) for (let i = 0; i < pixels.length; i++) cells[cellOf(pixels[i]!)] = 1;
   const groupOfCell = new Int32Array(cells.length);
   const groups = blobsOf(cells, grid).map((group, index): Blob[] => {
     for (const at of group.pixels) groupOfCell[at] = index;

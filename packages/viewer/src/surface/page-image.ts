@@ -15,8 +15,13 @@ export async function pageImage(
   const frame = await (style === 'shown'
     ? frames.printed.settle(page, signal)
     : frames.printed.uncropped(page, signal));
+  // Recognition would read the facing page and the book's edges too.
+  const trimmed = style === 'plain' ? (await findings.print(frame, signal)).extent : undefined;
   const size = scaled(frame.size, width / frame.size.width);
   const tile = { x: 0, y: 0, w: size.width, h: size.height };
   const colours = style === 'plain' ? BLACK_ON_WHITE : view.colours;
-  return { ...(await findings.book.image({ frame, size, tile, colours }, signal)), frame };
+  return {
+    ...(await findings.book.image({ frame: trimmed ? { ...frame, trimmed } : frame, size, tile, colours }, signal)),
+    frame,
+  };
 }

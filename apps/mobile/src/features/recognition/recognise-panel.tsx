@@ -41,12 +41,13 @@ const useOffer = defineQuery({
   },
 });
 
-function RecognisePanel(): ReactElement {
-  const { file, close } = useReading();
+/** It is about the page being read, unless it is given another. */
+export function RecognisePanel({ page }: { page?: number }): ReactElement {
+  const { file, close, page: current } = useReading();
   return (
     <Panel title={words.title} onClose={close}>
       <Text tone="muted">{words.explanation}</Text>
-      <Awaited query={useOffer({ file })}>{(offer) => <Controls {...offer} />}</Awaited>
+      <Awaited query={useOffer({ file })}>{(offer) => <Controls {...offer} page={page ?? current} />}</Awaited>
     </Panel>
   );
 }
@@ -56,13 +57,15 @@ function resultText(result: PageResult | undefined): string {
   return result.status === 'done' ? words.statuses.done(result.words.length) : words.statuses.failed(result.cause);
 }
 
-function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
+function Controls({ languages, sheetsWithoutText, page }: Offer & { page: number }): ReactElement {
   const dispatch = useAppDispatch();
-  const { pages, page } = useReading();
+  const { pages } = useReading();
   const recognition = useRecognition();
   const [results, run] = [useObservable(recognition.results), useObservable(recognition.run)];
-  const chosen = useAppSelector((state) => state.languages.recognise);
-  const language = (languages.find(({ code }) => code === chosen) ?? languages[0])?.code ?? chosen;
+  const ofBook = useObservable(recognition.language);
+  const lastChosen = useAppSelector((state) => state.languages.recognise);
+  const offered = [ofBook, lastChosen, 'eng'].flatMap((wanted) => languages.filter(({ code }) => code === wanted));
+  const language = offered[0] ?? languages[0] ?? { code: lastChosen, name: lastChosen };
 
   // The viewer counts recognised words as text, so a sheet with results has no layer either.
   const readable = pages.pages.flatMap((shown, index): PageToRead[] => {
@@ -74,6 +77,12 @@ function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
   const current = readable.find((each) => each.page === page);
   const unread = readable.filter((each) => resultFor(each)?.status !== 'done');
   const failed = unread.filter(resultFor);
+  const done = readable.filter((each) => resultFor(each)?.status === 'done');
+  // A book that was being redone in another language takes up where it stopped.
+  const inOtherLanguage = done.filter((each) => {
+    const result = resultFor(each);
+    return result?.status === 'done' && result.language !== language.code;
+  });
   const pending = run?.pages.slice(run.finished).some((each) => each.page === page);
   const status = !current ? words.statuses.layer : pending ? words.statuses.pending : resultText(resultFor(current));
 
@@ -81,7 +90,10 @@ function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
     <OnlineButton kind={kind} label={label} onPress={() => void recognition.start(toRead, language)} />
   );
   /** From the current page onward, and then the pages before it. */
-  const fromHere = [...unread.filter((each) => each.page >= page), ...unread.filter((each) => each.page < page)];
+  const fromHere = (all: PageToRead[]) => [
+    ...all.filter((each) => each.page >= page),
+    ...all.filter((each) => each.page < page),
+  ];
 
   return (
     <View style={styles.controls}>
@@ -97,8 +109,11 @@ function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
               <LanguagePicker
                 label={words.language}
                 languages={languages}
-                value={language}
-                onChange={(recognise) => dispatch(languagesChosen({ recognise }))}
+                value={language.code}
+                onChange={(recognise) => {
+                  recognition.chooseLanguage(recognise);
+                  dispatch(languagesChosen({ recognise }));
+                }}
               />
             </View>
           )}
@@ -106,9 +121,17 @@ function Controls({ languages, sheetsWithoutText }: Offer): ReactElement {
             (unread.includes(current)
               ? button(words.thisPage, [current], 'primary')
               : button(words.thisPageAgain, [current]))}
-          {unread.length > failed.length && button(words.allPages(unread.length), fromHere)}
+          {unread.length > failed.length && button(words.allPages(unread.length), fromHere(unread))}
           {failed.length > 0 && button(words.retry(failed.length), failed)}
+          {inOtherLanguage.length > 0
+            ? button(words.againIn(inOtherLanguage.length, language.name), fromHere(inOtherLanguage))
+            : done.length > 1 && button(words.allAgain(done.length), fromHere(done))}
           {unread.length === 0 && <Text tone="muted">{words.nothingLeft}</Text>}
+          {readable.length > 0 && (
+            <Text variant="caption" tone="muted" selectable>
+              {words.addLanguage}
+            </Text>
+          )}
         </>
       )}
     </View>

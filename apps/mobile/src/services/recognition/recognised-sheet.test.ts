@@ -12,12 +12,15 @@ it('joins the halves of a sheet from the left, and counts it done once both are'
   expect(wordsOf(both)).toMatchObject([{ text: 'first', rect: { x: 0.1235 }, endsLine: true }, { text: 'second' }]);
 });
 
-it('never holds the same print twice', () => {
-  const whole = withResult(undefined, 'whole', read('spread'));
+it('redoes one half of a sheet that was read whole, and keeps the words of the other', () => {
+  const word = (text: string, x: number) => ({ text, rect: { x, y: 0, w: 0.1, h: 0.1 }, endsLine: false });
+  const whole = withResult(undefined, 'whole', doneResult('eng', [word('left', 0.1), word('right', 0.42)]));
   expect(resultOf(whole, 'left')?.status).toBe('done');
-  const half = withResult(whole, 'left', read('half'));
-  expect(wordsOf(half)).toMatchObject([{ text: 'half' }]);
-  expect(wordsOf(withResult(half, 'whole', read('again')))).toMatchObject([{ text: 'again' }]);
+  const cut = { top: 0.4, bottom: 0.4 };
+  const left = withResult(whole, 'left', read('new'), cut);
+  expect(wordsOf(left)).toMatchObject([{ text: 'new' }, { text: 'right', endsLine: true }]);
+  expect(wordsOf(withResult(whole, 'right', read('new'), cut))).toMatchObject([{ text: 'left' }, { text: 'new' }]);
+  expect(wordsOf(withResult(left, 'whole', read('again')))).toMatchObject([{ text: 'again' }]);
 });
 
 it('marks a failure, but keeps words that were read before', () => {

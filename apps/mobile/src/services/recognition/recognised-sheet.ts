@@ -1,4 +1,4 @@
-import type { Side, Word } from '@reader/pages';
+import { CENTRE_SPLIT, type Cut, isOnSide, type Side, type Word } from '@reader/pages';
 
 /** A word and its place on the sheet. A book holds some hundred thousand, so they are kept small. */
 type PackedWord = [text: string, x: number, y: number, w: number, h: number, endsLine: 0 | 1];
@@ -32,11 +32,28 @@ export function resultOf(sheet: RecognisedSheet | undefined, side: Side): PageRe
   return halves ? { ...left, words: [...left.words, ...right.words] } : whole;
 }
 
-/** A failure never replaces words. New words replace those that were read the other way. */
-export function withResult(sheet: RecognisedSheet | undefined, side: Side, result: PageResult): RecognisedSheet {
+/** What was read of one half of a sheet. */
+function halfOf(result: PageResult | undefined, side: Side, cut: Cut): PageResult | undefined {
+  if (result?.status !== 'done') return undefined;
+  const isKept = result.words.map(([, x, y, w, h]) => isOnSide({ x, y, w, h }, side, cut));
+  const words = result.words.flatMap(([text, x, y, w, h, endsLine], at): PackedWord[] =>
+    isKept[at] ? [[text, x, y, w, h, isKept[at + 1] ? endsLine : 1]] : [],
+  );
+  return { ...result, words };
+}
+
+/** A failure never replaces words. New words replace only those of their own side of `cut`. */
+export function withResult(
+  sheet: RecognisedSheet | undefined,
+  side: Side,
+  result: PageResult,
+  cut = CENTRE_SPLIT.cut,
+): RecognisedSheet {
   if (result.status === 'failed') {
     return sheet && resultOf(sheet, side)?.status === 'done' ? sheet : { ...sheet, [side]: result };
   }
-  const { whole, ...halves } = sheet ?? {};
-  return side === 'whole' ? { whole: result } : { ...halves, [side]: result };
+  if (side === 'whole') return { whole: result };
+  const other = side === 'left' ? 'right' : 'left';
+  const kept = halfOf(sheet?.[other], other, cut) ?? halfOf(sheet?.whole, other, cut) ?? sheet?.[other];
+  return { ...(kept && { [other]: kept }), [side]: result };
 }

@@ -80,7 +80,7 @@ export const reader = {
     none: 'No matches',
     partlyText: (sheets: number, of: number) => `Only ${count(sheets)} of ${count(of)} sheets have text.`,
     noText: 'This book has no text',
-    noTextHint: { djvu: 'Use Recognise text, in Display settings.', pdf: 'Its pages are pictures.' },
+    noTextHint: 'Its pages are pictures, and can be searched once their text is recognised.',
     results: 'Search results',
     position: (hit: number, hits: number) => `${count(hit)} of ${count(hits)}`,
     next: 'Next match',

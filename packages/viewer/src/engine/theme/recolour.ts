@@ -81,23 +81,48 @@ function tablesFor(palette: Palette, { kind, grain }: PaperSurvey): Tables {
 
 const depthOf = (value: number, paper: number): number => limited(Math.imul(paper - value, RECIPROCALS[paper]!) >> 8);
 
-/** A pixel's depth against its own paper and the nearby ink picks a tone of the theme's; its hue is added back. */
-function printed(pixel: number, ground: number, { wiped, gains, tones, strengths, noise }: Tables): number {
-  const r = depthOf(red(pixel) + noise, red(ground));
-  const g = depthOf(green(pixel) + noise, green(ground));
-  const b = depthOf(blue(pixel) + noise, blue(ground));
-  const depth = lumaOf(r, g, b);
-  const near = ground >>> 24;
+const HIGH_BITS = 0x808080;
+/** Seven bits of each channel, so that one subtraction compares all three. */
+const halved = (colour: number): number => (colour >> 1) & 0x7f7f7f;
+
+/**
+ * Recolours pixels that share one `ground`: the paper's colour, with the nearby ink's depth in the top byte. A pixel's
+ * depth against those picks a tone of the theme's, and its hue is added back.
+ */
+function recolourRun(pixels: Int32Array, start: number, end: number, ground: number, tables: Tables): void {
+  const { tones, strengths, noise } = tables;
+  const wiped = tables.wiped[ground >>> 24]!;
+  const blank = tones[0]!;
+  // Most of a page is blank.
+  const darkestBlank = halved(blend(ground, 0, wiped));
+  let at = start;
+  for (; at < end && (((halved(pixels[at]!) | HIGH_BITS) - darkestBlank) & HIGH_BITS) === HIGH_BITS; at++)
+    pixels[at] = blank;
+  if (at === end) return;
+
+  const gain = tables.gains[ground >>> 24]!;
+  const perRed = RECIPROCALS[red(ground)]!;
+  const perGreen = RECIPROCALS[green(ground)]!;
+  const perBlue = RECIPROCALS[blue(ground)]!;
   // Browned paper has little blue light, so a slight stain takes a large share of it.
-  const paleness = Math.min(255, Math.imul(blue(ground), RECIPROCALS[red(ground)]!) >> 8);
-  const share = strengths[Math.imul(Math.max(r, g, b) - Math.min(r, g, b), paleness + 1) >> 8]!;
-  const tone = tones[limited(Math.imul(depth - wiped[near]!, gains[near]!) >> 8)]!;
-  if (share === 0) return tone;
-  return pack(
-    limited(red(tone) + (((depth - r) * share) >> 8)),
-    limited(green(tone) + (((depth - g) * share) >> 8)),
-    limited(blue(tone) + (((depth - b) * share) >> 8)),
-  );
+  const paleness = Math.min(256, (Math.imul(blue(ground), perRed) >> 8) + 1);
+  for (; at < end; at++) {
+    const pixel = pixels[at]!;
+    const r = limited(Math.imul(red(ground) - noise - red(pixel), perRed) >> 8);
+    const g = limited(Math.imul(green(ground) - noise - green(pixel), perGreen) >> 8);
+    const b = limited(Math.imul(blue(ground) - noise - blue(pixel), perBlue) >> 8);
+    const depth = lumaOf(r, g, b);
+    const tone = tones[limited(Math.imul(depth - wiped, gain) >> 8)]!;
+    const share = strengths[Math.imul(Math.max(r, g, b) - Math.min(r, g, b), paleness) >> 8]!;
+    pixels[at] =
+      share === 0
+        ? tone
+        : pack(
+            limited(red(tone) + (((depth - r) * share) >> 8)),
+            limited(green(tone) + (((depth - g) * share) >> 8)),
+            limited(blue(tone) + (((depth - b) * share) >> 8)),
+          );
+  }
 }
 
 /** A photograph in a scan loses the paper's cast, so that it meets the whitened paper without a seam. */
@@ -115,68 +140,80 @@ export function recolourPicture(picture: Picture, palette: Palette): void {
   for (let at = 0; at < pixels.length; at++) pixels[at] = lit(pixels[at]!, light);
 }
 
-/** For each of `count` pixels, its place among the cells' centres in 256ths. */
-const placesOf = (count: number, scale: number, offset: number, cells: number): Int32Array =>
-  Int32Array.from({ length: count }, (_, at) => 256 * clamp((at + 0.5) * scale + offset - 0.5, 0, cells - 1));
+/** A pixel's place among the cells' centres, in 256ths. */
+const placeOf = (pixel: number, scale: number, offset: number, cells: number): number =>
+  (256 * clamp((pixel + 0.5) * scale + offset - 0.5, 0, cells - 1)) | 0;
+
+/** The ground changes little across half a cell, so columns are taken in runs of that width. */
+function runsOf(
+  count: number,
+  scale: number,
+  offset: number,
+  cells: number,
+): { starts: Int32Array; places: Int32Array } {
+  const [starts, places]: [number[], number[]] = [[], []];
+  for (let x = 0; x < count; x++) {
+    const place = (placeOf(x, scale, offset, cells) & ~127) + 64;
+    if (place === places.at(-1)) continue;
+    starts.push(x);
+    places.push(place);
+  }
+  return { starts: Int32Array.from([...starts, count]), places: Int32Array.from(places) };
+}
+
+/** At its edge, which the survey is too coarse to place exactly, whatever is nearly white is the paper beside it. */
+function recolourPhoto(
+  pixels: Int32Array,
+  start: number,
+  end: number,
+  ground: number,
+  isEdge: boolean,
+  palette: Palette,
+): void {
+  const light = lightOf(palette);
+  const lightest = !isEdge ? 256 : isDark(palette) ? DIMMED : 255 - DEEPEST_WIPED;
+  for (let at = start; at < end; at++) {
+    const own = balanced(pixels[at]!, ground);
+    pixels[at] = luma(own) >= lightest ? palette.paper : lit(own, light);
+  }
+}
 
 /** `toSheet` maps the picture's pixels, upright, to fractions of the sheet, so tiles agree along their seams. */
 export function recolourPrint(picture: Picture, [a, , , d, e, f]: Matrix, survey: PaperSurvey, palette: Palette): void {
   const { grid, size, zones, paper, ink } = survey;
   const pixels = pixelsOf(picture);
-  const [tables, light, dark] = [tablesFor(palette, survey), lightOf(palette), isDark(palette)];
+  const tables = tablesFor(palette, survey);
   const [across, down] = [size.width / CELL, size.height / CELL];
-  const columns = placesOf(picture.width, a * across, e * across, grid.width);
-  const rows = placesOf(picture.height, d * down, f * down, grid.height);
-  const [first, last] = [columns[0]! >> 8, Math.min(grid.width - 1, (columns.at(-1)! >> 8) + 1)];
-  const groundAt = (cell: number): number => (paper[cell]! & 0xffffff) | (ink[cell]! << 24);
-  /** Along one row: the paper's colour with the ink's depth in the top byte, and the green above which a pixel is blank. */
+  const { starts, places } = runsOf(picture.width, a * across, e * across, grid.width);
+  const [first, last] = [places[0]! >> 8, Math.min(grid.width - 1, (places.at(-1)! >> 8) + 1)];
   const grounds = new Int32Array(grid.width + 1);
-  const blanks = new Int32Array(grid.width + 1);
-  const blank = tables.tones[0]!;
 
-  function inPhoto(pixel: number, ground: number, zone: number): number {
-    const own = balanced(pixel, ground);
-    if (zone === ZONE.photo) return lit(own, light);
-    // The survey is too coarse to say exactly where a photograph ends.
-    const isPaper = dark ? luma(own) >= DIMMED : printed(pixel, ground, tables) === blank;
-    return isPaper ? blank : lit(own, light);
-  }
-
-  function recolourRow(start: number, zoneRow: number): void {
-    const count = columns.length;
-    for (let x = 0; x < count; x++) {
-      const place = columns[x]!;
-      const pixel = pixels[start + x]!;
-      const cell = place >> 8;
-      const zone = zones[zoneRow + ((place + 128) >> 8)]!;
-      if (zone === ZONE.paperEdge) {
-        pixels[start + x] = blank;
-        continue;
-      }
-      // Most of a page is blank.
-      if (
-        zone < ZONE.photo &&
-        red(pixel) >= red(blanks[cell]!) &&
-        green(pixel) >= green(blanks[cell]!) &&
-        blue(pixel) >= blue(blanks[cell]!)
-      ) {
-        pixels[start + x] = blank;
-        continue;
-      }
-      const ground = blend(grounds[cell]!, grounds[cell + 1]!, place & 255);
-      pixels[start + x] = zone < ZONE.photo ? printed(pixel, ground, tables) : inPhoto(pixel, ground, zone);
-    }
-  }
-
-  rows.forEach((place, y) => {
+  function blendRows(place: number): void {
     const upper = (place >> 8) * grid.width;
     const lower = Math.min(upper + grid.width, zones.length - grid.width);
-    for (let x = first; x <= last; x++) grounds[x] = blend(groundAt(upper + x), groundAt(lower + x), place & 255);
-    grounds[last + 1] = grounds[last]!;
     for (let x = first; x <= last; x++) {
-      const lighter = green(grounds[x]!) > green(grounds[x + 1]!) ? grounds[x]! : grounds[x + 1]!;
-      blanks[x] = blend(lighter, 0, tables.wiped[lighter >>> 24]!);
+      const above = (paper[upper + x]! & 0xffffff) | (ink[upper + x]! << 24);
+      grounds[x] = blend(above, (paper[lower + x]! & 0xffffff) | (ink[lower + x]! << 24), place & 255);
     }
-    recolourRow(y * picture.width, ((place + 128) >> 8) * grid.width);
-  });
+    grounds[last + 1] = grounds[last]!;
+  }
+
+  const ofRuns = new Int32Array(places.length);
+  for (let y = 0, lastPlace = -1; y < picture.height; y++) {
+    const place = Math.min((placeOf(y, d * down, f * down, grid.height) & ~63) + 32, 256 * (grid.height - 1));
+    if (place !== lastPlace) {
+      blendRows((lastPlace = place));
+      for (let run = 0; run < places.length; run++)
+        ofRuns[run] = blend(grounds[places[run]! >> 8]!, grounds[(places[run]! >> 8) + 1]!, places[run]! & 255);
+    }
+    const [row, zoneRow] = [y * picture.width, ((place + 128) >> 8) * grid.width];
+    for (let run = 0; run < places.length; run++) {
+      const zone = zones[zoneRow + ((places[run]! + 128) >> 8)]!;
+      const start = row + starts[run]!;
+      const end = row + starts[run + 1]!;
+      if (zone < ZONE.paperEdge) recolourRun(pixels, start, end, ofRuns[run]!, tables);
+      else if (zone === ZONE.paperEdge) pixels.fill(palette.paper, start, end);
+      else recolourPhoto(pixels, start, end, ofRuns[run]!, zone === ZONE.photoEdge, palette);
+    }
+  }
 }

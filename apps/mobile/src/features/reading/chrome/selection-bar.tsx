@@ -18,7 +18,7 @@ interface Props {
 export function SelectionBar({ selection, style }: Props): ReactElement {
   const reading = useReading();
   const { title, noText, copy, clear } = strings.reader.selection;
-  const { selectionActions } = usePlugIns();
+  const { selectionActions, MissingText } = usePlugIns();
   const online = useOnline();
   const hasText = selection.text.trim() !== '';
 
@@ -36,6 +36,11 @@ export function SelectionBar({ selection, style }: Props): ReactElement {
         {hasText && <IconButton icon="copy-outline" size={20} label={copy} onPress={copySelection} />}
         <IconButton icon="close" label={clear} tone="muted" onPress={reading.clearSelection} />
       </View>
+      {!hasText && MissingText && (
+        <View style={[styles.row, styles.offer]}>
+          <MissingText page={reading.pages.pageOf(selection.place)} />
+        </View>
+      )}
       <View style={[styles.row, styles.actions]}>
         {selectionActions
           .filter(({ withoutText }) => hasText || withoutText)
@@ -58,6 +63,7 @@ export function SelectionBar({ selection, style }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row' },
   heading: { alignItems: 'center', paddingLeft: GUTTER, paddingRight: 6 },
+  offer: { paddingHorizontal: GUTTER },
   quote: { flex: 1 },
   actions: { flexWrap: 'wrap', paddingBottom: 4 },
   faded: { opacity: 0.35 },

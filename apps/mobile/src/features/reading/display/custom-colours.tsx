@@ -9,7 +9,7 @@ import { contrastOf, strongestInkOn, swatches } from '@/ui/theme/page-themes';
 const text = strings.reader.theme;
 const MIN_CONTRAST = 2;
 
-type Part = keyof PageColours;
+type Part = 'paper' | 'ink';
 
 /** A change of paper that would swallow the ink takes a readable ink with it, and the other way round. */
 function withColour(colours: PageColours, part: Part, colour: string): PageColours {

@@ -2,6 +2,7 @@ import type { SearchQuery } from '@reader/pages';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
 import type { SearchState } from '@/reader/search';
 import {
@@ -25,7 +26,7 @@ const text = strings.reader.search;
 const modes = optionsOf<SearchQuery['mode']>(text.modes);
 
 function Status({ query, outcome, hits }: SearchState): ReactElement {
-  const { book, pages } = useReading();
+  const { pages } = useReading();
   const sheets = pages.sheets.length;
 
   function words(): [status: string, hint?: string] {
@@ -33,7 +34,7 @@ function Status({ query, outcome, hits }: SearchState): ReactElement {
     if (outcome.name === 'running') return [text.searching(hits.length)];
     if (outcome.name === 'failed') return [outcome.cause];
     if (outcome.stoppedAtLimit) return [text.stopped];
-    if (outcome.sheetsWithText === 0) return [text.noText, text.noTextHint[book.format]];
+    if (outcome.sheetsWithText === 0) return [text.noText, text.noTextHint];
     const hint = outcome.sheetsWithText < sheets / 2 ? text.partlyText(outcome.sheetsWithText, sheets) : undefined;
     return [hits.length > 0 ? text.found(hits.length) : text.none, hint];
   }
@@ -88,6 +89,11 @@ export function SearchPanel(): ReactElement {
   useEffect(() => {
     if (search.state.get().hits.length === 0) search.run();
   }, [search]);
+  const { MissingText } = usePlugIns();
+  const lacksText =
+    outcome.name === 'done' &&
+    !outcome.stoppedAtLimit &&
+    (outcome.sheetsWithText < pages.sheets.length / 2 || outcome.sheetsUnreadable > 0);
   const currentIndex = results.findIndex(({ hit }) => hit === current);
   return (
     <Panel tall title={text.title} onClose={close}>
@@ -121,6 +127,7 @@ export function SearchPanel(): ReactElement {
         </View>
         <Choices label={text.mode} options={modes} value={query.mode} onChange={(mode) => search.edit({ mode })} />
         <Status {...state} />
+        {lacksText && MissingText && <MissingText />}
       </View>
       <View style={styles.progress}>
         {outcome.name === 'running' && (
