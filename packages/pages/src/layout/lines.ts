@@ -49,7 +49,7 @@ export function describeRow(row: Row, type: BodyType): Line {
   const gaps = gapsBetween(clustersOf(marks, 0));
   const wide = gaps.filter((gap) => gap >= NARROWEST_SPACE * em && gap < 1.5 * em);
   // A typewriter's space is as wide as a letter.
-  const mayBeTyped = wide.length < 3 || wide.filter((gap) => gap > 0.45 * em).length > 0.25 * wide.length;
+  const mayBeTyped = wide.length < 3 || wide.filter((gap) => gap > 0.5 * em).length > widthOf(row) / (11 * em);
   const measured =
     mayBeTyped && type.writing === 'letters'
       ? pitchOf(marks, row, Math.max(em, 0.95 * type.em))

@@ -80,8 +80,9 @@ export function rowOf(letters: Mark[], type: BodyType): Row {
 export const distanceTo = (row: Row, mark: Box, em: number): number =>
   Math.abs(middleOf(mark) - row.baseline(centreX(mark)) + 0.28 * row.em) / Math.max(em, 0.8 * row.em);
 
+/** To the nearest of its marks. Anything within the usual gap between letters is equally near. */
 export function gapTo(row: Row, mark: Box): number {
   let least = Infinity;
   for (const other of row.marks) least = Math.min(least, distanceBetween(other, mark));
-  return Math.max(1, least);
+  return Math.max(0.15 * row.em, least);
 }

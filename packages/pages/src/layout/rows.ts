@@ -5,7 +5,7 @@ import type { Mark } from './ink-marks.ts';
 import { distanceTo, gapTo, isRule, isSpeck, LOWEST_LETTER, type Row, rowOf, sizeOf, TALLEST_LETTER } from './row.ts';
 import { middleOf } from './runs.ts';
 import { withSatellites } from './satellites.ts';
-import { partedBetween } from './touching.ts';
+import { partedBetween, partedFromIndex } from './touching.ts';
 
 /** In ems. Lines of type are never this close, so whatever is belongs to the line: an index, an accent, a numerator. */
 const REACH = 0.72;
@@ -96,7 +96,10 @@ function attach(rows: readonly Row[], loose: readonly Mark[], em: number): Mark[
   for (const marks of [others, specks]) {
     const unsure: [Mark, Row, Row][] = [];
     for (const mark of marks) {
-      const row = nearestRow(rows, mark, em, REACH + 0.15);
+      const isBy = (any: Row): boolean =>
+        marks === specks && distanceBetween(any, mark) < em && gapTo(any, mark) < 0.25 * any.em;
+      const nearest = nearestRow(rows, mark, em, REACH + 0.15);
+      const row = nearest && overlapAcross(nearest, mark) > 0 ? nearest : (rows.find(isBy) ?? nearest);
       const distance = row ? distanceTo(row, mark, em) : Infinity;
       const other = row && distance > 0.4 && nearestRow(rows, mark, em, REACH + 0.3, row);
       const isAlone = row && widthOf(mark) > 6 * em && isRule(mark, em) && distance > 0.2 && !belongsTo(row, mark, em);
@@ -125,12 +128,22 @@ export function findRows(marks: readonly Mark[], type: BodyType): { rows: Row[];
   const rows: Row[] = [];
   const [tall, others] = partition(marks, (mark) => heightOf(mark) > TALLEST_LETTER * em && !isRule(mark, em));
   const [letters, small] = partition(others, (mark) => heightOf(mark) >= LOWEST_LETTER * em && !isRule(mark, em));
-  const loose = [...small, ...addRows(rows, letters, type)];
+  const loose = [
+    ...small,
+    ...addRows(rows, letters, type).flatMap((mark) => partedFromIndex(rows, mark, em) ?? [mark]),
+  ];
+  for (const row of type.writing === 'letters' ? rows : []) {
+    row.marks = row.marks.filter((mark, at) => {
+      const parts = at > 0 && partedFromIndex(rows, mark, em);
+      if (parts) loose.push(...parts);
+      return !parts;
+    });
+  }
 
   const large: Mark[] = [];
   const strays: Mark[] = [];
   for (const mark of tall) {
-    const parts = partedBetween(rows, mark, em);
+    const parts = partedFromIndex(rows, mark, em) ?? partedBetween(rows, mark, em);
     if (Array.isArray(parts)) loose.push(...parts);
     else if (parts === 'apart' || heightOf(mark) > 7 * em) strays.push(mark);
     else (nearestRow(rows, mark, em, 0.5)?.marks ?? large).push(mark);

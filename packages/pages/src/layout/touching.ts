@@ -1,5 +1,5 @@
 import { heightOf, widthOf } from '../print/blobs.ts';
-import { byTop, centreX, overlapAcross } from './boxes.ts';
+import { byTop, centreX, overlapAcross, overlapDown } from './boxes.ts';
 import { areaOf, type Mark, partOf } from './ink-marks.ts';
 import { distanceTo, type Row } from './row.ts';
 
@@ -32,4 +32,22 @@ export function partedBetween(rows: readonly Row[], mark: Mark, em: number): Mar
   const isOnlyFold = (part: Mark): boolean =>
     heightOf(part) > 0.95 * em && areaOf(part) < 0.3 * em * heightOf(part) && widthOf(part) < 0.45 * em;
   return isPair ? parts : parts.filter((part) => !isOnlyFold(part));
+}
+
+/** The same for a letter that touches an index of the next line, which together are no taller than a bracket. */
+export function partedFromIndex(rows: readonly Row[], mark: Mark, em: number): Mark[] | null {
+  if (mark.bottom - mark.top < em) return null;
+  const x = centreX(mark);
+  const near = rows.filter(
+    (row) => row.marks.length > 12 && row.left < x && row.right > x && overlapDown(row, mark) > -0.3 * em,
+  );
+  const [upper, lower] = near.map((row) => row.baseline(x)).sort((a, b) => a - b);
+  if (upper === undefined || lower === undefined) return null;
+  const hangs =
+    mark.top < upper - 0.3 * em &&
+    mark.top > upper - 0.8 * em &&
+    mark.bottom > Math.max(upper + 0.5 * em, lower - 0.6 * em);
+  const rises = Math.abs(mark.bottom - lower) < 0.1 * em && mark.top < Math.min(upper, lower - 1.15 * em);
+  const cut = Math.round(hangs ? upper + 0.23 * em : lower - 0.75 * em);
+  return hangs || rises ? [...partOf(mark, { ...mark, bottom: cut }), ...partOf(mark, { ...mark, top: cut })] : null;
 }

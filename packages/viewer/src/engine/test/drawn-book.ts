@@ -62,7 +62,7 @@ export function drawnBook(art: Art[], images: Rect[] = [WHOLE]) {
   const frame = frameOf({ sheet: 0, side: 'whole' }, SHEET);
   const inColours = (colours: PageColours | null): Promise<Picture> =>
     paint({ frame, size: SHEET, tile: wholeOf(SHEET), colours });
-  return { paint, inColours, calls };
+  return { painter, frame, paint, inColours, calls };
 }
 
 export function colourAt({ data, width }: Picture, { x, y }: Point): [red: number, green: number, blue: number] {
