@@ -1,9 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { expect, type Page, test } from '@playwright/test';
 import type { Book } from '@reader/core';
-import { CORPUS, SAMPLES } from '../tools/paths.ts';
+import { LOCKED, SAMPLES } from '../tools/paths.ts';
 import {
   bookMenu,
   chooseFiles,
@@ -91,15 +90,14 @@ test('each file that is refused says why, and leaves nothing behind', async ({ p
 });
 
 test('three wrong passwords cancel an import, and the right one lets it through', async ({ page }) => {
-  const locked = join(CORPUS, 'pdf', 'password.pdf');
-  test.skip(!existsSync(locked), 'needs the corpus');
+  const locked = LOCKED.path;
   await page.goto('/');
   await chooseFiles(page, [file('first.pdf', readFileSync(locked)), file('second.pdf', readFileSync(locked))]);
   for (const [shown, typed] of [
     ['first.pdf', 'one'],
     ['2 tries left', ''],
     ['1 try left', 'three'],
-    ['second.pdf', 'openpassword'],
+    ['second.pdf', LOCKED.password],
   ] as const) {
     await expect(page.getByRole('dialog')).toContainText(shown);
     await page.getByLabel('Password', { exact: true }).fill(typed);
@@ -107,7 +105,7 @@ test('three wrong passwords cancel an import, and the right one lets it through'
   }
   await expect(importRow(page, 'first.pdf')).toContainText('three wrong passwords');
   await expect(importRow(page, 'second.pdf')).toContainText('Done');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('openpassword');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(LOCKED.password);
 });
 
 test('a dropped file is imported', async ({ page }) => {

@@ -1,7 +1,7 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
-import { CORPUS, SAMPLES } from '../tools/paths.ts';
+import { LOCKED, SAMPLES } from '../tools/paths.ts';
 import { chooseFiles, expectShelf, openBook, showGroup } from './support/library.ts';
 import {
   button,
@@ -21,7 +21,6 @@ import { bookPage, boxOf, drag, expectSharp, Fingers, pinch, stage, tap } from '
 
 const TITLE = 'Sums, Slopes and Areas';
 const MIDDLE = { x: 195, y: 420 };
-const needsCorpus = (): void => test.skip(!existsSync(CORPUS), 'The corpus is not beside the project');
 
 test('the bars leave by themselves, come at a centre tap, and go when the page moves', async ({ page }) => {
   await readNewBook(page, SAMPLES.pdf);
@@ -214,11 +213,10 @@ test('every sheet closes on Back, and keys then turn pages', async ({ page }) =>
 });
 
 test('a browser asks for a PDF’s password again after a restart', async ({ page }) => {
-  needsCorpus();
   await page.goto('/');
-  await chooseFiles(page, [`${CORPUS}/pdf/password.pdf`]);
+  await chooseFiles(page, [LOCKED.path]);
   const password = page.getByRole('textbox', { name: 'Password' });
-  await password.fill('openpassword');
+  await password.fill(LOCKED.password);
   await password.press('Enter');
   await button(page, 'Show in library').click();
   await openBook(page);
@@ -228,7 +226,7 @@ test('a browser asks for a PDF’s password again after a restart', async ({ pag
   await password.fill('guess');
   await button(page, 'Open').click();
   await expect(page.getByText('Wrong password.')).toBeVisible();
-  await password.fill('openpassword');
+  await password.fill(LOCKED.password);
   await button(page, 'Open').click();
   await expectReading(page, 1);
 });

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { expect, test } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
-import { NIGHT, viewWith } from './support/viewer-host/index.ts';
+import { NIGHT, showing, viewWith } from './support/viewer-host/index.ts';
 import { hasWebKit, startWebKitViewer } from './support/webkit.ts';
 
 const CURRENT_PAGE = `
@@ -36,15 +36,7 @@ test('WebKit shows PDF, DjVu and split DjVu, zoomed and at night, over the phone
         zoom: 2,
         view: viewWith({ colours: NIGHT, split: { enabled: true } }),
         known: { sheets: null, splits: {} },
-        text: {
-          pageName: '{page}',
-          nextPage: '',
-          previousPage: '',
-          pageMissing: '',
-          pageDamaged: '',
-          showDrawing: 'Show the drawing on the printed page',
-          enlarge: 'Enlarge',
-        },
+        text: showing(file).text,
       });
       await expect
         .poll(() => run(CURRENT_PAGE), { timeout: 60_000 })

@@ -13,3 +13,6 @@ export const SAMPLES = {
   scan: fromRoot('apps/mobile/assets/samples/sample-spreads.djvu'),
   scanWithText: fromRoot('e2e/fixtures/sample-spreads-with-text.djvu'),
 };
+
+/** The sample's first page, encrypted by the same command. */
+export const LOCKED = { path: fromRoot('e2e/fixtures/locked.pdf'), password: 'openpassword' };

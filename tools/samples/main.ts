@@ -1,10 +1,10 @@
-// Makes the sample books. It needs Chromium, Poppler and DjVuLibre, so its output is committed.
+// Makes the sample books. It needs Chromium, Poppler, qpdf and DjVuLibre, so its output is committed.
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { loadImage } from '@napi-rs/canvas';
-import { SAMPLES } from '../paths.ts';
+import { LOCKED, SAMPLES } from '../paths.ts';
 import { addMetadata, addTextAndOutline, type Bookmark, encodePictures } from './encode-djvu.ts';
 import { printedLines } from './printed-lines.ts';
 import { cleanSheet, DPI, type PrintedPage, scannedSpread } from './sheets.ts';
@@ -12,6 +12,8 @@ import { AUTHOR, SUBJECT, TITLE, typeset } from './typeset.ts';
 
 const scratch = mkdtempSync(join(tmpdir(), 'samples-'));
 const headings = await typeset(SAMPLES.pdf, scratch);
+const encryption = ['--encrypt', LOCKED.password, 'ownerpassword', '256', '--'];
+execFileSync('qpdf', [...encryption, '--empty', '--pages', SAMPLES.pdf, '1', '--', LOCKED.path]);
 
 const pages: PrintedPage[] = [];
 for (const [i, lines] of printedLines(SAMPLES.pdf).entries()) {

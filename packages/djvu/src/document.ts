@@ -6,7 +6,7 @@ import { unlessDamaged } from './errors.ts';
 import { displayedSize, type SheetInfo, sheetInfo } from './image/info.ts';
 import { decodeSheet } from './image/sheet.ts';
 import { loadKernels } from './kernels.ts';
-import { linksOf, metadataOf } from './text/annotations.ts';
+import { commentsOf, linksOf, metadataOf } from './text/annotations.ts';
 import { findTextChunk, tailOf, TEXT_IDS } from './text/find-layer.ts';
 import { readOutline } from './text/outline.ts';
 import { type Resolve, resolverFor } from './text/targets.ts';
@@ -14,6 +14,7 @@ import { wordsOf } from './text/words.ts';
 import type {
   Bookmark,
   ByteSource,
+  Comment,
   DecodedSheet,
   DjvuDocument,
   Link,
@@ -83,6 +84,13 @@ class Document implements DjvuDocument {
     return unlessDamaged(async () => {
       const form = await this.#reader.formOf(this.#sheet(sheet));
       return linksOf(allChunks(form), displayedSize(sheetInfo(form.chunks)), (href) => this.#resolve(href, sheet));
+    }, []);
+  }
+
+  comments(sheet: number): Promise<Comment[]> {
+    return unlessDamaged(async () => {
+      const form = await this.#reader.formOf(this.#sheet(sheet));
+      return commentsOf(allChunks(form), displayedSize(sheetInfo(form.chunks)));
     }, []);
   }
 

@@ -41,6 +41,14 @@ export interface Link {
   target: Target;
 }
 
+/** A highlight or a note, as a DjVu viewer saves one. */
+export interface Comment {
+  rect: Rect;
+  text: string;
+  /** As `#rrggbb`, where it has one. */
+  colour: string | null;
+}
+
 export interface Bookmark {
   title: string;
   /** Null when it names nothing in this book. */
@@ -90,6 +98,7 @@ export interface DjvuDocument {
   outline(): Promise<Bookmark[]>;
   metadata(): Promise<Metadata>;
   links(sheet: number): Promise<Link[]>;
+  comments(sheet: number): Promise<Comment[]>;
   /** In the file's order. */
   words(sheet: number): Promise<Word[]>;
   /** The text of the given sheets in that order, read in large batches and without their pictures. */

@@ -5,6 +5,7 @@ import { defineAction } from '@/features/lookup/define';
 import { searchActions } from '@/features/lookup/searches';
 import { translateAction } from '@/features/online/translate-panel';
 import { SplitOffer } from '@/features/reading/display/split-offer';
+import { FileComments } from '@/features/reading/file-comments';
 import { SearchBar } from '@/features/reading/search/search-bar';
 import { readingTools } from '@/features/reading/tools';
 import { RecogniseRow } from '@/features/recognition/recognise-panel';
@@ -26,6 +27,6 @@ export const readerPlugIns: PlugIns = {
     defineAction,
     ...searchActions,
   ],
-  companions: [PageMarks, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],
+  companions: [PageMarks, FileComments, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],
   scanRows: [RecogniseRow],
 };

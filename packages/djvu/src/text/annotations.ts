@@ -2,7 +2,7 @@ import { type Chunk, contentOf } from '../container/chunks.ts';
 import { overLimit } from '../errors.ts';
 import { fractionsFromTop } from '../image/info.ts';
 import { LIMITS } from '../limits.ts';
-import type { Link, Metadata, Rect, Size, Target } from '../types.ts';
+import type { Comment, Link, Metadata, Rect, Size, Target } from '../types.ts';
 import { type Expression, parseExpressions } from './expressions.ts';
 
 const isText = (expression: Expression | undefined): expression is string => typeof expression === 'string';
@@ -49,5 +49,16 @@ export function linksOf(chunks: readonly Chunk[], displayed: Size, resolve: (hre
     const target = isText(href) ? resolve(href) : null;
     const bounds = boundsOf(area);
     return target && bounds ? [{ rect: fractionsFromTop(bounds, displayed), target }] : [];
+  });
+}
+
+/** The areas that lead nowhere, but have words or a colour. */
+export function commentsOf(chunks: readonly Chunk[], displayed: Size): Comment[] {
+  return annotationsNamed(chunks, 'maparea').flatMap(([url, words, area, ...options]) => {
+    const fill = options.find((option) => option[0] === 'hilite' || option[0] === 'backclr')?.[1];
+    const colour = isText(fill) && /^#[\da-f]{6}$/i.test(fill) ? fill : null;
+    const [text, bounds] = [isText(words) ? words.trim() : '', boundsOf(area)];
+    const isComment = (isText(url) ? url : url?.[1]) === '' && (text || colour);
+    return isComment && bounds ? [{ rect: fractionsFromTop(bounds, displayed), text, colour }] : [];
   });
 }

@@ -127,6 +127,18 @@ describe.skipIf(lacksDjvuLibre)('annotations', () => {
     ]);
   });
 
+  it('give the areas that lead nowhere as comments, if they have words or a colour', async () => {
+    const book = await annotated(
+      `(maparea "" "Why?" (rect 0 0 9 9) (hilite #00ff00)) (maparea "" "" (rect 0 0 9 9) (hilite #ff0000) (opacity 50))
+       (maparea "" "a note" (text 0 0 5 5) (hilite "url(x)")) (maparea "#1" "a link" (rect 0 0 9 9)) (maparea "" "" (rect 0 0 9 9))`,
+    );
+    expect(await book.comments(0)).toMatchObject([
+      { text: 'Why?', colour: '#00ff00' },
+      { text: '', colour: '#ff0000' },
+      { text: 'a note', colour: null },
+    ]);
+  });
+
   it("take a page's bare id for a link to it", async () => {
     const book = await open(djvused(annotatedBook(), 'set-outline\n(bookmarks ("Last" "c"))\n.'));
     expect((await book.outline())[0]!.target).toEqual({ sheet: 2 });

@@ -4,6 +4,7 @@ import { type BookFile, ViewerFailure } from '../protocol/index.ts';
 import { createLabelIndex, type LabelIndex } from './labels.ts';
 import type { OpenBook } from './open-book.ts';
 import { forItsTile } from './reflow/drawings.ts';
+import { unlessRefused } from './refusals.ts';
 import { createRunningText } from './running-text.ts';
 import { type BookText, createBookText, type TextSources } from './search/book-text.ts';
 import type { MatchLane } from './search/search-book.ts';
@@ -41,6 +42,8 @@ export interface BookLanes {
 const NEVER_CANCELLED = new AbortController().signal;
 /** More than the workers can hold decoded. */
 const SHEETS_REMEMBERED = 64;
+/** A sheet that can't be drawn may still have words, and the other way round. */
+const TEXT_TASKS = new Set<Task>(['words', 'pageText']);
 let nextId = 0;
 
 const pageObjectsOf = (sheets: readonly Sheet[]): number[] | undefined =>
@@ -60,8 +63,11 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     return lane;
   }
 
-  const run: Book['run'] = (task, sheet, params, signal) =>
-    laneFor(sheet).run(task, { ...params, book } as Parameters<BookTasks[typeof task]>[0], signal);
+  const run: Book['run'] = (task, sheet, params, signal) => {
+    const work = () => laneFor(sheet).run(task, { ...params, book } as Parameters<BookTasks[typeof task]>[0], signal);
+    if (!('sheet' in params || 'frame' in params)) return work();
+    return unlessRefused(JSON.stringify([file.path, file.size, sheet, TEXT_TASKS.has(task)]), work);
+  };
 
   function closeInWorkers(): void {
     for (const lane of used) lane.run('close', { id: book.id }, NEVER_CANCELLED).catch(() => {});

@@ -13,6 +13,7 @@ import type {
   Word,
 } from '@reader/pages';
 import type { BookFile, EncodedImage, LinkTarget, PageColours } from '../protocol/index.ts';
+import type { Comment } from '../protocol/shapes.ts';
 import type { RunningText } from './running-text.ts';
 
 /** The viewer's only way to any bytes: a book's, or those of its own pack of workers, fonts and character maps. */
@@ -23,7 +24,9 @@ export { PACK_PATH } from '../protocol/constants.ts';
 export interface Link {
   /** In fractions of the sheet. */
   rect: Rect;
-  target: LinkTarget;
+  target: LinkTarget | { comments: Comment[] };
+  /** The colour in which to mark it, for a comment that is not drawn with its page. */
+  tint?: string;
 }
 
 /** Rectangles are in fractions of the sheet. */

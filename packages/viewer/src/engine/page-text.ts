@@ -35,6 +35,7 @@ function holdsCentre(outer: Rect, inner: Rect): boolean {
 }
 
 function nameOf({ rect, target }: Link, words: readonly Word[]): string {
+  if ('comments' in target) return target.comments[0]?.text ?? '';
   const under = words.filter((word) => holdsCentre(word.rect, rect) || holdsCentre(rect, word.rect));
   return copyText(under) || ('url' in target ? target.url : String(target.place.sheet + 1));
 }

@@ -81,6 +81,10 @@ export interface BookFile {
   password?: string;
 }
 
+/** Left in the file by another program. The author may be empty. */
+export const comment = z.object({ author: z.string(), text: z.string() });
+export type Comment = z.infer<typeof comment>;
+
 export type LinkTarget = { place: Place } | { url: string };
 
 export const failureCode = z.enum([
@@ -91,6 +95,7 @@ export const failureCode = z.enum([
   'pages-in-other-files',
   'secure-djvu',
   'over-limit',
+  'too-slow',
   'unreadable',
   'invalid-pattern',
   'search-too-slow',

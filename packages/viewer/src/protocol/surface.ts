@@ -10,7 +10,7 @@ import type {
 } from '@reader/pages';
 import { z } from 'zod';
 import { call } from './call.ts';
-import { type BookFile, failureCode, frame, image, index, place, rect, sheet, sheetSplit } from './shapes.ts';
+import { comment, type BookFile, failureCode, frame, image, index, place, rect, sheet, sheetSplit } from './shapes.ts';
 
 export interface PageColours {
   paper: string;
@@ -49,6 +49,10 @@ export interface SurfaceText {
   previousPage: string;
   pageMissing: string;
   pageDamaged: string;
+  pageTooLarge: string;
+  pageTooSlow: string;
+  /** For a failure that says nothing about the page itself. */
+  pageFailed: string;
   /** On a reflowed page: the names of the mark for ink, and of a block that is too small to read. */
   showDrawing: string;
   enlarge: string;
@@ -130,6 +134,8 @@ export const surfaceEvents = {
   splitFound: z.object({ sheet: index, split: sheetSplit }),
   /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */
   selected: z.object({ text: z.string(), place, rects: z.array(rect) }).nullable(),
+  /** A comment in the file, and the replies to it. */
+  commentTapped: z.object({ comments: z.array(comment) }),
   /** The surface follows no link by itself. */
   linkTapped: z.union([z.object({ place, label: rect.optional() }), z.object({ url: z.string() })]),
   markTapped: z.object({ id: z.string() }),

@@ -3,7 +3,9 @@ import { Findings } from '../engine/findings.ts';
 import type { OpenBook } from '../engine/open-book.ts';
 import {
   type Emit,
+  type FailureCode,
   type ParamsOf,
+  type SurfaceText,
   type surfaceCalls,
   type surfaceEvents,
   TEXT_SIZES,
@@ -45,6 +47,13 @@ import { ReflowControl } from './reflow/reflow-control.ts';
 import { type Drawn, RenderScheduler } from './render-scheduler.ts';
 import { Reporter } from './reporter.ts';
 import { Stage } from './stage.ts';
+
+const FAILURE_SENTENCES: Partial<Record<FailureCode, keyof SurfaceText>> = {
+  incomplete: 'pageMissing',
+  damaged: 'pageDamaged',
+  'over-limit': 'pageTooLarge',
+  'too-slow': 'pageTooSlow',
+};
 
 /** Stands in for the size of a viewer that is not on show yet. */
 const USUAL_VIEWPORT: Size = { width: 390, height: 844 };
@@ -129,7 +138,7 @@ export class ShownBook {
       progress: () => this.progress(),
       readText: (page, signal) => this.overlays.readText(page, this.frames, signal),
       failed: (page, code) => {
-        page.showFailure(code === 'incomplete' ? text.pageMissing : text.pageDamaged);
+        page.showFailure(text[FAILURE_SENTENCES[code] ?? 'pageFailed']);
         emit('pageFailed', { page: Math.floor(page.page), code });
       },
     });

@@ -8,6 +8,7 @@ import { fileMetadata } from './metadata.ts';
 import { createRecent } from './recent.ts';
 
 const DECODED_BYTES = 12 * 2 ** 20;
+const NOTE_YELLOW = '#ffd100';
 
 const targetOf = (target: Target): LinkTarget =>
   'url' in target ? target : { place: { sheet: target.sheet, x: 0, y: 0 } };
@@ -58,7 +59,14 @@ export async function openDjvuDocument(source: ByteSource): Promise<BookDocument
       const { fields, xmp } = await djvu.metadata();
       return fileMetadata(fields, xmp);
     },
-    links: async (sheet) => (await djvu.links(sheet)).map(({ rect, target }) => ({ rect, target: targetOf(target) })),
+    links: async (sheet) => [
+      ...(await djvu.comments(sheet)).map(({ rect, text, colour }) => ({
+        rect,
+        target: { comments: text ? [{ author: '', text }] : [] },
+        tint: colour ?? NOTE_YELLOW,
+      })),
+      ...(await djvu.links(sheet)).map(({ rect, target }) => ({ rect, target: targetOf(target) })),
+    ],
     words: (sheet) => djvu.words(sheet),
     async texts(sheets, signal) {
       const texts: SheetText[] = [];

@@ -8,7 +8,7 @@ export interface Patience {
   failure: ViewerFailure;
 }
 
-const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('over-limit', 'It took over a minute') };
+const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('too-slow', 'It took over a minute') };
 /** A page that was scrolled past holds up those behind it for no longer than this. */
 const UNWANTED_SECONDS = 4;
 

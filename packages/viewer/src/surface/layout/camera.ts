@@ -13,7 +13,9 @@ const MAX_COLUMN_WIDTH = 1000;
 const END_ROOM = 104;
 /** However odd a sheet's shape, a screen holds few pages and a page is no longer than a browser can lay out. */
 const MIN_PAGE_HEIGHT = 48;
-const MAX_PAGE_HEIGHT = 50_000;
+const MAX_PAGE_HEIGHT = 1_000_000;
+/** A page that would fill less than this share of the screen's width if it were shown whole is scrolled instead. */
+const NARROWEST_SHARE = 0.3;
 /** On a screen lower than this, a page that would fill less than this share of its width is fitted to the width. */
 const SIDEWAYS_HEIGHT = 500;
 const SIDEWAYS_SHARE = 0.65;
@@ -84,11 +86,10 @@ export function fittedSize(scene: Scene, page: number): Size {
   const safe = safeBox(scene);
   const ratio = shape.height / shape.width;
   const isSideways = safe.h < SIDEWAYS_HEIGHT && safe.w > safe.h && safe.h / ratio < SIDEWAYS_SHARE * safe.w;
-  const widest = scene.continuous || isSideways ? MAX_COLUMN_WIDTH : safe.h / ratio;
-  const width = Math.max(
-    1,
-    Math.floor(Math.min(scene.groupOf(page).length > 1 ? safe.w / 2 - SPINE_MARGIN : safe.w, widest)),
-  );
+  const isTall = safe.h / ratio < NARROWEST_SHARE * Math.min(safe.w, safe.h);
+  const widest = scene.continuous || isSideways || isTall ? MAX_COLUMN_WIDTH : safe.h / ratio;
+  const room = scene.groupOf(page).length > 1 ? safe.w / 2 - SPINE_MARGIN : safe.w;
+  const width = Math.max(1, Math.floor(Math.min(room, widest, MAX_PAGE_HEIGHT / ratio)));
   return { width, height: clamp(Math.round(width * ratio), scene.continuous ? MIN_PAGE_HEIGHT : 1, MAX_PAGE_HEIGHT) };
 }
 

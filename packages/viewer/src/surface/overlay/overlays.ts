@@ -88,7 +88,11 @@ export class Overlays {
     view.words = ground.frame.reflow
       ? text.words.filter(({ rect }) => isInRange(ground, rectsOnPage(ground.frame, rect)[0]!))
       : text.words;
-    view.draw('text', [text], () => drawText(ground, text, (target) => this.emit('linkTapped', target)));
+    view.draw('text', [text], () =>
+      drawText(ground, text, (target) =>
+        'comments' in target ? this.emit('commentTapped', target) : this.emit('linkTapped', target),
+      ),
+    );
     setData(view.face, 'words', text.words.length);
   }
 

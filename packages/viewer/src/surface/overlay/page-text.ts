@@ -1,6 +1,5 @@
 import { type Rect, unionOf } from '@reader/pages';
-import type { PageText } from '../../engine/open-book.ts';
-import type { LinkTarget } from '../../protocol/index.ts';
+import type { Link, PageText } from '../../engine/open-book.ts';
 import { cover, element } from '../dom.ts';
 import { type Ground, isInRange, rectsOn } from './marks.ts';
 
@@ -14,7 +13,7 @@ function areaOfPassage(ground: Ground, rect: Rect): Rect[] {
 export function drawText(
   ground: Ground,
   { passages, links }: PageText,
-  onFollow: (target: LinkTarget) => void,
+  onFollow: (target: Link['target']) => void,
 ): Node[] {
   const paragraphs = passages.flatMap(({ text, rect }) =>
     areaOfPassage(ground, rect).map((area) => {
@@ -23,11 +22,16 @@ export function drawText(
       return paragraph;
     }),
   );
-  const anchors = links.flatMap(({ rect, target, name }) =>
+  const anchors = links.flatMap(({ rect, target, name, tint }) =>
     rectsOn(ground, [rect]).map((area) => {
-      const anchor = cover(element('button', 'link', { role: 'link', 'aria-label': name, 'data-tappable': '' }), area);
-      anchor.addEventListener('click', () => onFollow(target));
-      return anchor;
+      const role = 'comments' in target ? 'button' : 'link';
+      // A highlight that says nothing leaves taps to the page.
+      const anchor = name
+        ? element('button', 'link', { role, 'aria-label': name, 'data-tappable': '' })
+        : element('span', 'link');
+      if (name) anchor.addEventListener('click', () => onFollow(target));
+      if (tint) anchor.style.background = `color-mix(in srgb, ${tint} 30%, transparent)`;
+      return cover(anchor, area);
     }),
   );
   const linkLayer = element('div', 'layer links');

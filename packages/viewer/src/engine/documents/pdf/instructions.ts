@@ -21,6 +21,8 @@ export interface PlacedImage {
 export interface Instructions {
   count: number;
   images: PlacedImage[];
+  /** The ids of images in patterns, which may show anywhere and at any size. */
+  inPatterns: Set<string>;
   /** Those that show after the last image. Recognised words are invisible, or lie under their scan. */
   lettersOverImages: number;
   /** A test of whether an instruction can matter to a part of the sheet, given in fractions of it. */
@@ -79,17 +81,28 @@ export function readInstructions(
 ): Instructions {
   const text = { textMode: 0, textMatrix: IDENTITY, lineY: 0, leading: 0, rise: 0, glyphReach: Infinity };
   const initial: State = { matrix: toSheet, lineWidth: 1, clip: SHEET, form: SHEET, ...text };
-  const images: PlacedImage[] = [];
+  const [images, inPatterns] = [[] as PlacedImage[], new Set<string>()];
+  const patterns = new Set<OperatorList>();
   const reaches = new Uint8ClampedArray(4 * fnArray.length);
   const saved: State[] = [];
   let state = { ...initial };
   let [isClipping, lettersOverImages, lastOnLine] = [false, 0, -1];
 
-  function place(id: string | null, isStencil: boolean): void {
+  function place(id: string | null, isStencil: boolean, matrix = state.matrix): void {
     lettersOverImages = 0;
-    const [left, top, right, bottom] = boundsWithin(state.clip, state.matrix, SHEET);
+    const [left, top, right, bottom] = boundsWithin(state.clip, matrix, SHEET);
     const rect = { x: left, y: top, w: Math.max(0, right - left), h: Math.max(0, bottom - top) };
-    images.push({ id, isStencil, toSheet: state.matrix, rect });
+    images.push({ id, isStencil, toSheet: matrix, rect });
+  }
+
+  function notePattern([kind, , pattern]: [string, unknown, OperatorList]): void {
+    if (kind !== 'TilingPattern' || patterns.has(pattern)) return;
+    patterns.add(pattern);
+    pattern.fnArray.forEach((operator, index) => {
+      const args = pattern.argsArray[index] as Parameters<typeof notePattern>[0];
+      if (operator === OPS.paintImageXObject) inPatterns.add(args[0]);
+      if (operator === OPS.setFillColorN || operator === OPS.setStrokeColorN) notePattern(args);
+    });
   }
 
   function record(index: number, reach: Bounds): void {
@@ -178,6 +191,17 @@ export function readInstructions(
       case OPS.paintImageMaskXObject:
         place(operator === OPS.paintImageXObject ? (args[0] as string) : null, operator === OPS.paintImageMaskXObject);
         return boundsWithin(form, matrix, SHEET);
+      case OPS.paintImageXObjectRepeat: {
+        const [id, width, height, corners] = args as [string, number, number, Float32Array];
+        for (let at = 0; at < corners.length; at += 2) {
+          place(id, false, chain([width, 0, 0, height, corners[at]!, corners[at + 1]!], matrix));
+        }
+        return form;
+      }
+      case OPS.setFillColorN:
+      case OPS.setStrokeColorN:
+        notePattern(args as Parameters<typeof notePattern>[0]);
+        return form;
       case OPS.showText:
         return showText(index, args[0] as unknown[]);
       default:
@@ -191,6 +215,7 @@ export function readInstructions(
   return {
     count: fnArray.length,
     images,
+    inPatterns,
     lettersOverImages,
     reaching({ x, y, w, h }) {
       // Half a step makes up for the rounding of the reaches.

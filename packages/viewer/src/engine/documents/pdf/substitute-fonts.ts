@@ -27,7 +27,7 @@ const familyOf = ({ loadedName, fallbackName }: LoadedFont): (typeof FAMILIES)[n
 /** pdf.js's own stand-ins for text lack letters. Denied them, it draws by Unicode, in the family that it is told. */
 export const isStockTextFont = (file: string): boolean => /^(Liberation|Foxit(Serif|Fixed))/.test(file);
 
-/** By file. A font stays loaded for as long as the worker lives. */
+/** A font stays loaded for as long as the worker lives. */
 const faces = new Map<string, Promise<unknown>>();
 
 /** Gives one of a page's objects a bundled font, if it is a font that the file lacks. */
@@ -36,15 +36,15 @@ export async function substituteFont(object: object | null, platform: PdfPlatfor
   if (!font?.missingFile) return;
   const { family, generic } = familyOf(font);
   const isBold = font.bold || font.black;
-  const file = `${family}_${isBold ? '700Bold' : '400Regular'}${font.italic ? '_Italic' : ''}.ttf`;
-  if (!faces.has(file)) {
+  const face = `${family}_${isBold ? '700Bold' : '400Regular'}${font.italic ? '_Italic' : ''}`;
+  if (!faces.has(face)) {
     const descriptors = { weight: isBold ? '700' : '400', style: font.italic ? 'italic' : 'normal' };
-    const adding = platform.readData(file).then((bytes) => platform.addFont(`Bundled ${family}`, bytes, descriptors));
-    adding.catch(() => faces.delete(file));
-    faces.set(file, adding);
+    const adding = platform.readData(`${face}.ttf`).then((bytes) => platform.addFont(face, bytes, descriptors));
+    adding.catch(() => faces.delete(face));
+    faces.set(face, adding);
   }
-  await faces.get(file);
+  await faces.get(face);
   // Other scripts come from the device.
-  const value = { css: `"Bundled ${family}", ${generic}` };
+  const value = { css: `"${face}", ${generic}` };
   Object.defineProperty(font, 'systemFontInfo', { value, configurable: true });
 }

@@ -1,16 +1,15 @@
-import { boundsOf, clamp, type Place, transform } from '@reader/pages';
-import { AnnotationType, type PDFDocumentProxy } from '#pdfjs';
+import { clamp, type Place, transform } from '@reader/pages';
+import type { PDFDocumentProxy } from '#pdfjs';
 import type { LinkTarget, OutlineEntry } from '../../../protocol/index.ts';
 import type { Link } from '../../open-book.ts';
+import { type Annotation, areasOf, commentLinks } from './comments.ts';
 import { toFractions } from './geometry.ts';
 
 type Destination = string | unknown[] | null | undefined;
 type Bookmark = { title: string; dest: Destination; items: Bookmark[] };
 type Explicit = [page: number | { num: number; gen: number }, view: { name: string }, ...values: (number | null)[]];
 
-interface Annotation {
-  annotationType: number;
-  rect: [number, number, number, number];
+interface LinkAnnotation extends Annotation {
   url?: string;
   dest?: Destination;
   action?: string;
@@ -63,7 +62,7 @@ export async function linksOf(pdf: PDFDocumentProxy, sheet: number): Promise<Lin
     NextPage: sheet + 1,
     LastPage: pdf.numPages - 1,
   };
-  async function targetOf({ url, dest, action = '' }: Annotation): Promise<LinkTarget | null> {
+  async function targetOf({ url, dest, action = '' }: LinkAnnotation): Promise<LinkTarget | null> {
     if (url) return { url };
     const place = await placeOf(pdf, Object.hasOwn(named, action) ? [named[action], { name: 'Fit' }] : dest);
     return place && { place };
@@ -71,14 +70,12 @@ export async function linksOf(pdf: PDFDocumentProxy, sheet: number): Promise<Lin
 
   const page = await pdf.getPage(sheet + 1);
   const toSheet = toFractions(page);
-  const annotations = (await page.getAnnotations()) as Annotation[];
+  const annotations = (await page.getAnnotations()) as LinkAnnotation[];
   const links = annotations
-    .filter(({ annotationType }) => annotationType === AnnotationType.LINK)
+    .filter(({ subtype }) => subtype === 'Link')
     .map(async (annotation) => {
-      const [x1, y1, x2, y2] = annotation.rect;
-      const rect = boundsOf([transform(toSheet, { x: x1, y: y1 }), transform(toSheet, { x: x2, y: y2 })]);
       const target = await targetOf(annotation);
-      return target ? [{ rect, target }] : [];
+      return target ? areasOf(annotation, toSheet).map((rect) => ({ rect, target })) : [];
     });
-  return (await Promise.all(links)).flat();
+  return [...commentLinks(annotations, toSheet), ...(await Promise.all(links)).flat()];
 }

@@ -133,7 +133,7 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
   }
 
   return {
-    async withDecoded({ images, objects }, size, part, draw) {
+    async withDecoded({ images, inPatterns, objects }, size, part, draw) {
       const deferred = [...objects].flatMap(([id, image]) => (isDeferred(image) ? [{ id, image }] : []));
       const inHand = new Set(deferred.map(({ image }) => image.key));
       shrink(
@@ -142,7 +142,7 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
       );
       try {
         for (const { id, image } of deferred) {
-          const places = images.filter((place) => place.id === id);
+          const places = inPatterns.has(id) ? [] : images.filter((place) => place.id === id);
           if (places.length > 0 && !places.some(({ rect }) => overlap(rect, part))) continue;
           image.decoded = await decode(image, places, size, part);
         }
