@@ -10,6 +10,7 @@ import {
   inkPaths,
   noteBadge,
   noteText,
+  startDrawing,
 } from './support/annotations.ts';
 import { killAndRestart } from './support/kill.ts';
 import { importBooks, openBook } from './support/library.ts';
@@ -26,7 +27,6 @@ import {
   selectAt,
   setDisplay,
   uncrop,
-  useTool,
 } from './support/reader.ts';
 import { bookPage, boxOf, drag, expectSharp, Fingers, viewerFrame } from './support/surface.ts';
 import { openTab } from './support/sync.ts';
@@ -38,7 +38,7 @@ const across = (y: number): [Point, Point] => [
 ];
 
 async function drawOn(page: Page, number: number, from: Point, to: Point): Promise<void> {
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   await drawLine(page, number, from, to);
   await expect(inkPaths(page)).toHaveCount(1);
   await button(page, 'Done').click();
@@ -75,9 +75,9 @@ test('marks on the right half of a spread stay on their print without the split,
   await button(page, 'Note').click();
   await noteText(page).fill('Here');
   await closeSheet(page);
+  await startDrawing(page);
   const marked = await boxIn('.box[data-mark]');
   const { y } = centreOf(marked);
-  await useTool(page, 'Draw');
   await drag(page, { x: marked.x, y }, { x: marked.x + marked.w, y });
   await expect(inkPaths(page)).toHaveCount(1);
   await button(page, 'Done').click();
@@ -126,7 +126,7 @@ test('a scan with no text takes notes and stickers, which a tap edits and delete
 test('pen, highlighter, eraser, undo, pressure and stylus only', async ({ page }) => {
   await readBook(page, SAMPLES.djvu);
   await goToPage(page, 3);
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   await drawLine(page, 3, ...across(0.3));
   await radio(page, 'Highlighter').click();
   await drawLine(page, 3, ...across(0.5));
@@ -167,7 +167,7 @@ test('killing the app during drawing loses no finished stroke and no note', asyn
   await readBook(page, SAMPLES.pdf);
   await goToPage(page, 3);
   await addNote(page, 3, 'Kept');
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   for (const y of [0.5, 0.6]) await drawLine(page, 3, ...across(y));
   await expect(inkPaths(page)).toHaveCount(2);
   const fingers = new Fingers(page);
@@ -184,10 +184,10 @@ test('killing the app during drawing loses no finished stroke and no note', asyn
 test('the hub filters, edits, exports and deletes across books', async ({ page }) => {
   const text = String.raw`Ряд α 積分 ∑ <b>{\par}</b>`;
   await importBooks(page, [SAMPLES.pdf, SAMPLES.djvu]);
-  await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
   await openBook(page, 'Sums, Slopes and Areas (DjVu)');
   await expectReading(page);
   await uncrop(page);
+  await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
   await goToPage(page, 3);
   await button(await selectAt(page, 3, ON_WORDS), 'Scrap').click();
   await leaveReader(page);

@@ -14,32 +14,22 @@ import {
 } from './support/reader.ts';
 import { boxOf, expectSharp, longPress, stage, viewerFrame } from './support/surface.ts';
 import { openTab } from './support/sync.ts';
+import { finishSentence, said, standInForVoice } from './support/speech.ts';
 
 declare global {
   interface Window {
     opened: string[];
-    utterances: SpeechSynthesisUtterance[];
   }
 }
 
-/** Stands in for new tabs and for a voice. An utterance lasts until a test ends it. */
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    Object.assign(window, { opened: [], utterances: [] });
+/** Stands in for new tabs and for a voice. */
+test.beforeEach(async ({ page }) => {
+  await standInForVoice(page);
+  await page.addInitScript(() => {
+    window.opened = [];
     window.open = (url) => (window.opened.push(String(url)), null);
-    speechSynthesis.speak = (utterance) => void window.utterances.push(utterance);
-    speechSynthesis.cancel = () => window.utterances.at(-1)?.dispatchEvent(new Event('error'));
-  }),
-);
-
-const said = (page: Page): Promise<{ text: string; rate: number }[]> =>
-  page.evaluate(() => window.utterances.map(({ text, rate }) => ({ text, rate })));
-
-async function finishSentence(page: Page): Promise<void> {
-  const { length } = await said(page);
-  await page.evaluate(() => window.utterances.at(-1)!.dispatchEvent(new Event('end')));
-  await page.waitForFunction((before) => window.utterances.length > before, length);
-}
+  });
+});
 
 async function selectWord(page: Page, word: string): Promise<Locator> {
   await searchFor(page, word);

@@ -62,7 +62,7 @@ test('on a split, cropped book at night, contents and hits follow the halves in 
 
   await setDisplay(page, 'Right to left');
   await useTool(page, 'Search');
-  await expect(results(page).filter({ hasText: 'Figure 2.' })).toContainText('Page 3');
+  await expect(results(page).filter({ hasText: 'Figure 2.' })).toContainText('Page 4');
   await results(page).filter({ hasText: 'Figure 2.' }).click();
   await expect(page.getByText(/^1 of \d+$/)).toBeVisible();
   await button(page, 'End search').click();

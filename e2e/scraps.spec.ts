@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
-import { addNote, drawLine, exportAs, hubCards, inkPaths } from './support/annotations.ts';
+import { addNote, drawLine, exportAs, hubCards, inkPaths, startDrawing } from './support/annotations.ts';
 import { bookMenu, importBooks } from './support/library.ts';
 import {
   button,
@@ -11,7 +11,6 @@ import {
   radio,
   readBook,
   selectAt,
-  useTool,
 } from './support/reader.ts';
 import { bookPage, boxOf, drag, Fingers, viewerFrame } from './support/surface.ts';
 import { openTab } from './support/sync.ts';
@@ -76,7 +75,7 @@ async function stylus(
 test('a pinch leaves no dot, a stroke runs on to the next page, and a palm cuts none', async ({ page }) => {
   await readBook(page, SAMPLES.djvu);
   await goToPage(page, 3);
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   const fingers = new Fingers(page);
   await fingers.down({ x: 150, y: 300 }, { x: 220, y: 320 });
   await fingers.moveTo([

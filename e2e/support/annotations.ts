@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@reader/pages';
-import { button, closeSheet, pointOnScreen, selectAt } from './reader.ts';
-import { drag, viewerFrame } from './surface.ts';
+import { button, closeSheet, pointOnScreen, selectAt, useTool } from './reader.ts';
+import { drag, expectSharp, stage, viewerFrame } from './surface.ts';
 
 export const noteText = (page: Page): Locator => page.getByRole('dialog').getByRole('textbox', { name: 'Text' });
 
@@ -27,6 +27,13 @@ export async function editNote(page: Page, from: string, to: string): Promise<vo
 
 /** The saved strokes that the viewer paints. */
 export const inkPaths = (page: Page): Locator => viewerFrame(page).locator('.leaf:not([hidden]) svg.ink path');
+
+/** Waits until the page has come out from under the drawing tools. */
+export async function startDrawing(page: Page): Promise<void> {
+  await useTool(page, 'Draw');
+  await expect(stage(page)).toHaveAttribute('data-covered', /^[1-9]\d* [1-9]/);
+  await expectSharp(page);
+}
 
 /** In drawing mode: a straight line between two points, given in fractions of a page. */
 export async function drawLine(page: Page, number: number, from: Point, to: Point): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { SAMPLES } from '../../tools/paths.ts';
-import { drawLine, hubCards, noteText } from './annotations.ts';
+import { drawLine, hubCards, noteText, startDrawing } from './annotations.ts';
 import { bookMenu, chooseFiles, importBooks, importRow, openBook, shelfBook } from './library.ts';
 import {
   button,
@@ -195,7 +195,7 @@ const notes: Tour = async (page, stop) => {
   await button(page, 'Note').click();
   await noteText(page).fill('Compare the proof in chapter 2');
   await visit(page, stop, 'Note');
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   await drawLine(page, 5, ON_A_WORD, { x: 0.8, y: 0.5 });
   await stop('Drawing');
   await button(page, 'Done').click();

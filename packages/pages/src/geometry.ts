@@ -31,6 +31,9 @@ export const clamp = (value: number, low: number, high: number): number => Math.
 
 export const centreOf = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 });
 
+export const holdsPoint = (rect: Rect, { x, y }: Point): boolean =>
+  x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
+
 export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 export const cornersOf = ({ x, y, w, h }: Rect): Point[] => [

@@ -6,11 +6,12 @@ import { searchActions } from '@/features/lookup/searches';
 import { translateAction } from '@/features/online/translate-panel';
 import { SplitOffer } from '@/features/reading/display/split-offer';
 import { FileComments } from '@/features/reading/file-comments';
+import { searchInBookAction } from '@/features/reading/search/search-action';
 import { SearchBar } from '@/features/reading/search/search-bar';
 import { readingTools } from '@/features/reading/tools';
 import { RecogniseRow } from '@/features/recognition/recognise-panel';
 import { RecognitionCompanion } from '@/features/recognition/recognition-companion';
-import { listenTool, speakAction, SpeechBar } from '@/features/speech/speech-bar';
+import { listenAction, listenTool, speakAction, SpeechBar } from '@/features/speech/speech-bar';
 import { quoteAction, summaryTool } from '@/features/summary/reader-actions';
 import type { PlugIns } from '@/reader/plug-ins';
 
@@ -21,10 +22,12 @@ export const readerPlugIns: PlugIns = {
     noteAction,
     scrapAction,
     stickerAction,
+    defineAction,
+    translateAction,
+    searchInBookAction,
     quoteAction,
     speakAction,
-    translateAction,
-    defineAction,
+    listenAction,
     ...searchActions,
   ],
   companions: [PageMarks, FileComments, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],

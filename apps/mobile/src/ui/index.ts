@@ -1,3 +1,4 @@
+export * from './bar-extra';
 export * from './button';
 export * from './choices';
 export * from './dialog';

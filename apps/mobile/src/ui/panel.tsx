@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Animated, PanResponder, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarExtra } from './bar-extra';
 import { Button } from './button';
 import { useTransition } from './motion';
 import { Overlay } from './overlay';
@@ -57,6 +58,7 @@ export function Panel({ title, onClose, actions, tall, bare, clear, children }: 
             <Text role="heading" variant="panelTitle" numberOfLines={2} selectable={false} style={styles.title}>
               {title}
             </Text>
+            <BarExtra />
             {actions ?? <Button kind="plain" label={strings.common.done} onPress={onClose} />}
           </View>
         </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarExtra } from './bar-extra';
 import { IconButton } from './icon-button';
 import * as strings from './strings';
 import { Text } from './text';
@@ -36,6 +37,7 @@ export function Screen({ title, onBack, leading, actions, scroll, children }: Pr
         >
           {title}
         </Text>
+        <BarExtra />
         {actions}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -1,8 +1,8 @@
-import { centreOf, type Rect } from '../geometry.ts';
+import { centreOf, holdsPoint, type Rect } from '../geometry.ts';
 import type { Place, Word } from '../sheet.ts';
 import type { Definition } from './definitions.ts';
 import { isPageWord, isSameLabel, labelKey } from './label-words.ts';
-import { bottomOf, rightOf, sharesColumn } from './lines.ts';
+import { rightOf, sharesColumn } from './lines.ts';
 import { depthOf, type Mention, mentionsIn } from './mentions.ts';
 import { type Located, type Series, seriesOf, withoutListItems } from './series.ts';
 import type { SheetLabels } from './sheet-labels.ts';
@@ -33,9 +33,6 @@ const NAMES_ELSEWHERE = /^[ ,]+(?:\p{L}{1,4} )?(?:§|(?:\p{Lu}\p{L}+|\p{L}+\.) [
 const CITES_AFTER = /^[ ,]*(?:\p{L}{1,4} )?\[(?!0)[\p{Lu}\d]/u;
 const CITES_BEFORE = /(?:\[[\p{L}\d+]+(?:\][,;]?|[,;])|\p{Lu}\p{Ll}+[,.]?\d+[,;]?) ?\(?$/u;
 const YEAR = /\b(?:1[5-9]|20)\d\d\b/;
-
-const holds = (rect: Rect, { x, y }: { x: number; y: number }): boolean =>
-  x >= rect.x && x <= rightOf(rect) && y >= rect.y && y <= bottomOf(rect);
 
 export function createReferenceFinder(
   sheets: readonly (SheetLabels | null)[],
@@ -138,7 +135,7 @@ export function createReferenceFinder(
     const number = series.isHyphenated ? mention.number : mention.number.split('-')[0]!;
     const here = all.slice(firstOrders[sheet], firstOrders[sheet + 1]);
     const isOwnLabel = (each: Located): boolean =>
-      each.number === number && series.holds(each) && holds(each.rect, centreOf(rect));
+      each.number === number && series.holds(each) && holdsPoint(each.rect, centreOf(rect));
     if (here.some(isOwnLabel)) return null;
     const passed = here.findLast(
       (each) => (sharesColumn(each.rect, rect) || each.rect.x < rect.x) && each.rect.y < rect.y,

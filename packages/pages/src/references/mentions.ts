@@ -83,8 +83,11 @@ export function mentionsIn(words: readonly Word[]): Mention[] {
   }
   let end = 0;
   for (const { 0: all, index, groups } of text.matchAll(NAMED)) {
-    if (index < end) continue;
-    add('named', index, (end = index + all.length), groups!);
+    // The last word of a line, and then a heading or an entry of the contents.
+    const [named, after] = [firstEndingAfter(ends, index + groups!['name']!.length - 1), index + all.length];
+    const isHeading = words[named]!.endsLine && ends[named]! < after && /^ \p{Lu}/u.test(text.slice(after, after + 2));
+    if (index < end || isHeading) continue;
+    add('named', index, (end = after), groups!);
     for (LISTED.lastIndex = end; ; end = LISTED.lastIndex) {
       const next = LISTED.exec(text)?.groups;
       if (!next || depthOf(plainNumber(next['number']!)) !== depthOf(plainNumber(groups!['number']!))) break;

@@ -87,6 +87,10 @@ describe('nothing is found', () => {
     ).toEqual([]);
   });
 
+  it('from the end of one line of the contents and the start of the next', () => {
+    expect(referencesIn([opens('2.1 Limits'), opens('2.2 Slopes')], ['Limits', '2.2 Slopes'])).toEqual([]);
+  });
+
   it('between two equal claims, or for another book’s theorem', () => {
     const statements = [opens('Lemma 2.4 Let'), opens('Lemma 2.5 Let'), opens('Lemma 2.4 If')];
     expect(referencesIn(statements, ['by Lemma 2.4 and by Lemma 2.5 of [3]'])).toEqual([]);

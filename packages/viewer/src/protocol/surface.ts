@@ -107,10 +107,10 @@ export const surfaceCalls = {
   pageImage: call<{ page: number; width: number; style: 'shown' | 'uncropped' | 'plain' }>()(image.extend({ frame })),
   /**
    * A picture of what an inside link leads to, `width` CSS pixels wide. `marks` are its label, in fractions of the picture.
-   * `label` and `area` are in fractions of the sheet of `place`.
+   * `label` is in fractions of the sheet of `place`.
    */
   excerpt: call<{ target: ReferenceTarget; width: number; pixelRatio: number }>()(
-    z.object({ image, marks: z.array(rect), place, label: rect.nullable(), area: rect }),
+    z.object({ image, marks: z.array(rect), place, label: rect.nullable() }),
   ),
   /** What each page is called, and the number that they count up to. */
   setPageNames: call<{ names: string[]; last: string }>()(z.null()),

@@ -102,6 +102,7 @@ export class Stage {
     else if (turn.by > 0) this.curl.show(withViews(leaving), withViews(coming), turn, scene);
     else this.curl.show(withViews(coming), withViews(leaving), turn, scene);
     setData(this.node, 'motion', motion);
+    setData(this.node, 'covered', `${scene.covered.top} ${scene.covered.bottom}`);
     const isScrolling = scene.continuous && motion === 'moving';
     setData(this.thumb, 'shown', isScrolling);
     if (isScrolling) this.moveThumb(scene);

@@ -1,15 +1,14 @@
-import type { SheetRects } from '@reader/viewer/protocol';
 import * as Speech from 'expo-speech';
 import { currentCatalogue, store } from '@/data';
 import { failureText } from '@/services/viewer/failure-text';
-import { tellViewer } from '@/services/viewer/viewer';
 import { observable, toast } from '@/ui';
 import * as strings from '@/ui/strings';
+import { showSpoken, type Spot } from './following';
 
 export interface Sentence {
   text: string;
   /** Where it is printed, to light it up and follow it. */
-  spot: SheetRects | null;
+  spot: Spot | null;
 }
 
 /** Gives the next sentence each time, and undefined at the end. */
@@ -38,7 +37,7 @@ export function stop(): void {
   if (!recital) return;
   recital = null;
   void interrupt('stopped');
-  tellViewer('spotlight', null);
+  showSpoken(null);
 }
 
 function fail(message: string): void {
@@ -57,7 +56,7 @@ async function speakOn(current: Recital, thisTake: number): Promise<void> {
   if (thisTake !== take) return;
   if (!sentence) return current.hasBegun ? stop() : fail(strings.lookup.speech.noText);
   current.hasBegun = true;
-  tellViewer('spotlight', sentence.spot);
+  showSpoken(sentence.spot);
   Speech.speak(sentence.text, {
     language: current.language,
     rate: store.getState().speech.rate,
@@ -84,6 +83,7 @@ export function resume(): void {
 export function play(bookId: string, script: Script): void {
   // Android's engine takes a bare language code, and `en-GB` would be none to it.
   const language = /^[a-z]{2,3}(?=$|[-_])/i.exec(currentCatalogue().metadata[bookId]?.language ?? '')?.[0];
+  if (recital) showSpoken(null);
   recital = { script, language: language?.toLowerCase(), sentence: script(), hasBegun: false };
   resume();
 }

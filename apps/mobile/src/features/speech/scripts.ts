@@ -1,8 +1,9 @@
-import { appliedSplit, placeOnSheet } from '@reader/pages';
+import { appliedSplit, type Place } from '@reader/pages';
 import type { Reading } from '@/reader/reading';
 import { splitSettingsOf } from '@/services/pages/choices';
 import { viewer } from '@/services/viewer/viewer';
 import type { Script, Sentence } from './player';
+import { firstInView, nearestTo } from './start';
 
 /** Up to 400 characters, ending with a sentence or else with a word. Android refuses a long text outright. */
 const PIECE = /.{1,400}(?:[.!?]\s|$)|.{1,400}\s|.{1,400}/gsu;
@@ -22,25 +23,27 @@ async function sentencesOn(page: number, { file, pages, choices }: Reading): Pro
   const sentences = await viewer.call('sentences', { file, page: { sheet, side }, cut });
   return sentences
     .filter(({ text }) => HAS_WORDS.test(text))
-    .map(({ text, rects }) => ({ text, spot: { sheet, rects } }));
+    .map(({ text, rects }) => ({ text, spot: { page, sheet, rects } }));
 }
 
-/** Leaves out what has been scrolled past. */
-async function fromTopOfScreen(page: number, sentences: Sentence[]): Promise<Sentence[]> {
-  const shown = (await viewer.call('pagesOnScreen', null)).find((each) => each.page === page);
-  const top = shown ? placeOnSheet(shown.frame, { x: 0.5, y: -shown.box.y / shown.box.h }).y : 0;
-  const start = sentences.findIndex(({ spot }) => spot?.rects.some(({ y, h }) => y + h > top));
-  return start < 0 ? [] : sentences.slice(start);
-}
+/** From the sentence at a place, or else the first in view, to the end of the book, passing over pages with no text. */
+export function bookScript(reading: Reading, from?: Place): Script {
+  const { pages, choices } = reading;
+  let page: number | undefined;
+  let waiting: Sentence[] = [];
 
-/** From the first sentence in view to the end of the book, passing over pages that have no text. */
-export function bookScript(reading: Reading): Script {
-  let [page, waiting] = [reading.page, [] as Sentence[]];
+  async function begin(): Promise<number> {
+    const place = from ?? (await viewer.call('firstPlaceInView', null));
+    const first = pages.pageOf(place);
+    const sentences = await sentencesOn(first, reading);
+    const lines = sentences.map(({ spot }) => spot?.rects ?? []);
+    waiting = sentences.slice(from ? nearestTo(lines, place) : firstInView(lines, place, choices.direction));
+    return first;
+  }
+
   return async () => {
-    for (; waiting.length === 0 && page < reading.pages.count; page++) {
-      waiting = await sentencesOn(page, reading);
-      if (page === reading.page) waiting = await fromTopOfScreen(page, waiting);
-    }
+    page ??= await begin();
+    while (waiting.length === 0 && ++page < pages.count) waiting = await sentencesOn(page, reading);
     return waiting.shift();
   };
 }

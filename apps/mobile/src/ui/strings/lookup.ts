@@ -17,7 +17,11 @@ export const lookup = {
   speech: {
     speak: 'Speak',
     listen: 'Listen',
+    listenFromHere: 'Listen from here',
     title: 'Reading aloud',
+    pauseElsewhere: 'Pause reading aloud',
+    resumeElsewhere: 'Resume reading aloud',
+    follow: 'Show what is being read',
     pause: 'Pause',
     resume: 'Resume',
     stop: 'Stop',

@@ -28,7 +28,9 @@ export function useContents(): { entries: ContentsRow[] | undefined; current: nu
 }
 
 /** Names the section of a place, which is either a line of print or the top of a screen. */
-export function useSections(): (place: Place, kind: 'line' | 'screen') => string | undefined {
+export type SectionFinder = (place: Place, kind: 'line' | 'screen') => string | undefined;
+
+export function useSections(): SectionFinder {
   const { pages } = useReading();
   const { entries, spots } = useEntries();
   return useCallback(

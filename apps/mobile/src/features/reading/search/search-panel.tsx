@@ -1,6 +1,6 @@
 import type { SearchQuery } from '@reader/pages';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useEffect } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
@@ -20,7 +20,15 @@ import {
   Touchable,
 } from '@/ui';
 import * as strings from '@/ui/strings';
+import { type SectionFinder, useSections } from '../contents/use-contents';
+import { useHitSection } from './use-hit-section';
 import { type Result, useResults } from './use-results';
+
+export const LONGEST_QUERY = 500;
+
+const ROWS_ON_SCREEN = 12;
+/** A strip of the row before shows that the list goes on upward. */
+const ROW_ABOVE_SHOWN = 24;
 
 const text = strings.reader.search;
 const modes = optionsOf<SearchQuery['mode']>(text.modes);
@@ -56,9 +64,16 @@ function Status({ query, outcome, hits }: SearchState): ReactElement {
   );
 }
 
-function ResultRow({ result: { hit, page }, current }: { result: Result; current: boolean }): ReactElement {
+interface RowProps {
+  result: Result;
+  current: boolean;
+  sectionAt: SectionFinder;
+}
+
+function ResultRow({ result: { hit, page }, current, sectionAt }: RowProps): ReactElement {
   const styles = useStyles();
   const { pages, search, leaveFor, close } = useReading();
+  const section = useHitSection(hit, sectionAt);
   function show(): void {
     close();
     leaveFor(page);
@@ -66,9 +81,14 @@ function ResultRow({ result: { hit, page }, current }: { result: Result; current
   }
   return (
     <Touchable testID="search-result" style={[styles.result, current && styles.current]} onPress={show}>
-      <Text variant="section" tone="muted">
-        {strings.reader.page(pages.nameOf(page))}
-      </Text>
+      <View style={styles.where}>
+        <Text variant="section" tone="muted">
+          {strings.reader.page(pages.nameAt({ sheet: hit.sheet, x: hit.x, y: 0.5 }))}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.field}>
+          {section}
+        </Text>
+      </View>
       <Text variant="quote" numberOfLines={3}>
         {hit.before}
         <Text variant="quote" tone="accentText" style={styles.match}>
@@ -80,11 +100,41 @@ function ResultRow({ result: { hit, page }, current }: { result: Result; current
   );
 }
 
+/** It opens at the hit last shown on this page, or else at the first from this page on, once the search has got there. */
+function ResultList({ results, current, outcome }: SearchState & { results: Result[] }): ReactElement {
+  const { page } = useReading();
+  const sectionAt = useSections();
+  const list = useRef<FlashListRef<Result>>(null);
+  const shown = results.findIndex((each) => each.hit === current && each.page === page);
+  const ahead = shown >= 0 ? shown : results.findIndex((each) => each.page >= page);
+  const start = ahead >= 0 ? ahead : outcome.name === 'running' ? null : results.length - 1;
+  const [isLoaded, setLoaded] = useState(false);
+  const isPlaced = useRef(false);
+  useEffect(() => {
+    if (!isLoaded || start === null || isPlaced.current) return;
+    // The rows after it must be there too, or the list can't bring it to the top.
+    isPlaced.current = outcome.name !== 'running' || results.length > start + ROWS_ON_SCREEN;
+    if (start > 0) void list.current?.scrollToIndex({ index: start, viewOffset: -ROW_ABOVE_SHOWN });
+  }, [isLoaded, start, outcome.name, results.length]);
+  return (
+    <FlashList
+      ref={list}
+      data={results}
+      extraData={[current, sectionAt]}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <ResultRow result={item} current={item.hit === current} sectionAt={sectionAt} />}
+      onLoad={() => setLoaded(true)}
+      onScrollBeginDrag={() => (isPlaced.current = true)}
+    />
+  );
+}
+
 export function SearchPanel(): ReactElement {
   const styles = useStyles();
   const { search, pages, close } = useReading();
   const { results, ...state } = useResults();
-  const { query, outcome, current } = state;
+  const { query, outcome } = state;
   // Pages may have been recognised since a search came up empty.
   useEffect(() => {
     if (search.state.get().hits.length === 0) search.run();
@@ -94,18 +144,17 @@ export function SearchPanel(): ReactElement {
     outcome.name === 'done' &&
     !outcome.stoppedAtLimit &&
     (outcome.sheetsWithText < pages.sheets.length / 2 || outcome.sheetsUnreadable > 0);
-  const currentIndex = results.findIndex(({ hit }) => hit === current);
   return (
     <Panel tall title={text.title} onClose={close}>
       <View style={styles.form}>
         <View style={styles.row}>
           <Field
             hideLabel
-            autoFocus={results.length === 0}
+            autoFocus={results.length === 0 && outcome.name !== 'running'}
             icon="search-outline"
             label={text.label}
             value={query.text}
-            maxLength={500}
+            maxLength={LONGEST_QUERY}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
@@ -134,16 +183,7 @@ export function SearchPanel(): ReactElement {
           <ProgressBar height={2} label={text.searching(0)} value={outcome.sheetsSearched / pages.sheets.length} />
         )}
       </View>
-      {results.length > 0 && (
-        <FlashList
-          data={results}
-          extraData={current}
-          initialScrollIndex={currentIndex > 2 ? currentIndex - 1 : undefined}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <ResultRow result={item} current={item.hit === current} />}
-        />
-      )}
+      {results.length > 0 && <ResultList results={results} {...state} />}
     </Panel>
   );
 }
@@ -161,6 +201,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radii.field,
   },
   toggled: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  where: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 10 },
   progress: { height: 2 },
   result: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 2, borderTopWidth: 1, borderColor: colours.border },
   current: { backgroundColor: colours.accentTint },
