@@ -31,7 +31,8 @@ function fromTheLeft(boxes: readonly Box[]): Int32Array {
 export function runsOf(boxes: readonly Box[], gap: number, lineHeight: number): Run[] {
   const runs: Run[] = [];
   const tallest = TALLEST_LETTERING * lineHeight;
-  const bandOf = (y: number): number => Math.floor(y / (lineHeight || 1));
+  // A file may set type of almost no size, whose bands would be past counting.
+  const bandOf = (y: number): number => Math.floor(y / Math.max(lineHeight, 1e-6));
   // For each level band of the page, the runs in it that may still grow.
   const open = new Map<number, number[]>();
   function enter(run: number, from: number, to: number): void {

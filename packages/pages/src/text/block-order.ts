@@ -40,7 +40,8 @@ function readsOn(passage: Passage, next: Phrase, line: number): boolean {
   return (
     Math.max(next.top - last.bottom, last.top - next.bottom) < FORMULA_HEIGHT * line &&
     next.left > Math.max(passage.left + line, last.left - WIDEST_SYMBOLS * line) &&
-    (next.top < last.top || gapBetween(last, next) < FORMULA_HEIGHT * line) &&
+    ((next.top < last.top && last.top - next.bottom < WIDEST_LEADING * line) ||
+      gapBetween(last, next) < FORMULA_HEIGHT * line) &&
     !passage.phrases.slice(-PHRASES_LOOKED_BACK).some(goesBackOver)
   );
 }
