@@ -32,7 +32,7 @@ const inkIn = (picture: Locator): Promise<{ print: number; red: number }> =>
   });
 
 test('a dragged box and a drawing show with their piece of a scan, in the hub and in exports', async ({ page }) => {
-  await readBook(page, SAMPLES.spreads);
+  await readBook(page, SAMPLES.scan);
   await goToPage(page, 3);
   await button(await selectAt(page, 3, { x: 0.25, y: 0.4 }), 'Scrap').click();
   await drawLine(page, 3, { x: 0.1, y: 0.2 }, { x: 0.45, y: 0.5 });
@@ -112,7 +112,7 @@ test('a pinch leaves no dot, a stroke runs on to the next page, and a palm cuts 
 });
 
 test('the hub searches, follows midnight and a deleted book', async ({ page }) => {
-  await page.clock.setFixedTime(new Date(2027, 0, 6, 23, 59));
+  await page.clock.setSystemTime(new Date(2027, 0, 6, 12));
   await readBook(page, SAMPLES.pdf);
   await goToPage(page, 3);
   await addNote(page, 3, 'Ёмкость и Poincaré [1]', { x: 0.4, y: 0.3 });
@@ -136,7 +136,7 @@ test('the hub searches, follows midnight and a deleted book', async ({ page }) =
   await page.getByRole('combobox', { name: 'Book' }).selectOption({ index: 1 });
   await closeSheet(page);
   await expect(hubCards(page)).toHaveCount(2);
-  await page.clock.setFixedTime(new Date(2027, 0, 7, 0, 1));
+  await page.clock.setSystemTime(new Date(2027, 0, 7, 0, 1));
   await expect(page.getByText('No annotations match')).toBeVisible();
 
   await button(page, 'Filters').click();

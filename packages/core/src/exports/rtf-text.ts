@@ -18,10 +18,12 @@ export const escapeRtf = (text: string): string =>
     .map((run, at) => (at % 2 === 1 ? `{\\rtlch ${escapeUnits(run)}}` : escapeUnits(run)))
     .join('');
 
-/** Right-to-left runs take their weight, slant and size from the twin commands that start with `a`. */
-export const BOLD = '\\b\\ab';
-export const ITALIC = '\\i\\ai';
-export const sized = (halfPoints: number): string => `\\fs${halfPoints}\\afs${halfPoints}`;
+/** Right-to-left runs take their weight, slant and size from a twin of the command, given as Word gives it. */
+const inBothDirections = (command: string): string => `\\rtlch\\a${command}\\ltrch\\${command}`;
+
+export const BOLD = inBothDirections('b');
+export const ITALIC = inBothDirections('i');
+export const sized = (halfPoints: number): string => inBothDirections(`fs${halfPoints}`);
 
 export const directionOf = (text: string): string => (isRightToLeft(text) ? '\\rtlpar\\qr' : '');
 
