@@ -19,7 +19,7 @@ import { open } from './books.ts';
 
 export interface CropScore {
   pages: number;
-  /** Words of three or more letters that lie on the sheet and cross the crop. */
+  /** Words of three or more letters that lie on the sheet and cross the crop, but for those of a margin's stamp. */
   clipped: string[];
   /** The same count when the crop goes by pixels alone, as on a scan without text. */
   clippedByPixels: number;
@@ -29,6 +29,7 @@ export interface CropScore {
 
 const marginsOf = ({ x, y, w, h }: Rect): Insets => ({ top: y, right: 1 - x - w, bottom: 1 - y - h, left: x });
 const EDGES = ['top', 'right', 'bottom', 'left'] as const;
+const overlap = (a: Rect, b: Rect): boolean => a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h;
 const crosses = (rect: Rect, insets: Insets): boolean => {
   const margins = marginsOf(rect);
   return EDGES.every((edge) => margins[edge] >= 0) && EDGES.some((edge) => margins[edge] < insets[edge]);
@@ -64,6 +65,7 @@ export async function scoreCrop(path: string, step = 1): Promise<CropScore> {
       );
     const insets = insetsBy('withText');
     for (const { text, rect } of words.filter((word) => /(\p{L}.*){3}/u.test(word.text))) {
+      if (own.withText.print.outliers.some((strip) => overlap(strip, rect))) continue;
       if (crosses(rect, insets)) score.clipped.push(`${text} on page ${sheet + 1}`);
       if (crosses(rect, insetsBy('byPixels'))) score.clippedByPixels++;
     }

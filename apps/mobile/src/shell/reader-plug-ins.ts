@@ -9,6 +9,7 @@ import { FileComments } from '@/features/reading/file-comments';
 import { searchInBookAction } from '@/features/reading/search/search-action';
 import { SearchBar } from '@/features/reading/search/search-bar';
 import { readingTools } from '@/features/reading/tools';
+import { RecogniseButton } from '@/features/recognition/recognise-button';
 import { RecogniseRow } from '@/features/recognition/recognise-panel';
 import { RecognitionCompanion } from '@/features/recognition/recognition-companion';
 import { listenAction, listenTool, speakAction, SpeechBar } from '@/features/speech/speech-bar';
@@ -32,4 +33,5 @@ export const readerPlugIns: PlugIns = {
   ],
   companions: [PageMarks, FileComments, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],
   scanRows: [RecogniseRow],
+  MissingText: RecogniseButton,
 };

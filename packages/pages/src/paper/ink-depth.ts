@@ -1,6 +1,6 @@
 import { clamp, type Size } from '../geometry.ts';
 import { quantile } from '../statistics.ts';
-import { flagsWhere, flood } from './cells.ts';
+import { cellsIn, flagsWhere, flood } from './cells.ts';
 
 /** In cells: the ink near a place is that of a few words around it. */
 const BLOCK = 5;
@@ -8,9 +8,12 @@ const BLOCK = 5;
 const SURE_INK = 0.5;
 const PALEST_INK = 0.25;
 /** Fading print keeps this share of its depth from one block to the next. */
-const FADING = 0.7;
-/** No sheet's ink is taken to be paler than this, so that nothing is raised out of a blank page. */
-const LEAST_USUAL = 80;
+const FADING = 0.62;
+/** A block with less ink than so many cells hold has only a speck, or the tip of a letter. */
+const LEAST_CELLS = 3;
+/** Print is this many times deeper than the faintest mark that is no grain. */
+const CLEAR_OF_GRAIN = 2;
+const BLACK_INK = 200;
 
 /** A depth is how much of its paper's light a mark takes away, out of 255. */
 export interface InkDepths {
@@ -21,6 +24,26 @@ export interface InkDepths {
   grain: number;
 }
 
+/** Print fades by degrees, in glare or from a dry ribbon. Show-through is much paler than the print next to it. */
+function inkBlocks(blocks: Size, deepest: Uint8Array, weights: Float32Array, usual: number): Uint8Array {
+  function isLikeItsNeighbours(block: number): boolean {
+    const [x, y] = [block % blocks.width, Math.floor(block / blocks.width)];
+    const around = cellsIn(blocks, { left: x - 1, top: y - 1, right: x + 2, bottom: y + 2 });
+    const isWordy = weights[block]! > LEAST_CELLS * deepest[block]! ** 2;
+    return isWordy && around.every((near) => deepest[block]! >= FADING * deepest[near]!);
+  }
+  const isInk = flagsWhere(blocks, (block) => deepest[block]! >= SURE_INK * usual);
+  const isReached = isInk.slice();
+  const sources = [...isInk.keys()].filter((block) => isInk[block] && isLikeItsNeighbours(block));
+  flood(blocks, sources, (to) => {
+    if (isReached[to]) return false;
+    isReached[to] = 1;
+    isInk[to] = Number(deepest[to]! >= PALEST_INK * usual && isLikeItsNeighbours(to));
+    return isInk[to] === 1;
+  });
+  return isInk;
+}
+
 /** `depths` has each cell's deepest pixel, and `counts` says which cells are plain paper. */
 export function findInkDepths(grid: Size, depths: Uint8Array, counts: Uint8Array): InkDepths {
   const { width, height } = grid;
@@ -29,7 +52,9 @@ export function findInkDepths(grid: Size, depths: Uint8Array, counts: Uint8Array
   const grain = quantile(sample, 0.15);
   const faintest = 2 * grain + 16;
   const marks = sample.filter((depth) => depth > faintest);
-  const usual = marks.length > 20 ? Math.max(LEAST_USUAL, quantile(marks, 0.8)) : LEAST_USUAL * 2;
+  // On a blank page the deepest marks are only the end of the grain, and must not be raised.
+  const deep = marks.length > 20 ? quantile(marks, 0.8) : 0;
+  const usual = deep > CLEAR_OF_GRAIN * faintest ? deep : BLACK_INK;
 
   const blocks = { width: Math.ceil(width / BLOCK), height: Math.ceil(height / BLOCK) };
   const count = blocks.width * blocks.height;
@@ -45,17 +70,7 @@ export function findInkDepths(grid: Size, depths: Uint8Array, counts: Uint8Array
       if (depth > deepest[block]!) deepest[block] = depth;
     }
   }
-  const isInk = flagsWhere(blocks, (block) => deepest[block]! >= SURE_INK * usual);
-  // Print fades by degrees, in glare or from a dry ribbon. Show-through is much paler than the print next to it.
-  flood(
-    blocks,
-    [...isInk.keys()].filter((block) => isInk[block]),
-    (to, from) => {
-      if (isInk[to] || deepest[to]! < Math.max(FADING * deepest[from]!, PALEST_INK * usual)) return false;
-      isInk[to] = 1;
-      return true;
-    },
-  );
+  const isInk = inkBlocks(blocks, deepest, weights, usual);
 
   // Where there is little ink nearby, the usual ink has the larger say.
   const say = (PALEST_INK * usual) ** 2;

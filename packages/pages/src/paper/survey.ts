@@ -122,12 +122,12 @@ function marksOf(
   grid: Size,
   paper: Uint32Array,
   ink: Uint8Array,
-  least: (ink: number) => number,
+  least: (cell: number) => number,
   depths: Uint8Array,
 ): Uint8Array {
   const marks = new Uint8Array(lumas.length);
   for (let cell = 0; cell < paper.length; cell++) {
-    const faintest = least(ink[cell]!);
+    const faintest = least(cell);
     if (depths[cell]! < faintest) continue;
     const left = (cell % grid.width) * CELL;
     const top = ((cell / grid.width) | 0) * CELL;
@@ -182,14 +182,14 @@ export function surveyPaper(picture: Picture, images: readonly Rect[]): PaperSur
   const { near: ink, usual, grain } = findInkDepths(cells, depths, isPlain);
   let offWhite = 0;
   for (let at = 0; at < ink.length; at++) {
-    if (isShaded?.[at]) ink[at] = 255;
     if (isPlain[at] && lightOf(ground.paper[at]!) < PURE_WHITE) offWhite++;
   }
   const isClean = grain === 0 && offWhite < 0.01 * isPlain.length && usual >= FULL_INK;
   const least =
     isScan && !isClean
-      ? (near: number): number => Math.max(0.33 * near, 2 * grain + 16)
+      ? (cell: number): number => Math.max(isShaded?.[cell] ? 0 : 0.33 * ink[cell]!, 2 * grain + 16)
       : (): number => (isScan ? 16 : 8);
   const marks = marksOf(cells.lumas, size, grid, ground.paper, ink, least, depths);
+  for (let at = 0; at < ink.length; at++) if (isShaded?.[at]) ink[at] = 255;
   return { kind: !isScan ? 'typeset' : isClean ? 'clean' : 'toned', size, grid, ...ground, ink, grain, marks };
 }

@@ -99,7 +99,7 @@ export function findPrint(survey: PaperSurvey | null, frame: PageFrame, words: r
   const mapped = new Map(lettering.map((box, at) => [box, letteringRects[at]!]));
   const boxes = [...sure, ...slight]
     .flatMap((blob) => piecesOf(blob, size.width))
-    .concat(page.photos, wordBoxes(words, frame.outline, size));
+    .concat(page.photos, wordBoxes(kind === 'typeset' ? [] : words, frame.outline, size));
   const { body, outliers } = outliersAmong(boxes.map((box) => mapped.get(box) ?? onPage(box)));
   const printed = boxes.length > 0 && enclosing(boxes);
   const spared = doubtful.filter((blob) => printed && clearanceIn(printed, blob) >= 0);

@@ -25,6 +25,8 @@ const TEXTURE = { lettering: 0.6, wideByEdge: 1.1, tallByEdge: 2.2 };
 const STREAKS = 0.3;
 /** Of the nearby ink. A small mark paler than this is print only among other print. */
 const PALE = 0.55;
+/** A pale patch with more than this share of specks is dirt. */
+const DUST = 0.6;
 /** The share of a page, all round, in which its edges, the fold and the facing page lie. */
 const RIM = 0.15;
 
@@ -50,7 +52,8 @@ interface Surroundings {
   nearOff: Uint8Array;
 }
 
-const isSpeck = (box: Box): boolean => heightOf(box) < SMALLEST_LETTER && widthOf(box) < SHORT_WORD / 2;
+const isSpeck = (patch: Patch): boolean =>
+  (heightOf(patch) < SMALLEST_LETTER && widthOf(patch) < SHORT_WORD / 2) || (patch.dust > DUST && patch.depth < 1);
 const sidewaysFrom = (body: Box, box: Box): number => Math.max(body.left - box.right, box.left - body.right);
 
 function withoutRim(page: Box): Box {
@@ -85,6 +88,7 @@ function isLine(page: PageMarks, blob: Blob, byOff: Uint8Array): boolean {
 }
 
 const isLettering = (patch: Patch): boolean =>
+  !isSpeck(patch) &&
   lengthOf(patch) >= SHORT_WORD &&
   breadthOf(patch) >= SMALLEST_LETTER &&
   patch.texture >= TEXTURE.lettering &&
@@ -275,10 +279,14 @@ export function sortMarks(page: PageMarks): Sorted {
     if (!core.has(patch)) kinds.set(patch, kindOf(patch, edges, around));
   }
   // A pale letter next to a word, or a word in the binding's shadow, is the end of that word's line.
-  const words = patches.filter((patch) => core.has(patch) || (kinds.get(patch) && isLettering(patch)));
+  const words = patches.filter(
+    (patch) =>
+      core.has(patch) ||
+      (kinds.get(patch) && kinds.get(patch) !== 'doubtful' && (isLettering(patch) || breadthOf(patch) > SHORT_WORD)),
+  );
   const endsLine = (patch: Patch, kind: keyof Sorted | null): boolean =>
     (kind === 'doubtful'
-      ? !isSpeck(patch) && heightOf(patch) < SHORT_WORD
+      ? !isSpeck(patch) && heightOf(patch) < 2.5 * SHORT_WORD
       : !kind && isLettering(patch) && heightOf(patch) < SHORT_WORD) &&
     words.some((word) => distanceBetween(word, patch) < 1.5 * NEAR);
   for (const [patch, found] of kinds) {

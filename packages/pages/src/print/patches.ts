@@ -15,6 +15,8 @@ export interface Patch extends Box {
   blobs: Blob[];
   /** Its deepest stroke, as a share of the nearby ink. */
   depth: number;
+  /** The share of its pixels that lie in specks. */
+  dust: number;
   /** Strokes crossed for each pixel of its length, in the direction that crosses fewer. Letters give 1 or more. */
   texture: number;
   /** Level strokes for each upright one. Letters have both; the side of a stack of leaves has only upright ones. */
@@ -35,7 +37,11 @@ function isCrossing(marks: Uint8Array, at: number, step: number): boolean {
 export function patchOf(blobs: Blob[], { marks, width }: PageMarks): Patch {
   const box = enclosing(blobs);
   let [deepest, upright, level] = [0, 0, 0];
-  for (const { pixels } of blobs) {
+  let [all, inSpecks] = [0, 0];
+  for (const blob of blobs) {
+    const { pixels } = blob;
+    all += pixels.length;
+    if (pixels.length < 2 * SMALLEST_LETTER) inSpecks += pixels.length;
     for (let i = 0; i < pixels.length; i++) {
       const at = pixels[i]!;
       if (marks[at]! > deepest) deepest = marks[at]!;
@@ -44,5 +50,12 @@ export function patchOf(blobs: Blob[], { marks, width }: PageMarks): Patch {
     }
   }
   const texture = Math.min(upright / widthOf(box), level / heightOf(box));
-  return { ...box, blobs, depth: deepest / 128, texture, levelShare: level / Math.max(1, upright) };
+  return {
+    ...box,
+    blobs,
+    depth: deepest / 128,
+    dust: inSpecks / all,
+    texture,
+    levelShare: level / Math.max(1, upright),
+  };
 }
