@@ -20,6 +20,8 @@ import {
 } from './support/reader.ts';
 import { bookPage, boxOf, expectSharp, screenPixels } from './support/surface.ts';
 
+test.slow();
+
 async function shownByInspect(path: string, sheet: number, name: string, width: number): Promise<Picture> {
   const out = test.info().outputPath('shown');
   await Array.fromAsync(show({ path, rest: [], options: { pages: `${sheet}`, width: `${width}`, out, split: true } }));

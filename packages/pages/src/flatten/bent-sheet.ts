@@ -3,30 +3,24 @@ import { median } from '../statistics.ts';
 import { fitKeystone, laidBack, stoodUp } from './keystone.ts';
 import { fitLevels } from './levels.ts';
 import type { BentSheet } from './mesh.ts';
-import { type Greys, type Ridges, SLICE } from './ridges.ts';
+import { type Greys, type Ridges } from './ridges.ts';
 import { degreesOf, localSlopes, unevenness } from './slopes.ts';
-import {
-  asScanned,
-  type Chord,
-  chordsOf,
-  endsOf,
-  longChords,
-  slopeOf,
-  SPAN,
-  type Trace,
-  traceLines,
-} from './traces.ts';
+import { asScanned, type Chord, chordsOf, endsOf, reliable, slopeOf, SPAN, type Trace, traceLines } from './traces.ts';
 import { findMargins, findRules, type Upright } from './uprights.ts';
 
 /** In degrees: less than this is not seen, and flat scans stay under it. */
-const LEAST_BEND = 0.35;
+const LEAST_BEND = 0.3;
 const LEAST_TAPER = 1.5;
-/** With text in few parts of the page, a bend must be plain: this many degrees, shared between them. */
-const LEAST_TOTAL_BEND = 4;
 const FEWEST_PARTS = 4;
-/** Flattening must leave at most this share of the unevenness, and this share of the text within a pixel of level. */
-const MOST_LEFT = 0.5;
-const LEAST_LEVELLED = 0.6;
+/** With less than this share of its lines as text, a page has only the labels of a figure. */
+const LEAST_TEXT = 0.2;
+/** In pixels: a chord that misses level by more than this is off its line altogether. */
+const WORST_MISS = 2;
+/** Flattening must take away this much of the chords' squared misses, in all and as a share. */
+const LEAST_GAIN = 25;
+const LEAST_SHARE_GAINED = 0.45;
+/** What it leaves of them, for each chord, is no more than the shapes of letters explain. */
+const MOST_LEFT = 1;
 
 const moved = (chords: readonly Chord[], move: (point: Point) => Point): Chord[] =>
   chords.map(({ from, to, isText }) => ({ from: move(from), to: move(to), isText }));
@@ -35,53 +29,58 @@ const moved = (chords: readonly Chord[], move: (point: Point) => Point): Chord[]
 const isAskew = (margins: readonly Upright[], tilt: number, height: number): boolean =>
   margins.some(({ lean, weight }) => weight > height / 2 && Math.abs(degreesOf(lean) + tilt) > LEAST_TAPER / 2);
 
-function levels({ keystone, levelOf }: BentSheet, text: readonly Chord[], bend: number): boolean {
-  const flat = moved(text, (point) => {
-    const upright = stoodUp(keystone, point);
-    return { x: upright.x, y: levelOf(upright) };
-  });
-  const levelled = flat.filter(({ from, to }) => Math.abs(to.y - from.y) < 1).length;
-  const left = unevenness(localSlopes(flat), 0);
-  return levelled >= LEAST_LEVELLED * flat.length && left <= MOST_LEFT * Math.max(bend, LEAST_BEND);
-}
+const judged = (traces: readonly Trace[]): Chord[] => [
+  ...chordsOf(traces, SPAN.medium),
+  ...chordsOf(traces, SPAN.long),
+];
 
-/** Fits the page's curl and perspective. Null for a flat page, and where the fit does not measurably level its text. */
+const missesOf = (chords: readonly Chord[], slope: number): number =>
+  chords.reduce(
+    (sum, { from, to }) => sum + Math.min(WORST_MISS, Math.abs(to.y - from.y - slope * (to.x - from.x))) ** 2,
+    0,
+  );
+
+/** Fits the page's curl and perspective. Null for a flat page, and where the fit does not measurably level its lines. */
 export function fitBentSheet(greys: Greys, ridges: Ridges, firstTraces: readonly Trace[]): BentSheet | null {
   const { pitch } = ridges;
-  const firstChords = longChords(firstTraces, pitch);
-  const textSlopes = localSlopes(firstChords.filter(({ isText }) => isText));
+  const firstChords = chordsOf(reliable(firstTraces), SPAN.medium);
+  const text = firstChords.filter(({ isText }) => isText);
+  const textSlopes = localSlopes(text);
   // A table or a plot goes by its rules. Those may be drawn curved, so its upright lines must show a camera too.
-  const goesByText = textSlopes.length >= FEWEST_PARTS;
+  const goesByText = textSlopes.length >= FEWEST_PARTS && text.length > LEAST_TEXT * firstChords.length;
   const counts = ({ isText }: { isText: boolean }): boolean => isText || !goesByText;
   const slopes = goesByText ? textSlopes : localSlopes(firstChords);
   if (slopes.length < FEWEST_PARTS) return null;
   const tilt = median(slopes.map(({ degrees }) => degrees));
-  const bend = unevenness(slopes, tilt);
-  const isBent = bend > Math.max(LEAST_BEND, LEAST_TOTAL_BEND / slopes.length);
-  if (!isBent && !isAskew(findMargins(greys, pitch, firstTraces), tilt, greys.height)) return null;
+  const isUneven = unevenness(slopes, tilt) > LEAST_BEND;
+  if (!isUneven && !isAskew(findMargins(greys, pitch, firstTraces), tilt, greys.height)) return null;
 
   // Steep lines are followed wrongly at first, so they are followed again along a rough fit.
   const rough = fitLevels(chordsOf(firstTraces.filter(counts), SPAN.short + 1), [8, 2, 1], asScanned);
   const traces = traceLines(greys, ridges, rough);
-  const text = longChords(traces, pitch).filter(counts);
-  if (text.length === 0) return null;
-  const box = boundsOf(endsOf(text));
-  const keystone = fitKeystone(
-    [...findMargins(greys, pitch, traces), ...findRules(greys)],
-    centreOf(box),
-    -median(text.map(slopeOf)),
-  );
+  const lines = reliable(traces);
+  const long = chordsOf(lines.filter(counts), SPAN.long);
+  if (long.length === 0) return null;
+  const box = boundsOf(endsOf(long));
+  const slope = median(long.map(slopeOf));
+  const keystone = fitKeystone([...findMargins(greys, pitch, traces), ...findRules(greys)], centreOf(box), -slope);
   const isTapered = keystone.support > greys.height && Math.abs(degreesOf(keystone.taper * box.w)) > LEAST_TAPER;
-  if (!isTapered && !(isBent && goesByText)) return null;
+  if (!isTapered && !(isUneven && goesByText)) return null;
 
   // What lies beside the page's own long lines is on the table, the page edges or the facing page.
-  // A line's first and last ridges lie partly past its ends, and so are out of place where it is steep.
-  const inner = traces.map((trace) => ({ ...trace, ridges: trace.ridges.slice(1, -1) }));
-  const chords = [...chordsOf(inner, SPAN.short), ...chordsOf(inner, SPAN.medium)].filter(
-    ({ from, to }) => from.x >= box.x - SLICE && to.x <= box.x + box.w + SLICE,
-  );
-  const upright = moved(chords, (point) => stoodUp(keystone, point));
+  const isOwn = ({ from, to }: Chord): boolean => from.x >= box.x && to.x <= box.x + box.w;
+  const stoodUpAll = (chords: Chord[]): Chord[] => moved(chords, (point) => stoodUp(keystone, point));
+  const upright = stoodUpAll([...chordsOf(lines, SPAN.short), ...chordsOf(lines, SPAN.medium)].filter(isOwn));
   const levelOf = fitLevels(upright, [2, 1, 1], (point) => rough(laidBack(keystone, point)));
-  const model = { keystone, levelOf, print: boundsOf(endsOf(upright)) };
-  return levels(model, text, bend) ? model : null;
+
+  const chords = judged(lines.filter(counts)).filter(isOwn);
+  const before = missesOf(chords, slope);
+  const after = missesOf(
+    moved(stoodUpAll(chords), (point) => ({ ...point, y: levelOf(point) })),
+    0,
+  );
+  const helps = isTapered
+    ? after <= before + LEAST_GAIN
+    : before - after > Math.max(LEAST_GAIN, LEAST_SHARE_GAINED * before);
+  return helps && after < MOST_LEFT * chords.length ? { keystone, levelOf, print: boundsOf(endsOf(upright)) } : null;
 }

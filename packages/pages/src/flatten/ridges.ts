@@ -54,6 +54,8 @@ export interface Ridges {
   pitch: number;
 }
 
+type Reshape = (profile: Float32Array, reshaped: Float32Array) => void;
+
 /** The sum of each row of each slice, slice by slice. */
 function sliceTones({ data, start, stepX, stepY, width, height }: Greys): Float32Array {
   const count = Math.floor(width / SLICE);
@@ -87,7 +89,7 @@ function pitchOf(tones: Float32Array, height: number): number {
   const best = Math.max(...agreement);
   // Every multiple of the pitch repeats too, so the first good shift wins.
   return best > 0
-    ? agreement.findIndex((sum, shift) => sum > 0.6 * best && sum >= (agreement[shift + 1] ?? 0))
+    ? agreement.findIndex((sum, shift) => sum > 0.4 * best && sum >= (agreement[shift + 1] ?? 0))
     : PITCHES.usual;
 }
 
@@ -129,18 +131,30 @@ function dipsOf(profile: Float32Array, x: number, reach: number): Ridge[] {
   return dips;
 }
 
-export function findRidges(greys: Greys): Ridges {
-  const { height } = greys;
-  const tones = sliceTones(greys);
-  const pitch = pitchOf(tones, height);
-  const bell = gaussian(BLUR * pitch);
-  const [profile, blurred] = [new Float32Array(height), new Float32Array(height)];
+/** Gives the dips of each slice's profile, once `reshape` has written it anew. */
+function dipsBySlice(tones: Float32Array, height: number, pitch: number, reshape: Reshape): Ridges {
+  const [profile, reshaped] = [new Float32Array(height), new Float32Array(height)];
   const slices: Ridge[][] = [];
   // Each slice is read together with the one before it, which bridges the gaps between words.
   for (let at = height; at < tones.length; at += height) {
     for (let y = 0; y < height; y++) profile[y] = (tones[at - height + y]! + tones[at + y]!) / (2 * SLICE);
-    blur(profile, bell, blurred);
-    slices.push(dipsOf(blurred, (at / height) * SLICE, Math.ceil(pitch / 2) + 1));
+    reshape(profile, reshaped);
+    slices.push(dipsOf(reshaped, (at / height) * SLICE, Math.ceil(pitch / 2) + 1));
   }
   return { slices, pitch };
 }
+
+export function findRidges(greys: Greys): Ridges {
+  const tones = sliceTones(greys);
+  const pitch = pitchOf(tones, greys.height);
+  const bell = gaussian(BLUR * pitch);
+  return dipsBySlice(tones, greys.height, pitch, (profile, blurred) => blur(profile, bell, blurred));
+}
+
+/** Changes of tone in place of dark lines, so that the edge of the page is found as well as both sides of a rule. */
+export const findEdges = (greys: Greys): Ridges =>
+  dipsBySlice(sliceTones(greys), greys.height, PITCHES.usual, (profile, edges) => {
+    edges.fill(255);
+    for (let y = 2; y < profile.length - 2; y++)
+      edges[y] = 255 - Math.abs(profile[y + 2]! + profile[y + 1]! - profile[y - 1]! - profile[y - 2]!) / 2;
+  });

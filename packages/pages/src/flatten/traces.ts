@@ -11,7 +11,6 @@ const LETTER_ROUGHNESS = 0.35;
 
 /** In slices: chords that follow a tight curl, that steady a fit, and that judge a page. */
 export const SPAN = { short: 3, medium: 8, long: 14 };
-/** In distances between lines. */
 const SHORTEST_LINE = 8;
 
 /** Gives the height on the flat page of any point. */
@@ -91,9 +90,11 @@ export const slopeOf = ({ from, to }: Chord): number => (to.y - from.y) / (to.x 
 
 export const endsOf = (chords: readonly Chord[]): Point[] => chords.flatMap(({ from, to }) => [from, to]);
 
-/** A word or two may seem to slope, as after a capital, so pages are judged by longer runs. */
-export const longChords = (traces: readonly Trace[], pitch: number): Chord[] =>
-  chordsOf(
-    traces.filter(({ ridges }) => ridges.length * SLICE > SHORTEST_LINE * pitch),
-    SPAN.long,
-  );
+/**
+ * The traces that a page is judged by. A single word may seem to slope, as after a capital. A trace's first and last
+ * ridges lie partly past its ends, and so are out of place where it is steep.
+ */
+export const reliable = (traces: readonly Trace[]): Trace[] =>
+  traces
+    .filter(({ ridges }) => ridges.length >= SHORTEST_LINE)
+    .map(({ ridges, isText }) => ({ ridges: ridges.slice(1, -1), isText }));

@@ -1,5 +1,5 @@
 import type { Point } from '../geometry.ts';
-import { findRidges, type Greys, onItsSide, type Ridge, SLICE } from './ridges.ts';
+import { findEdges, type Greys, onItsSide, type Ridge, SLICE } from './ridges.ts';
 import { asScanned, type Trace, traceLines } from './traces.ts';
 
 /** In pixels sideways for each one down. */
@@ -12,8 +12,9 @@ const FEWEST_LINES = 5;
 const FLUSH_SHARE = 0.55;
 /** A rule may belong to a figure, and a margin can't. */
 const MARGIN_WEIGHT = 4;
-const SHORTEST_RULE = 10;
-const STRAIGHT_RULE = 0.7;
+/** In slices and pixels. The stems of letters line up by chance, but not for so long or so straight. */
+const SHORTEST_RULE = 18;
+const STRAIGHT_RULE = 0.45;
 
 /** A margin or a rule that is upright on the flat page. It passes `x`, `y` and moves `lean` right for each step down. */
 export interface Upright extends Point {
@@ -94,7 +95,7 @@ export function findMargins(greys: Greys, pitch: number, traces: readonly Trace[
 /** Long straight lines down the page: rules, frames, the fold and the page's edges. */
 export function findRules(greys: Greys): Upright[] {
   const sideways = onItsSide(greys);
-  return traceLines(sideways, findRidges(sideways), asScanned).flatMap(({ ridges }) => {
+  return traceLines(sideways, findEdges(sideways), asScanned).flatMap(({ ridges }) => {
     if (ridges.length < SHORTEST_RULE) return [];
     const points = ridges.map(({ x, y }) => ({ x: y, y: x }));
     const line = lineThrough(points);

@@ -42,7 +42,7 @@ export function createSheetGeometry(document: Pick<BookDocument, 'draw' | 'isSca
       if (!(await document.isScan(sheet, signal))) return AS_SCANNED;
       return examine(request, signal, (picture) => {
         // The two pages of a spread that is left whole lie each in its own way.
-        const holdsTwo = side === 'whole' && isSpreadShaped(picture) && findGutter(picture).evidence !== 'none';
+        const holdsTwo = side === 'whole' && isSpreadShaped(picture) && findGutter(picture).partsPages;
         return holdsTwo ? AS_SCANNED : findShape(picture, side, cut);
       });
     },
