@@ -100,6 +100,36 @@ test('one file imported on both is one book with all notes, and a kept copy stay
   await expectShelf(page, [TITLE, TITLE]);
 });
 
+test('an open reader goes on when its book merges, offers a newer place, and keeps the offer', async ({
+  page,
+  other,
+}) => {
+  async function reconnect(): Promise<void> {
+    for (const isOffline of [true, false]) await other.context().setOffline(isOffline);
+  }
+  await signIn(other, await signIn(page));
+  for (const device of [page, other]) {
+    await openTab(device, 'Library');
+    await importBooks(device, [SAMPLES.pdf]);
+  }
+  await onPage(page, 4);
+  await syncNow(page);
+  await openBook(other);
+  await expectReading(other, 1);
+  await reconnect();
+  await expectReading(other, 4);
+
+  await onPage(page, 12);
+  await syncNow(page);
+  await reconnect();
+  const offer = button(other, 'Page 12 on your other device');
+  await expect(offer).toBeVisible();
+  await goToPage(other, 2);
+  await offer.click();
+  await expectReading(other, 12);
+  await expect(offer).toBeHidden();
+});
+
 test('what was written in a book that another device deleted can be read whole and restored', async ({
   page,
   other,

@@ -2,7 +2,7 @@ import { beforeAll, expect, jest, test } from '@jest/globals';
 import type { Book } from '@reader/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
-import { store } from '@/data';
+import { store, updateBook } from '@/data';
 import { addSamples, launch, press } from './phone/app';
 import { openTool, place, read, select, showBars, viewerPage } from './phone/reader';
 
@@ -46,7 +46,7 @@ test.each([
   expect(await screen.findByText(text)).toBeTruthy();
 });
 
-test('the plain view opens the PDF at the saved page, and saves turns', async () => {
+test('the plain view opens the PDF at the saved page, saves turns, and follows a place that sync brings', async () => {
   await read(books.pdf);
   await openTool('More');
   await press(/Plain view/);
@@ -56,6 +56,11 @@ test('the plain view opens the PDF at the saved page, and saves turns', async ()
   pdfView['onChange']({ nativeEvent: { message: 'pageChanged|7|16' } });
   expect(await screen.findByText('7 / 16')).toBeTruthy();
   expect(store.getState().catalogue.book[books.pdf.id]).toMatchObject({ place: { sheet: 6 }, status: 'reading' });
+
+  updateBook(books.pdf.id, { place: { sheet: 11, x: 0, y: 0 } });
+  await waitFor(() =>
+    expect(screen.container.queryAll(({ type }) => type === 'RNPDFPdfView')[0]?.props['page']).toBe(12),
+  );
 });
 
 if (Platform.OS === 'android') {

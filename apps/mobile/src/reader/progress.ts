@@ -8,7 +8,7 @@ export interface Position {
   pageCount: number;
 }
 
-const isSamePlace = (a: Place, b: Place): boolean => a.sheet === b.sheet && a.x === b.x && a.y === b.y;
+export const isSamePlace = (a: Place, b: Place): boolean => a.sheet === b.sheet && a.x === b.x && a.y === b.y;
 
 function statusAt(book: Book, { place, page, pageCount }: Position): Book['status'] {
   const wasOnLastPage = book.pageCount > 1 && book.currentPage === book.pageCount;

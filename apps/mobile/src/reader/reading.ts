@@ -1,4 +1,5 @@
 import type { Book, ReadingChoices } from '@reader/core';
+import type { Place } from '@reader/pages';
 import type { Events } from '@reader/viewer/client';
 import type { BookFile } from '@reader/viewer/protocol';
 import { createContext, type ReactElement, useContext } from 'react';
@@ -20,6 +21,8 @@ export interface Reading extends Jumps {
   page: number;
   /** Changes all through a scroll, so it is read or observed only where the exact place matters. */
   position: Observable<Position>;
+  /** Where the reader has got to on another device, if sync has brought that since the book was opened. */
+  newerPlace: Observable<Place | null>;
   /** Rises when the viewer has restarted: whatever was sent to it must be sent again. */
   showing: number;
   choices: ReadingChoices;

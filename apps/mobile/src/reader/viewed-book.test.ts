@@ -3,7 +3,7 @@ import type { ViewerLink } from '@reader/viewer/client';
 import type { ToViewer, View } from '@reader/viewer/protocol';
 import { AppState } from 'react-native';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { flushStore, updateBook } from '@/data';
+import { flushStore, onRecordsSaved, updateBook } from '@/data';
 import { viewer, viewerLoads } from '@/services/viewer/viewer';
 import { viewBook, type ViewedBook } from './viewed-book';
 
@@ -18,16 +18,28 @@ vi.mock('react-native', () => ({
 }));
 vi.mock('@/ui', () => import('@/ui/observable'));
 vi.mock('@/platform/viewer-bytes', () => ({ readForViewer: vi.fn() }));
+vi.mock('@/services/viewer/kept-text', () => ({ keptText: {} }));
 vi.mock('@/data', () => ({
   bookCache: () => ({ load: async () => new Map() }),
   bookFileOf: async () => ({ path: 'books/a.pdf', size: 1000, format: 'pdf' }),
   defineQuery: vi.fn(),
   loadSheets: async () => SHEETS,
   flushStore: vi.fn(async () => undefined),
+  onRecordsSaved: vi.fn(() => () => {}),
+  recordsAmong: (saved: { record: Book }[]) => saved.map(({ record }) => record),
   updateBook: vi.fn(),
 }));
 
-const book = { id: 'a', sizeBytes: 1000, currentPage: 1, pageCount: 9, openCount: 0, status: 'new' } as Book;
+const START = { sheet: 0, x: 0, y: 0 };
+const book = {
+  id: 'a',
+  place: START,
+  sizeBytes: 1000,
+  currentPage: 1,
+  pageCount: 9,
+  openCount: 0,
+  status: 'new',
+} as Book;
 const SHEETS = Array(9).fill({ width: 1, height: 1 });
 const FURTHER_ON = { sheet: 4, x: 0.5, y: 0.3 };
 
@@ -56,7 +68,7 @@ function loadPage(): void {
 viewerLoads.subscribe(loadPage);
 
 async function open(): Promise<void> {
-  viewed = viewBook({ book, place: { sheet: 0, x: 0, y: 0 }, zoom: 1, view: {} as View, saveZoom: vi.fn() });
+  viewed = viewBook({ book, place: START, zoom: 1, view: {} as View, saveZoom: vi.fn() });
   await pass();
 }
 
@@ -94,6 +106,26 @@ test('leaving the app saves the place at once', async () => {
   const change = vi.mocked(updateBook).mock.lastCall![1] as (book: Book) => Partial<Book>;
   expect(change(book)).toMatchObject({ place: FURTHER_ON, currentPage: 5, status: 'reading' });
   expect(flushStore).toHaveBeenCalledOnce();
+});
+
+test('opening a book and laying it out anew leave its place alone, and a newer one is offered', async () => {
+  const report = (cause: string, y: number): void =>
+    post({ kind: 'event', name: 'moved', payload: { place: { sheet: 0, x: 0.5, y }, page: 0, pageCount: 18, cause } });
+  async function changesTo(record: Book): Promise<Partial<Book>> {
+    await pass(1000);
+    return (vi.mocked(updateBook).mock.lastCall![1] as (book: Book) => Partial<Book>)(record);
+  }
+  await open();
+  report('jump', 0.1);
+  report('layout', 0.2);
+  expect(await changesTo(book)).toMatchObject({ place: START, pageCount: 18 });
+
+  const synced = { ...book, place: FURTHER_ON };
+  vi.mocked(onRecordsSaved).mock.lastCall![0]([{ type: 'book', record: synced }]);
+  report('layout', 0.3);
+  expect([await changesTo(synced), viewed.newerPlace.get()]).toEqual([{}, FURTHER_ON]);
+  report('jump', 0.4);
+  expect(await changesTo(synced)).toMatchObject({ place: { y: 0.4 } });
 });
 
 test('a book that never opens fails at the deadline, and Retry takes a new viewer', async () => {

@@ -34,6 +34,7 @@ export interface ViewedBook {
   /** Null until the book has first been shown. */
   shown: Observable<Shown | null>;
   position: Observable<Position>;
+  newerPlace: Observable<Place | null>;
   setView(view: View): void;
   /** Saved with the place, for the shelf. */
   notePageName(pageName: Book['pageName']): void;
@@ -54,15 +55,19 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
   const phase = observable<Phase>({ name: 'opening' });
   const shown = observable<Shown | null>(null);
   const position = observable<Position>({ place, page: book.currentPage - 1, pageCount: book.pageCount });
-  const saver = createSaver(book.id, saveZoom);
+  const saver = createSaver(book, saveZoom);
   let attempt = new AbortController();
   let crashes = 0;
 
   function listen(splits: Shown['splits'], signal: AbortSignal): void {
+    // The viewer's first report is a jump to where it was told to open, which is a move only if that is a new place.
+    let isOpening = place === book.place || shown.get() !== null;
     const stops = [
-      viewer.on('moved', ({ cause: _, ...moved }) => {
+      viewer.on('moved', ({ cause, ...moved }) => {
+        const hasMoved = cause === 'reader' || (cause === 'jump' && !isOpening);
+        isOpening = false;
         position.set(moved);
-        saver.note({ position: moved });
+        saver.note({ position: moved, ...(hasMoved && { hasMoved }) });
       }),
       viewer.on('zoomed', (zoomed) => {
         zoom = clamp(zoomed.zoom, 1, 8);
@@ -149,6 +154,7 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
     phase,
     shown,
     position,
+    newerPlace: saver.newerPlace,
     setView(next) {
       if (JSON.stringify(next) === JSON.stringify(view)) return;
       view = next;

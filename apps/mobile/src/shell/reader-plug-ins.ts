@@ -14,6 +14,7 @@ import { RecogniseRow } from '@/features/recognition/recognise-panel';
 import { RecognitionCompanion } from '@/features/recognition/recognition-companion';
 import { listenAction, listenTool, speakAction, SpeechBar } from '@/features/speech/speech-bar';
 import { quoteAction, summaryTool } from '@/features/summary/reader-actions';
+import { NewerPlaceChip } from '@/features/sync/newer-place-chip';
 import type { PlugIns } from '@/reader/plug-ins';
 
 export const readerPlugIns: PlugIns = {
@@ -31,7 +32,7 @@ export const readerPlugIns: PlugIns = {
     listenAction,
     ...searchActions,
   ],
-  companions: [PageMarks, FileComments, RecognitionCompanion, SplitOffer, SearchBar, SpeechBar],
+  companions: [PageMarks, FileComments, RecognitionCompanion, NewerPlaceChip, SplitOffer, SearchBar, SpeechBar],
   scanRows: [RecogniseRow],
   MissingText: RecogniseButton,
 };

@@ -1,5 +1,5 @@
 import { type Book, messageOf } from '@reader/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { bookFileOf, defineQuery, updateBook } from '@/data';
 import { files } from '@/platform/files';
@@ -27,6 +27,14 @@ export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): R
   const [refusal, setRefusal] = useState<unknown>();
   const { value: file, error = refusal, retry } = usePlainFile(opened);
 
+  // It follows a place that sync brings, which the next turn would otherwise write over.
+  const shownSheet = useRef(book.place.sheet);
+  useEffect(() => {
+    if (book.place.sheet === shownSheet.current) return;
+    shownSheet.current = book.place.sheet;
+    setOpened(book);
+  }, [book]);
+
   function tryAgain(): void {
     setRefusal(undefined);
     setOpened(book);
@@ -35,7 +43,8 @@ export function PlainView({ book, onLeave }: { book: Book; onLeave(): void }): R
 
   function turned(pageFromOne: number, pageCount: number): void {
     const page = pageFromOne - 1;
-    if (page === book.place.sheet) return;
+    if (page === shownSheet.current) return;
+    shownSheet.current = page;
     const place = { sheet: page, x: 0.5, y: 0 };
     const pageName = pages ? pageNameOf(pages, pages.pageOf(place)) : null;
     updateBook(book.id, (now) => ({ ...progressChanges(now, { place, page, pageCount }), pageName }));

@@ -66,6 +66,7 @@ export function ReadingProvider(props: ViewedBookProps & { shown: Shown }): Reac
     pages,
     page,
     position,
+    newerPlace: viewed.newerPlace,
     showing,
     selection,
     clearSelection,
