@@ -9,7 +9,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env['CI']),
-  retries: process.env['CI'] ? 2 : 0,
   reporter: 'list',
   use: { ...PHONE, baseURL: process.env['APP_URL'], launchOptions: chromiumLaunch(), actionTimeout: 30_000 },
 });

@@ -143,12 +143,7 @@ test('the hub searches, follows midnight and a deleted book', async ({ page }) =
   await radio(page, 'Any time').click();
   await closeSheet(page);
   await openTab(page, 'Library');
-  await page
-    .getByTestId('shelf-book')
-    .filter({ hasText: 'PDF' })
-    .getByRole('button', { name: /^Actions for/ })
-    .click();
-  await button(page, 'Delete').click();
+  await bookMenu(page, 'Sums, Slopes and Areas', 'Delete');
   await button(page.getByRole('dialog', { name: /^Delete/ }), 'Delete').click();
   await openTab(page, 'Annotations');
   await expect(page.getByText('No annotations yet')).toBeVisible();
