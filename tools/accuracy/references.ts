@@ -1,4 +1,13 @@
-import { bookLabelsOf, centreOf, type Place, type Rect, type Reference, sheetLabelsOf, type Word } from '@reader/pages';
+import {
+  bookLabelsOf,
+  centreOf,
+  type Place,
+  readWords,
+  type Rect,
+  type Reference,
+  sheetLabelsOf,
+  type Word,
+} from '@reader/pages';
 import { sheetsOf } from '@reader/viewer/engine/documents/document.ts';
 import { NEVER_CANCELLED } from '../inspect/open.ts';
 import { open } from './books.ts';
@@ -36,7 +45,7 @@ export async function scoreReferences(path: string, list?: (line: string) => voi
   const book = await open(path);
   const sheets = await sheetsOf(book, NEVER_CANCELLED);
   const words: Word[][] = [];
-  for (const sheet of sheets.keys()) words.push(await book.words(sheet));
+  for (const [sheet, size] of sheets.entries()) words.push(readWords(await book.words(sheet), size));
   const { referencesOn } = bookLabelsOf(sheets, words.map(sheetLabelsOf));
   const textIn = (sheet: number, area: Rect): string =>
     words[sheet]!.flatMap(({ rect, text }) => (overlaps(rect, area) ? [text] : [])).join(' ');

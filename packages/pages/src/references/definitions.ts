@@ -148,6 +148,8 @@ function openingOf(text: TextLines, line: TextLine, index: number): Definition |
 /** A contents page or a list of figures names what is defined elsewhere. */
 function isContentsLine({ lines }: TextLines, index: number): boolean {
   const [line, next] = [lines[index]!, lines[index + 1]];
+  // The scale of a plot is not.
+  if (!/\p{L}{3}/u.test(line.text)) return false;
   const endsApart = next && isInRow(next.rect, line.rect) && /^[. ]*\d{1,4}$/.test(next.text);
   return endsApart || (line.words.length > 2 && ENDS_IN_PAGE_NUMBER.test(line.text.slice(-100)));
 }

@@ -136,7 +136,7 @@ export function createReferenceFinder(
     const here = all.slice(firstOrders[sheet], firstOrders[sheet + 1]);
     const isOwnLabel = (each: Located): boolean =>
       each.number === number && series.holds(each) && holdsPoint(each.rect, centreOf(rect));
-    if (here.some(isOwnLabel)) return null;
+    const own = here.find(isOwnLabel);
     const passed = here.findLast(
       (each) => (sharesColumn(each.rect, rect) || each.rect.x < rect.x) && each.rect.y < rect.y,
     );
@@ -148,7 +148,8 @@ export function createReferenceFinder(
     // "Example 20.8" may be the eighth item of example 20.
     const [, whole = number, last = mention.part] = series.has(number) ? [] : (/^(\d+)\.(\d+)$/.exec(number) ?? []);
     const definition = series.pick(whole, from);
-    if (!definition) return null;
+    // A line that merely starts with a label may have passed for its definition.
+    if (!definition || (own && (own === definition || own.isSetOff))) return null;
     const items = last && form === 'named' && !series.isCaptions ? itemsOf(definition) : null;
     const item = items?.find((each) => each.number === last);
     // A statement with no items is not the one that "5.a" means. Recognition may well lose one of several.

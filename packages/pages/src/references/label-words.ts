@@ -36,7 +36,7 @@ export function isSameLabel(mentioned: string, defined: string): boolean {
 
 /** A page has no defining occurrence to learn its word from, so these are the usual ones. */
 const PAGE_WORDS = new Set(
-  `p. pp. pg. page pages S. Seite Seiten с. стр. стор. странице страницу страница str. s. stronie straně pag. pág. pagina
+  `p. pp. pg. page pages S. Seite Seiten с. стр. стор. странице страницу страница str. stronie straně pag. pág. pagina
   página blz. sida sivu σελ. sayfa`.split(/\s+/),
 );
 

@@ -73,8 +73,9 @@ export function mentionsIn(words: readonly Word[]): Mention[] {
   for (const { 0: all, index, groups } of text.matchAll(ROUND)) add('round', index, index + all.length, groups!);
   for (const { 0: all, index, groups } of text.matchAll(SQUARE)) {
     const keys = [...groups!['list']!.matchAll(CITED)];
-    // An interval, such as [0, 1] or [a, 2].
-    const isOperand = AFTER_SYMBOL.test(text.slice(Math.max(0, index - 2), index));
+    // An interval or a bracket, such as [0, 1], [a, 2] or [5, A].
+    const isOperand =
+      /[,;] ?\p{L}(?![\p{L}.])/u.test(groups!['list']!) || AFTER_SYMBOL.test(text.slice(Math.max(0, index - 2), index));
     if (isOperand || keys[0]?.index !== 0 || keys.some(([key]) => key === '0')) continue;
     for (const { 0: number, index: at } of keys) {
       const [from, to] = keys.length === 1 ? [0, all.length] : [1 + at, 1 + at + number.length];

@@ -50,7 +50,7 @@ describe('a reference is found', () => {
 
   it('to a bibliography, but not from an interval', () => {
     const entries = [opens('[1] A. Author, 1990.'), '[2] B. Writer, 1991.'];
-    expect(referencesIn(entries, ['as in [1, 2], for x ∈ [1, 2] or on [0, 1]'])).toEqual([
+    expect(referencesIn(entries, ['as in [1, 2], for x ∈ [1, 2] or on [0, 1] or [1, n]'])).toEqual([
       '[1] → 0 [1] A. Author, 1990.',
       '[2] → 0 [2] B. Writer, 1991.',
     ]);
@@ -67,6 +67,11 @@ describe('a reference is found', () => {
   it('to a page by its printed number, but not to a page of another book', () => {
     const pages = ['83', '84', '85', '86'].map((number) => [opens(PROSE), opens(number)]);
     expect(referencesIn(...pages, ['as on p. 84, and not p. 300 or [7, p. 85]'])).toEqual(['p. 84 → 1']);
+  });
+
+  it('to the statement that stands in its turn, where a sentence ends with its label too', () => {
+    const statements = [opens('Lemma 2.4 Let'), opens('Lemma 2.5 Let'), opens('Lemma 2.4. It follows')];
+    expect(referencesIn(statements, ['by Lemma 2.4'])).toEqual(['Lemma 2.4 → 0 Lemma 2.4 Let']);
   });
 
   it('in the chapter’s own count, where numbers start again', () => {
@@ -92,7 +97,7 @@ describe('nothing is found', () => {
   });
 
   it('between two equal claims, or for another book’s theorem', () => {
-    const statements = [opens('Lemma 2.4 Let'), opens('Lemma 2.5 Let'), opens('Lemma 2.4 If')];
+    const statements = [opens('Lemma 2.4 Let'), opens('Lemma 2.4 If'), opens('Lemma 2.5 Let')];
     expect(referencesIn(statements, ['by Lemma 2.4 and by Lemma 2.5 of [3]'])).toEqual([]);
   });
 });

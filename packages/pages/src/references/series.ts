@@ -70,9 +70,19 @@ function countsOf(definitions: readonly Located[]): Count[] {
   return counts;
 }
 
-function clearest(candidates: readonly Located[] = []): Located | null {
-  const setOff = candidates.filter((each) => each.isSetOff);
-  const [first, second] = setOff.length > 0 ? setOff : candidates;
+const isBefore = (a: Located | undefined, b: Located | undefined): boolean =>
+  !a || !b || a.number.localeCompare(b.number, 'en', { numeric: true }) < 0;
+
+/** Of rivals for a number, the one that is set off, and then the one that stands in its turn. */
+function clearest(rivals: readonly Located[] = [], all: readonly Located[]): Located | null {
+  const narrowed = (some: readonly Located[], test: (each: Located) => boolean): readonly Located[] =>
+    some.length > 1 && some.some(test) ? some.filter(test) : some;
+  const isInTurn = (each: Located): boolean =>
+    isBefore(all[all.indexOf(each) - 1], each) && isBefore(each, all[all.indexOf(each) + 1]);
+  const [first, second] = narrowed(
+    narrowed(rivals, (each) => each.isSetOff),
+    isInTurn,
+  );
   // A table that goes on over the page repeats its caption.
   return first && (!second || (second.sheet === first.sheet + 1 && second.top === 0)) ? first : null;
 }
@@ -91,10 +101,13 @@ export function seriesOf(all: readonly Located[]): Series {
     pick(number, { sheet, order, namesElsewhere }) {
       const [only, another] = having(number);
       if (!only || (!another && (counts.length === 1 || depthOf(number) > 1)))
-        return clearest(only?.byNumber.get(number));
+        return clearest(only?.byNumber.get(number), definitions);
       // A bibliography follows the text that cites it.
       if (form === 'entry' || form === 'listed') {
-        return clearest((counts.find(({ last }) => last.order >= order) ?? counts.at(-1))!.byNumber.get(number));
+        return clearest(
+          (counts.find(({ last }) => last.order >= order) ?? counts.at(-1))!.byNumber.get(number),
+          definitions,
+        );
       }
       if (namesElsewhere) return null;
       const current = Math.max(
@@ -104,7 +117,7 @@ export function seriesOf(all: readonly Located[]): Series {
       const [count, next] = [counts[current]!, counts[current + 1]];
       // A figure is mentioned before it is shown.
       const isAhead = isCaptions && next && count.last.order < order && next.first.sheet - sheet <= 1;
-      return clearest((isAhead ? next : count).byNumber.get(number));
+      return clearest((isAhead ? next : count).byNumber.get(number), definitions);
     },
   };
 }
