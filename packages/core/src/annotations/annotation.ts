@@ -11,11 +11,12 @@ export interface Passage {
   text: string;
   place: Place;
   rects: Rect[];
+  continued?: Annotation['continued'];
 }
 
 export function newAnnotation(
   { id, ...fields }: Pick<Annotation, 'id' | 'bookId' | 'type' | 'color'>,
-  { text, place, rects }: Passage,
+  { text, place, rects, continued }: Passage,
 ): Annotation {
   const stamp = newStamp(id);
   return {
@@ -24,6 +25,7 @@ export function newAnnotation(
     sheet: place.sheet,
     rect: rects.length > 0 ? unionOf(rects) : { x: place.x, y: place.y, w: 0, h: 0 },
     lineRects: rects,
+    ...(continued?.length ? { continued } : {}),
     quote: text.trim() || null,
     text: null,
     strokes: [],

@@ -19,6 +19,8 @@ export const annotationSchema = stamped.extend({
   rect,
   /** One for each quoted line. */
   lineRects: z.array(rect),
+  /** The quoted lines on each further page, where the quote runs on past its first. */
+  continued: z.array(z.object({ sheet, rects: z.array(rect) })).optional(),
   quote: z.string().nullable(),
   text: z.string().nullable(),
   color: colour,

@@ -1,7 +1,8 @@
 import { type Point, type Rect, unionOf } from '../geometry.ts';
 import type { Word } from '../sheet.ts';
 import { median, quantile } from '../statistics.ts';
-import { copyText } from '../text/join.ts';
+import { copyText, typedText } from '../text/join.ts';
+import { legibilityOf } from '../text/legibility.ts';
 
 const LONGEST_LINE = 100;
 const SECTION_NUMBER_ALONE = /^(?:§ ?)?[\dA-Z]{1,4}(?:\.\d+)*\.?$/;
@@ -97,7 +98,8 @@ function faceOf(line: readonly Word[]): string {
 
 export function outlineLines(words: readonly Word[]): SheetLines {
   const lines = linesOf(words);
-  if (lines.length === 0) return { body: null, isList: false, lines: [] };
+  if (lines.length === 0 || legibilityOf(typedText(words)) === 'garbled')
+    return { body: null, isList: false, lines: [] };
   const boxes = lines.map((line) => unionOf(line.map((word) => word.rect)));
   const all = unionOf(boxes);
   const spaceAfter = (i: number): number => {

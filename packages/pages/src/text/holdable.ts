@@ -2,6 +2,9 @@ import type { Word } from '../sheet.ts';
 import { isBroken } from './join.ts';
 import { UNSPACED } from './spelling.ts';
 
+/** A selection, and so a note or a scrap, runs over at most this many pages. */
+export const MAX_SELECTED_PAGES = 12;
+
 /** A dash between words, or one character of a script that has no spaces. */
 const PARTS = new RegExp(`(—+|―|(?<=\\p{L})(?:–|---?)(?=\\p{L})|[${UNSPACED}]\\p{M}*)`, 'u');
 const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;

@@ -6,6 +6,7 @@ import {
   isSettled,
   joinWords,
   keepsHyphen,
+  legibilityOf,
   lineRects,
   NO_SPELLINGS,
   type Page,
@@ -83,6 +84,7 @@ export function createRunningText(
     // A voice says a word much the same with a hyphen or without, so it does not wait for the whole book.
     async sentences(page, signal) {
       const { body, near } = await read(page, signal);
+      if (legibilityOf(typedText(body)) === 'garbled') return [];
       const known = [...[body, ...near].map((words) => joinWords(words).text), ...(await text.knownNear(page.sheet))];
       return sentencesOf(body).map((words) => ({
         text: withHyphens(typedText(words), (word) => keepsHyphen(word, known)),

@@ -133,7 +133,17 @@ export const surfaceEvents = {
   centreTapped: z.null(),
   splitFound: z.object({ sheet: index, split: sheetSplit }),
   /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */
-  selected: z.object({ text: z.string(), place, rects: z.array(rect) }).nullable(),
+  selected: z
+    .object({
+      text: z.string(),
+      place,
+      /** On its first page, and then on each page that it runs on to. */
+      rects: z.array(rect),
+      continued: z.array(z.object({ sheet: index, rects: z.array(rect) })),
+      /** The words are garbage in the file, so it has no text. */
+      isUnreadable: z.boolean(),
+    })
+    .nullable(),
   /** A comment in the file, and the replies to it. */
   commentTapped: z.object({ comments: z.array(comment) }),
   /** The surface follows no link by itself. */

@@ -1,4 +1,5 @@
 import type { Annotation } from '@reader/core';
+import { MAX_SELECTED_PAGES } from '@reader/pages';
 import type { Mark } from '@reader/viewer/protocol';
 import { useEffect, useRef } from 'react';
 import { annotationsOnSheets, onRecordsSaved, recordsAmong } from '@/data';
@@ -22,6 +23,25 @@ function markOf({ id, sheet, color, type, rect, lineRects, strokes, text }: Anno
   return { ...mark, kind: type, rects, label };
 }
 
+/** A quote that runs on is marked on its further pages too, where a tap opens the same annotation. */
+const marksOf = (annotation: Annotation): Mark[] => [
+  markOf(annotation),
+  ...(annotation.continued ?? []).map(({ sheet, rects }): Mark => ({
+    id: annotation.id,
+    sheet,
+    colour: annotation.color,
+    kind: 'highlight',
+    rects,
+  })),
+];
+
+const sheetsOf = ({ sheet, continued = [] }: Annotation): number[] => [sheet, ...continued.map((part) => part.sheet)];
+
+/** These sheets, and those before them on which a quote that reaches them could start. */
+const withEarlier = (sheets: number[]): number[] => [
+  ...new Set(sheets.flatMap((sheet) => Array.from({ length: MAX_SELECTED_PAGES + 2 }, (_, back) => sheet - back))),
+];
+
 /** Keeps the viewer supplied with the marks near the reader, and opens the one that is tapped. */
 export function PageMarks(): null {
   const { book, pages, page, showing, open, close } = useReading();
@@ -34,17 +54,15 @@ export function PageMarks(): null {
     function send(sheets: number[]): void {
       if (sheets.length === 0) return;
       for (const each of sheets) sent.add(each);
-      annotationsOnSheets(book.id, sheets).then(
-        (found) => active && tellViewer('setMarks', { sheets, marks: found.map(markOf) }),
-        reportLoadFailure,
-      );
+      annotationsOnSheets(book.id, withEarlier(sheets)).then((found) => {
+        const marks = found.flatMap(marksOf).filter((mark) => sheets.includes(mark.sheet));
+        if (active) tellViewer('setMarks', { sheets, marks });
+      }, reportLoadFailure);
     }
     supply.current = (sheets) => send(sheets.filter((each) => !sent.has(each)));
     const stop = onRecordsSaved((saved) => {
-      const changed = recordsAmong(saved, 'annotation').filter(
-        (each) => each.bookId === book.id && sent.has(each.sheet),
-      );
-      send([...new Set(changed.map((each) => each.sheet))]);
+      const changed = recordsAmong(saved, 'annotation').filter((each) => each.bookId === book.id);
+      send([...new Set(changed.flatMap(sheetsOf))].filter((each) => sent.has(each)));
     });
     return () => {
       active = false;

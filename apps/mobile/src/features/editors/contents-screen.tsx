@@ -1,5 +1,6 @@
 import { contentsChanges, type ContentsRow, contentsRows, insertRow, type TocEntry } from '@reader/core';
 import type { FlashListRef } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { saveRecords, useRecords } from '@/data';
@@ -40,7 +41,7 @@ function ContentsEditor({ book, entries, pages }: Props): ReactElement {
   // Saving compares with the entries that the edit began from, so that any which sync adds meanwhile stay.
   const [draft, setDraft] = useState<{ base: TocEntry[]; rows: ContentsRow[] }>();
   const [selectedId, setSelectedId] = useState<string>();
-  const [building, setBuilding] = useState(false);
+  const [building, setBuilding] = useState(useLocalSearchParams()['autoBuild'] !== undefined);
   const rows = useMemo(() => draft?.rows ?? contentsRows(entries), [draft, entries]);
   const selected = rows.find(({ id }) => id === selectedId);
   const leave = useDiscardGuard(draft !== undefined);

@@ -1,3 +1,4 @@
+import { isUsableText, typedText } from '@reader/pages';
 import type { BookFile } from '@reader/viewer/protocol';
 import type { ReactElement } from 'react';
 import { defineQuery } from '@/data';
@@ -13,10 +14,10 @@ import { useRecognition } from './use-recognition';
 const useHasWords = defineQuery({
   name: 'sheetHasWords',
   load: async (request: { file: BookFile; sheet: number }, signal) =>
-    (await viewer.call('words', request, signal)).length > 0,
+    isUsableText(typedText(await viewer.call('words', request, signal))),
 });
 
-/** Offers recognition where text is missed. Given a page, it shows only if that page has none. */
+/** Offers recognition where text is missed. Given a page, it shows only if that page has none that is readable. */
 export function RecogniseButton({ page }: { page?: number }): ReactElement | null {
   const { file, pages, open, clearSelection } = useReading();
   const results = useObservable(useRecognition().results);

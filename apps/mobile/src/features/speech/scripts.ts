@@ -2,6 +2,7 @@ import { appliedSplit, type Place } from '@reader/pages';
 import type { Reading } from '@/reader/reading';
 import { splitSettingsOf } from '@/services/pages/choices';
 import { viewer } from '@/services/viewer/viewer';
+import { endsInBrokenWord, withWordJoined } from './page-end';
 import type { Script, Sentence } from './player';
 import { firstInView, nearestTo } from './start';
 
@@ -44,6 +45,9 @@ export function bookScript(reading: Reading, from?: Place): Script {
   return async () => {
     page ??= await begin();
     while (waiting.length === 0 && ++page < pages.count) waiting = await sentencesOn(page, reading);
-    return waiting.shift();
+    let sentence = waiting.shift();
+    if (sentence && waiting.length === 0 && endsInBrokenWord(sentence) && page + 1 < pages.count)
+      [sentence, waiting] = withWordJoined(sentence, await sentencesOn(++page, reading));
+    return sentence;
   };
 }

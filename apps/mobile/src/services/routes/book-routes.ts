@@ -7,6 +7,8 @@ export const editMetadata = (bookId: string): void => router.navigate(`/book/${b
 
 export const editContents = (bookId: string): void => router.navigate(`/book/${bookId}/contents`);
 
+export const autoBuildContents = (bookId: string): void => router.navigate(`/book/${bookId}/contents?autoBuild=1`);
+
 export const editSummary = (bookId: string): void => router.navigate(`/book/${bookId}/summary`);
 
 export const openBookAt = (bookId: string, { sheet, x, y }: Place): void =>

@@ -59,7 +59,7 @@ export const editors = {
       use: 'Use these',
       none: 'No headings found',
       noneText: 'No lines in this book stand out as headings. You can add entries yourself.',
-      noText: 'This book has no text to scan. Recognise its text in the reader, or add entries yourself.',
+      noText: 'This book has no readable text to scan. Recognise its text in the reader, or add entries yourself.',
       failed: 'Auto-build failed',
       notDownloaded: 'The book’s file isn’t on this device. Open the book to download it.',
     },

@@ -27,7 +27,7 @@ export const lookup = {
     stop: 'Stop',
     rate: (rate: number) => `${rate}×`,
     speed: (rate: number) => `Speed, ${rate}×`,
-    noText: 'There is no text to read from here on. A scan needs Recognise text first.',
+    noText: 'There is no readable text from here on. Use Recognise text first.',
     noVoice: 'The device could not speak. Check that it has a voice for this language.',
   },
 } as const;

@@ -39,6 +39,7 @@ export const reader = {
     title: 'Selection',
     copy: 'Copy',
     noText: 'No text here',
+    unreadable: 'The stored text here is unreadable',
     clear: 'Clear selection',
     search: 'Search in book',
   },
@@ -60,6 +61,8 @@ export const reader = {
     edit: 'Edit',
     show: 'Show',
     untitled: 'Untitled',
+    unreadable: 'The contents stored in this file are unreadable. Auto-build makes new ones from its headings.',
+    autoBuild: 'Auto-build',
     empty: { title: 'No contents', text: 'This book has no table of contents yet.', action: 'Make one' },
   },
   search: {
@@ -79,6 +82,10 @@ export const reader = {
     stopped: `Stopped at ${matches(MAX_HITS)}`,
     none: 'No matches',
     partlyText: (sheets: number, of: number) => `Only ${count(sheets)} of ${count(of)} sheets have text.`,
+    unreadable: 'This book’s stored text is unreadable',
+    unreadableHint: 'The file doesn’t say which letters it holds. Its pages can be searched once they are recognised.',
+    partlyUnreadable: (sheets: number) =>
+      `The stored text of ${count(sheets)} ${sheets === 1 ? 'sheet' : 'sheets'} is unreadable.`,
     noText: 'This book has no text',
     noTextHint: 'Its pages are pictures, and can be searched once their text is recognised.',
     results: 'Search results',

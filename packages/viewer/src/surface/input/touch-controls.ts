@@ -1,12 +1,10 @@
 import { type Point, type Rect, unionOf } from '@reader/pages';
-import { setData } from '../dom.ts';
 import { anchoredOn, constrainCentred, layOutPages, rectIn, zoomedAbout } from '../layout/camera.ts';
-import { Selection } from '../overlay/selection.ts';
 import { distanceTo } from '../overlay/word-picking.ts';
-import type { PageView } from '../page-view.ts';
 import { smallBlocksOf } from '../reflow/small-blocks.ts';
 import type { ShownBook } from '../shown-book.ts';
 import type { GestureListener } from './recogniser.ts';
+import { SelectingFinger } from './selecting-finger.ts';
 
 /** Taps within this share of either side turn the page. */
 const EDGE_SHARE = 0.25;
@@ -23,11 +21,11 @@ export class TouchControls implements GestureListener {
   contact: { isMouse: boolean; tappable: HTMLElement | null } = { isMouse: false, tappable: null };
   private readonly shown: ShownBook;
   private hastyTurn: { undo(): void } | null = null;
-  /** Where a selecting finger is, and null when none is down. */
-  private selecting: Point | null = null;
+  private readonly selecting: SelectingFinger;
 
   constructor(shown: ShownBook) {
     this.shown = shown;
+    this.selecting = new SelectingFinger(shown);
   }
 
   touch(): boolean {
@@ -95,18 +93,18 @@ export class TouchControls implements GestureListener {
   }
 
   dragStart(from: Point, travel: Point): void {
-    if (this.contact.isMouse && this.select(from, MOUSE_REACH, false)) this.selecting = from;
+    if (this.contact.isMouse && this.selecting.begin(from, MOUSE_REACH, false)) this.selecting.moveTo(from);
     else this.shown.mover.startDrag(from, travel, this.shown.stepper.isFitted);
   }
 
   drag(by: Point, to: Point): void {
-    if (this.selecting) return this.holdMove(to);
+    if (this.selecting.isDown) return this.holdMove(to);
     this.shown.mover.dragBy(by);
     this.shown.readerMoved();
   }
 
   release(velocity: Point): void {
-    if (this.selecting) return this.holdEnd();
+    if (this.selecting.isDown) return this.holdEnd();
     this.shown.release(velocity);
   }
 
@@ -115,42 +113,16 @@ export class TouchControls implements GestureListener {
     this.shown.readerMoved();
   }
 
-  async hold(at: Point): Promise<void> {
-    const { stage, overlays, lifetime } = this.shown;
-    const under = (): PageView => stage.viewOf(this.shown.pageNear(at).page);
-    this.selecting = at;
-    // Another page may have come under the finger while the words of the first were being read.
-    while (!under().words) {
-      await overlays.readText(under(), this.shown.frames, lifetime.signal).catch(() => null);
-      if (lifetime.signal.aborted) return;
-    }
-    this.select(at, FINGER_REACH, true);
-    if (this.selecting && this.selecting !== at) overlays.selection.extendTo(this.selecting);
-    overlays.selection.report();
-    setData(stage.node, 'selecting', this.selecting !== null);
+  hold(at: Point): Promise<void> {
+    return this.selecting.hold(at, FINGER_REACH);
   }
 
   holdMove(to: Point): void {
-    this.selecting = to;
-    this.shown.overlays.selection.extendTo(to);
-    this.shown.requestRender();
+    this.selecting.moveTo(to);
   }
 
   holdEnd(): void {
-    this.selecting = null;
-    setData(this.shown.stage.node, 'selecting', false);
-    this.shown.overlays.selection.report();
-  }
-
-  private select(at: Point, reach: number, takesBareSpot: boolean): boolean {
-    const { stage, frames, overlays } = this.shown;
-    const { page, box } = this.shown.pageNear(at);
-    const on = { page, box, frame: frames.at(page), words: stage.viewOf(page).words ?? [] };
-    const word = Selection.wordUnder(on, at, reach);
-    if (word === null && !takesBareSpot) return false;
-    overlays.selection.begin(on, at, word);
-    this.shown.requestRender();
-    return true;
+    this.selecting.lift();
   }
 
   /** A link takes taps from some way around it, but not those that are meant to turn the page. */

@@ -1,4 +1,4 @@
-import { type Page, type Place, type ReflowedBlock, rectsOnPage } from '@reader/pages';
+import { type Page, type Place, type ReflowedBlock } from '@reader/pages';
 import type { OpenBook, PageText } from '../../engine/open-book.ts';
 import type { Emit, Mark, PageColours, SheetRects, SurfaceText, surfaceEvents } from '../../protocol/index.ts';
 import { cover, element, setData } from '../dom.ts';
@@ -6,7 +6,7 @@ import type { ShownPages } from '../layout/shown-pages.ts';
 import type { PageView } from '../page-view.ts';
 import { enlargeButton, smallBlocksOf } from '../reflow/small-blocks.ts';
 import type { Stage } from '../stage.ts';
-import { drawMarks, type Ground, isInRange, type MarkActions, rectsOn, wash } from './marks.ts';
+import { drawMarks, type Ground, type MarkActions, rectsOn, wash } from './marks.ts';
 import { drawText } from './page-text.ts';
 import { Selection } from './selection.ts';
 
@@ -32,7 +32,7 @@ export class Overlays {
     this.actions = actions;
     this.book = book;
     this.emit = emit;
-    this.selection = new Selection(emit);
+    this.selection = new Selection(book, emit);
   }
 
   setMarks(sheets: readonly number[], marks: readonly Mark[]): void {
@@ -53,7 +53,8 @@ export class Overlays {
       const ground = this.groundOf(view, frames);
       const marks = this.marks.get(view.source.sheet);
       const lit = this.spotlight?.sheet === view.source.sheet ? this.spotlight.rects : null;
-      const selected = selection.page === page ? selection.rects : null;
+      const selected = selection.rectsOn(page);
+      const bareSpot = selection.page === page ? selection.bareSpot : null;
       const { text, showInk, enlarge } = this.actions;
       const actions: MarkActions = {
         onTap: (id) => this.emit('markTapped', { id }),
@@ -70,13 +71,13 @@ export class Overlays {
         drawMarks(ground, marks ?? [], blocks, colours, actions),
       );
       view.draw('spotlight', [lit], () => wash('lit', rectsOn(ground, lit ?? [])));
-      view.draw('selection', [selected], () =>
-        selected && selection.bareSpot
-          ? [cover(element('div', 'ring'), { ...selection.bareSpot, w: 0, h: 0 })]
+      view.draw('selection', [selected, bareSpot], () =>
+        bareSpot
+          ? [cover(element('div', 'ring'), { ...bareSpot, w: 0, h: 0 })]
           : wash('chosen', rectsOn({ ...ground, side: 'whole' }, selected ?? [])),
       );
     }
-    selection.follow((!isTurning && stage.visible.find(({ page }) => page === selection.page)?.box) || null);
+    selection.follow(isTurning ? [] : stage.visible);
   }
 
   /** Bad text never hides the picture: a page whose words or links can't be read simply has none. */
@@ -85,9 +86,7 @@ export class Overlays {
     const ground = this.groundOf(view, frames);
     const text = await this.book.pageText({ ...view.source, cut: ground.cut }, signal).catch(() => NO_TEXT);
     signal.throwIfAborted();
-    view.words = ground.frame.reflow
-      ? text.words.filter(({ rect }) => isInRange(ground, rectsOnPage(ground.frame, rect)[0]!))
-      : text.words;
+    view.words = text.words;
     view.draw('text', [text], () =>
       drawText(ground, text, (target) =>
         'comments' in target ? this.emit('commentTapped', target) : this.emit('linkTapped', target),

@@ -35,7 +35,7 @@ interface Props {
 
 export function SelectionBar({ selection, style }: Props): ReactElement {
   const reading = useReading();
-  const { title, noText, copy, clear } = strings.reader.selection;
+  const { title, noText, unreadable, copy, clear } = strings.reader.selection;
   const { selectionActions, MissingText } = usePlugIns();
   const online = useOnline();
   const hasText = selection.text.trim() !== '';
@@ -52,7 +52,7 @@ export function SelectionBar({ selection, style }: Props): ReactElement {
     <View role="toolbar" aria-label={title} style={[useBarStyles().bottom, style]}>
       <View style={[styles.row, styles.heading]}>
         <Text testID="selected-text" variant="quote" tone="muted" numberOfLines={1} style={styles.quote}>
-          {hasText ? selection.text.slice(0, 200) : noText}
+          {hasText ? selection.text.slice(0, 200) : selection.isUnreadable ? unreadable : noText}
         </Text>
         {hasText && <IconButton icon="copy-outline" size={20} label={copy} onPress={copySelection} />}
         <IconButton icon="close" label={clear} tone="muted" onPress={reading.clearSelection} />

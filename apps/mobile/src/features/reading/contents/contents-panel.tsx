@@ -1,9 +1,10 @@
 import type { ContentsRow } from '@reader/core';
+import { legibilityOf } from '@reader/pages';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useReading } from '@/reader/reading';
-import { editContents } from '@/services/routes/book-routes';
+import { autoBuildContents, editContents } from '@/services/routes/book-routes';
 import { Button, Choices, EmptyState, GUTTER, optionsOf, Panel, Text, themedStyles, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { BookmarkList } from '../bookmarks/bookmark-list';
@@ -51,6 +52,24 @@ function Entry({ entry: { title, place, depth }, current }: { entry: ContentsRow
   );
 }
 
+const TITLES_JUDGED = 20;
+
+function UnreadableNotice({ entries }: { entries: ContentsRow[] }): ReactElement | null {
+  const styles = useStyles();
+  const { book } = useReading();
+  const { unreadable, autoBuild } = strings.reader.contents;
+  const titles = entries.slice(0, TITLES_JUDGED).map(({ title }) => legibilityOf(title));
+  if (titles.filter((each) => each === 'garbled' || each === 'flawed').length < titles.length / 4) return null;
+  return (
+    <View role="status" style={styles.notice}>
+      <Text variant="caption" tone="muted">
+        {unreadable}
+      </Text>
+      <Button icon="color-wand-outline" label={autoBuild} onPress={() => autoBuildContents(book.id)} />
+    </View>
+  );
+}
+
 function EntryList({ onEdit }: { onEdit(): void }): ReactElement | null {
   const { entries, current } = useContents();
   const { empty } = strings.reader.contents;
@@ -66,6 +85,7 @@ function EntryList({ onEdit }: { onEdit(): void }): ReactElement | null {
     <FlashList
       data={entries}
       extraData={current}
+      ListHeaderComponent={<UnreadableNotice entries={entries} />}
       initialScrollIndex={current > ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => <Entry entry={item} current={index === current} />}
@@ -105,6 +125,7 @@ export function ContentsPanel(): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   lists: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  notice: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 8 },
   entry: {
     minHeight: 52,
     paddingVertical: 8,

@@ -42,6 +42,11 @@ function Status({ query, outcome, hits }: SearchState): ReactElement {
     if (outcome.name === 'running') return [text.searching(hits.length)];
     if (outcome.name === 'failed') return [outcome.cause];
     if (outcome.stoppedAtLimit) return [text.stopped];
+    const { sheetsUnreadable } = outcome;
+    if (hits.length === 0 && sheetsUnreadable > outcome.sheetsWithText / 2)
+      return [text.unreadable, text.unreadableHint];
+    if (sheetsUnreadable > 0)
+      return [hits.length > 0 ? text.found(hits.length) : text.none, text.partlyUnreadable(sheetsUnreadable)];
     if (outcome.sheetsWithText === 0) return [text.noText, text.noTextHint];
     const hint = outcome.sheetsWithText < sheets / 2 ? text.partlyText(outcome.sheetsWithText, sheets) : undefined;
     return [hits.length > 0 ? text.found(hits.length) : text.none, hint];
