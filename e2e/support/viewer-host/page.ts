@@ -20,11 +20,13 @@ window.bookBytesRead = 0;
 window.keptText = keptInMemory();
 window.viewer = createViewerClient({
   keptText: window.keptText,
-  async read({ path, offset, length }) {
+  async read({ path, offset, length }, encoding) {
     const file = files.get(path) ?? fetch(`/file?${new URLSearchParams({ path })}`).then((answer) => answer.blob());
     files.set(path, file);
     if (path !== PACK_PATH) window.bookBytesRead += length;
-    return new Uint8Array(await (await file).slice(offset, offset + length).arrayBuffer());
+    const bytes = new Uint8Array(await (await file).slice(offset, offset + length).arrayBuffer());
+    // Phones encode natively too.
+    return encoding === 'base64' ? (bytes as Uint8Array & { toBase64(): string }).toBase64() : bytes;
   },
   remount: () => location.reload(),
 });
