@@ -1,3 +1,4 @@
+import type { Rect, Size } from '@reader/pages';
 import { expose, type Remote, wrap } from 'comlink';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import { bitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
@@ -20,6 +21,12 @@ interface Job {
   finish(outcome: Outcome): void;
 }
 
+/** Tiles add little to a worker's heap, and a new worker would have to interpret or decode their page again. */
+function isTile(params: unknown): boolean {
+  const { tile, size } = (params ?? {}) as { tile?: Rect; size?: Size };
+  return !!tile && !!size && tile.w < size.width;
+}
+
 export type StartWorker = () => Promise<Worker>;
 
 /** One worker, started when it is first needed and replaced when it dies or hangs. */
@@ -35,7 +42,7 @@ export class Lane<Work extends Tasks> {
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  /** After `lifetime` jobs a worker is exchanged when it is next idle, which gives back all its memory. */
+  /** After `lifetime` jobs, tiles aside, a worker is exchanged when it is next idle, which gives back all its memory. */
   constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
     this.#lifetime = lifetime;
     this.#start = start;
@@ -67,7 +74,8 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
-        if (++this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#renew();
+        if (!isTile(params)) this.#finished++;
+        if (this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#renew();
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
         else if (signal.aborted) for (const bitmap of bitmapsIn(outcome.result)) bitmap.close();
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);

@@ -37,7 +37,8 @@ export async function openPdfDocument(
   { password, pageObjects }: Opening,
   platform: PdfPlatform,
 ): Promise<BookDocument> {
-  const factories = factoriesFor(platform, createImagePainters(await loadBitonal(), platform));
+  const drawBitonal = await loadBitonal();
+  const factories = factoriesFor(platform, createImagePainters(drawBitonal, platform));
   const file = createReopeningPdf({ source, password, pageObjects, platform, factories });
   const { use, close } = file;
   const sheetCount = await use(async ({ pdf }) => pdf.numPages).catch((error: unknown) => {
@@ -101,6 +102,6 @@ export async function openPdfDocument(
       ),
     words,
     texts: (sheets, signal) => mapSheets(sheets, signal, text),
-    ...createPdfDrawing(file, platform),
+    ...createPdfDrawing(file, platform, drawBitonal),
   };
 }

@@ -1,9 +1,10 @@
+import type { DrawBitonal } from '@reader/djvu';
 import type { Rect } from '@reader/pages';
 import pLimit from 'p-limit';
 import { ViewerFailure } from '../../../protocol/failure.ts';
 import { type BookDocument, type Drawing, type DrawnPicture, wholeSheet } from '../document.ts';
 import { drawPage } from './draw.ts';
-import { createLargeImages } from './images/large-images.ts';
+import { createLargeImages, isDeferred } from './images/large-images.ts';
 import type { InterpretedPage } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
 import type { ReopeningPdf } from './reopening.ts';
@@ -23,7 +24,7 @@ const partOf = ({ size: { width, height }, region: { x, y, w, h } }: Drawing): R
 });
 
 /** The half of a PDF document that makes pictures. */
-export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform): PdfDrawing {
+export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform, drawBitonal: DrawBitonal): PdfDrawing {
   const images = createLargeImages(platform);
   const inTurn = pLimit(1);
   const clean = new Set<number>();
@@ -36,18 +37,22 @@ export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform): PdfD
     page: InterpretedPage,
     drawing: Drawing,
     signal: AbortSignal,
-    into?: Uint8ClampedArray,
+    into?: Uint8ClampedArray<ArrayBuffer>,
   ): Promise<DrawnPicture> {
     const { sheet, size, region } = drawing;
     const part = partOf(drawing);
-    await Promise.all([...page.objects.values()].map((object) => substituteFont(object, platform)));
     return images.withDecoded(page, size, part, async () => {
+      if (!mayShowScannedPaper(page)) clean.add(sheet);
+      const cover = page.objects.get(page.coveringImage ?? '');
+      const { mask, colours } = (isDeferred(cover) && cover.decoded) || {};
+      // A plain black-and-white scan needs no canvas, which would take longer than drawing it.
+      if (mask && !colours) return drawBitonal(mask, drawing, into);
+      await Promise.all([...page.objects.values()].map((object) => substituteFont(object, platform)));
       const picture = await drawPage(page.page, { ...drawing, into, reaches: page.reaching(part) }, platform, signal);
       const isWhole = region.w === size.width && region.h === size.height;
       if (isWhole && hasLostEveryImage(page) && picture.data.every((value) => value === 255)) {
         throw new ViewerFailure('damaged', 'Its image could not be decoded');
       }
-      if (!mayShowScannedPaper(page)) clean.add(sheet);
       return picture;
     });
   }

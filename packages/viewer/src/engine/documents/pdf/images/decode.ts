@@ -21,8 +21,8 @@ export interface DecodedImage {
   halvings: number;
 }
 
-/** The mask holds the shapes of the letters, so the colours under it need not be fine. */
-const MOST_MASKED_PIXELS = 4e6;
+/** A layered scan's mask holds the shapes of its letters, so their colours need not be fine. */
+const MOST_INK_PIXELS = 1e6;
 /** Of an image that can only be decoded whole: a poster of A1 at 300 dpi, in four colours. */
 const MOST_SAMPLE_BYTES = 280e6;
 const STRIP_PIXELS = 3e6;
@@ -111,13 +111,17 @@ async function decodeColours(image: ParsedImage, halvings: number, platform: Pdf
 }
 
 /** All of an image, halved as often as its place on the screen allows, and at least until a canvas can hold it. */
-export async function decodeImage(image: ParsedImage, allowed: number, platform: PdfPlatform): Promise<DecodedImage> {
+export async function decodeImage(
+  image: ParsedImage,
+  { allowed, isScan }: { allowed: number; isScan: boolean },
+  platform: PdfPlatform,
+): Promise<DecodedImage> {
   const blackAndWhite = await asBlackAndWhite(image);
   if (blackAndWhite) return { mask: blackAndWhite, part: WHOLE, halvings: 0 };
   const decodeMask = takeMask(image);
   const stored = { width: image.width, height: image.height };
   const already = image.jpxDecoderOptions?.reducePower ?? 0;
-  const fewest = halvingsWithin(stored, decodeMask ? MOST_MASKED_PIXELS : MAX_PICTURE_PIXELS);
+  const fewest = halvingsWithin(stored, decodeMask && isScan ? MOST_INK_PIXELS : MAX_PICTURE_PIXELS);
   const halvings = Math.max(allowed - already, fewest);
   const decoded = await decodeColours(image, halvings + already, platform);
   // A finer mask of many shades makes the picture larger than the image, and holds its detail.

@@ -1,6 +1,6 @@
 import { boundsOf, clamp, cornersOf, invert, type Rect, type Size, transform } from '@reader/pages';
 import { ViewerFailure } from '../../../../protocol/failure.ts';
-import { MAX_PICTURE_PIXELS } from '../../document.ts';
+import { MAX_PICTURE_PIXELS, SCAN_COVERAGE } from '../../document.ts';
 import type { PlacedImage } from '../instructions.ts';
 import type { InterpretedPage } from '../interpret.ts';
 import type { PdfPlatform } from '../platform.ts';
@@ -32,7 +32,7 @@ interface Kept {
 }
 
 /** Besides the images of the sheet in hand. */
-const EARLIER_BYTES = 16 * 2 ** 20;
+const EARLIER_BYTES = 12 * 2 ** 20;
 const IDLE_BYTES = 48 * 2 ** 20;
 /** A sheet's small pictures are followed by one about this high, so an image is decoded once, for that. */
 const READING_HEIGHT = 1900;
@@ -124,9 +124,10 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
       forget(entry);
       const scale = Math.max(1, READING_HEIGHT / size.height);
       const allowed = allowedAt({ width: size.width * scale, height: size.height * scale });
+      const isScan = places.some(({ rect }) => rect.w * rect.h >= SCAN_COVERAGE);
       entry.whole = await image
         .parse()
-        .then((parsed) => decodeImage(parsed, allowed, platform))
+        .then((parsed) => decodeImage(parsed, { allowed, isScan }, platform))
         .catch(unlessDamaged);
     }
     return entry.whole;
