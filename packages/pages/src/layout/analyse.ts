@@ -1,21 +1,25 @@
-import { type Rect, type Size, withArea } from '../geometry.ts';
-import { type Box, breadthOf, clearanceIn, lengthOf } from '../print/blobs.ts';
+import { type Size, withArea } from '../geometry.ts';
+import { type Box, clearanceIn } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
-import { blocksOf, marginalBlocksOf, type PageContext, proseWidthIn } from './blocks.ts';
+import { blocksOf, type PageContext, proseWidthIn } from './blocks.ts';
 import { findBodyType } from './body-type.ts';
-import { boxAround, holdsCentre } from './boxes.ts';
+import { overlapAcross, overlapDown, sumOf } from './boxes.ts';
 import { createCutter } from './cutouts.ts';
 import { isRightToLeft } from './direction.ts';
 import { SMALLEST_FIGURE } from './figures.ts';
-import { findInkMarks, findTints, type Mark, mirrored, paperToneOf } from './ink-marks.ts';
-import { findTextArea } from './margins.ts';
+import { type Hint, hyphenKeeper } from './hyphens.ts';
+import { findInkMarks, findTints, mirrored, paperToneOf } from './ink-marks.ts';
+import { marginalBlocksOf, stampBlockOf } from './marginal-blocks.ts';
+import { divideAtMargins, isScanEdge } from './margins.ts';
 import type { Block, PageLayout } from './page-layout.ts';
-import { middleOf } from './runs.ts';
 
-/** A word of the text layer, in fractions of the page that was drawn. */
-export interface Hint {
-  text: string;
-  rect: Rect;
+/** What else is known of the page that a picture shows. */
+export interface PageFacts {
+  /** In points. */
+  size: Size;
+  hints?: readonly Hint[];
+  /** A scan may show the book's edges and shadows. On any other page, every mark was meant. */
+  isScan?: boolean;
 }
 
 const USUAL_PIXELS = 2_000_000;
@@ -25,8 +29,9 @@ const COARSEST = 14;
 const FINE_ENOUGH = 19;
 /** A page with more marks is a map or a screened photograph. */
 const MOST_MARKS = 60_000;
-/** In ems: a page with less prose is a cover or a plate. */
-const LEAST_PROSE = 25;
+/** In ems of prose. */
+const LEAST_PROSE = 6;
+const LONGEST_TITLE = 200;
 
 /** The size in pixels at which `analysePage` wants a page at first. */
 export const analysisSize = (page: Size): Size => withArea(page, USUAL_PIXELS);
@@ -37,70 +42,64 @@ export function finerSize({ size, em }: PageLayout): Size | null {
   return withArea(size, Math.min(MOST_PIXELS, size.width * size.height * (FINE_ENOUGH / em) ** 2));
 }
 
-/** The edge of a scan runs off the picture and is long and thin, or runs round it. */
-function isScanEdge(mark: Mark, page: Box): boolean {
-  if (clearanceIn(page, mark) > 0.004 * lengthOf(page)) return false;
-  return breadthOf(mark) < 0.06 * breadthOf(page) || (mark.end - mark.first) / 3 < 3 * lengthOf(mark);
+/** A plate is one picture, and a title page a few centred lines in large type. */
+function isPlateOrTitle(body: readonly Block[], size: Size, em: number): boolean {
+  const prose = proseWidthIn(body);
+  if (prose < LEAST_PROSE * em) return body.filter(({ kind }) => kind !== 'paragraph').length < 2;
+  const centred = proseWidthIn(body.filter(({ align }) => align === 'centre'));
+  const isLarge = size.width < 25 * em || body.some((block) => block.kind === 'paragraph' && block.size > 1.8);
+  return prose < LONGEST_TITLE * em && isLarge && (centred > 0.6 * prose || size.width < 18 * em);
 }
 
-/** A broken word goes on in small letters. One that the page spells with a hyphen elsewhere keeps it too. */
-function hyphenKeeper(hints: readonly Hint[], { width, height }: Size): (box: Box) => boolean {
-  const letters = (text: string): string => text.toLowerCase().replace(/^\P{L}+|\P{L}+$/gu, '');
-  const spelled = new Set(hints.map(({ text }) => letters(text)));
-  const kept = hints.flatMap(({ text, rect: { x, y, w, h } }, at) => {
-    const next = hints[at + 1]?.text ?? '';
-    if (!/.[-‐]$/u.test(text)) return [];
-    const isCompound = /\p{Ll}.$/u.test(text) ? /^[\p{Lu}\d]/u.test(next) : /^\p{Ll}/u.test(next);
-    if (!isCompound && !spelled.has(letters(text + next))) return [];
-    return [{ left: x * width, top: y * height, right: (x + w) * width, bottom: (y + h) * height }];
-  });
-  return (box) => kept.some((word) => holdsCentre(word, box));
+/** Blocks that lie over each other were not understood: handwriting, a stain, a collage. */
+function isTangled(body: readonly Block[], { width, height }: Size): boolean {
+  const boxes = body.flatMap((block) => (block.kind === 'whole' ? [block.body] : []));
+  const sharedArea = (a: Box, b: Box): number => Math.max(0, overlapAcross(a, b)) * Math.max(0, overlapDown(a, b));
+  return (
+    sumOf(boxes, (box) => sumOf(boxes, (other) => (other === box ? 0 : sharedArea(box, other)))) > 0.1 * width * height
+  );
 }
 
-/**
- * Finds the paragraphs, formulas, tables, listings and figures of a flat, clean page, in reading order. `page` is its
- * size in points. A right-to-left page is analysed as seen in a mirror, and its layout is given so.
- */
-export function analysePage(picture: Picture, page: Size, hints: readonly Hint[] = []): PageLayout {
+const setApart = ([first, ...rest]: Block[]): Block[] => (first ? [{ ...first, spaceAbove: 1 }, ...rest] : []);
+
+/** Finds the paragraphs, formulas, tables, listings and figures of a flat, clean page, in reading order. */
+export function analysePage(picture: Picture, { size: points, hints = [], isScan = false }: PageFacts): PageLayout {
   const size = { width: picture.width, height: picture.height };
   const whole = { left: 0, top: 0, right: size.width, bottom: size.height };
   const paperTone = paperToneOf(picture);
   const ink = findInkMarks(picture, paperTone);
-  const print = ink.filter((mark) => !isScanEdge(mark, whole));
+  const print = ink.filter((mark) => !(isScan && isScanEdge(mark, whole)));
   const type = print.length > MOST_MARKS ? null : findBodyType(print);
   const em = type?.em ?? 0;
-  const measured = { size, em, typeSize: (em * page.width) / size.width };
-  const asPrinted = (): PageLayout => ({
+  const measured = { size, em, typeSize: (em * points.width) / size.width };
+  const asPrinted: PageLayout = {
     ...measured,
     hasProse: false,
     rightToLeft: false,
     blocks: [{ kind: 'whole', body: whole, numbers: [], rowGaps: [], spaceAbove: 0, indent: 0, align: 'centre' }],
-  });
-  if (!type) return asPrinted();
+  };
+  if (!type) return asPrinted;
 
+  // In a mirror, a right-to-left page is like any other.
   const rightToLeft = isRightToLeft(hints.map(({ text }) => text).join(''), print, type);
-  const flip = (box: Box): Box => ({ ...box, left: size.width - box.right, right: size.width - box.left });
+  const flipped = (box: Box): Box => ({ ...box, left: size.width - box.right, right: size.width - box.left });
   const marks = rightToLeft ? print.map((mark) => mirrored(mark, size.width)) : print;
   const tints = findTints(picture, paperTone, (SMALLEST_FIGURE / 2) * em)
-    .filter((tint) => clearanceIn(whole, tint) > em / 2)
-    .map((tint) => (rightToLeft ? flip(tint) : tint));
+    .filter((tint) => !isScan || clearanceIn(whole, tint) > em / 2)
+    .map((tint) => (rightToLeft ? flipped(tint) : tint));
+  const hyphenates = !rightToLeft && type.writing === 'letters';
   const context: PageContext = {
-    script: { ...type, hyphenates: !rightToLeft && type.writing === 'letters', keepsHyphen: hyphenKeeper(hints, size) },
-    cut: createCutter(marks, size, em),
+    script: { ...type, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
+    cut: createCutter(rightToLeft ? marks : ink, size, em),
   };
 
-  const { top, bottom } = findTextArea(marks, em);
-  const between = (from: number, to: number): Mark[] =>
-    marks.filter((mark) => middleOf(mark) >= from && middleOf(mark) < to);
-  const body = blocksOf(between(top, bottom), tints, context);
-  const apart = ([first, ...rest]: Block[]): Block[] => (first ? [{ ...first, spaceAbove: 1 }, ...rest] : []);
-  const head = marginalBlocksOf(between(-Infinity, top), context);
+  const { head, text, foot, stamps } = divideAtMargins(marks, em);
+  const body = blocksOf(text, tints, context);
+  if (isPlateOrTitle(body, size, em) || isTangled(body, size)) return asPrinted;
   const blocks = [
-    ...head,
-    ...(head.length > 0 ? apart(body) : body),
-    ...apart(marginalBlocksOf(between(bottom, Infinity), context)),
+    ...marginalBlocksOf(head, context),
+    ...(head.length > 0 ? setApart(body) : body),
+    ...setApart([...marginalBlocksOf(foot, context), ...stamps.map((stamp) => stampBlockOf(stamp, context))]),
   ];
-  const isCover =
-    proseWidthIn(body) < LEAST_PROSE * em && body.length < 2 && lengthOf(boxAround(print)) > 0.9 * lengthOf(whole);
-  return isCover || blocks.length === 0 ? asPrinted() : { ...measured, hasProse: true, rightToLeft, blocks };
+  return { ...measured, hasProse: true, rightToLeft, blocks };
 }

@@ -195,30 +195,3 @@ export function blocksOf(marks: Mark[], tints: readonly Box[], context: PageCont
   const parts = inSentenceOrder(partsInOrder(marks, tints, context.script));
   return parts.map((part, at) => blockOf(part, spaceBetween(parts[at - 1], part), parts, context));
 }
-
-/** A running head or foot: its lines, each by itself, and its rule. */
-export function marginalBlocksOf(marks: Mark[], { script, cut }: PageContext): Block[] {
-  const { rows, strays } = findRows(marks, script);
-  const lines = rows.map((row) => describeRow(row, script));
-  const setting = { spaceAbove: 0.2, indent: 0, align: 'centre' } as const;
-  const blockAt = (top: number, block: Block): { top: number; block: Block } => ({ top, block });
-  return [
-    ...lines.map((line) => {
-      const pieces = piecesOf([line], script.em, script, cut);
-      const size = Math.min(1, line.em / script.em);
-      return blockAt(line.top, { ...setting, kind: 'paragraph', pieces, size, firstIndent: 0, isMarginal: true });
-    }),
-    ...strays
-      .filter((mark) => !isSpeck(mark, script.em))
-      .map((mark) =>
-        blockAt(
-          mark.top,
-          widthOf(mark) > 6 * script.em
-            ? { ...setting, kind: 'rule', body: cut([mark]), share: 1 }
-            : { ...setting, kind: 'whole', body: cut([mark]), numbers: [], rowGaps: [] },
-        ),
-      ),
-  ]
-    .sort((a, b) => a.top - b.top)
-    .map(({ block }) => block);
-}

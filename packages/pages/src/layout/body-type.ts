@@ -1,6 +1,6 @@
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { heightOf, widthOf } from '../print/blobs.ts';
 import { evenlySpaced, median, quantile } from '../statistics.ts';
-import { sumOf } from './boxes.ts';
+import { sumOf, turned } from './boxes.ts';
 import type { Mark } from './ink-marks.ts';
 import { type Run, runsOf } from './runs.ts';
 
@@ -10,7 +10,7 @@ const CHARACTER_HEIGHT = 0.79;
 /** In pixels. Anything lower is a dot or a speck. */
 const LOWEST_LETTER = 4;
 /** Soft edges count as ink, and add this many pixels to a height. */
-const SPREAD = 0.6;
+export const SPREAD = 0.6;
 const MARKS_MEASURED = 2000;
 const WORDS_MEASURED = 240;
 /** In heights of a letter. */
@@ -48,8 +48,6 @@ function strokesDown(word: Run, marks: readonly Mark[]): number {
   for (let at = width; at < ink.length; at++) if (ink[at]! > ink[at - width]!) strokes++;
   return strokes / width;
 }
-
-const turned = ({ left, top, right, bottom }: Box): Box => ({ left: top, top: left, right: bottom, bottom: right });
 
 const lengthOfLines = (runs: readonly Run[]): number =>
   sumOf(runs, (run) => (run.members.length > 3 && widthOf(run) > 4 * heightOf(run) ? widthOf(run) : 0));

@@ -70,6 +70,7 @@ export const startsAsProse = (line: Line, { left, em, plainLines }: Column): boo
   plainLines.some(
     (other) =>
       other.marks !== line.marks &&
+      other.left < left + 9 * em &&
       (Math.abs(other.left - line.left) < 0.3 * em ||
         (startsWithLabel(other) && Math.abs(other.words[1]!.left - line.left) < 0.2 * em)),
   );

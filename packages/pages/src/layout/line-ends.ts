@@ -1,9 +1,11 @@
 import { heightOf, widthOf } from '../print/blobs.ts';
 import { X_HEIGHT } from './body-type.ts';
 import { centreX } from './boxes.ts';
+import type { Cluster } from './clusters.ts';
 import { eachSpan } from './ink-marks.ts';
 import type { Line } from './lines.ts';
 import { middleOf } from './runs.ts';
+import { shapeOf } from './symbols.ts';
 
 /**
  * Where the hyphen that ends a line begins, if there is one. It is found by its columns and not as a mark, since in a
@@ -21,6 +23,7 @@ export function hyphenAt(line: Line): number | null {
   const longest = (line.evenness !== null && line.evenness > 0.6 ? 1.3 : 1) * small;
   if (isApart && heightOf(last) < 0.5 * small && widthOf(last) >= heightOf(last) && rise > 0.25 && rise < 0.85)
     return widthOf(last) <= longest ? last.left : null;
+  if (shapeOf(last, line) !== 'letter') return null;
   const tops = new Float64Array(reach).fill(Infinity);
   const bottoms = new Float64Array(reach).fill(-Infinity);
   for (const mark of word.marks.filter(({ right }) => right > word.right - reach)) {
@@ -80,4 +83,22 @@ export function startsWithLabel(line: Line): boolean {
     heightOf(last) > 0.75 * line.em && widthOf(last) < 0.35 * line.em && last.bottom > foot + 0.08 * line.em;
   const standsApart = second.left - first.right > Math.max(0.42 * line.em, 1.25 * line.space);
   return startsWithBullet(line) || (first.marks.length > 1 && (isDot || isBracket) && standsApart);
+}
+
+/** A word and then a number that ends in a colon or a full stop, as in Figure 3.1: */
+export function startsAsCaption(line: Line): boolean {
+  const [name, number, next] = line.words;
+  if (!name || !number || !next || widthOf(name) < 1.4 * line.em || widthOf(number) > 3.5 * line.em) return false;
+  const isOfLetters = ({ marks }: Cluster): boolean =>
+    marks.every((mark) => ['letter', 'punctuation'].includes(shapeOf(mark, line)));
+  const digits = number.marks.filter((mark) => shapeOf(mark, line) === 'letter');
+  const endsInDot =
+    shapeOf(number.marks.at(-1)!, line) === 'punctuation' && heightOf(number.marks.at(-1)!) < 0.22 * line.em;
+  return (
+    isOfLetters(name) &&
+    isOfLetters(number) &&
+    endsInDot &&
+    digits.length > 0 &&
+    digits.every((digit) => heightOf(digit) > 0.58 * line.em)
+  );
 }

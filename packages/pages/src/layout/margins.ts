@@ -1,8 +1,9 @@
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, byLeft, partition } from './boxes.ts';
+import { type Box, breadthOf, clearanceIn, heightOf, lengthOf, widthOf } from '../print/blobs.ts';
+import { boxAround, byLeft, grown, overlaps, partition, sumOf, turned } from './boxes.ts';
 import { type Cluster, clusterOf, clustersOf } from './clusters.ts';
-import type { Mark } from './ink-marks.ts';
+import { type Mark, partOf } from './ink-marks.ts';
 import { isRule, isSpeck } from './row.ts';
+import { runsOf } from './runs.ts';
 
 type Band = Cluster;
 
@@ -45,7 +46,8 @@ function marginalCount(bands: readonly Band[], print: Box, isFoot: boolean, em: 
     const gap = apart(band, next);
     if (phrases.length > 3) break;
     if (rules.length > 0 && gap > 0.5) return count + 1;
-    if (isRuled) return count + 2;
+    // The head of a table has a rule under it too, but its rows follow closely.
+    if (isRuled) return apart(next, bands[count + 2]!) > 0.4 ? count + 2 : count;
     if (
       hasNumber &&
       gap >
@@ -67,14 +69,49 @@ function marginalCount(bands: readonly Band[], print: Box, isFoot: boolean, em: 
   return count;
 }
 
-/** The heights between which a page's own text lies. Above and below are its running head and foot, and its number. */
-export function findTextArea(marks: readonly Mark[], em: number): { top: number; bottom: number } {
+/** Letters that are turned on their side follow each other closely down a narrow strip. Line numbers and bullets don't. */
+function stampsAmong(marks: readonly Mark[], em: number): Mark[][] {
+  const strips = clustersOf(
+    marks.filter((mark) => mark.right - mark.left < 3 * em).sort((a, b) => a.left - b.left),
+    1.2 * em,
+  );
+  return [strips[0], strips.at(-1)].flatMap((strip) => {
+    if (!strip || strips.length < 2 || widthOf(strip) > 3 * em || strip.marks.length < 12) return [];
+    const words = runsOf(strip.marks.map(turned), 0.25 * em, em).filter(
+      (word) => word.members.length > 3 && widthOf(word) > 2.5 * em,
+    );
+    const isCrossed = marks.some((mark) => mark.right - mark.left >= 3 * em && overlaps(mark, strip));
+    return words.length >= 2 && !isCrossed && sumOf(words, widthOf) > 0.3 * heightOf(strip) ? [strip.marks] : [];
+  });
+}
+
+/** Parts a page's own text from its running head and foot, its number, and stamps at its sides. */
+export function divideAtMargins(
+  all: Mark[],
+  em: number,
+): { head: Mark[]; text: Mark[]; foot: Mark[]; stamps: Mark[][] } {
+  const stamps = stampsAmong(all, em);
+  const stamped = new Set(stamps.flat());
+  const marks = stamped.size > 0 ? all.filter((mark) => !stamped.has(mark)) : all;
   const bands = bandsOf(marks, em);
   const print = boxAround(bands);
-  const head = marginalCount(bands, print, false, em);
-  const foot = marginalCount(bands.slice(head).reverse(), print, true, em);
-  return {
-    top: head > 0 ? (bands[head - 1]!.bottom + bands[head]!.top) / 2 : -Infinity,
-    bottom: foot > 0 ? (bands.at(-foot)!.top + bands.at(-foot - 1)!.bottom) / 2 : Infinity,
-  };
+  const above = marginalCount(bands, print, false, em);
+  const below = marginalCount(bands.slice(above).reverse(), print, true, em);
+  const top = above > 0 ? (bands[above - 1]!.bottom + bands[above]!.top) / 2 : -Infinity;
+  const bottom = below > 0 ? (bands.at(-below)!.top + bands.at(-below - 1)!.bottom) / 2 : Infinity;
+  const between = (from: number, to: number): Mark[] => marks.filter((mark) => mark.top >= from && mark.top < to);
+  return { head: between(-Infinity, top), text: between(top, bottom), foot: between(bottom, Infinity), stamps };
+}
+
+/** The edge of a scan is long, lies by the picture's own, and keeps to the margin. */
+export function isScanEdge(mark: Mark, page: Box): boolean {
+  const length = Math.max(mark.right - mark.left, mark.bottom - mark.top);
+  if (
+    length < 0.1 * breadthOf(page) ||
+    clearanceIn(page, mark) > (length > 0.7 * lengthOf(page) ? 0.04 : 0.005) * lengthOf(page)
+  )
+    return false;
+  const isThin = breadthOf(mark) < 0.06 * breadthOf(page) && heightOf(mark) > widthOf(mark);
+  const isRuleOfText = breadthOf(mark) < 0.01 * breadthOf(page) && clearanceIn(page, mark) > 0.005 * lengthOf(page);
+  return !isRuleOfText && (isThin || partOf(mark, grown(page, -0.12 * breadthOf(page))).length === 0);
 }

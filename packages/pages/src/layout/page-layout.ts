@@ -43,6 +43,8 @@ export interface WholeBlock extends Setting {
   numbers: Cutout[];
   /** The heights at which it can be cut without cutting a row. */
   rowGaps: number[];
+  /** It stood in a margin, and is shown small. */
+  isMarginal?: boolean;
 }
 
 export interface Rule extends Setting {

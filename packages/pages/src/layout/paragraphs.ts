@@ -65,8 +65,15 @@ function continues(
     );
   if (isContentsEntry(last, column) && wideGapsOf(last, 0.8 * em).length > 0) return false;
   const tab = tabOf(next, em);
-  if (tab !== null && startsWithLabel(next) && tab === next.words[1]!.left) return false;
-  if (tab !== null && lines[0]!.words.slice(1).some((word) => Math.abs(word.left - tab) < 0.15 * em)) return false;
+  if (
+    tab !== null &&
+    startsWithLabel(next) &&
+    tab === next.words[1]!.left &&
+    !endsSentence({ ...next, ...next.words[0]! })
+  )
+    return false;
+  if (tab !== null && wideGapsOf(lines[0]!, 0.75 * em).some((gap) => Math.abs(gap.right - tab) < 0.15 * em))
+    return false;
   const hangs = last.words.slice(1, 5).some((word) => Math.abs(word.left - next.left) < 0.15 * em);
   const isCutShort = isSure && hangs && right - last.right < widthOf(next.words[0]!) + em;
   if (!isFull(last, next, column, right) && !isCutShort && !runsBeside(lines, next, column)) return false;

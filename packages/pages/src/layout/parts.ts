@@ -17,6 +17,7 @@ import {
   isBeside,
   isHeld,
   isLettering,
+  rowsOfDots,
   wholeFigure,
   wholeLine,
   wholeMark,
@@ -92,7 +93,7 @@ export function partsOf(marks: readonly Mark[], figures: readonly Figure[], type
       ...shapes.filter((mark) => !isSideBar(mark, lines, wordy, em)).map((mark) => wholeMark(mark, em)),
       ...lines.flatMap((line, at) => (roles[at] === 'prose' ? [] : [wholeLine(line, roles[at]!, column)])),
     ],
-    (whole) => isInitial(whole, lines, em),
+    (whole) => isInitial(whole, wordy, em),
   );
   let prose = wordy;
   // Each line that joins a block may bring the next one close to it.
@@ -109,7 +110,8 @@ export function partsOf(marks: readonly Mark[], figures: readonly Figure[], type
     prose = rest;
   }
   const wholes = gathered(drawn, prose, em);
-  addSpecks(wholes, specks, em);
+  const dust = addSpecks(wholes, specks, em);
+  wholes.push(...rowsOfDots(dust, em));
 
   // A figure comes before the caption that starts beside it.
   const turnOf = (part: ProsePart | WholePart): number =>

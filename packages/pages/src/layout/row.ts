@@ -1,8 +1,8 @@
 import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
 import { quantile } from '../statistics.ts';
 import { type Baseline, fitBaseline } from './baseline.ts';
-import { type BodyType, X_HEIGHT } from './body-type.ts';
-import { boxAround, centreX } from './boxes.ts';
+import { type BodyType, SPREAD, X_HEIGHT } from './body-type.ts';
+import { boxAround, centreX, sumOf } from './boxes.ts';
 import { areaOf, eachSpan, type Mark } from './ink-marks.ts';
 import { middleOf } from './runs.ts';
 
@@ -45,7 +45,10 @@ export function sizeOf(marks: readonly Mark[], baseline: Baseline, { em, writing
   if (heights.length < 4 && small < em) return em;
   // Capitals and digits alone don't show the size of the small letters.
   const areCapitals = small > 0.58 * em && (tall < 1.2 * small || (small < 0.85 * em && lowest < 0.56 * em));
-  return areCapitals ? Math.max(em, small / CAPITAL_HEIGHT) : (small - 0.6) / X_HEIGHT;
+  if (areCapitals) return Math.max(em, small / CAPITAL_HEIGHT);
+  // A pixel is a tenth of a small letter, but their mean is finer.
+  const alike = heights.filter((height) => Math.abs(height - small) <= Math.max(1, 0.1 * small));
+  return (sumOf(alike, (height) => height) / alike.length - SPREAD) / X_HEIGHT;
 }
 
 /** A bracket or an italic f hangs below the line by a known share of its height, and formulas are full of them. */

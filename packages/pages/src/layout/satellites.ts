@@ -1,12 +1,30 @@
-import { type Box, heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
 import { boxAround, overlapAcross, overlapDown } from './boxes.ts';
+import type { Mark } from './ink-marks.ts';
 import { distanceTo, gapTo, type Row, TALLEST_LETTER } from './row.ts';
+import { shapeOf } from './symbols.ts';
 
 const isBar = (box: Box, em: number): boolean => heightOf(box) < 0.2 * em && widthOf(box) > 0.4 * em;
 
-/** A brace under or over part of a line, or the small words on it. */
+const isFlat = (mark: Box): boolean => widthOf(mark) > 2.5 * heightOf(mark);
+
+/** A brace under or over part of a line, or a few small words. */
 const isAnnotation = (row: Row, em: number): boolean =>
-  widthOf(row) < 14 * em && (row.em < 0.8 * em || row.marks.every((mark) => widthOf(mark) > 3 * heightOf(mark)));
+  widthOf(row) < 14 * em &&
+  (row.em < 0.8 * em || (row.marks.length < 8 && heightOf(row) < 0.8 * em) || row.marks.every(isFlat));
+
+/** A brace may lie by anything, but small words stand on a brace, an arrow, a sign or a large operator. */
+function annotates(row: Row, host: Row, em: number): boolean {
+  const isBearer = (mark: Mark): boolean =>
+    heightOf(mark) > TALLEST_LETTER * em ||
+    (isFlat(mark) && heightOf(mark) < 0.3 * em && widthOf(mark) > 0.55 * em) ||
+    (widthOf(mark) > 0.8 * em && shapeOf(mark, host) !== 'letter');
+  const bearers =
+    row.marks.some((mark) => isFlat(mark) && widthOf(mark) > 1.5 * em) && row.marks.length < 4
+      ? host.marks
+      : host.marks.filter(isBearer);
+  return row.marks.some((mark) => bearers.some((bearer) => distanceBetween(bearer, mark) < 0.55 * em));
+}
 
 /** Limits over a sum, the rows of a small matrix and the halves of a tall fraction are part of their line. */
 function isSatellite(row: Row, host: Row, em: number): boolean {
@@ -19,7 +37,7 @@ function isSatellite(row: Row, host: Row, em: number): boolean {
   const tall = host.marks.filter((mark) => heightOf(mark) > TALLEST_LETTER * em);
   const isInside = row.left > host.left + 0.5 * em && overlapAcross(host, row) > 0;
   if (isInside && tall.some((mark) => overlapDown(mark, row) > 0.6 * heightOf(row))) return true;
-  if (isInside && isAnnotation(row, em) && row.marks.some((mark) => gapTo(host, mark) < 0.5 * em)) return true;
+  if (isInside && isAnnotation(row, em) && annotates(row, host, em)) return true;
   if (row.marks.length > 5 && row.em > 0.85 * em && row.left < host.left + 0.5 * em) return false;
   const isSmall = row.marks.every((mark) => heightOf(mark) < 0.75 * em) && 3 * row.marks.length < host.marks.length;
   const bearers = host.marks.filter(
@@ -39,7 +57,8 @@ function isSatellite(row: Row, host: Row, em: number): boolean {
 export function withSatellites(rows: Row[], em: number): Row[] {
   const kept: Row[] = [];
   for (const row of rows.sort((a, b) => b.marks.length - a.marks.length)) {
-    const host = kept.find((other) => isSatellite(row, other, em));
+    const apart = (other: Row): number => Math.min(...row.marks.map((mark) => gapTo(other, mark)));
+    const [host] = kept.filter((other) => isSatellite(row, other, em)).sort((a, b) => apart(a) - apart(b));
     const guest = host ? undefined : kept.find((other) => isAnnotation(other, em) && isSatellite(other, row, em));
     if (guest) {
       kept.splice(kept.indexOf(guest), 1);

@@ -1,14 +1,18 @@
 import { heightOf } from '../print/blobs.ts';
 import { median } from '../statistics.ts';
+import { sumOf } from './boxes.ts';
 import { FLUSH, isFull } from './column.ts';
 import { endsSentence, hyphenAt, startsSmall, startsWithLabel } from './line-ends.ts';
+import type { Line } from './lines.ts';
 import type { Part, ProsePart } from './parts.ts';
 
-/** The size of a paragraph's type. */
-export const emOf = ({ lines }: ProsePart): number =>
-  median(
-    lines.flatMap((line) => Array<number>(Math.ceil((line.marks.length * (line.wordShare + 0.1)) / 5)).fill(line.em)),
-  );
+/** The size of a paragraph's type. Long, wordy lines have most say. */
+export function emOf({ lines }: ProsePart): number {
+  const weightOf = (line: Line): number => line.marks.length * (line.wordShare + 0.1);
+  const usual = median(lines.map((line) => line.em));
+  const alike = lines.filter((line) => Math.abs(line.em - usual) < 0.2 * usual || weightOf(line) > 20);
+  return sumOf(alike, (line) => weightOf(line) * line.em) / sumOf(alike, weightOf);
+}
 
 /** It was put where there was room, and not where the text calls for it as a formula is. */
 const floats = (part: Part): boolean =>

@@ -1,3 +1,4 @@
+import { heightOf } from '../print/blobs.ts';
 import { areClose, type Column, numberOf, wideGapsOf, WORDY } from './column.ts';
 import type { Line } from './lines.ts';
 
@@ -27,7 +28,7 @@ export function isContentsEntry({ words, plainWords, leader, right }: Line, colu
     plainWords > 0 &&
     right > column.right - column.em &&
     right - number.left < 2.2 * column.em &&
-    number.left - before.right > 0.8 * column.em
+    number.left - before.right > (number.marks.every((mark) => heightOf(mark) > 0.55 * column.em) ? 0.8 : 3) * column.em
   );
 }
 

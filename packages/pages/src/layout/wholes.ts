@@ -1,12 +1,14 @@
 import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, byTop, holdsCentre, overlapAcross, overlapDown } from './boxes.ts';
+import { boxAround, byTop, holdsCentre, overlapAcross, overlapDown, sumOf } from './boxes.ts';
 import type { Cluster } from './clusters.ts';
 import { areClose, type Column, FLUSH, numberOf, startsAsProse, wideGapsOf, WORDY } from './column.ts';
 import type { Figure } from './figures.ts';
 import type { Mark } from './ink-marks.ts';
+import { startsAsCaption } from './line-ends.ts';
 import type { Role } from './line-roles.ts';
 import type { Line } from './lines.ts';
 import { isRule } from './row.ts';
+import { runsOf } from './runs.ts';
 
 /** What is not rewrapped. */
 export interface WholePart extends Box {
@@ -65,11 +67,15 @@ export function isHeld(line: Line, prose: readonly Line[], wholes: readonly Whol
 /** Words that are set off from the margin like a formula or a figure, and close to it: a condition, a legend. */
 export function isLettering(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
   const { em, left } = column;
+  const isOfCells = line.words.length > 2 && (line.space > 0.9 * em || wideGapsOf(line, 0.9 * em).length > 1);
+  const isByTable = wholes.some((whole) => whole.kind === 'table' && overlapDown(whole, line) > -1.2 * em);
+  if (isOfCells && isByTable && !startsAsCaption(line)) return true;
   if (
     line.left < left + (line.wordShare > WORDY && line.em > 0.8 * em ? 3 : 1.5) * em ||
     (startsAsProse(line, column) && line.em > 0.8 * em)
   )
     return false;
+  if (startsAsCaption(line) && wideGapsOf(line, 1.5 * em).length === 0) return false;
   const isSmall = line.em < 0.72 * em;
   const hasCells = wideGapsOf(line, 1.5 * em).length > 0;
   const at = prose.indexOf(line);
@@ -82,8 +88,8 @@ export function isLettering(line: Line, prose: readonly Line[], wholes: readonly
     if (whole.kind === 'formula')
       return (
         gap < 0.9 &&
-        (line.hasSign || line.plainWords < 4 || gap < 0.4) &&
-        !(isInText(above) && startsAsProse(above!, column))
+        (line.hasSign || line.plainWords < 4 || gap < 0.4 || line.left > left + 9 * em) &&
+        !(isInText(above) && above!.right > column.right - 2 * em && line.left < above!.left + 3 * em)
       );
     if (isInText(above) || isInText(below)) return false;
     return isSmall || hasCells ? gap < 2.2 : line.plainWords < 2 && line.words.length < 3 && gap < 0.9;
@@ -105,6 +111,8 @@ function absorb(group: WholePart, whole: WholePart): void {
 /** In ems: parts with more space than this between them are scaled each by itself. */
 function widestGapIn(a: WholePart, b: WholePart): number {
   if (a.frame || b.frame) return -0.5;
+  const isNumbered = a.numbers.length + b.numbers.length > 0;
+  if (isNumbered && (a.kind === 'figure' || b.kind === 'figure')) return 0;
   if (a.kind === 'rule' || b.kind === 'rule') return a.kind === 'formula' || b.kind === 'formula' ? 0.8 : 1.1;
   return a.kind === 'formula' && b.kind === 'formula' ? 1.3 : 2.2;
 }
@@ -126,8 +134,8 @@ export function gathered(wholes: readonly WholePart[], prose: readonly Line[], e
   return groups;
 }
 
-/** Rows of dots belong to what they stand near. Any other speck is dust. */
-export function addSpecks(wholes: readonly WholePart[], specks: Mark[], em: number): void {
+/** Rows of dots belong to what they stand near. Gives back the other specks. */
+export function addSpecks(wholes: readonly WholePart[], specks: Mark[], em: number): Mark[] {
   let waiting = specks;
   for (let round = 0, count = Infinity; waiting.length < count && round < 40; round++) {
     count = waiting.length;
@@ -137,4 +145,20 @@ export function addSpecks(wholes: readonly WholePart[], specks: Mark[], em: numb
       return !near;
     });
   }
+  return waiting;
 }
+
+/** An ellipsis on a line of its own, or print far smaller than the rest. Any other lone specks are dust. */
+export const rowsOfDots = (specks: Mark[], em: number): WholePart[] =>
+  runsOf(specks, em, em)
+    .map((run) => ({ run, marks: run.members.map((member) => specks[member]!) }))
+    .filter(({ run, marks }) => {
+      const isLevel = marks.every((dot) => heightOf(dot) >= heightOf(run) - 1 && heightOf(dot) > 0.07 * em);
+      const isLettering =
+        marks.length >= 8 &&
+        heightOf(run) >= 5 &&
+        sumOf(marks, widthOf) > 0.6 * widthOf(run) &&
+        widthOf(run) > 5 * heightOf(run);
+      return isLettering || (marks.length >= 3 && isLevel);
+    })
+    .map(({ run, marks }) => wholeOf('formula', run, marks));

@@ -11,7 +11,7 @@ function reflowed(plan: Partial<PagePlan>, options: pages.ReflowOptions = PHONE)
   const page = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'prose']], ...plan });
   const { width, height } = page.picture;
   const printed = pages.frameOf({ sheet: 0, side: 'whole' }, { width, height });
-  const layout = pages.analysePage(page.picture, printed.size);
+  const layout = pages.analysePage(page.picture, printed);
   const frame = pages.reflowPage(printed, layout, options);
   /** Where a box of the printed page shows, in CSS pixels. */
   const shown = ({ left, top, right, bottom }: Box) =>
@@ -171,11 +171,7 @@ describe('prose', () => {
     };
     const showsHyphen = (texts: string[]) =>
       pages
-        .analysePage(
-          picture,
-          picture,
-          texts.map((text) => ({ text, rect })),
-        )
+        .analysePage(picture, { size: picture, hints: texts.map((text) => ({ text, rect })) })
         .blocks.some(
           (block) =>
             block.kind === 'paragraph' &&
@@ -275,8 +271,7 @@ describe('a block', () => {
 describe('a page with no level prose', () => {
   const asPrinted = (picture: pages.Picture) => {
     const printed = pages.frameOf({ sheet: 0, side: 'whole' }, picture);
-    return pages.reflowPage(printed, pages.analysePage(picture, printed.size), { width: 390, textSize: 17 }).reflow
-      .patches;
+    return pages.reflowPage(printed, pages.analysePage(picture, printed), { width: 390, textSize: 17 }).reflow.patches;
   };
   const WHOLE_PAGE = [{ from: pages.WHOLE, to: { x: 0, y: 0, w: expect.closeTo(1), h: expect.closeTo(1) } }];
 

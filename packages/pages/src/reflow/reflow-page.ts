@@ -24,6 +24,7 @@ const BLOCK_MARGIN = 0.015;
 /** In ems. */
 const PANEL_PADDING = 0.45;
 const PAGE_PADDING = 0.7;
+const MARGINAL_HEIGHT = 10;
 
 interface Setup extends Sizes {
   /** How much wider than its measure a whole block may be, on each side. */
@@ -78,7 +79,13 @@ function setBlocks(galley: Galley, blocks: readonly Block[], measure: Measure, s
     else {
       const isWide = (widthOf(block.body) * setup.textSize) / setup.em > measure.right - measure.left;
       const overhang = isWide ? setup.overhang : 0;
-      setWhole(galley, block, { left: measure.left - overhang, right: measure.right + overhang }, setup.tallest, setup);
+      setWhole(
+        galley,
+        block,
+        { left: measure.left - overhang, right: measure.right + overhang },
+        block.isMarginal ? Math.min(setup.tallest, MARGINAL_HEIGHT * setup.textSize) : setup.tallest,
+        setup,
+      );
     }
   }
 }

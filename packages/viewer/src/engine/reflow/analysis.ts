@@ -34,7 +34,7 @@ export async function analyse(
   const shown = extent ? { ...frame, trimmed: extent } : frame;
   const analyseAt = (size: Size): Promise<PageLayout> =>
     painter.paint({ frame: shown, size, tile: wholeOf(size), colours: DAY_COLOURS }, signal, (picture) =>
-      analysePage(picture, frame.size, hintsOf(words, frame)),
+      analysePage(picture, { size: frame.size, hints: hintsOf(words, frame), isScan: extent !== undefined }),
     );
   const first = await analyseAt(analysisSize(frame.size));
   const finer = finerSize(first);
