@@ -55,6 +55,23 @@ export const shrunk = (flags: Uint8Array, grid: Size, steps = 1): Uint8Array => 
 /** Flipping this bit makes signed numbers sort as their top bytes do. */
 const SIGN = 1 << 31;
 
+/** Cells that lie `depth` below the ground all round them, within `reach` cells. Print makes none. */
+export function dipsIn({ behind, width, height }: Cells, reach: number, depth: number): Uint8Array {
+  // Squares of four cells are fine enough, and take an eighth of the time.
+  const across = Math.ceil(width / 2);
+  const squareOf = (x: number, y: number): number => (y >> 1) * across + (x >> 1);
+  const lights = new Int32Array(across * Math.ceil(height / 2));
+  for (let y = 0, at = 0; y < height; y++)
+    for (let x = 0; x < width; x++, at++)
+      lights[squareOf(x, y)] = Math.max(lights[squareOf(x, y)]!, lightOf(behind[at]!));
+  for (const flip of [0, -1]) for (let step = 0; step < reach; step += 2) spreadGreatest(lights, across, flip);
+  const dips = new Uint8Array(behind.length);
+  for (let y = 0, at = 0; y < height; y++)
+    for (let x = 0; x < width; x++, at++)
+      if (lightOf(behind[at]!) + 2 < (1 - depth) * lights[squareOf(x, y)]!) dips[at] = 1;
+  return dips;
+}
+
 /** Takes one row of pixels into its row of cells, which starts at `cell`. */
 function addRow(
   colours: Int32Array,

@@ -12,7 +12,18 @@ import {
   lengthOf,
   widthOf,
 } from '../print/blobs.ts';
-import { CELL, type Cells, cellsIn, colourAmong, flagsWhere, grown, lightOf, shareOf, shrunk } from './cells.ts';
+import {
+  CELL,
+  type Cells,
+  cellsIn,
+  colourAmong,
+  dipsIn,
+  flagsWhere,
+  grown,
+  lightOf,
+  shareOf,
+  shrunk,
+} from './cells.ts';
 import { blue, green, isWarm, red, saturationOf, tintDistance } from './colour.ts';
 import type { Leaves } from './leaves.ts';
 
@@ -23,8 +34,11 @@ const ABRUPT = 0.9;
 /** The binding's shadow is at most this many cells wide, and loses this share of its light from one to the next. */
 const BINDING = 12;
 const STEEPEST = 0.12;
+/** Of the paper's light: what the pale parts of a photograph take away. */
+const PALEST_SHADE = 0.07;
 /** In cells. */
 const SMALLEST_PHOTO = 12;
+const CLAMP = 6;
 
 /** What lies on a sheet besides paper and strokes. */
 export interface Figures {
@@ -71,7 +85,7 @@ function bandKind(cells: Cells, blob: Blob, { colour: paper, hasStroke }: Leaves
   const inside = cellsIn(cells, inset(blob, 2));
   if (inside.length === 0 || blob.pixels.length < 0.7 * areaOf(blob)) return null;
   const [dark, usual] = [colourAmong(cells, inside, 0.1), colourAmong(cells, inside)];
-  if (lightOf(usual) - lightOf(dark) > 8) return null;
+  if (lightOf(usual) - lightOf(dark) > 8 || lightOf(usual) > lightOf(paper)) return null;
   const letters = inside.filter((at) => lightOf(cells.behind[at]!) > (lightOf(usual) + lightOf(paper)) / 2 + 24).length;
   if (letters > 0.02 * inside.length && blob.pixels.length + letters > 0.93 * areaOf(blob)) return 'dark';
   if (lightOf(usual) > lightOf(paper) / 2 && shareOf(inside, hasStroke) > 0.08) return 'tint';
@@ -117,7 +131,7 @@ function widened(cells: Cells, box: Box, isBlank: Uint8Array): Box {
     ],
   ];
   const next = sides.find(
-    ([line]) => clearanceIn(wholeOf(cells), line) >= 0 && shareOf(cellsIn(cells, line), isBlank) < 0.1,
+    ([line]) => clearanceIn(wholeOf(cells), line) >= 0 && shareOf(cellsIn(cells, line), isBlank) < 0.3,
   );
   return next ? widened(cells, next[1], isBlank) : box;
 }
@@ -144,6 +158,34 @@ function intoBinding({ behind, width }: Cells, isPaper: Uint8Array): Uint8Array 
   return isInShadow;
 }
 
+/** The broad patches of `isOdd` that were printed, and are no shadow, table or edge. */
+function broadFigures(
+  cells: Cells,
+  isOdd: Uint8Array,
+  isRough: Uint8Array,
+): { blob: Blob; roughness: number; isPhoto: boolean }[] {
+  // Thin things go, or the fold would join a photograph to the table. Then the light parts of a photograph are filled.
+  const cores = shrunk(isOdd, cells);
+  if (!cores.includes(1)) return [];
+  const broad = grown(shrunk(grown(cores, cells, 3), cells, 4), cells, 2);
+  const isInner = shrunk(broad, cells, 2);
+  return blobsOf(broad, cells).flatMap((blob) => {
+    if (breadthOf(blob) < SMALLEST_PHOTO || lengthOf(blob) > 6 * breadthOf(blob)) return [];
+    const inner = blob.pixels.filter((at) => isInner[at]);
+    const [fill, roughness] = [blob.pixels.length / areaOf(blob), shareOf(inner, isRough)];
+    if (clearanceIn(wholeOf(cells), blob) <= 0) {
+      // At the sheet's edge, only a large filled rectangle was printed. The rest is the table or the book's edges.
+      const isLarge = Math.min(widthOf(blob) / cells.width, heightOf(blob) / cells.height) > 0.2;
+      return isLarge && fill > 0.75 && roughness > PHOTO_ROUGHNESS && isContinuousTone(cells, inner)
+        ? [{ blob, roughness, isPhoto: true }]
+        : [];
+    }
+    if (fill < 0.35 || isShadow(cells, blob, broad)) return [];
+    const isPlate = fill > 0.6 && roughness > PHOTO_ROUGHNESS / 3;
+    return [{ blob, roughness, isPhoto: isPlate && isContinuousTone(cells, inner) }];
+  });
+}
+
 export function findFigures(cells: Cells, leaves: Leaves): Figures {
   const { isPaper, isSmoothPaper, isRough, hasStroke } = leaves;
   const sheet = wholeOf(cells);
@@ -159,32 +201,29 @@ export function findFigures(cells: Cells, leaves: Leaves): Figures {
     if (!kind && clearanceIn(sheet, blob) > 0) for (const at of blob.pixels) isInShadow[at] = 1;
   }
 
-  // Thin things go, or the fold would join a photograph to the table. Then the light parts of a photograph are filled.
-  const isOdd = flagsWhere(cells, (at) => !isSmoothPaper[at]);
-  const broad = grown(shrunk(grown(shrunk(isOdd, cells), cells, 3), cells, 4), cells, 2);
-  const isInner = shrunk(broad, cells, 2);
   const isBlank = flagsWhere(cells, (at) => isPaper[at] === 1 && !hasStroke[at]);
-  for (const blob of blobsOf(broad, cells)) {
-    const fill = blob.pixels.length / areaOf(blob);
-    const isInside = clearanceIn(sheet, blob) > 0;
-    if (
-      breadthOf(blob) < SMALLEST_PHOTO ||
-      lengthOf(blob) > 6 * breadthOf(blob) ||
-      (isInside && isShadow(cells, blob, broad))
-    )
-      continue;
-    const inner = blob.pixels.filter((at) => isInner[at]);
-    const roughness = shareOf(inner, isRough);
-    // At the sheet's edge, only a large filled rectangle was printed. The rest is the table or the book's edges.
-    const isLarge = Math.min(widthOf(blob) / cells.width, heightOf(blob) / cells.height) > 0.2;
-    const isPlate = isInside
-      ? fill > 0.6 && roughness > PHOTO_ROUGHNESS / 3
-      : isLarge && fill > 0.75 && roughness > PHOTO_ROUGHNESS;
-    if (isInside && fill > 0.35) for (const at of blob.pixels) isSolid[at] = isShaded[at] = 1;
-    if (!isPlate || !isContinuousTone(cells, inner)) continue;
-    // A dark part of an engraving is no photograph.
-    const box = widened(cells, inset(blob, 1), isBlank);
-    if (areaOf(box) < 2.5 * areaOf(blob)) photos.push(box);
+  const isDip = dipsIn(cells, SMALLEST_PHOTO, PALEST_SHADE);
+  // Dips give a pale photograph its whole shape, but in uneven light they join it to a shadow.
+  const tries = [
+    { isOdd: flagsWhere(cells, (at) => !isSmoothPaper[at] || isDip[at] === 1), leastRoughness: PHOTO_ROUGHNESS },
+    { isOdd: flagsWhere(cells, (at) => !isSmoothPaper[at]), leastRoughness: 0 },
+  ];
+  for (const { isOdd, leastRoughness } of tries) {
+    for (const { blob, roughness, isPhoto } of broadFigures(cells, isOdd, isRough)) {
+      if (roughness < leastRoughness || photos.some((photo) => clearanceIn(inset(photo, -2), blob) >= 0)) continue;
+      for (const at of blob.pixels) isSolid[at] = isShaded[at] = 1;
+      // A dark part of an engraving is no photograph.
+      const box = isPhoto && widened(cells, inset(blob, 1), isBlank);
+      if (box && areaOf(box) < 2 * areaOf(blob)) photos.push(box);
+    }
+  }
+
+  // A closed book lies on a bed that passes for paper, and a clamp joins it to the sheet's edge.
+  for (const blob of blobsOf(shrunk(isNoPaper, cells, CLAMP), cells)) {
+    const isCover =
+      blob.pixels.length > Math.max(0.1 * isPaper.length, 0.85 * areaOf(blob)) && clearanceIn(sheet, blob) > CLAMP;
+    if (isCover && lightOf(colourAmong(cells, blob.pixels)) < 0.6 * lightOf(leaves.colour))
+      photos.push(inset(blob, -CLAMP));
   }
   return { photos: joined(photos, 0), isSolid, isShaded, isInShadow };
 }

@@ -110,3 +110,6 @@ export const inset = ({ left, top, right, bottom }: Box, by: number): Box => ({
   right: right - by,
   bottom: bottom - by,
 });
+
+/** Negative when one lies above the other. */
+export const sidewaysFrom = (body: Box, box: Box): number => Math.max(body.left - box.right, box.left - body.right);

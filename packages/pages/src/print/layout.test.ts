@@ -85,7 +85,10 @@ describe('the print box', () => {
   });
 
   it('is null on a blank page', () => {
-    expect(layoutOf(shadow(0, 20, 0.5))).toMatchObject({ box: null, columns: [] });
+    expect(layoutOf(shadow(0, 20, 0.5), fill({ x: 300, y: 400, w: 2, h: 2 }, 0))).toMatchObject({
+      box: null,
+      columns: [],
+    });
   });
 
   it('takes in words that the text layer knows', () => {
@@ -111,4 +114,14 @@ describe('columns', () => {
   it('takes one column of text as one', () => {
     expect(layoutOf(text(BODY)).columns).toHaveLength(1);
   });
+});
+
+it('keeps a closed book that a clamp holds on a light bed', () => {
+  const cover = { x: 100, y: 120, w: 400, h: 572 };
+  const survey = surveyPaper(
+    pictureOf(PAGE, () => 0.8, fill(cover, 0.3), fill({ x: 480, y: 0, w: 20, h: 120 }, 0.1)),
+    [WHOLE],
+  );
+  expect(survey!.photos).toHaveLength(1);
+  expect(findPrint(survey, FRAME).box!.w).toBeCloseTo(400 / 600, 1);
 });
