@@ -6,6 +6,7 @@ import {
   doubleTap,
   drag,
   expectSharp,
+  expectTextSize,
   flick,
   longPress,
   pinch,
@@ -39,11 +40,6 @@ async function wordAt(page: Page, file: BookFile, { x, y }: Point): Promise<Word
 async function heightOf(page: Page, file: BookFile, { id }: WordOnScreen): Promise<number> {
   return centreOf((await inView(page, file)).find((word) => word.id === id)!.box).y;
 }
-
-const expectTextSize = async (page: Page, size: number | 'printed'): Promise<void> => {
-  await expect(stage(page)).toHaveAttribute('data-text-size', String(size));
-  await expectSharp(page);
-};
 
 for (const [at, screen] of SCREENS.entries()) {
   const [edition, turnMode] = [at % 2 === 0 ? SPLIT : PDF, at < 2 ? 'slide' : 'curl'] as const;
@@ -174,6 +170,17 @@ test('a double tap enlarges the text, even near the edge, and a second returns',
   expect(Math.abs((await heightOf(page, file, word)) - centreOf(word.box).y)).toBeLessThan(70);
   await doubleTap(page, { x: 195, y: 400 });
   await expectTextSize(page, 17);
+});
+
+test('a bar that stays up hides no line of a screenful', async ({ page, open }) => {
+  const file = await open(PDF, 3, { reflow: { textSize: 28 }, turnMode: 'slide' });
+  await tapEdge(page, 'right');
+  const [first] = await inView(page, file);
+  await callViewer(page, 'setCovered', { top: 0, bottom: 200 });
+  await expectSharp(page, 3);
+  const words = await inView(page, file);
+  expect(words.map(({ id }) => id)).toContain(first!.id);
+  expect(Math.max(...words.map(({ box }) => box.y + box.h))).toBeLessThan(644);
 });
 
 test('a reported place brings back the same screenful', async ({ page, open }) => {

@@ -144,3 +144,9 @@ export async function step(page: Page, act: () => Promise<unknown>): Promise<str
 
 export const tapEdge = (page: Page, side: 'left' | 'right'): Promise<string> =>
   step(page, () => tap(page, { x: side === 'left' ? 4 : page.viewportSize()!.width - 4, y: 200 }));
+
+/** Waits for sharp pages, reflowed at this size or as printed. */
+export async function expectTextSize(page: Page, size: number | 'printed'): Promise<void> {
+  await expect(stage(page)).toHaveAttribute('data-text-size', String(size));
+  await expectSharp(page);
+}

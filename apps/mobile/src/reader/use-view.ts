@@ -25,11 +25,13 @@ export function useView(choices: ReadingChoices, originalColours: boolean): View
   const pixelRatio = useWindowDimensions().scale;
   return useMemo(
     () => ({
-      colours: pageColoursOf(choices),
+      colours: { ...pageColoursOf(choices), weight: choices.printWeight },
       originalColours,
       turnMode: choices.turnMode,
       split: splitSettingsOf(choices),
       crop: cropSettingsOf(choices),
+      reflow: choices.reflow ? { textSize: choices.textSize } : null,
+      facingPages: choices.facingPages,
       reducedMotion,
       safeArea,
       pixelRatio,

@@ -31,6 +31,10 @@ const choices = z.object({
   /** By sheet, the numbers that its text shows. They sync, so that a device without the file cites the same pages. */
   foundNumbers: z.array(z.array(z.string().max(20)).max(2)).nullable(),
   zoom: z.number().min(1).max(8),
+  printWeight: z.int().min(-1).max(2),
+  facingPages: z.boolean(),
+  reflow: z.boolean(),
+  reflowOffered: z.boolean(),
   /** Of reflowed text, in CSS pixels. */
   textSize: z.int().min(12).max(28),
 });

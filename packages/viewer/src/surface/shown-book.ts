@@ -18,6 +18,7 @@ import {
   type Camera,
   clearBox,
   constrain,
+  fitsScreen,
   layOutPages,
   MAX_ZOOM,
   type PageBox,
@@ -34,7 +35,7 @@ import {
   positionOf,
 } from './layout/position.ts';
 import { PrintedPages } from './layout/printed-pages.ts';
-import { arrangementFor, sceneOf } from './layout/scene.ts';
+import { arrangementFor, type Bars, sceneOf } from './layout/scene.ts';
 import { type Anchor, type PageSources, ShownPages } from './layout/shown-pages.ts';
 import { type Origin, type Step, Stepper } from './layout/stepper.ts';
 import type { DrawState } from './motion/draw-state.ts';
@@ -88,7 +89,7 @@ export class ShownBook {
     idle: () => this.stage.prepareToTurn(),
   });
   private destination: Destination | null;
-  private covered: Scene['covered'] = { top: 0, bottom: 0 };
+  private bars: Bars = { covered: { top: 0, bottom: 0 }, reserved: 0 };
   /** Steps that wait until the page's print has been found, so that they pass over none. */
   private waitingSteps = 0;
   private aimedWith = '';
@@ -123,7 +124,7 @@ export class ShownBook {
     this.stage.applyView(view);
     this.stage.node.append(...this.overlays.selection.handles);
     root.append(this.stage.node);
-    this.scene = sceneOf(this.frames, view, USUAL_VIEWPORT, this.covered);
+    this.scene = sceneOf(this.frames, view, USUAL_VIEWPORT, this.bars);
     this.stepper = new Stepper(zoom);
     this.mover = new CameraMover(
       { page: 0, x: 0, y: 0, zoom },
@@ -179,7 +180,7 @@ export class ShownBook {
       this.sources = this.sourcesFor(view);
     }
     if (view.split.enabled && !old.split.enabled) this.splitAt = destination as PlaceDestination;
-    const arrangement = arrangementFor(view, this.scene.viewport, this.reflow.textSize);
+    const arrangement = arrangementFor(view, this.scene.viewport, this.reflow.textSize, this.bars.reserved);
     const rewraps = differs(arrangement.wrapping, this.frames.arrangement.wrapping);
     if (reframes || differs([old.safeArea, this.frames.arrangement], [view.safeArea, arrangement]))
       this.layOut(rewraps && !reframes ? { place } : destination);
@@ -193,7 +194,7 @@ export class ShownBook {
   /** Lays the pages out afresh, for the present view and screen. `anchor` says where screenfuls are cut from. */
   layOut(destination: Destination, options: { fitsColumn?: boolean; anchor?: Anchor | null } = {}): void {
     const { view, viewport, stepper, frames: old } = this;
-    const arrangement = arrangementFor(view, viewport, this.reflow.textSize);
+    const arrangement = arrangementFor(view, viewport, this.reflow.textSize, this.bars.reserved);
     const isNew = old.printed !== this.sources.printed.frames || differs(arrangement, old.arrangement);
     const switches = !arrangement.wrapping !== !old.arrangement.wrapping;
     const asked = 'place' in destination ? destination.zoom : undefined;
@@ -214,7 +215,7 @@ export class ShownBook {
         (options.anchor === undefined ? held : options.anchor) || undefined,
       );
     }
-    this.scene = sceneOf(this.frames, view, viewport, this.covered);
+    this.scene = sceneOf(this.frames, view, viewport, this.bars);
     this.jumpTo(destination, zoom);
     const inView = layOutPages(this.scene, this.mover.camera).map(({ page }) => page);
     if (isNew) this.stage.repaginate(this.frames, inView);
@@ -275,8 +276,17 @@ export class ShownBook {
   setCovered({ movesPage, ...covered }: ParamsOf<typeof surfaceCalls.setCovered>): void {
     const { mover, destination } = this;
     const before = clearBox(this.scene).y;
-    this.scene = { ...this.scene, covered: (this.covered = covered) };
+    const safe = safeBox(this.scene);
+    // The bars of a selection or a drawing come and go without a page being turned.
+    const isLasting = !movesPage && this.overlays.selection.page === null;
+    const hidden = clamp(covered.bottom - this.view.safeArea.bottom, 0, safe.h / 3);
+    const reserved = isLasting ? Math.ceil(hidden) : this.bars.reserved;
+    const refits = reserved !== this.bars.reserved && fitsScreen(this.scene, mover.camera);
+    const top = this.frames.at(mover.camera.page).reflow && this.reflow.holding({ x: safe.x + safe.w / 2, y: 0 });
+    this.bars = { covered, reserved };
+    this.scene = { ...this.scene, ...this.bars };
     if (mover.isHeld) return;
+    if (refits) return this.layOut(top && !(destination && 'area' in destination) ? top : this.lastingDestination);
     const { scene } = this;
     const wanted =
       this.selectionBroughtClear() ??

@@ -1,5 +1,6 @@
 import type { ReadingChoices, ReadingPrefs } from '@reader/core';
 import { type CropSettings, NO_INSETS, type SplitSettings } from '@reader/pages';
+import { TEXT_SIZES } from '@reader/viewer/protocol';
 import type { Scheme } from '@/ui/theme/colours';
 import { DEFAULT_CUSTOM_COLOURS } from '@/ui/theme/page-themes';
 
@@ -28,7 +29,11 @@ export function choicesOf(prefs: Partial<ReadingPrefs> | undefined, scheme: Sche
     setNumbers: {},
     foundNumbers: null,
     zoom: 1,
-    textSize: 17,
+    printWeight: 0,
+    facingPages: true,
+    reflow: false,
+    reflowOffered: false,
+    textSize: TEXT_SIZES.usual,
     ...prefs?.startedWith,
     ...prefs,
   };

@@ -5,6 +5,7 @@ export { viewer } from './viewer';
 export { importing } from './importing';
 export { sync } from './sync';
 export { reader } from './reader';
+export { reflow } from './reflow';
 export { editors } from './editors';
 export { online } from './online';
 export { recognition } from './recognition';

@@ -32,8 +32,10 @@ export interface WrappedShape {
 export interface Scene {
   viewport: Size;
   safeArea: Insets;
-  /** How much of the screen's top and bottom the app's bars hide. It changes no page's size. */
+  /** How much of the screen's top and bottom the app's bars hide. */
   covered: Pick<Insets, 'top' | 'bottom'>;
+  /** How much of the safe area's foot a bar hides while pages are turned. A page that is shown whole is fitted above it. */
+  reserved: number;
   /** One column of pages, as opposed to one page at a time. */
   continuous: boolean;
   direction: Direction;
@@ -87,7 +89,7 @@ export function fittedSize(scene: Scene, page: number): Size {
   const ratio = shape.height / shape.width;
   const isSideways = safe.h < SIDEWAYS_HEIGHT && safe.w > safe.h && safe.h / ratio < SIDEWAYS_SHARE * safe.w;
   const isTall = safe.h / ratio < NARROWEST_SHARE * Math.min(safe.w, safe.h);
-  const widest = scene.continuous || isSideways || isTall ? MAX_COLUMN_WIDTH : safe.h / ratio;
+  const widest = scene.continuous || isSideways || isTall ? MAX_COLUMN_WIDTH : (safe.h - scene.reserved) / ratio;
   const room = scene.groupOf(page).length > 1 ? safe.w / 2 - SPINE_MARGIN : safe.w;
   const width = Math.max(1, Math.floor(Math.min(room, widest, MAX_PAGE_HEIGHT / ratio)));
   return { width, height: clamp(Math.round(width * ratio), scene.continuous ? MIN_PAGE_HEIGHT : 1, MAX_PAGE_HEIGHT) };
@@ -191,10 +193,12 @@ export function constrain(scene: Scene, camera: Camera): Camera {
 export const fitsScreen = (scene: Scene, camera: Camera): boolean =>
   !scene.continuous && extentOf(scene, camera).h <= safeBox(scene).h + 1;
 
-/** As `constrain`, but a single page that fits the screen lies in the middle, whatever the bars hide. */
+/** As `constrain`, but a page that fits the screen lies in the middle, or as near as a lasting bar lets it. */
 export function constrainCentred(scene: Scene, camera: Camera): Camera {
-  const fits = fitsScreen(scene, camera);
-  return constrain(fits ? { ...scene, covered: { top: 0, bottom: 0 } } : scene, camera);
+  if (!fitsScreen(scene, camera)) return constrain(scene, camera);
+  const centred = constrain({ ...scene, covered: { top: 0, bottom: 0 } }, camera);
+  const [safe, { y, h }] = [safeBox(scene), extentOf(scene, centred)];
+  return shifted(centred, { x: 0, y: -clamp(y + h - (safe.y + safe.h - scene.reserved), 0, Math.max(0, y - safe.y)) });
 }
 
 export const shifted = (camera: Camera, by: Point): Camera => ({ ...camera, x: camera.x + by.x, y: camera.y + by.y });

@@ -1,11 +1,5 @@
 import type { Page, Size } from '@reader/pages';
 
-/** Wider and higher than any phone, in CSS pixels. */
-const LEAST_SCREEN: Size = { width: 900, height: 500 };
-
-export const hasRoomToFace = ({ width, height }: Size): boolean =>
-  width >= LEAST_SCREEN.width && height >= LEAST_SCREEN.height && width > 1.15 * height;
-
 /**
  * For each page, the pages that show with it, in reading order. The halves of a sheet face each other as they were
  * printed. The cover is alone, and so is a sheet wider than it is high.

@@ -1,17 +1,17 @@
 import type { Size } from '@reader/pages';
-import type { View } from '../../protocol/index.ts';
+import { hasRoomToFace, type View } from '../../protocol/index.ts';
 import { safeBox, type Scene } from './camera.ts';
-import { hasRoomToFace } from './facing.ts';
 import type { Arrangement, ShownPages } from './shown-pages.ts';
 
 /** In ems. Longer lines are hard to follow. */
 const LONGEST_LINE = 42;
 
-/** `textSize` is null for pages as printed. */
+/** `textSize` is null for pages as printed. `reserved` is as in a scene. */
 export function arrangementFor(
   { turnMode, safeArea, facingPages }: View,
   viewport: Size,
   textSize: number | null,
+  reserved = 0,
 ): Arrangement {
   const { w, h } = safeBox({ viewport, safeArea });
   const continuous = turnMode === 'scroll';
@@ -21,14 +21,21 @@ export function arrangementFor(
     wrapping:
       textSize === null
         ? null
-        : { width: Math.floor(Math.min(w, LONGEST_LINE * textSize)), height: Math.floor(h), textSize },
+        : {
+            width: Math.floor(Math.min(w, LONGEST_LINE * textSize)),
+            height: Math.floor(continuous ? h : h - reserved),
+            textSize,
+          },
   };
 }
 
-export const sceneOf = (pages: ShownPages, view: View, viewport: Size, covered: Scene['covered']): Scene => ({
+export type Bars = Pick<Scene, 'covered' | 'reserved'>;
+
+export const sceneOf = (pages: ShownPages, view: View, viewport: Size, { covered, reserved }: Bars): Scene => ({
   viewport,
   safeArea: view.safeArea,
   covered,
+  reserved,
   continuous: pages.arrangement.continuous,
   direction: view.split.direction,
   pageCount: pages.count,

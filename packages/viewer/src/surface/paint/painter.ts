@@ -51,7 +51,7 @@ export class Painter {
       const view = this.stage.viewOf(task.page);
       if (isPicture(task)) {
         const frame = frames.at(task.page);
-        const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink}`;
+        const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink} ${colours?.weight}`;
         const picture = view.pictures.get(key);
         // A page that is waited for comes all at once: nothing is moving, so no frame can be dropped.
         const isAwaited = task.kind !== 'tile' && task.need === 'now' && motion === 'none';

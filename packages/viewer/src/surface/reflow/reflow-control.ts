@@ -108,7 +108,7 @@ export class ReflowControl {
     const { scene } = shown;
     const [area, clear] = [rectIn(box, rect), clearBox(scene)];
     const growth = clamp((0.9 * this.chosenSize!) / textSize, BLOCK_GROWTH.least, BLOCK_GROWTH.most);
-    const fitted = fittedSize(sceneOf(printed, view, scene.viewport, scene.covered), Math.floor(page));
+    const fitted = fittedSize(sceneOf(printed, view, scene.viewport, scene), Math.floor(page));
     const width = (printedRect.w * analysed.size.width * fitted.width) / frame.size.width;
     const zoom = clamp((growth * area.w) / width, 1, MAX_ZOOM);
     const [w, h] = [zoom * width, (zoom * width * area.h) / area.w];
@@ -151,7 +151,7 @@ export class ReflowControl {
   }
 
   /** The print nearest to a point of the screen, and just where it is. */
-  private holding(point: Point): PlaceDestination {
+  holding(point: Point): PlaceDestination {
     const { frames, scene, mover } = this.shown;
     const { page } = this.shown.pageNear(point);
     const box = boxOf(scene, anchoredOn(scene, mover.camera, page));

@@ -1,8 +1,6 @@
 import type { PageFrame, ReflowedBlock } from '@reader/pages';
+import { SMALLEST_READABLE_TYPE } from '../../protocol/index.ts';
 import { cover, element } from '../dom.ts';
-
-/** In CSS pixels. */
-const SMALLEST_READABLE_TYPE = 11;
 
 /** The formulas, tables and figures of a reflowed page that had to be made too small to read. */
 export const smallBlocksOf = (frame: PageFrame): ReflowedBlock[] =>

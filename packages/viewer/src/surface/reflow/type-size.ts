@@ -14,7 +14,7 @@ export async function printedTypeSize(
   signal: AbortSignal,
 ): Promise<number | null> {
   const pages = new ShownPages(sources, arrangementFor(view, scene.viewport, null));
-  const printedScene = sceneOf(pages, view, scene.viewport, scene.covered);
+  const printedScene = sceneOf(pages, view, scene.viewport, scene);
   const sizes: number[] = [];
   for (const page of new Set(SAMPLES.map((share) => Math.floor(share * pages.count)))) {
     const { layout } = await sources.printed.analyse(page, signal);

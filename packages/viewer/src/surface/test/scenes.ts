@@ -8,6 +8,7 @@ export const sceneOf = (shapes: Size[], changes: Partial<Scene> = {}): Scene => 
   viewport: { width: 400, height: 800 },
   safeArea: NO_INSETS,
   covered: { top: 0, bottom: 0 },
+  reserved: 0,
   continuous: true,
   direction: 'ltr',
   pageCount: shapes.length,

@@ -7,6 +7,7 @@ import type { Tool } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
 import { ToolButton } from '@/reader/tool-button';
 import { useCovered } from '@/reader/use-covered';
+import { usePrintedPage } from '@/reader/use-printed-page';
 import { useSteadyInsets } from '@/reader/use-view';
 import {
   Button,
@@ -67,6 +68,7 @@ export function DrawingMode({ firstTool = 'pen' }: { firstTool?: Nib['tool'] }):
   const sides = { paddingLeft: left, paddingRight: right };
   const [topHeight, measureTop] = useHeight();
   const [bottomHeight, measureBottom] = useHeight();
+  usePrintedPage();
   useCovered({ top: topHeight, bottom: bottomHeight, movesPage: true });
   useEffect(clearSelection, [tool, clearSelection]);
 

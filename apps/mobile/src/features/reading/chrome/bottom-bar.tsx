@@ -7,6 +7,7 @@ import { ToolButton } from '@/reader/tool-button';
 import { CONTENT_WIDTH, Text, TOUCH_TARGET, Touchable } from '@/ui';
 import * as strings from '@/ui/strings';
 import { BookmarkButton } from '../bookmarks/bookmark-button';
+import { ReflowButton } from '../reflow/reflow-settings';
 import { GoToPage } from './go-to-page';
 import { Scrubber } from './scrubber';
 
@@ -33,6 +34,7 @@ export function BottomBar({ style }: { style: StyleProp<ViewStyle> }): ReactElem
             {counter}
           </Text>
         </Touchable>
+        <ReflowButton />
       </View>
       <View role="toolbar" style={styles.row}>
         {tools.map(({ label, icon, onPress }) => (

@@ -7,6 +7,8 @@ import { useSteadyInsets } from '@/reader/use-view';
 import { useViewerEvent } from '@/services/viewer/use-viewer-event';
 import { useHeight, useTransition } from '@/ui';
 import * as strings from '@/ui/strings';
+import { ReflowCompanion } from '../reflow/reflow-companion';
+import { ReflowOffer } from '../reflow/reflow-offer';
 import { BottomBar } from './bottom-bar';
 import { JumpBar } from './jump-bar';
 import { SelectionBar } from './selection-bar';
@@ -90,6 +92,8 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
       </Fading>
       <View style={[styles.dock, sides, !shown && !selection && !keepsJumps && { paddingBottom: insets.bottom }]}>
         <View style={[styles.companions, panelOpen && styles.gone]} onLayout={measureCompanions}>
+          <ReflowOffer />
+          <ReflowCompanion />
           {companions.map((Companion, index) => (
             <Companion key={index} />
           ))}

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useReading } from '@/reader/reading';
 import { Choices, optionsOf, Section, Panel } from '@/ui';
 import * as strings from '@/ui/strings';
+import { ReflowSection } from '../reflow/reflow-settings';
 import { CropChoices } from './crop-choices';
+import { FacingPages } from './facing-pages';
 import { ScanSection } from './scan-section';
 import { mostlySpreads } from './split-rules';
 import { Dimmer, RotationLock } from './screen-settings';
@@ -18,6 +20,7 @@ export function DisplayPanel(): ReactElement {
   return (
     <Panel clear title={display.title} onClose={close}>
       {scanFirst && scan}
+      <ReflowSection />
       <Section title={theme.title}>
         <ThemeChoices />
       </Section>
@@ -28,6 +31,7 @@ export function DisplayPanel(): ReactElement {
           value={choices.turnMode}
           onChange={(turnMode) => choose({ turnMode })}
         />
+        <FacingPages />
       </Section>
       <Section title={crop.title}>
         <CropChoices />

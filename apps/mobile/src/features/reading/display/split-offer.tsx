@@ -1,33 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useBarStyles } from '@/reader/bar-styles';
 import { useReading } from '@/reader/reading';
 import { useScanFacts } from '@/services/pages/scan-facts';
-import { Button, GUTTER, IconButton, Text } from '@/ui';
+import { Button, IconButton } from '@/ui';
 import * as strings from '@/ui/strings';
+import { OfferCard } from './offer-card';
 import { isPassedOver, keepWhole, mostlySpreads, splitOne, splitSwitched } from './split-rules';
 
 const text = strings.reader.split;
 
 /** For a book that is mostly scanned spreads, each time it is opened until the reader answers. */
 function BookOffer(): ReactElement | null {
-  const bar = useBarStyles();
   const { book, file, pages, choices, choose, selection } = useReading();
   const facts = useScanFacts(mostlySpreads(pages.sheets) ? { bookId: book.id, file } : null).value;
   if (!facts?.hasSpreads || selection) return null;
   return (
-    <View style={[bar.floating, styles.card]}>
-      <Text role="heading" variant="strong">
-        {text.offer}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {text.offerText}
-      </Text>
-      <View style={styles.buttons}>
-        <Button kind="plain" label={text.notNow} onPress={() => choose({ splitOffered: true })} />
-        <Button kind="primary" label={text.title} onPress={() => choose(splitSwitched(choices, true))} />
-      </View>
-    </View>
+    <OfferCard
+      title={text.offer}
+      text={text.offerText}
+      decline={{ label: text.notNow, onPress: () => choose({ splitOffered: true }) }}
+      accept={{ label: text.title, onPress: () => choose(splitSwitched(choices, true)) }}
+    />
   );
 }
 
@@ -61,8 +55,3 @@ export function SplitOffer(): ReactElement | null {
   if (splitSpreads) return <SheetOffer />;
   return splitOffered ? null : <BookOffer />;
 }
-
-const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: 420, padding: GUTTER, paddingBottom: 12, gap: 2 },
-  buttons: { marginTop: 8, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
-});

@@ -1,0 +1,16 @@
+export const reflow = {
+  section: 'Text',
+  title: 'Reflow',
+  detail: 'Rewrap the print at a size you can read',
+  size: 'Text size',
+  pixels: (size: number): string => `${size} px`,
+  smaller: 'Smaller text',
+  larger: 'Larger text',
+  smallerSign: 'A−',
+  largerSign: 'A+',
+  offer: 'The type is small on this screen',
+  offerText: 'Reflow enlarges it, and keeps formulas whole.',
+  keep: 'Keep as printed',
+  back: 'Back to reflowed text',
+  facing: 'Facing pages',
+};
