@@ -109,6 +109,7 @@ export const reader = {
     lockRefused: 'Rotation can’t be locked in this window',
   },
   appearance: { title: 'Appearance', choices: { system: 'System', light: 'Light', dark: 'Dark' } },
+  printWeight: { title: 'Print weight', steps: ['Light', 'Normal', 'Bold', 'Heavy'] },
   theme: {
     title: 'Theme',
     names: { day: 'Day', sepia: 'Sepia', grey: 'Grey', night: 'Night', custom: 'Custom' },

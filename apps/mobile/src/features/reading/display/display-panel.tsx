@@ -10,7 +10,8 @@ import { mostlySpreads } from './split-rules';
 import { Dimmer, RotationLock } from './screen-settings';
 import { OriginalColours, ThemeChoices } from './theme-choices';
 
-const { display, theme, crop } = strings.reader;
+const { display, theme, crop, printWeight } = strings.reader;
+const WEIGHTS = printWeight.steps.map((label, step) => ({ label, value: step - 1 }));
 
 export function DisplayPanel(): ReactElement {
   const { pages, choices, choose, close } = useReading();
@@ -23,6 +24,14 @@ export function DisplayPanel(): ReactElement {
       <ReflowSection />
       <Section title={theme.title}>
         <ThemeChoices />
+      </Section>
+      <Section title={printWeight.title}>
+        <Choices
+          label={printWeight.title}
+          options={WEIGHTS}
+          value={choices.printWeight}
+          onChange={(weight) => choose({ printWeight: weight })}
+        />
       </Section>
       <Section title={display.turnMode}>
         <Choices
