@@ -23,7 +23,7 @@ export interface PageShape {
 export const AS_SCANNED: PageShape = { tilt: 0 };
 
 const MAX_STEPS = 20;
-const PRECISION = 1e-11;
+const PRECISION = 1e-7;
 const NUDGE = 1e-6;
 
 const [across, down] = [new Float64Array(4), new Float64Array(4)];

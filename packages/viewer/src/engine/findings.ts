@@ -15,7 +15,8 @@ export class Findings {
   constructor(book: OpenBook, known: Record<string, SheetSplit>, onSplit: Findings['onSplit']) {
     this.book = book;
     this.onSplit = onSplit;
-    for (const [sheet, split] of Object.entries(known)) this.splits.set(Number(sheet), split);
+    // Version 0.1 kept a tilt with each gutter, and its cuts could shave pale print. Those are found again.
+    for (const [sheet, split] of Object.entries(known)) if (!('tilt' in split)) this.splits.set(Number(sheet), split);
   }
 
   async split(sheet: number, signal: AbortSignal): Promise<SheetSplit> {

@@ -1,4 +1,4 @@
-import type { Picture, Point } from '@reader/pages';
+import { clamp, type Picture, type Point } from '@reader/pages';
 import { blend, pixelsOf } from './pixels.ts';
 
 /** From a point of one picture to a point of another, in pixels from their top left corners. */
@@ -18,35 +18,42 @@ function meshRow(toSource: PixelMap, row: number, corners: Int32Array): void {
   }
 }
 
+/** For a run that stays clear of the source's edges. A function of whole numbers, called often, is what compiles best. */
+function sampleInside(
+  from: Int32Array,
+  stride: number,
+  to: Int32Array,
+  start: number,
+  end: number,
+  startX: number,
+  startY: number,
+  stepX: number,
+  stepY: number,
+): void {
+  for (let at = start | 0, x = startX | 0, y = startY | 0; at < end; at++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+    const top = (Math.imul(y >> 16, stride) + (x >> 16)) | 0;
+    const p = from[top]!;
+    const q = from[top + 1]!;
+    const r = from[top + stride]!;
+    const s = from[top + stride + 1]!;
+    const shareX = (x >> 8) & 255;
+    to[at] = ((p ^ q) | (p ^ r) | (p ^ s)) === 0 ? p : blend(blend(p, q, shareX), blend(r, s, shareX), (y >> 8) & 255);
+  }
+}
+
 /** Fills `target` from `source` by bilinear sampling. More than a pixel past the source's edge lies `beyond`. */
 export function warp(source: Picture, target: Picture, toSource: PixelMap, beyond: number): void {
-  const [sourcePixels, targetPixels] = [pixelsOf(source), pixelsOf(target)];
+  const [from, to, stride] = [pixelsOf(source), pixelsOf(target), source.width];
+  const [lastX, lastY] = [(source.width - 1) * ONE, (source.height - 1) * ONE];
+  const isInside = (x: number, y: number): boolean => x >= 0 && y >= 0 && x < lastX && y < lastY;
 
-  // A function of whole numbers, called often, is what compiles best.
-  function sampleRun(start: number, end: number, startX: number, startY: number, stepX: number, stepY: number): void {
-    const from = sourcePixels;
-    const to = targetPixels;
-    const stride = source.width | 0;
-    const lastX = (source.width - 1) << 16;
-    const lastY = (source.height - 1) << 16;
-    let exactX = startX | 0;
-    let exactY = startY | 0;
-    for (let at = start | 0; at < end; at++, exactX = (exactX + stepX) | 0, exactY = (exactY + stepY) | 0) {
-      const x = exactX < 0 ? 0 : exactX > lastX ? lastX : exactX;
-      const y = exactY < 0 ? 0 : exactY > lastY ? lastY : exactY;
-      if (Math.abs(x - exactX) > ONE || Math.abs(y - exactY) > ONE) {
-        to[at] = beyond;
-        continue;
-      }
-      const top = (Math.imul(y >> 16, stride) + (x >> 16)) | 0;
-      const bottom = y < lastY ? (top + stride) | 0 : top;
-      const right = x < lastX ? 1 : 0;
-      const p = from[top]!;
-      const q = from[top + right]!;
-      const r = from[bottom]!;
-      const s = from[bottom + right]!;
-      const shareX = (x >> 8) & 255;
-      to[at] = p === q && p === r && p === s ? p : blend(blend(p, q, shareX), blend(r, s, shareX), (y >> 8) & 255);
+  function sampleRun(start: number, end: number, x: number, y: number, stepX: number, stepY: number): void {
+    if (isInside(x, y) && isInside(x + CELL * stepX, y + CELL * stepY))
+      return sampleInside(from, stride, to, start, end, x, y, stepX, stepY);
+    for (let at = start; at < end; at++, x += stepX, y += stepY) {
+      if (isInside(x, y)) sampleInside(from, stride, to, at, at + 1, x, y, 0, 0);
+      else if (x < -ONE || y < -ONE || x > lastX + ONE || y > lastY + ONE) to[at] = beyond;
+      else to[at] = from[(clamp(y + ONE / 2, 0, lastY) >> 16) * stride + (clamp(x + ONE / 2, 0, lastX) >> 16)]!;
     }
   }
 
