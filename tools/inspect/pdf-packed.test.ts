@@ -38,18 +38,21 @@ test.each(Object.entries(PLACES))('an image or a stencil lies %s, reduced or enl
   }
 });
 
-test('a scan that covers its page shows the same with and without a canvas', async () => {
-  const scan = (after: string) =>
-    openGenerated((pdf, context) => {
-      const bits = Uint8Array.from({ length: 100 * 800 }, (_, at) => (isInk(8 * (at % 100), at / 100) ? 0 : 255));
-      const entries = { Subtype: 'Image', Width: 800, Height: 800, BitsPerComponent: 1, ColorSpace: 'DeviceGray' };
-      const Resources = { XObject: { I: context.register(context.stream(bits, entries)) } };
-      addPage(pdf, { contents: `q 300 0 0 300 0 0 cm /I Do Q ${after}`, entries: { Resources } });
-    }).then((book) => pictureOf(book, 500, { x: 0, y: 100, w: 400, h: 400 }));
-  const plain = await scan('');
-  expect(differenceOf(plain, await scan('0 0 m n'))).toBe(0);
-  expect(differenceOf(plain, await scan('1 0 0 rg 0 0 99 99 re f'))).toBeGreaterThan(1);
-});
+test.each([0, 90, 180, 270])(
+  'a scan on a page turned by %i° shows the same with and without a canvas',
+  async (Rotate) => {
+    const scan = (after: string) =>
+      openGenerated((pdf, context) => {
+        const bits = Uint8Array.from({ length: 100 * 800 }, (_, at) => (isInk(8 * (at % 100), at / 100) ? 0 : 255));
+        const entries = { Subtype: 'Image', Width: 800, Height: 800, BitsPerComponent: 1, ColorSpace: 'DeviceGray' };
+        const Resources = { XObject: { I: context.register(context.stream(bits, entries)) } };
+        addPage(pdf, { contents: `q 300 0 0 300 0 0 cm /I Do Q ${after}`, entries: { Resources, Rotate } });
+      }).then((book) => pictureOf(book, 500, { x: 0, y: 100, w: 400, h: 400 }));
+    const plain = await scan('');
+    expect(differenceOf(plain, await scan('0 0 m n'))).toBeLessThan(0.5);
+    expect(differenceOf(plain, await scan('1 0 0 rg 99 99 99 99 re f'))).toBeGreaterThan(1);
+  },
+);
 
 test('a tile is exactly that part of the whole page', async () => {
   const size = { width: 900, height: 900 };

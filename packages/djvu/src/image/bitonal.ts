@@ -26,7 +26,12 @@ function maskOf({ width, height, data }: PackedImage, spare: ArrayBufferLike | u
   return mask;
 }
 
-export type DrawBitonal = (image: PackedImage, request: DrawRequest, into?: Uint8ClampedArray<ArrayBuffer>) => Picture;
+/** `turns` are quarter turns, anticlockwise. */
+export type DrawBitonal = (
+  image: PackedImage,
+  request: DrawRequest & { turns?: number },
+  into?: Uint8ClampedArray<ArrayBuffer>,
+) => Picture;
 
 /** Lends the drawing of DjVu's print to any black-and-white image. The last image stays converted. */
 export async function loadBitonal(): Promise<DrawBitonal> {
@@ -35,6 +40,10 @@ export async function loadBitonal(): Promise<DrawBitonal> {
   return (image, request, into) => {
     if (last?.image !== image) last = { image, mask: maskOf(image, last?.mask.buffer) };
     const print = { data: last.mask, palette: null };
-    return drawSheet({ info: plainInfo(image), print, background: null, foreground: null }, request, into);
+    return drawSheet(
+      { info: { ...plainInfo(image), turns: request.turns ?? 0 }, print, background: null, foreground: null },
+      request,
+      into,
+    );
   };
 }

@@ -43,10 +43,10 @@ export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform, drawB
     const part = partOf(drawing);
     return images.withDecoded(page, size, part, async () => {
       if (!mayShowScannedPaper(page)) clean.add(sheet);
-      const cover = page.objects.get(page.coveringImage ?? '');
+      const cover = page.objects.get(page.covering?.id ?? '');
       const { mask, colours } = (isDeferred(cover) && cover.decoded) || {};
       // A plain black-and-white scan needs no canvas, which would take longer than drawing it.
-      if (mask && !colours) return drawBitonal(mask, drawing, into);
+      if (mask && !colours) return drawBitonal(mask, { size, region, turns: page.covering?.turns }, into);
       await Promise.all([...page.objects.values()].map((object) => substituteFont(object, platform)));
       const picture = await drawPage(page.page, { ...drawing, into, reaches: page.reaching(part) }, platform, signal);
       const isWhole = region.w === size.width && region.h === size.height;

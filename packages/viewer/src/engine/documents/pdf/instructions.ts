@@ -25,8 +25,6 @@ export interface Instructions {
   inPatterns: Set<string>;
   /** Those that show after the last image. Recognised words are invisible, or lie under their scan. */
   lettersOverImages: number;
-  /** The image that hides all else, if it lies upright over the whole sheet and nothing changes how it shows. */
-  coveringImage: string | null;
   /** A test of whether an instruction can matter to a part of the sheet, given in fractions of it. */
   reaching(part: Rect): (index: number) => boolean;
 }
@@ -58,18 +56,6 @@ const GLYPH_REACH = 5;
 const LINE_LENGTH = 1e6;
 /** The modes after it clip. */
 const INVISIBLE_TEXT = 3;
-/** Of the sheet's width or height: a scan and its page often differ by rounding. */
-const COVER_TOLERANCE = 0.001;
-/** These leave no mark, and change no image. Text is counted apart. */
-const HARMLESS = new Set<number>(
-  Object.entries(OPS).flatMap(([name, operator]) =>
-    /^(dependency|save|restore|transform|paintImageXObject|(begin|end)MarkedContent|nextLine|set(?!GState).*|.*Text)$/.test(
-      name,
-    )
-      ? [operator]
-      : [],
-  ),
-);
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** What `box`, grown by `margin` and mapped by the matrix, shares with `limit`. */
@@ -86,9 +72,6 @@ function boundsWithin(limit: Bounds, [a, b, c, d, e, f]: Matrix, box: ArrayLike<
     Math.min(limit[3], middleY + down),
   ];
 }
-
-const coversSheet = ({ toSheet }: PlacedImage): boolean =>
-  [1, 0, 0, -1, 0, 1].every((value, at) => Math.abs(toSheet[at]! - value) <= COVER_TOLERANCE);
 
 /** `objects` are the page's fonts and images, by id. */
 export function readInstructions(
@@ -229,12 +212,7 @@ export function readInstructions(
 
   fnArray.forEach((operator, index) => record(index, follow(index, operator, argsArray[index] as unknown[])));
 
-  const last = images.at(-1);
-  const isCovered =
-    last && coversSheet(last) && lettersOverImages === 0 && fnArray.every((operator) => HARMLESS.has(operator));
-
   return {
-    coveringImage: isCovered ? last.id : null,
     count: fnArray.length,
     images,
     inPatterns,

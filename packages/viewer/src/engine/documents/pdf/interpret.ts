@@ -1,5 +1,6 @@
 import { OPS, type PDFPageProxy, type RenderTask } from '#pdfjs';
 import { ViewerFailure } from '../../../protocol/failure.ts';
+import { type CoveringImage, coveringImageOf } from './covering-image.ts';
 import { toFractions } from './geometry.ts';
 import { type Instructions, type OperatorList, readInstructions } from './instructions.ts';
 import type { PdfPlatform } from './platform.ts';
@@ -12,6 +13,7 @@ const INSTRUCTION_BYTES = 160;
 /** A page whose instructions pdf.js holds, ready to be drawn at any size. */
 export interface InterpretedPage extends Instructions {
   page: PDFPageProxy;
+  covering: CoveringImage | null;
   /** Its fonts and images, by id. Null for an image that could not be decoded. */
   objects: Map<string, object | null>;
 }
@@ -48,7 +50,8 @@ export async function interpret(
   });
   await finishUnlessCancelled(task, signal);
   const objects = new Map(await Promise.all([...needed].map((id) => objectOf(page, id))));
-  return { ...readInstructions(operators, toFractions(page), objects), page, objects };
+  const instructions = readInstructions(operators, toFractions(page), objects);
+  return { ...instructions, page, objects, covering: coveringImageOf(operators, instructions) };
 }
 
 export function interpretedBytes({ count, page }: InterpretedPage): number {

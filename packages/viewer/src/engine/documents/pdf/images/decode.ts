@@ -1,6 +1,8 @@
 import type { PackedImage } from '@reader/djvu';
-import { type Rect, type Size, WHOLE } from '@reader/pages';
+import { clamp, type Rect, type Size, WHOLE } from '@reader/pages';
+import { ImageKind } from '#pdfjs';
 import { ViewerFailure } from '../../../../protocol/failure.ts';
+import { pack, pixelsOf } from '../../../paint/pixels.ts';
 import { MAX_PICTURE_PIXELS } from '../../document.ts';
 import type { PdfPlatform } from '../platform.ts';
 import { createJpegCropper, type JpegCropper } from './jpeg-crop.ts';
@@ -26,6 +28,9 @@ const MOST_INK_PIXELS = 1e6;
 /** Of an image that can only be decoded whole: a poster of A1 at 300 dpi, in four colours. */
 const MOST_SAMPLE_BYTES = 280e6;
 const STRIP_PIXELS = 3e6;
+const BAND_PIXELS = 60_000;
+/** Of a canvas, in every browser. */
+const LONGEST_SIDE = 16_384;
 
 /** How many halvings leave no more than `most` pixels. */
 export const halvingsWithin = ({ width, height }: Size, most: number): number =>
@@ -78,14 +83,39 @@ export async function decodeJpegPart(
   return { colours: { bitmap, width, height }, rect };
 }
 
-async function decodeWithPdfjs(image: ParsedImage, platform: PdfPlatform): Promise<Colours> {
-  const hasBitmaps = typeof OffscreenCanvas !== 'undefined';
-  const { bitmap, data, width, height } = await image.createImageData(!hasBitmaps, hasBitmaps);
-  if (bitmap) return { bitmap, width, height };
+/** In bands, since a buffer for the whole would wait for the garbage collector. `samples` are RGB, or RGBA. */
+function canvasWith(
+  samples: Uint8ClampedArray,
+  channels: number,
+  { width, height }: Size,
+  platform: PdfPlatform,
+): OffscreenCanvas {
   const canvas = platform.createCanvas(width, height);
-  const pixels = contextOf(canvas).createImageData(width, height);
-  pixels.data.set(data!.subarray(0, pixels.data.length));
-  contextOf(canvas).putImageData(pixels, 0, 0);
+  const rows = Math.min(height, Math.ceil(BAND_PIXELS / width));
+  const band = contextOf(canvas).createImageData(width, rows);
+  const pixels = pixelsOf(band);
+  for (let top = 0; top < height; top += rows) {
+    let from = channels * width * top;
+    // An image that is cut short is clear from there on.
+    const count = clamp(Math.floor((samples.length - from) / channels), 0, pixels.length);
+    pixels.fill(0, count);
+    if (channels === 4) band.data.set(samples.subarray(from, from + 4 * count));
+    else for (let at = 0; at < count; at++) pixels[at] = pack(samples[from++]!, samples[from++]!, samples[from++]!);
+    contextOf(canvas).putImageData(band, 0, top);
+  }
+  return canvas;
+}
+
+async function decodeWithPdfjs(image: ParsedImage, platform: PdfPlatform): Promise<Colours> {
+  // Asked for a bitmap, pdf.js reduces the image to what a canvas can hold.
+  const isTooLarge =
+    image.drawWidth * image.drawHeight > MAX_PICTURE_PIXELS ||
+    Math.max(image.drawWidth, image.drawHeight) > LONGEST_SIDE;
+  const asBitmap = isTooLarge && typeof OffscreenCanvas !== 'undefined';
+  const { bitmap, data, kind, width, height } = await image.createImageData(image.bpc === 1, asBitmap);
+  if (bitmap) return { bitmap, width, height };
+  const canvas = canvasWith(data!, kind === ImageKind.RGB_24BPP ? 3 : 4, { width, height }, platform);
+  platform.discard?.(data!.buffer as ArrayBuffer);
   return { bitmap: canvas, width, height };
 }
 

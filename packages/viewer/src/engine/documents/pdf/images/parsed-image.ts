@@ -6,6 +6,9 @@ import { type Jpeg, readJpeg, wordAt } from './jpeg-header.ts';
 export interface ParsedImage extends Size {
   /** Its stream. Only a JPEG's has `jpegOptions`, and `bytes` are the undecoded ones. */
   image: { bytes: Uint8Array; jpegOptions?: { colorTransform?: number } };
+  /** The larger of its own size and its mask's. */
+  drawWidth: number;
+  drawHeight: number;
   bpc: number;
   numComps: number;
   /** A stencil has none. */
@@ -21,7 +24,7 @@ export interface ParsedImage extends Size {
   createImageData(
     forceRgba: boolean,
     asBitmap: boolean,
-  ): Promise<Size & { bitmap?: ImageBitmap; data: Uint8ClampedArray | null }>;
+  ): Promise<Size & { bitmap?: ImageBitmap; data: Uint8ClampedArray | null; kind: number }>;
 }
 
 /** The DjVu kernels' limit. */
