@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DEFAULT_CROP, DEFAULT_SPLIT, type PageFrame, type Picture, reflowPage } from '@reader/pages';
+import { DEFAULT_CROP, DEFAULT_SPLIT, type PageFrame, type Picture, reflowPage, type Side } from '@reader/pages';
 import type { Book } from '@reader/viewer/engine/book.ts';
 import { Findings } from '@reader/viewer/engine/findings.ts';
 import { Frames } from '@reader/viewer/engine/frames.ts';
@@ -29,6 +29,37 @@ async function paintWhole(book: Book, frame: PageFrame, width: number): Promise<
   return { ...size, data };
 }
 
+export interface ShownPage {
+  side: Side;
+  frame: PageFrame;
+  picture: Picture;
+}
+
+/** The pages of each sheet as the reader shows them by default, `width` pixels wide. */
+export function pagesOf(
+  book: Book,
+  width: number,
+  split: boolean,
+  textSize: number | null,
+): (sheet: number) => AsyncGenerator<ShownPage> {
+  const view = { split: { ...DEFAULT_SPLIT, enabled: split }, crop: DEFAULT_CROP };
+  const frames = new Frames(new Findings({ ...book, release: book.close }, {}, () => {}), view);
+  async function frameOf(page: number): Promise<PageFrame> {
+    if (textSize !== null) {
+      const printed = await frames.uncropped(page, NEVER_CANCELLED);
+      const layout = await book.analyse(printed, NEVER_CANCELLED);
+      if (layout.hasProse) return reflowPage(printed, layout, { ...SCREEN, textSize });
+    }
+    return frames.settle(page, NEVER_CANCELLED);
+  }
+  return async function* (sheet) {
+    for (const page of frames.pagination.pagesOf(sheet)) {
+      const frame = await frameOf(page);
+      yield { side: frames.pageAt(page).side, frame, picture: await paintWhole(book, frame, width) };
+    }
+  };
+}
+
 export async function* show(command: Command): AsyncGenerator<object> {
   const { width: widthOption, out, split = false, reflow } = command.options;
   if (!widthOption || !out)
@@ -37,22 +68,15 @@ export async function* show(command: Command): AsyncGenerator<object> {
   const textSize = reflow === undefined ? null : wholeNumber(reflow, 'The text size', LARGEST_TEXT);
   const book = await openInEngine(command);
   const sheets = chosenSheets(command, book.sheets.length);
-  const view = { split: { ...DEFAULT_SPLIT, enabled: split }, crop: DEFAULT_CROP };
-  const frames = new Frames(new Findings({ ...book, release: book.close }, {}, () => {}), view);
-  async function frameOf(page: number): Promise<PageFrame> {
-    if (textSize === null) return frames.settle(page, NEVER_CANCELLED);
-    const printed = await frames.uncropped(page, NEVER_CANCELLED);
-    return reflowPage(printed, await book.analyse(printed, NEVER_CANCELLED), { ...SCREEN, textSize });
-  }
+  const shown = pagesOf(book, width, split, textSize);
   mkdirSync(out, { recursive: true });
   for (const sheet of sheets) {
-    for (const [order, page] of frames.pagination.pagesOf(sheet).entries()) {
-      const start = performance.now();
-      const picture = await paintWhole(book, await frameOf(page), width);
+    let [start, order] = [performance.now(), 0];
+    for await (const { side, picture } of shown(sheet)) {
       const totalMs = performance.now() - start;
-      const { side } = frames.pageAt(page);
-      writeFileSync(join(out, `${sheet + 1}${side === 'whole' ? '' : 'ab'[order]}.ppm`), toPpm(picture));
+      writeFileSync(join(out, `${sheet + 1}${side === 'whole' ? '' : 'ab'[order++]}.ppm`), toPpm(picture));
       yield { page: sheet + 1, side, totalMs };
+      start = performance.now();
     }
   }
 }

@@ -89,7 +89,7 @@ export function analysePage(picture: Picture, { size: points, hints = [], isScan
     .map((tint) => (rightToLeft ? flipped(tint) : tint));
   const hyphenates = !rightToLeft && type.writing === 'letters';
   const context: PageContext = {
-    script: { ...type, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
+    script: { ...type, isScan, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
     cut: createCutter(rightToLeft ? marks : ink, size, em),
   };
 

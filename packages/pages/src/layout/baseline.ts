@@ -1,5 +1,6 @@
 import type { Box } from '../print/blobs.ts';
 import { centreX, sumOf } from './boxes.ts';
+import type { Cluster } from './clusters.ts';
 
 /** The height at which a line's letters stand, at any point along it. */
 export type Baseline = (x: number) => number;
@@ -93,4 +94,46 @@ function withCurl(smooth: Baseline, letters: readonly Box[], em: number): Baseli
 export function fitBaseline(letters: readonly Box[], em: number): Baseline {
   const smooth = smoothBaseline(letters, em);
   return letters.length < FEWEST_FOR_BEND ? smooth : withCurl(smooth, letters, em);
+}
+
+/** Where a word's ink thins out most towards the foot, near `expected`. Null if it has no clear foot there. */
+function footOf(word: Cluster, expected: number, em: number): number | null {
+  const [reach, depth] = [Math.round(0.3 * em), Math.max(2, Math.round(0.12 * em))];
+  const top = Math.round(expected) - reach - depth;
+  const above = new Array<number>(2 * (reach + depth) + 1).fill(0);
+  for (const { spans, first, end } of word.marks) {
+    for (let at = first; at < end; at += 3) {
+      const row = spans[at]! - top + 1;
+      if (row > 0 && row < above.length) above[row]! += spans[at + 2]! - spans[at + 1]!;
+    }
+  }
+  for (let row = 1; row < above.length; row++) above[row]! += above[row - 1]!;
+  const falls = Array.from(
+    { length: 2 * reach + 1 },
+    (_, at) => 2 * above[at + depth]! - above[at]! - above[at + 2 * depth]!,
+  );
+  const most = Math.max(...falls);
+  return most > 0.3 * depth * (word.right - word.left) ? top + depth + falls.indexOf(most) : null;
+}
+
+/** In a blurred scan letters run together and have no feet of their own, but each word of some length has. */
+export function throughWords(rough: Baseline, words: readonly Cluster[], em: number): Baseline {
+  const found = words.flatMap((word) => {
+    const x = centreX(word);
+    const isTelling = word.right - word.left > 1.5 * em && word.bottom - word.top < 1.05 * em;
+    const y = isTelling ? footOf(word, rough(x), em) : null;
+    return y === null ? [] : [{ x, y }];
+  });
+  // A formula's indexes can pass for its foot, but then it is out of line with the words on both sides.
+  const feet = found.filter(({ x, y }, at) => {
+    const [a, b] = [found[at - 1], found[at + 1]];
+    return !a || !b || Math.abs(y - a.y - ((b.y - a.y) * (x - a.x)) / (b.x - a.x)) < 0.12 * em;
+  });
+  if (feet.length < 3 || feet.every(({ x, y }) => Math.abs(y - rough(x)) < Math.max(1.2, 0.06 * em))) return rough;
+  return (x) => {
+    const next = feet.findIndex((foot) => foot.x >= x);
+    if (next <= 0) return feet.at(next)!.y + rough(x) - rough(feet.at(next)!.x);
+    const [a, b] = [feet[next - 1]!, feet[next]!];
+    return a.y + ((b.y - a.y) * (x - a.x)) / (b.x - a.x);
+  };
 }

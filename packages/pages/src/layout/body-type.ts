@@ -20,6 +20,8 @@ export interface BodyType {
   em: number;
   /** Latin, Greek, Cyrillic and Hebrew have letters. Arabic's are joined, and Chinese and Japanese have square characters. */
   writing: 'letters' | 'joined' | 'square';
+  /** Its lines may be bent, and its letters blurred. */
+  isScan?: boolean;
 }
 
 /** The height of the rows that hold most of a word's ink: that of its small letters, or of square characters. */

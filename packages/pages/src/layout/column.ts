@@ -3,6 +3,7 @@ import { median, quantile } from '../statistics.ts';
 import { boxAround } from './boxes.ts';
 import { endsSentence, hyphenAt, startsWithLabel } from './line-ends.ts';
 import type { Line } from './lines.ts';
+import { isSpeck } from './row.ts';
 
 /** The measure in which a column's lines are set. */
 export interface Column {
@@ -101,7 +102,8 @@ export function numberOf(line: Line, { left, right, em }: Column): Line['words']
   const last = line.words.filter((word) => word.left >= (gaps.at(-1)?.right ?? line.left));
   const first = line.words.filter((word) => word.right <= (gaps[0]?.left ?? -Infinity));
   function isNumber(words: Line['words']): boolean {
-    const [box, opening] = [boxAround(words), words[0]?.marks[0]];
+    const marks = words.flatMap((word) => word.marks).filter((mark) => !isSpeck(mark, 2 * em));
+    const [box, opening] = [boxAround(marks), marks[0]];
     if (!opening || widthOf(box) > 5 * em || heightOf(box) > 1.35 * em) return false;
     const isEndOfProof =
       words.length === 1 && words[0]!.marks.length === 1 && Math.abs(widthOf(box) / heightOf(box) - 1) < 0.2;

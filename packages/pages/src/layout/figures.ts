@@ -80,7 +80,10 @@ function findFrames(marks: Mark[], tints: readonly Box[], em: number): { frames:
 /** Gathers large marks and tints into figures, with the lettering in and around them. */
 export function findFigures(marks: Mark[], tints: readonly Box[], em: number): { figures: Figure[]; rest: Mark[] } {
   const { frames, rest: unframed } = findFrames(marks, tints, em);
-  const [large, small] = partition(unframed, (mark) => Math.min(widthOf(mark), heightOf(mark)) > SMALLEST_FIGURE * em);
+  const [large, small] = partition(
+    unframed,
+    (mark) => heightOf(mark) > (SMALLEST_FIGURE + 0.5) * em && widthOf(mark) > SMALLEST_FIGURE * em,
+  );
   const seeds = [
     ...large.map((mark) => ({ ...boxAround([mark]), marks: [mark] })),
     ...tints
@@ -98,7 +101,8 @@ export function findFigures(marks: Mark[], tints: readonly Box[], em: number): {
     long.some((other) =>
       overlapDown(other, phrase) > 0
         ? overlapAcross(other, phrase) > -1.5 * em
-        : overlapDown(other, phrase) > -0.7 * em && Math.abs(other.left - phrase.left) < 3 * em,
+        : distanceBetween(other, phrase) < 0.4 * em ||
+          (overlapDown(other, phrase) > -0.7 * em && Math.abs(other.left - phrase.left) < 3 * em),
     );
   for (const reach of [LABEL_REACH * em, 0.6 * LABEL_REACH * em, 0]) {
     const boxes = figures.map((figure) => boxAround([figure]));

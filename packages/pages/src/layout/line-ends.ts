@@ -85,18 +85,22 @@ export function startsWithLabel(line: Line): boolean {
   return startsWithBullet(line) || (first.marks.length > 1 && (isDot || isBracket) && standsApart);
 }
 
+const isOfLetters = ({ marks }: Cluster, line: Line): boolean =>
+  marks.every((mark) => ['letter', 'punctuation'].includes(shapeOf(mark, line)));
+
+export const startsWithWord = (line: Line): boolean =>
+  widthOf(line.words[0]!) > 1.8 * line.em && isOfLetters(line.words[0]!, line);
+
 /** A word and then a number that ends in a colon or a full stop, as in Figure 3.1: */
 export function startsAsCaption(line: Line): boolean {
   const [name, number, next] = line.words;
   if (!name || !number || !next || widthOf(name) < 1.4 * line.em || widthOf(number) > 3.5 * line.em) return false;
-  const isOfLetters = ({ marks }: Cluster): boolean =>
-    marks.every((mark) => ['letter', 'punctuation'].includes(shapeOf(mark, line)));
   const digits = number.marks.filter((mark) => shapeOf(mark, line) === 'letter');
   const endsInDot =
     shapeOf(number.marks.at(-1)!, line) === 'punctuation' && heightOf(number.marks.at(-1)!) < 0.22 * line.em;
   return (
-    isOfLetters(name) &&
-    isOfLetters(number) &&
+    isOfLetters(name, line) &&
+    isOfLetters(number, line) &&
     endsInDot &&
     digits.length > 0 &&
     digits.every((digit) => heightOf(digit) > 0.58 * line.em)

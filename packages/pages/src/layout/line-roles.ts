@@ -1,7 +1,7 @@
 import { heightOf, widthOf } from '../print/blobs.ts';
 import { overlapDown } from './boxes.ts';
 import { areClose, type Column, FLUSH, isCentred, isFull, numberOf, startsAsProse, WORDY } from './column.ts';
-import { startsAsCaption, startsWithBullet, startsWithLabel } from './line-ends.ts';
+import { startsAsCaption, startsWithBullet, startsWithLabel, startsWithWord } from './line-ends.ts';
 import type { Line } from './lines.ts';
 import { findCode } from './listings.ts';
 import { findTables } from './tables.ts';
@@ -29,13 +29,15 @@ interface Standing {
 function standingOf(line: Line, before: Line | undefined, after: Line | undefined, column: Column): Standing {
   const { left, right, em } = column;
   const indent = (line.left - left) / em;
-  const isAtUsualStart = startsAsProse(line, column);
   // A line of prose may be centred by chance.
   const isDense =
     line.symbols >= 4 &&
     line.symbols > 0.45 * line.words.length &&
     Math.abs(line.left - left - right + line.right) < 0.5 * em;
-  const centred = isCentred(line, column) && (isDense || !isAtUsualStart || line.plainWords < 2);
+  const opensText =
+    line.plainWords >= 3 && widthOf(line) > 0.8 * (right - left) && (startsWithLabel(line) || startsWithWord(line));
+  const isAtUsualStart = opensText || startsAsProse(line, column);
+  const centred = isCentred(line, column) && !opensText && (isDense || !isAtUsualStart || line.plainWords < 2);
   const startsUnder = (other: Line): boolean =>
     line.left < other.left + FLUSH * em ||
     (!centred && other.words.slice(1, 4).some((word) => Math.abs(word.left - line.left) < 0.2 * em));
@@ -77,7 +79,7 @@ function isProse(line: Line, standing: Standing): boolean {
   const { indent, isAtUsualStart, isCentred, isNumbered, isInParagraph, isByProse, isAligned } = standing;
   const { wordShare, symbols, isTall } = line;
   if (isNumbered) return wordShare >= (indent > 1 && !(isAtUsualStart && line.plainWords >= 4) ? 0.85 : WORDY);
-  if (isInParagraph || (line.plainWords >= 4 && isAtUsualStart && !isCentred)) return true;
+  if (isInParagraph || (line.plainWords >= (startsWithWord(line) ? 3 : 4) && isAtUsualStart && !isCentred)) return true;
   if (startsWithBullet(line) && widthOf(line.words[0]!) < 0.5 * line.em && indent < 8 && !isTall) return true;
   if (isCentred || indent > 8 || (indent > 1 && isTall && wordShare >= WORDY)) return readsAsWords(line);
   if (wordShare >= WORDY || (startsWithLabel(line) && (!isTall || wordShare > 0.1))) return true;

@@ -1,6 +1,7 @@
 import { clamp } from '../geometry.ts';
 import { heightOf, widthOf } from '../print/blobs.ts';
 import { median } from '../statistics.ts';
+import { throughWords } from './baseline.ts';
 import type { BodyType } from './body-type.ts';
 import { boxAround } from './boxes.ts';
 import { type Cluster, clustersOf, gapsBetween } from './clusters.ts';
@@ -63,8 +64,9 @@ export function describeRow(row: Row, type: BodyType): Line {
     return clamp((type.writing === 'joined' ? 0.75 : 0.58) * median(wide), least, 0.4 * em);
   }
   const words = clustersOf(marks, narrowestSpace());
+  const baseline = type.isScan && type.writing === 'letters' ? throughWords(row.baseline, words, em) : row.baseline;
   const spaces = gapsBetween(words).filter((gap) => gap < 1.5 * em);
-  const { wordShare, plainWords, symbols, hasSign } = wordingOf(words, row, type);
+  const { wordShare, plainWords, symbols, hasSign } = wordingOf(words, { ...row, baseline }, type);
   const { left, top, right, bottom } = boxAround(marks);
   const hasTallPart = (): boolean =>
     marks.some((mark) => heightOf(mark) > TALLEST_LETTER * em) || words.some((word) => heightOf(word) > 1.7 * em);
@@ -74,7 +76,7 @@ export function describeRow(row: Row, type: BodyType): Line {
     right,
     bottom,
     marks: all,
-    baseline: row.baseline,
+    baseline,
     em: row.em,
     wordShare,
     plainWords,

@@ -96,7 +96,7 @@ function inShortLines(lines: readonly Line[], column: Column): Line[] {
           line.plainWords >= 4 &&
           line.left < left + FLUSH * em &&
           widthOf(line) > 0.6 * (right - left) &&
-          !isStatement(line)
+          (line.wordShare > 0.7 || !isStatement(line))
         ) &&
         !isSentence &&
         line.em < 1.25 * em
@@ -133,7 +133,11 @@ function withNeighbours(code: Set<Line>, lines: readonly Line[], column: Column)
       return false;
     const spaces = gapsBetween(clustersOf(line.marks, 0.85 * pitch));
     const typed = spaces.filter((space) => space > 0.95 * pitch).length;
-    if (typed > widthOf(line) / (20 * em) && (typed > 1 || (line.evenness ?? 0) > 0.05) && line.em < 1.15 * em)
+    if (
+      typed > widthOf(line) / (20 * em) &&
+      ((typed > 1 && pitch > 0.5 * em) || (line.evenness ?? 0) > 0.1) &&
+      line.em < 1.15 * em
+    )
       return true;
     const isShort = widthOf(line) < 12 * em && line.plainWords < 2 && (isStatement(line) || !endsSentence(line));
     return (areAllCode && gap < em) || (gap < 0.8 * em && isShort && line.top > known.top);

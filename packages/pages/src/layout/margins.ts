@@ -62,7 +62,13 @@ function marginalCount(bands: readonly Band[], print: Box, isFoot: boolean, em: 
       apart(next, bands[count + 2]!) < gap
     )
       count++;
-    else if (count === 0 && gap > 1.5 && isShort && (isFoot ? band.left > print.left + 3 * em : isSmall)) count++;
+    else if (
+      count === 0 &&
+      gap > 1.5 &&
+      isShort &&
+      (isFoot ? band.left > print.left + 3 * em && widthOf(band) < 18 * em : isSmall)
+    )
+      count++;
     else break;
     if (!isFoot) break;
   }

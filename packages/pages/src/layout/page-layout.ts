@@ -11,7 +11,7 @@ export interface Piece extends Cutout {
   baseline: number;
   /** From the box of the piece before it, when the two share a line. */
   space: number;
-  /** It is one word with the piece before it, so a line ends between them only if the word can't fit on any. */
+  /** It belongs with the piece before it, so a line ends between them only if they can't fit on any. */
   isJoined: boolean;
   /** The dots before a page number, of which as many show as there is room for. */
   isLeader?: boolean;

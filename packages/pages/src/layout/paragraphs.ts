@@ -93,8 +93,14 @@ function continues(
 export function paragraphsOf(prose: readonly Line[], column: Column): Line[][] {
   const areAlike = (a: Line, b: Line): boolean =>
     Math.max(a.em, b.em) < 1.6 * Math.min(a.em, b.em) || Math.min(a.marks.length, b.marks.length) < 8;
-  // The last line of a paragraph follows at the same step as the others did, however wide that is.
-  return stretchesOf(prose, (a, b) => areClose(a, b, column) && areAlike(a, b)).flatMap((lines) => {
+  // A tall formula, or an index entry that the typesetter hid there, can push a sentence's lines apart.
+  const runsOn = (a: Line, b: Line): boolean =>
+    column.isJustified &&
+    Math.abs(column.right - a.right) < FLUSH * column.em &&
+    !endsSentence(a) &&
+    b.top - a.bottom < 0.95 * column.em &&
+    a.plainWords >= 3;
+  return stretchesOf(prose, (a, b) => (areClose(a, b, column) || runsOn(a, b)) && areAlike(a, b)).flatMap((lines) => {
     const right = rightMarginOf(lines, column);
     const paragraphs: Line[][] = [];
     lines.forEach((line, at) => {

@@ -109,9 +109,10 @@ export function partsOf(marks: readonly Mark[], figures: readonly Figure[], type
     drawn.push(...held.map((line) => wholeLine(line, roleOf(line), column)));
     prose = rest;
   }
-  const wholes = gathered(drawn, prose, em);
-  const dust = addSpecks(wholes, specks, em);
-  wholes.push(...rowsOfDots(dust, em));
+  const near = gathered(drawn, prose, em);
+  const dust = addSpecks(near, specks, em);
+  // Dotted lines may have brought some of them closer.
+  const wholes = gathered([...near, ...rowsOfDots(dust, em)], prose, em);
 
   // A figure comes before the caption that starts beside it.
   const turnOf = (part: ProsePart | WholePart): number =>

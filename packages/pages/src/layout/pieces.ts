@@ -1,14 +1,18 @@
+import { clamp } from '../geometry.ts';
 import { type Box, heightOf, lengthOf, widthOf } from '../print/blobs.ts';
 import type { BodyType } from './body-type.ts';
 import { byLeft, centreX } from './boxes.ts';
 import { type Cluster, clusterOf, clustersOf, gapsBetween } from './clusters.ts';
+import { WORDY } from './column.ts';
 import type { Cutter } from './cutouts.ts';
 import { partOf } from './ink-marks.ts';
 import { hyphenAt, startsWithLabel } from './line-ends.ts';
 import { FIXED_PITCH, type Line } from './lines.ts';
 import type { Piece } from './page-layout.ts';
+import { shapeOf } from './symbols.ts';
 
 /** These are in ems. */
+const LETTER_GAP = 0.03;
 const SPACE = 0.33;
 const WIDEST_SPACE = 1.1;
 /** A word that is longer may not fit on a line of a phone. */
@@ -73,6 +77,31 @@ function withoutHyphen(line: Line, script: Script): Cluster | null {
   return isOneLetter || script.keepsHyphen(word) ? word : stem;
 }
 
+/** A line should not start with a sign such as =, nor leave the short term after it for the next line. */
+function isTied(line: Line, at: number): boolean {
+  const isSign = (word: Cluster): boolean =>
+    widthOf(word) > 0.45 * line.em &&
+    widthOf(word) < 1.3 * line.em &&
+    word.marks.every((mark) => widthOf(mark) > 0.7 * widthOf(word) && ['sign', 'index'].includes(shapeOf(mark, line)));
+  const [before, word] = [line.words[at - 1]!, line.words[at]!];
+  return isSign(word) || (at > 1 && isSign(before) && widthOf(word) < 1.3 * line.em);
+}
+
+const usualSpace = ({ evenness }: Line, em: number): number => ((evenness ?? 0) > FIXED_PITCH ? 2 : 1) * SPACE * em;
+
+/** Justification stretched or squeezed all of a line's spaces alike. A gap that stands out from them was meant. */
+function spaceBefore(line: Line, at: number, em: number, { writing }: Script): number {
+  const printed = line.words[at]!.left - line.words[at - 1]!.right;
+  if (writing === 'square' || printed > 1.8 * line.space || (at === 1 && startsWithLabel(line)))
+    return Math.min(printed, WIDEST_SPACE * em);
+  const usual = usualSpace(line, em);
+  return clamp(printed, printed > 0.7 * line.space && line.wordShare > WORDY ? 0.85 * usual : 0, 1.1 * usual);
+}
+
+/** Between square characters there is none, but their punctuation leaves half of its square empty. */
+const spaceAtLineEnd = (line: Line, last: Piece | undefined, em: number, { writing }: Script): number =>
+  writing !== 'square' ? usualSpace(line, em) : (last && lengthOf(last) < 0.55 * em ? 0.6 : 0.1) * em;
+
 /** The pictures of a paragraph's words, in order. */
 export function piecesOf(lines: readonly Line[], em: number, script: Script, cut: Cutter): Piece[] {
   const pieces: Piece[] = [];
@@ -84,34 +113,28 @@ export function piecesOf(lines: readonly Line[], em: number, script: Script, cut
     inkEnd = cluster.right;
   }
 
-  const isSquare = script.writing === 'square';
   let isBroken = false;
   lines.forEach((line, row) => {
     const stem = row < lines.length - 1 ? withoutHyphen(line, script) : null;
-    const isTyped = line.evenness !== null && line.evenness > FIXED_PITCH;
-    const space = (isTyped ? 2 * SPACE : SPACE) * em;
     line.words.forEach((printed, at) => {
       const word = stem && at === line.words.length - 1 ? stem : printed;
-      const printedGap = at > 0 ? word.left - line.words[at - 1]!.right : 0;
-      // Justification stretched all of a line's spaces alike. A gap that is wider still was meant.
-      const isMeant = printedGap > 1.8 * line.space || (row === 0 && at === 1 && startsWithLabel(line));
-      let gap = Math.min(printedGap, isMeant ? WIDEST_SPACE * em : isSquare ? em : 1.15 * space);
-      if (at === 0)
-        gap = isBroken ? 0.03 * em : isSquare ? (lengthOf(pieces.at(-1) ?? word) < 0.55 * em ? 0.6 : 0.1) * em : space;
-      if (
-        line.leader.length > 0 &&
-        word.left >= line.leader.at(-1)!.right &&
-        line.words[at - 1]!.right <= line.leader[0]!.left
-      ) {
-        add(clusterOf(line.leader), line, space, false);
+      const before = line.words[at - 1];
+      if (before && line.leader[0] && before.right <= line.leader[0].left && word.left > line.leader[0].left) {
+        add(clusterOf(line.leader), line, SPACE * em, false);
         pieces.at(-1)!.isLeader = true;
-        return add(word, line, space, true);
+        return add(word, line, SPACE * em, true);
       }
-      const groups = isSquare ? charactersOf(word, line.em) : [inParts(word, em)];
+      const gap = before
+        ? spaceBefore(line, at, em, script)
+        : isBroken
+          ? LETTER_GAP * em
+          : spaceAtLineEnd(line, pieces.at(-1), em, script);
+      const isJoined = before ? script.writing === 'letters' && isTied(line, at) : isBroken;
+      const groups = script.writing === 'square' ? charactersOf(word, line.em) : [inParts(word, em)];
       for (const [order, group] of groups.entries()) {
         for (const [index, part] of group.entries()) {
-          const isFirst = order === 0 && index === 0;
-          add(part, line, isFirst ? gap : part.left - inkEnd, index > 0 || (isFirst && at === 0 && isBroken));
+          if (order === 0 && index === 0) add(part, line, gap, isJoined);
+          else add(part, line, part.left - inkEnd, index > 0);
         }
       }
     });

@@ -19,7 +19,9 @@ export function partedBetween(rows: readonly Row[], mark: Mark, em: number): Mar
   const isFull = (row: Row): boolean => row.marks.length > 24 && widthOf(row) > 0.8 * widest;
   const isInText = crossed.filter(isFull).length >= Math.max(2, crossed.length / 2);
   const isNear = (row: Row): boolean => row.marks.some((other) => overlapAcross(other, mark) > -0.6 * em);
+  const isBrace = widthOf(mark) < 0.55 * em && crossed.every((row) => row.left > mark.left) && !isInText;
   const isPair =
+    !isBrace &&
     crossed.every((row) => isNear(row) && distanceTo(row, mark, em) > 0.25) &&
     mark.top > feet[0]! - em &&
     mark.bottom < feet.at(-1)! + 0.4 * em;

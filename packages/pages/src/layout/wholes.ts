@@ -9,6 +9,7 @@ import type { Role } from './line-roles.ts';
 import type { Line } from './lines.ts';
 import { isRule } from './row.ts';
 import { runsOf } from './runs.ts';
+import { shapeOf } from './symbols.ts';
 
 /** What is not rewrapped. */
 export interface WholePart extends Box {
@@ -64,12 +65,29 @@ export function isHeld(line: Line, prose: readonly Line[], wholes: readonly Whol
   );
 }
 
+/** The captions (a) and (b) of figures side by side share their lines, so rewrapping would mix them. */
+function isInSubcaptions(line: Line, wholes: readonly WholePart[], em: number): boolean {
+  const isUnder = (kind: WholePart['kind'], ems: number): WholePart | undefined =>
+    wholes.find(
+      (whole) =>
+        whole.kind === kind &&
+        whole.top < line.top &&
+        line.top - whole.bottom < ems * em &&
+        overlapAcross(whole, line) > 0,
+    );
+  if (!isUnder('figure', 6)) return false;
+  const brackets = line.marks.filter((mark) => shapeOf(mark, line) === 'bracket');
+  const isFirst = brackets.length >= 3 && brackets[0] === line.marks[0] && brackets[1]!.left - line.left < 1.2 * em;
+  const above = isUnder('table', 0.55);
+  return isFirst ? !!isUnder('figure', 2.2) : !!above && line.left > above.left + 0.5 * em && !startsAsCaption(line);
+}
+
 /** Words that are set off from the margin like a formula or a figure, and close to it: a condition, a legend. */
 export function isLettering(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
   const { em, left } = column;
   const isOfCells = line.words.length > 2 && (line.space > 0.9 * em || wideGapsOf(line, 0.9 * em).length > 1);
   const isByTable = wholes.some((whole) => whole.kind === 'table' && overlapDown(whole, line) > -1.2 * em);
-  if (isOfCells && isByTable && !startsAsCaption(line)) return true;
+  if ((isOfCells && isByTable && !startsAsCaption(line)) || isInSubcaptions(line, wholes, em)) return true;
   if (
     line.left < left + (line.wordShare > WORDY && line.em > 0.8 * em ? 3 : 1.5) * em ||
     (startsAsProse(line, column) && line.em > 0.8 * em)
