@@ -30,6 +30,10 @@ export async function onPage(page: Page, number: number, act?: () => Promise<voi
 
 /** Presses `opener`, and answers the backend's sign-in page. With no secret, it creates a library. */
 export async function answerSignIn(page: Page, opener: Locator, secret?: string): Promise<void> {
+  // Under Playwright, a popup that opens while the viewer's frame is starting can leave that frame mute.
+  await expect
+    .poll(() => page.workers().some((worker) => worker.url().startsWith('blob:')), { timeout: 60_000 })
+    .toBe(true);
   const [popup] = await Promise.all([page.waitForEvent('popup'), opener.click()]);
   const closed = popup.waitForEvent('close', { timeout: 90_000 });
   if (secret) await popup.getByLabel('Library secret').fill(secret);
