@@ -1,5 +1,5 @@
 import { type Box, distanceBetween, heightOf, widthOf } from '../print/blobs.ts';
-import { boxAround, grown, holdsCentre, overlapAcross, overlapDown, partition, sumOf } from './boxes.ts';
+import { boxAround, grown, holdsCentre, overlapAcross, overlapDown, partition } from './boxes.ts';
 import { eachSpan, type Mark } from './ink-marks.ts';
 import { type Run, runsOf } from './runs.ts';
 
@@ -95,7 +95,19 @@ export function findFigures(marks: Mark[], tints: readonly Box[], em: number): {
   let figures = united(seeds, 0.3 * em);
   let phrases = runsOf(small, 0.7 * em, em);
   const isLong = (phrase: Run): boolean => widthOf(phrase) > LONGEST_LABEL * em && phrase.members.length > 8;
-  const long = phrases.filter(isLong);
+  // A formula falls into short phrases at its indexes and fractions, but they lie closer together than labels do.
+  const isAboveOrBelow = (phrase: Run): boolean =>
+    !isLong(phrase) &&
+    figures.some((figure) => overlapDown(figure, phrase) < 0 && distanceBetween(figure, phrase) < 12 * em) &&
+    !figures.some((figure) => holdsCentre(figure, phrase));
+  const formulas = united(
+    phrases.filter(isAboveOrBelow).map((phrase) => ({ ...boxAround([phrase]), marks: [] })),
+    0.45 * em,
+  );
+  const long = [
+    ...phrases.filter(isLong),
+    ...formulas.filter((box) => widthOf(box) > LONGEST_LABEL * em && heightOf(box) < 4 * em),
+  ];
   const isInProse = (phrase: Run): boolean =>
     isLong(phrase) ||
     long.some((other) =>
@@ -120,9 +132,8 @@ export function findFigures(marks: Mark[], tints: readonly Box[], em: number): {
     });
     figures = united(figures, 0);
   }
-  const isKept = sumOf(phrases, (phrase) => phrase.members.length) === small.length;
   return {
     figures: [...frames, ...figures],
-    rest: isKept ? small : phrases.flatMap(({ members }) => members.map((index) => small[index]!)),
+    rest: phrases.flatMap(({ members }) => members.map((index) => small[index]!)),
   };
 }
