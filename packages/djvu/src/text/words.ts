@@ -5,14 +5,13 @@ import { LIMITS } from '../limits.ts';
 import type { Rect, Word } from '../types.ts';
 
 const Kind = { page: 1, column: 2, region: 3, paragraph: 4, line: 5, word: 6, character: 7 } as const;
-/** These follow the zone before them down the page; the other kinds follow it to the right. */
-const STACKED: number[] = [Kind.page, Kind.paragraph, Kind.line];
 const BIAS = 0x8000;
 const SPACE = 0x20;
 const WHOLE_SHEET = { width: 1, height: 1 };
 
 const LINE_BREAKS = /[\n\r\v\f\x1d-\x1f]+/;
-const IS_TIDY = /^[^\s\p{Cc}]+(?: [^\s\p{Cc}]+)*$/u;
+/** Anything but printed characters and single spaces. */
+const UNTIDY = /[^ -~\u00A1-\u167F\u1681-\u1FFF\u2010-\u2027\u3001-\uFEFE]| {2}/;
 const WORDS = /[^\s\p{Cc}]+/gu;
 
 /** A box in pixels from the bottom left of the unrotated sheet, and the bytes of text in it. */
@@ -23,36 +22,45 @@ interface Zone extends Rect {
   children: Zone[];
 }
 
-function readZone(reader: ByteReader, depth: number, parent?: Zone, before?: Zone): Zone {
-  if (depth > LIMITS.nesting) throw overLimit('the text is nested too deeply');
-  const signed = (): number => reader.number(2) - BIAS;
-  const kind = reader.number(1);
-  if (kind < Kind.page || kind > Kind.character) throw damaged('the text has an unknown kind of zone');
-  const zone: Zone = {
-    kind,
-    x: signed(),
-    y: signed(),
-    w: signed(),
-    h: signed(),
-    start: signed(),
-    end: 0,
-    children: [],
-  };
-  if (before) {
-    const isStacked = STACKED.includes(kind);
-    zone.x += isStacked ? before.x : before.x + before.w;
-    zone.y = isStacked ? before.y - zone.y - zone.h : before.y + zone.y;
-    zone.start += before.end;
-  } else if (parent) {
-    zone.x += parent.x;
-    zone.y = parent.y + parent.h - zone.y - zone.h;
-    zone.start += parent.start;
+const ZONE_BYTES = 17;
+const NO_ZONES: Zone[] = [];
+
+/** A first search reads half a million of these, so their fields are taken straight from the bytes. */
+function readZones(bytes: Uint8Array): Zone {
+  let at = 0;
+  const signed = (field: number): number => ((bytes[field]! << 8) | bytes[field + 1]!) - BIAS;
+  const long = (field: number): number => (bytes[field]! << 16) | (bytes[field + 1]! << 8) | bytes[field + 2]!;
+
+  function readZone(depth: number, parent?: Zone, before?: Zone): Zone {
+    if (depth > LIMITS.nesting) throw overLimit('the text is nested too deeply');
+    if (at + ZONE_BYTES > bytes.length) throw damaged('the text ends early');
+    const kind = bytes[at]!;
+    if (kind < Kind.page || kind > Kind.character) throw damaged('the text has an unknown kind of zone');
+    let x = signed(at + 1);
+    let y = signed(at + 3);
+    const h = signed(at + 7);
+    let start = signed(at + 9);
+    if (before) {
+      // These follow the zone before them down the page; the other kinds follow it to the right.
+      const isStacked = kind === Kind.line || kind === Kind.paragraph || kind === Kind.page;
+      x += isStacked ? before.x : before.x + before.w;
+      y = isStacked ? before.y - y - h : before.y + y;
+      start += before.end;
+    } else if (parent) {
+      x += parent.x;
+      y = parent.y + parent.h - y - h;
+      start += parent.start;
+    }
+    const count = long(at + 14);
+    const children = count > 0 ? [] : NO_ZONES;
+    const zone = { kind, x, y, w: signed(at + 5), h, start, end: start + long(at + 11), children };
+    at += ZONE_BYTES;
+    for (let read = 0, last: Zone | undefined; read < count; read++)
+      children.push((last = readZone(depth + 1, zone, last)));
+    return zone;
   }
-  zone.end = zone.start + reader.number(3);
-  for (let count = reader.number(3); count > 0; count--) {
-    zone.children.push(readZone(reader, depth + 1, zone, zone.children.at(-1)));
-  }
-  return zone;
+
+  return readZone(0);
 }
 
 function union(a: Rect, b: Rect): Rect {
@@ -84,31 +92,31 @@ function splitLayer(layer: Uint8Array): { text: Uint8Array; zones: ByteReader } 
   return { text, zones };
 }
 
+/** One space lies between them in the text, and no more than a wide one on the sheet. */
+function runsOn(last: Zone, word: Zone, tallest: number, text: Uint8Array): boolean {
+  const near = 0.6 * Math.min(tallest, 1.7 * Math.max(word.h, last.h));
+  const isSpaced = word.start >= last.end && word.start <= last.end + 1 && text[word.start - 1] === SPACE;
+  return isSpaced && word.x > last.x && word.x - last.x - last.w < near && Math.abs(word.y - last.y) < near;
+}
+
 /** Joins the words of a line that lie close together, but leaves single letters, which may be a spaced-out word. */
 function asPhrases(words: Zone[], text: Uint8Array): Zone[] {
   const phrases: Zone[] = [];
-  let [last, letters]: [Zone | undefined, number] = [undefined, 0];
-  for (const word of words) {
-    letters = word.end - word.start <= 4 && word.w < 1.3 * word.h ? letters + 1 : 0;
-    if (word.kind !== Kind.word || letters === 3) return words;
-    const phrase = phrases.at(-1);
-    const isSpaced = last && word.start >= last.end && word.start <= last.end + 1 && text[word.start - 1] === SPACE;
-    const height = Math.max(word.h, last?.h ?? 0);
-    if (
-      phrase &&
-      last &&
-      isSpaced &&
-      word.x > last.x &&
-      word.x - last.x - last.w < 0.6 * height &&
-      Math.abs(word.y - last.y) < 0.6 * height
-    ) {
-      const top = Math.max(phrase.y + phrase.h, word.y + word.h);
-      phrase.y = Math.min(phrase.y, word.y);
+  let phrase: Zone | undefined;
+  let letters = 0;
+  let tallest = 0;
+  for (const { h } of words) tallest = Math.max(tallest, h);
+  for (let at = 0; at < words.length; at++) {
+    const { kind, x, y, w, h, start, end } = words[at]!;
+    letters = end - start <= (text[start]! < 0x80 ? 2 : 3) && w < 1.3 * h ? letters + 1 : 0;
+    if (kind !== Kind.word || letters === 3) return words;
+    if (phrase && runsOn(words[at - 1]!, words[at]!, tallest, text)) {
+      const top = Math.max(phrase.y + phrase.h, y + h);
+      phrase.y = Math.min(phrase.y, y);
       phrase.h = top - phrase.y;
-      phrase.w = word.x + word.w - phrase.x;
-      phrase.end = word.end;
-    } else phrases.push({ ...word });
-    last = word;
+      phrase.w = x + w - phrase.x;
+      phrase.end = end;
+    } else phrases.push((phrase = { kind, x, y, w, h, start, end, children: NO_ZONES }));
   }
   return phrases;
 }
@@ -137,14 +145,14 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo, by: 'words' | 'phras
     if (zone.kind >= Kind.word) {
       const raw = takeText(zone);
       const trimmed = raw.trim();
-      const letters = IS_TIDY.test(trimmed) ? trimmed : raw.match(WORDS)?.join(' ');
+      const letters = UNTIDY.test(trimmed) ? raw.match(WORDS)?.join(' ') : trimmed;
       const last = words.at(-1);
       if (letters && last && isInWord && zone.kind === Kind.character) {
         last.text += letters;
         last.rect = union(last.rect, boxOf(zone));
       } else if (letters) add({ text: letters, rect: boxOf(zone), endsLine: false });
       isInWord = zone.kind === Kind.character && letters === raw;
-      if (!LINE_BREAKS.test(raw)) return;
+      if (raw === letters || !LINE_BREAKS.test(raw)) return;
       endLine();
       if (!letters && zone.kind === Kind.word) add({ text: '', rect: boxOf(zone), endsLine: true });
       return;
@@ -157,6 +165,6 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo, by: 'words' | 'phras
 
   const wholePage = { kind: Kind.page, x: 0, y: 0, w: info.width, h: info.height, start: 0, end: text.length };
   const hasZones = zones.remaining > 1 && zones.number(1) === 1;
-  visit(hasZones ? readZone(zones, 0) : { ...wholePage, children: [] });
+  visit(hasZones ? readZones(zones.bytes()) : { ...wholePage, children: [] });
   return words;
 }

@@ -3,6 +3,9 @@ export type Legibility = 'empty' | 'garbled' | 'flawed' | 'sound';
 
 /** This many characters from the middle of a sheet tell whether its text is readable. */
 const JUDGED_LENGTH = 600;
+/** Most sheets are known at once: they have words in a row, and none of the characters that garbage is made of. */
+const PLAIN_WORDS = /[a-zа-я]{3} [a-zа-я]{2,12} [a-zа-я]{3}/;
+const SUSPECT = /[\u00C0-\u00FF\uE000-\uFFFF]/;
 /** Bytes that were not UTF-8, and private codes, which stand for no letter. */
 const LOST = /[\uFFFD\uE000-\uF7FF]{3,}/g;
 /** Another alphabet's code page read as Latin-1 gives whole words of accented letters, which no language has. */
@@ -15,7 +18,9 @@ const lengthOf = (text: string, pattern: RegExp): number => text.length - text.r
 /** It never guesses what the letters should have been. */
 export function legibilityOf(text: string): Legibility {
   const from = Math.max(0, (text.length - JUDGED_LENGTH) >> 1);
-  const judged = text.slice(from, from + JUDGED_LENGTH).replace(/([^\p{L}\uFFFD])(?: ?\1){2,}/gu, ' ');
+  const middle = text.slice(from, from + JUDGED_LENGTH);
+  if (PLAIN_WORDS.test(middle) && !SUSPECT.test(middle)) return 'sound';
+  const judged = middle.replace(/([^\p{L}\uFFFD])(?: ?\1){2,}/gu, ' ');
   const marks = judged.length - lengthOf(judged, / +/g);
   if (!/\S/.test(text)) return 'empty';
   const letters = lengthOf(judged, /[\p{L}\p{M}\p{N}]+/gu);

@@ -76,8 +76,7 @@ function turnsOf(line: readonly Word[], { width, height }: Size): number | null 
 }
 
 function boxOf({ rect: { x, y, w, h } }: Word, { width, height }: Size, turns: number, isMirrored: boolean): Box {
-  const [left, top, right, bottom] = [x * width, y * height, (x + w) * width, (y + h) * height];
-  let box = { left, top, right, bottom };
+  let box = { left: x * width, top: y * height, right: (x + w) * width, bottom: (y + h) * height };
   for (let turn = 0; turn < turns; turn++)
     box = { left: box.top, top: -box.right, right: box.bottom, bottom: -box.left };
   return isMirrored ? { left: -box.right, top: box.top, right: -box.left, bottom: box.bottom } : box;
@@ -85,6 +84,7 @@ function boxOf({ rect: { x, y, w, h } }: Word, { width, height }: Size, turns: n
 
 /** Recognition makes a word of each letter in a heading that is spaced out. */
 function withLettersJoined(line: Word[], boxFor: (word: Word) => Box): Word[] {
+  if (line.length < 3) return line;
   const isLetter = (at: number): boolean => at < line.length && /^.[.,:;]?$/.test(line[at]!.text);
   if (!line.some(({ text }, at) => text.length === 1 && isLetter(at + 1) && isLetter(at + 2))) return line;
   const boxes = line.map(boxFor);
@@ -108,12 +108,13 @@ function withLettersJoined(line: Word[], boxFor: (word: Word) => Box): Word[] {
 /** A scan that is askew has leaning gutters. The left edges of its lines show by how much. */
 function standUpright(phrases: Phrase[]): void {
   const long = phrases.filter((phrase) => widthOf(phrase) > 6 * heightOf(phrase));
-  const leans = long.flatMap((upper, at) => {
-    const lower = long[at + 6];
-    const lean = lower && lower.top > upper.bottom ? (lower.left - upper.left) / (lower.top - upper.top) : 1;
-    return Math.abs(lean) < 0.08 ? [lean] : [];
-  });
-  const lean = leans.length < 8 ? 0 : median(leans);
+  const leans: number[] = [];
+  for (let at = 6; at < long.length; at += 2) {
+    const [upper, lower] = [long[at - 6]!, long[at]!];
+    const lean = lower.top > upper.bottom ? (lower.left - upper.left) / (lower.top - upper.top) : 1;
+    if (Math.abs(lean) < 0.08) leans.push(lean);
+  }
+  const lean = leans.length < 5 ? 0 : median(leans);
   if (Math.abs(lean) < 0.001) return;
   for (const phrase of phrases) {
     const [across, down] = [lean * phrase.top, (lean * (phrase.left + phrase.right)) / 2];
@@ -146,9 +147,15 @@ export function phrasesOf(words: readonly Word[], sheet: Size): Phrases {
     if ((lineTurns[at] ?? turns) % 2 !== turns % 2) return line.forEach((word) => phrases.crosswise.push(word));
     const isMixed = rightToLeft > 0 && line.some(({ text }) => isRightToLeft(text));
     let [phrase, last]: [Phrase?, Box?] = [];
-    for (const word of withLettersJoined(line, boxFor)) {
-      const box = boxFor(word);
-      const isNear = phrase && gapBetween(phrase, box) < WIDEST_SPACE * Math.max(heightOf(last!), heightOf(box));
+    const joined = withLettersJoined(line, boxFor);
+    const boxes = joined.map(boxFor);
+    // A recognised word's box hugs its letters, so a line's tallest says more of the size of its type.
+    const tallest = boxes.reduce((most, box) => Math.max(most, heightOf(box)), 0);
+    for (let next = 0; next < joined.length; next++) {
+      const [word, box] = [joined[next]!, boxes[next]!];
+      const isNear =
+        phrase &&
+        gapBetween(phrase, box) < WIDEST_SPACE * Math.min(tallest, 1.7 * Math.max(heightOf(last!), heightOf(box)));
       // Words in the other direction run back, and must stay together however wide their spaces are.
       const follows = phrase && (box.right > last!.left ? isNear : isMixed);
       if (phrase && follows && sharesRow(last!, box)) {

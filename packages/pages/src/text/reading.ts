@@ -52,6 +52,28 @@ function cutsParagraph(blocks: readonly Phrase[][], phrases: readonly Phrase[], 
   });
 }
 
+/** Each line lies under the last, and no two in a row have a gap that could be a gutter. Most pages are so. */
+function isOneColumnInOrder(phrases: readonly Phrase[], line: number): boolean {
+  let [row, lastWithGap] = [0, -2];
+  for (let at = 1; at < phrases.length; at++) {
+    const [last, phrase] = [phrases[at - 1]!, phrases[at]!];
+    if (phrase.top > last.bottom - 0.3 * line) row++;
+    else if (phrase.left < last.right || !sharesRow(last, phrase)) return false;
+    else if (phrase.left - last.right > 0.7 * line) {
+      if (lastWithGap === row - 1) return false;
+      lastWithGap = row;
+    }
+  }
+  return true;
+}
+
+function blocksOf(phrases: Phrase[], line: number): Phrase[][] {
+  if (isOneColumnInOrder(phrases, line)) return [phrases];
+  const columns = readingOrder(phrases, { lineHeight: line, areColumns }).map(({ items }) => items);
+  const blocks = columns.length > 1 && cutsParagraph(columns, phrases, line) ? [phrases] : columns;
+  return blocks.map((block) => orderInBlock(block, line));
+}
+
 /**
  * The one step from a sheet's stored words to those that a person reads, in the order of the layout. `sheet` gives
  * only the proportions. A word here may be a whole phrase, which is quicker where only the text is wanted.
@@ -60,11 +82,10 @@ export function readWords(stored: readonly Word[], sheet: Size): Word[] {
   const { level: phrases, crosswise } = phrasesOf(stored, sheet);
   if (phrases.length === 0) return crosswise;
   const line = usualHeight(phrases);
-  const columns = readingOrder(phrases, { lineHeight: line, areColumns }).map(({ items }) => items);
   const words: Word[] = [];
-  for (const block of columns.length > 1 && cutsParagraph(columns, phrases, line) ? [phrases] : columns) {
+  for (const block of blocksOf(phrases, line)) {
     let isTight = false;
-    orderInBlock(block, line).forEach((phrase, at, ordered) => {
+    block.forEach((phrase, at, ordered) => {
       const next = ordered[at + 1];
       const [start, last] = [words.length, phrase.words.at(-1)!];
       const isAsStored = next?.index === phrase.index + 1 && last === phrases[phrase.index]!.words.at(-1);

@@ -5,7 +5,8 @@ export const BREAK = '\u00AD';
 export const UNSPACED = '\\u0E00-\\u0EFF\\u1780-\\u17FF\\u2E80-\\u30FF\\u3400-\\u9FFF\\uF900-\\uFAFF\\uFF01-\\uFF9F';
 
 const unspaced = new RegExp(`[${UNSPACED}]`);
-const PRINTABLE_ASCII = /^(?!.*  )[ -_a-~]*$/;
+/** Most text has nothing but plain Latin or Cyrillic letters, ASCII signs, quotes, dashes and single spaces. */
+const NEEDS_SPELLING = /[^ -~\u00C0-\u0131\u0400-\u0481\u2010\u2012-\u201F]| {2}/;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const LIGATURES = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g;
 const STYLED_LETTERS = /[\p{L}\p{Nd}\u2F00-\u2FD5]+/gu;
@@ -14,7 +15,7 @@ export const isUnspaced = (text: string): boolean => unspaced.test(text);
 
 /** As a person would type it: ligatures spelt out, accents on their letters, nothing invisible. */
 export function typedSpelling(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text;
+  if (!NEEDS_SPELLING.test(text)) return text;
   return text
     .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -24,6 +25,6 @@ export function typedSpelling(text: string): string {
 
 /** Also makes mathematical and full-width letters ordinary. Symbols stay, so it is safe on a pattern. */
 export function searchSpelling(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text;
+  if (!NEEDS_SPELLING.test(text)) return text;
   return typedSpelling(text).replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'));
 }

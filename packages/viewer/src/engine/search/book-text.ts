@@ -21,9 +21,11 @@ export interface TextSources {
   kept: KeptText;
   /** Changes with the code that turns files into text. */
   version: string;
+  /** Where it is given, it reads the text that search runs on, in place of `lanes`. */
+  unpack?(sheets: number[], signal: AbortSignal): Promise<SheetText[]>;
 }
 
-/** A whole book's text. It has workers of its own, so that it never holds up a page. */
+/** A whole book's text. Slow work on it has workers of its own, so that it never holds up a page. */
 export interface BookText {
   /** Undefined where the file's own words stand. */
   recognised(sheet: number): Promise<Word[] | undefined>;
@@ -44,7 +46,7 @@ const SHEETS_NEAR = 32;
 export function createBookText(
   book: BookRef,
   sizes: readonly Sheet[],
-  { lanes, kept, version }: TextSources,
+  { lanes, kept, version, unpack }: TextSources,
 ): BookText {
   const { path, format } = book.file;
   const index = createTextIndex(book.file, kept, version);
@@ -76,7 +78,8 @@ export function createBookText(
       const unread = sheets.filter((_, at) => !known[at]);
       const recognised = await recognisedAmong(unread.filter((sheet) => stamps.has(sheet)));
       const own = unread.filter((sheet) => !recognised.has(sheet));
-      const read = own.length > 0 ? await lane.run('texts', { book, sheets: own }, signal) : [];
+      const read =
+        own.length > 0 ? await (unpack?.(own, signal) ?? lane.run('texts', { book, sheets: own }, signal)) : [];
       return Promise.all(
         sheets.map(async (sheet, at) => {
           if (known[at]) return known[at];

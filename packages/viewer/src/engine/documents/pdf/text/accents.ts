@@ -31,7 +31,10 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
 const NEIGHBOURS = [1, -1, 2, -2, 3, -3];
 
 function markOf({ text }: Glyph): string | undefined {
-  if (text < '\u02C6') return MARKS.get(text) ?? MARKS_BELOW.get(text);
+  const code = text.charCodeAt(0);
+  // Plain letters and digits are nearly all of a page.
+  if ((code >= 0x61 && code <= 0x7a) || (code >= 0x2f && code <= 0x5d)) return undefined;
+  if (code < 0x2c6) return MARKS.get(text) ?? MARKS_BELOW.get(text);
   return MARKS.get(text) ?? (COMBINING.test(text) ? text : undefined);
 }
 
