@@ -15,8 +15,11 @@ const SHARP_EDGE = 0.85;
 const EDGE_REACH = 8;
 /** On darker paper, a sharp edge is one page's shade on the other, and blurred print may run right up to it. */
 const TYPESET_PAPER = 240;
-/** A rule changes tone about this often, at its two ends. A fold is ragged, and does so all the way down. */
-const RULE_CHANGES = 8;
+/** A printed line is this much darker than the paper beside it, over at least this share of the sheet's height. */
+const RULE_CONTRAST = 0.15;
+const SHORTEST_RULE = 0.1;
+/** It leaves at least this share of the height bare above and below it, which a fold does not. */
+const BARE_MARGIN = 0.012;
 
 /** What lies along each of a set of parallel lines down the sheet, one pixel apart. */
 export interface Tracks {
@@ -24,6 +27,8 @@ export interface Tracks {
   tones: Float32Array;
   /** How often the tone changes. Whatever is printed begins and ends, however pale or smooth it is. */
   changes: Uint16Array;
+  /** The tone of each block down each track, row by row. */
+  blocks: Int16Array;
 }
 
 /** Reads the lines that cross mid-height at `count` columns from `first`, and move `slope` right for each row down. */
@@ -53,11 +58,11 @@ export function readTracks({ data, width, height }: Picture, first: number, coun
   const least = Math.max(LEAST_CHANGE * BLOCK * BLOCK, GRAINS * grain);
   const changes = new Uint16Array(count);
   for (let at = 0; at < samples; at++) if (changeAt(at) > least) changes[at % count]!++;
-  return { tones, changes };
+  return { tones, changes, blocks };
 }
 
 /** Where a photograph ends near `track`, as sharply as no shadow does: the first track on the paper beside it. */
-function edgeNear({ tones }: Tracks, track: number): number | null {
+export function edgeNear({ tones }: Tracks, track: number): number | null {
   const toneAt = (at: number): number => tones[clamp(at, 0, tones.length - 1)]!;
   const riseAt = (at: number): number => toneAt(at + 1) - toneAt(at - 1);
   let edge = track;
@@ -88,10 +93,25 @@ export function clearRunNear(tracks: Tracks, track: number, reach: number): { fr
   return { from, to };
 }
 
-/** The side of a photograph or of a printed frame can pass for the fold. The cut then goes just beside it. */
-export function besidePrint(tracks: Tracks, fold: number, reach: number): number {
-  const track = edgeNear(tracks, fold) ?? fold;
-  if ((tracks.changes[track] ?? 0) > fewestNear(tracks, track, reach) + RULE_CHANGES) return track;
-  const { from, to } = clearRunNear(tracks, track, reach);
-  return clamp(track, from, to);
+/** Whether `track` runs along a printed line that `beside` is clear of. */
+function followsRule({ blocks, tones }: Tracks, track: number, beside: number): boolean {
+  const rows = blocks.length / tones.length;
+  const shades = Array.from(
+    { length: rows },
+    (_, row) => 1 - blocks[row * tones.length + track]! / (blocks[row * tones.length + beside]! + 1),
+  );
+  const hasBareMargin = (end: number[]): boolean => {
+    let bare = 0;
+    return end.some((shade) => (bare = Math.abs(shade) < RULE_CONTRAST / 3 ? bare + 1 : 0) >= BARE_MARGIN * rows);
+  };
+  const quarter = Math.ceil(rows / 4);
+  const isLong = shades.filter((shade) => shade > RULE_CONTRAST).length > SHORTEST_RULE * rows;
+  return isLong && hasBareMargin(shades.slice(0, quarter)) && hasBareMargin(shades.slice(-quarter));
+}
+
+/** The side of a printed frame can pass for a narrow fold. The cut then goes just beside it. */
+export function besideFrame(tracks: Tracks, fold: number, reach: number): number {
+  const { from, to } = clearRunNear(tracks, fold, reach);
+  const beside = clamp(fold, Math.min(from + 1, to), Math.max(to - 1, from));
+  return followsRule(tracks, fold, beside) ? beside : fold;
 }

@@ -1,7 +1,7 @@
 import { clamp } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 import type { Cut } from '../split-settings.ts';
-import { besidePrint, clearRunNear, readTracks } from './clearance.ts';
+import { besideFrame, clearRunNear, edgeNear, readTracks } from './clearance.ts';
 import { alongLines, foldAlong, readStrip, type Strip } from './strip.ts';
 
 /** Where the cut may cross mid-height, and how much further we look for the ends of a gap, in fractions of the width. */
@@ -21,7 +21,7 @@ const CLEAR_INK = 0.03;
 const CROSSING_INK = 0.25;
 
 /** How far a cut moves to pass print too pale, smooth or thin for the bands to show, in fractions of the width. */
-const DETOUR = { fold: 0.007, gap: 0.05 };
+const DETOUR = { fold: 0.01, gap: 0.05 };
 
 export interface Gutter {
   cut: Cut;
@@ -79,8 +79,8 @@ export function findGutter(picture: Picture): Gutter {
   const strip = readStrip(picture, WINDOW.from - OVERLOOK, WINDOW.to + OVERLOOK);
   const line = bestLine(strip, picture.width);
   const inWindow = (x: number): number => clamp((strip.left + x + 0.5) / picture.width, WINDOW.from, WINDOW.to);
-  const cutThrough = (x: number): Cut => {
-    const shift = (line.slope * picture.height) / picture.width / 2;
+  const cutThrough = (x: number, slope = line.slope): Cut => {
+    const shift = (slope * picture.height) / picture.width / 2;
     return { top: inWindow(x) - shift, bottom: inWindow(x) + shift };
   };
   if (line.ink > CROSSING_INK) return { cut: cutThrough(line.x), evidence: 'none', partsPages: false, clear: WINDOW };
@@ -88,8 +88,17 @@ export function findGutter(picture: Picture): Gutter {
   const tracks = readTracks(picture, strip.left, strip.width, line.slope);
   const detour = (kind: keyof typeof DETOUR): number => Math.round(DETOUR[kind] * picture.width);
   if (line.fold >= VISIBLE_FOLD) {
-    const x = besidePrint(tracks, line.x, detour('fold'));
-    return { cut: cutThrough(x), evidence: 'fold', partsPages: true, clear: { from: inWindow(x), to: inWindow(x) } };
+    // A typeset spread does not lean, and a photograph that bleeds to its fold passes for the fold's shadow.
+    const upright =
+      line.lean === 0 ? tracks : Math.abs(line.lean) <= LEAN_STEP && readTracks(picture, strip.left, strip.width, 0);
+    const edge = upright ? edgeNear(upright, line.x) : null;
+    const x = edge ?? besideFrame(tracks, line.x, detour('fold'));
+    return {
+      cut: edge === null ? cutThrough(x) : cutThrough(x, 0),
+      evidence: 'fold',
+      partsPages: true,
+      clear: { from: inWindow(x), to: inWindow(x) },
+    };
   }
 
   const middle = Math.round((line.from + line.to) / 2);
