@@ -139,3 +139,44 @@ test('recognition agrees with a real text layer on 95% of its words', async ({ p
   console.log(`Recognition agrees on ${agreed.length} of ${layer.length} words.`);
   expect(agreed.length / layer.length).toBeGreaterThanOrEqual(0.95);
 });
+
+test('recognition starts from search and from a long press, and a book is redone in another language', async ({
+  page,
+}) => {
+  const words = [{ text: 'Körper', rect: { x: 0.2, y: 0.2, w: 0.2, h: 0.03 }, endsLine: true }];
+  const asked: string[] = [];
+  await page.route(RECOGNISE, (route) => {
+    const { language } = recognitionApi.recognise.input.parse(route.request().postDataJSON());
+    asked.push(language);
+    return route.fulfill({ json: language === 'eng' ? { words: [], isLegible: false } : { words } });
+  });
+  const language = page.getByRole('dialog').getByLabel('Language');
+  await readBook(page, SAMPLES.scan);
+  await setDisplay(page, 'Split spreads', 'Off');
+  await searchFor(page, 'Körper');
+  await button(page, 'Recognise text').click();
+
+  await button(page, 'Recognise all 16 pages without text').click();
+  await expect(button(page, 'Retry 3 pages that failed')).toBeVisible(SLOW);
+  await expect(status(page)).toContainText('failed. It does not read as English.');
+  expect(asked).toHaveLength(3);
+  await closeSheet(page);
+
+  await button(await selectAt(page, 1, { x: 0.5, y: 0.5 }), 'Recognise text').click();
+  await language.selectOption('German');
+  await button(page, 'Retry 3 pages that failed').click();
+  await expect(button(page, 'Redo all 3 pages that were recognised')).toBeVisible(SLOW);
+  await closeSheet(page);
+  const bar = await selectAt(page, 1, { x: 0.5, y: 0.5 });
+  await expect(button(bar, 'Note')).toBeVisible();
+  await expect(button(bar, 'Recognise text')).toBeHidden();
+
+  await page.reload();
+  await expectReading(page);
+  await openRecognition(page);
+  await expect(language).toHaveValue('deu');
+  await language.selectOption('French');
+  await button(page, 'Redo 3 pages in French').click();
+  await expect(button(page, 'Redo all 3 pages that were recognised')).toBeVisible(SLOW);
+  expect(asked.slice(3)).toEqual(['deu', 'deu', 'deu', 'fra', 'fra', 'fra']);
+});
