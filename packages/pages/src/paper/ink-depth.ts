@@ -24,6 +24,13 @@ export interface InkDepths {
   grain: number;
 }
 
+/** On a typeset sheet there is nothing to measure. */
+export const blackInk = ({ width, height }: Size): InkDepths => ({
+  near: new Uint8Array(width * height).fill(BLACK_INK),
+  usual: BLACK_INK,
+  grain: 0,
+});
+
 /** Print fades by degrees, in glare or from a dry ribbon. Show-through is much paler than the print next to it. */
 function inkBlocks(blocks: Size, deepest: Uint8Array, weights: Float32Array, usual: number): Uint8Array {
   function isLikeItsNeighbours(block: number): boolean {

@@ -3,7 +3,7 @@ import { areaOf, type Box, inset } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
 import { CELL, type Cells, cellsIn, cellsOf, fillFromNearest, flagsWhere, grown, lightOf, shrunk } from './cells.ts';
 import { findFigures, joined, placedPhotos } from './figures.ts';
-import { findInkDepths } from './ink-depth.ts';
+import { blackInk, findInkDepths } from './ink-depth.ts';
 import { findLeaves, type Leaves } from './leaves.ts';
 
 /** For one page: about 500 pixels across, at which a stroke still shows most of its depth. */
@@ -179,7 +179,7 @@ export function surveyPaper(picture: Picture, images: readonly Rect[]): PaperSur
     flagsWhere(grid, (at) => ground.zones[at] === ZONE.paper && leaves.isPaper[at] === 1),
     grid,
   );
-  const { near: ink, usual, grain } = findInkDepths(cells, depths, isPlain);
+  const { near: ink, usual, grain } = isScan ? findInkDepths(cells, depths, isPlain) : blackInk(grid);
   let offWhite = 0;
   for (let at = 0; at < ink.length; at++) {
     if (isPlain[at] && lightOf(ground.paper[at]!) < PURE_WHITE) offWhite++;

@@ -83,6 +83,7 @@ export function printedPart(
   const isWritten =
     isOnPaper &&
     !isWedge &&
+    shareIn(page, [line], page.isEnd) < 0.6 &&
     lengthOf(line) < widthOf(page.bounds) / 2 &&
     sidewaysFrom(around, line) < 0 &&
     waverOf(line, page.width) > 2;
@@ -112,5 +113,11 @@ export function printedPart(
   // A frame, a table or a letter can run into the fold, and then only the part by the text is kept.
   const isAmongPrint = (at: number): boolean =>
     (holds(page, body, at) || holds(page, inner, at)) && !(printed ? byOff : byEdge)[cellOf(page, at)];
-  return line.pixels.filter((at) => isAmongPrint(at) || (printed && isInMargin(at)));
+  const byText = line.pixels.filter((at) => isAmongPrint(at) || (printed && isInMargin(at)));
+  if (!printed || byText.length === 0) return byText;
+  // The inner side of a frame lies close by the fold, from the frame's head to its foot.
+  const rows = byText.map((at) => at / page.width).sort();
+  const beside = { ...around, top: rows[0]!, bottom: rows.at(-1)! + 1 };
+  const kept = new Set(byText);
+  return line.pixels.filter((at) => kept.has(at) || (holds(page, beside, at) && !byOff[cellOf(page, at)]));
 }

@@ -1,7 +1,7 @@
 import { CELL, cellsIn, lightOf } from '../paper/cells.ts';
 import { quantile } from '../statistics.ts';
 import { type Box, clearanceIn, distanceBetween, heightOf, inset, lengthOf, sidewaysFrom, widthOf } from './blobs.ts';
-import { cellOf, type PageMarks, shareIn, touches } from './page-marks.ts';
+import { cellOf, type PageMarks, shareIn, shareWhere, touches } from './page-marks.ts';
 import { isLettering, isSpeck, isWriting, NEAR, PALE, type Patch, SHORT_WORD, TEXTURE, WORD_SPACE } from './patches.ts';
 import type { Surroundings } from './surroundings.ts';
 
@@ -15,13 +15,15 @@ export type MarkKind = 'sure' | 'slight' | 'doubtful';
 function isBeyond(edges: Uint8Array, patch: Patch, { page, body }: Surroundings): boolean {
   let [x, y] = [(patch.left + patch.right) >> 1, (patch.top + patch.bottom) >> 1];
   const cell = (): number => cellOf(page, y * page.width + x);
-  const light = lightOf(page.paper[cell()]!);
+  const ground = page.paper[cell()]!;
   while (x < body.left - 1 || x > body.right + 1 || y < body.top - 1 || y > body.bottom + 1) {
     if (edges[cell()]) return true;
     x += x < body.left ? 1 : x > body.right ? -1 : 0;
     y += y < body.top ? 1 : y > body.bottom ? -1 : 0;
   }
-  return !(isWriting(patch) && lengthOf(patch) > 2 * SHORT_WORD) && light > 1.25 * lightOf(page.paper[cell()]!);
+  if (isWriting(patch) && lengthOf(patch) > 2 * SHORT_WORD) return false;
+  const paper = page.paper[cell()]!;
+  return lightOf(ground) > 1.25 * lightOf(paper);
 }
 
 /** A note lies on even paper, and a frayed corner where one tone meets another. */
@@ -36,6 +38,11 @@ function liesOnStep({ grid, paper }: PageMarks, { left, top, right, bottom }: Bo
   return lights.length < 400 && quantile(lights, 0.15) < 0.9 * quantile(lights, 0.85);
 }
 
+/** A scuff or a hole is solid, where a short note is made of strokes. */
+const isBlot = ({ marks, width }: PageMarks, patch: Patch): boolean =>
+  lengthOf(patch) < 1.5 * SHORT_WORD &&
+  shareWhere(patch.blobs, (at) => [-2, 2, -2 * width, 2 * width].every((step) => marks[at + step]! > 64)) > 0.15;
+
 /** The cells of the book's edges, and those near them. */
 interface Edges {
   isEdge: Uint8Array;
@@ -48,6 +55,7 @@ interface Edges {
 export function kindOf(patch: Patch, { isEdge, byEdge, areInView }: Edges, around: Surroundings): MarkKind | null {
   const { page, body } = around;
   const isClear = shareIn(page, patch.blobs, byEdge) < 0.3 && !touches(page, patch.blobs, page.isEnd);
+  if (shareIn(page, patch.blobs, page.isEnd) > 0.8) return null;
   if (!around.hasBody && (isSpeck(patch) || patch.depth < PALE)) return isClear ? 'doubtful' : null;
   if (clearanceIn(body, patch) >= 0)
     return isClear ||
@@ -61,7 +69,8 @@ export function kindOf(patch: Patch, { isEdge, byEdge, areInView }: Edges, aroun
     return null;
   const distance = distanceBetween(body, patch);
   const isInLine = sidewaysFrom(body, patch) < NEAR;
-  if (areInView && sidewaysFrom(body, patch) > SHORT_WORD && liesOnStep(page, patch)) return null;
+  if (areInView && sidewaysFrom(body, patch) > SHORT_WORD && (liesOnStep(page, patch) || isBlot(page, patch)))
+    return null;
   if (!isClear) {
     const isKnown =
       isWord ||
