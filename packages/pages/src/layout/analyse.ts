@@ -10,7 +10,7 @@ import { SMALLEST_FIGURE } from './figures.ts';
 import { type Hint, hyphenKeeper } from './hyphens.ts';
 import { findInkMarks, findTints, mirrored, paperToneOf } from './ink-marks.ts';
 import { marginalBlocksOf, stampBlockOf } from './marginal-blocks.ts';
-import { divideAtMargins, isScanEdge } from './margins.ts';
+import { divideAtMargins, isScanEdge, withoutSlivers } from './margins.ts';
 import type { Block, PageLayout } from './page-layout.ts';
 
 /** What else is known of the page that a picture shows. */
@@ -93,7 +93,7 @@ export function analysePage(picture: Picture, { size: points, hints = [], isScan
     cut: createCutter(rightToLeft ? marks : ink, size, em),
   };
 
-  const { head, text, foot, stamps } = divideAtMargins(marks, em);
+  const { head, text, foot, stamps } = divideAtMargins(isScan ? withoutSlivers(marks, em) : marks, em);
   const body = blocksOf(text, tints, context);
   if (isPlateOrTitle(body, size, em) || isTangled(body, size)) return asPrinted;
   const blocks = [

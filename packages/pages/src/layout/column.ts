@@ -15,6 +15,8 @@ export interface Column {
   isJustified: boolean;
   /** The lines that are plainly prose. Where they start are the column's margin and indents. */
   plainLines: Line[];
+  /** The lines that are plainly formulas. In some books they all start at one indent. */
+  formulaLines: Line[];
 }
 
 /** In ems: how far two edges may differ and still be flush, on a page that is not quite flat. */
@@ -50,6 +52,7 @@ export function measureColumn(lines: readonly Line[], em: number): Column {
     em,
     leading: steps.length >= 3 ? quantile(steps, 0.3) : 1.3,
     isJustified,
+    formulaLines: lines.filter((line) => line.wordShare < 0.2 && line.symbols >= 3),
     plainLines: lines.filter((line) => line.plainWords >= 4 && line.wordShare > 0.4 && widthOf(line) > 0.5 * widest),
   };
 }

@@ -1,6 +1,16 @@
 import { heightOf, widthOf } from '../print/blobs.ts';
 import { overlapDown } from './boxes.ts';
-import { areClose, type Column, FLUSH, isCentred, isFull, numberOf, startsAsProse, WORDY } from './column.ts';
+import {
+  areClose,
+  type Column,
+  FLUSH,
+  isCentred,
+  isFull,
+  numberOf,
+  startsAsProse,
+  wideGapsOf,
+  WORDY,
+} from './column.ts';
 import { startsAsCaption, startsWithBullet, startsWithLabel, startsWithWord } from './line-ends.ts';
 import type { Line } from './lines.ts';
 import { findCode } from './listings.ts';
@@ -15,6 +25,8 @@ interface Standing {
   indent: number;
   /** It starts where lines of prose do. */
   isAtUsualStart: boolean;
+  /** It starts where formulas do, and prose does not. */
+  isAtFormulaStart: boolean;
   isCentred: boolean;
   isNumbered: boolean;
   /** It goes on with a paragraph, or is the full first line of one. */
@@ -46,6 +58,10 @@ function standingOf(line: Line, before: Line | undefined, after: Line | undefine
   return {
     indent,
     isAtUsualStart,
+    isAtFormulaStart:
+      indent > 1 &&
+      !isAtUsualStart &&
+      column.formulaLines.some((other) => other !== line && Math.abs(other.left - line.left) < 0.25 * em),
     isCentred: centred,
     isNumbered: numberOf(line, column).some((word) => word.marks.length > 1),
     isInParagraph:
@@ -82,6 +98,15 @@ function isProse(line: Line, standing: Standing): boolean {
   if (isInParagraph || (line.plainWords >= (startsWithWord(line) ? 3 : 4) && isAtUsualStart && !isCentred)) return true;
   if (startsWithBullet(line) && widthOf(line.words[0]!) < 0.5 * line.em && indent < 8 && !isTall) return true;
   if (isCentred || indent > 8 || (indent > 1 && isTall && wordShare >= WORDY)) return readsAsWords(line);
+  if (
+    standing.isAtFormulaStart &&
+    line.hasSign &&
+    symbols >= 2.4 &&
+    (!isByProse || wideGapsOf(line, 1.5 * line.em).length > 0) &&
+    !startsWithWord(line) &&
+    !startsWithLabel(line)
+  )
+    return false;
   if (wordShare >= WORDY || (startsWithLabel(line) && (!isTall || wordShare > 0.1))) return true;
   if (indent < FLUSH) return wordShare > 0.08 || (symbols < 1 && line.marks.length > 1) || (!isTall && isByProse);
   return wordShare > (symbols < 1.5 ? 0.1 : isTall ? 0.45 : isAligned || isByProse ? 0.15 : 0.35);

@@ -75,7 +75,7 @@ function isStatement(line: Line): boolean {
     first.marks.every((mark) => isUpright(mark, em)) &&
     widthOf(first) < em &&
     first.bottom > line.baseline(first.left) + 0.04 * em;
-  return (isSemicolon && line.symbols >= 0.5) || isBrace(line) || isComment;
+  return (isSemicolon && line.symbols >= 0.5 && line.plainWords < 3) || isBrace(line) || isComment;
 }
 
 /** Code in an ordinary face, or too blurred to show its pitch, is short lines of which many are statements. */
@@ -109,7 +109,7 @@ function inShortLines(lines: readonly Line[], column: Column): Line[] {
       if (stretch.length < 2 || stretch.some((line) => line.leader.length > 0)) return false;
       const telling = stretch.filter(
         (line) =>
-          !line.isTall && (isStatement(line) || (line.evenness ?? 0) > 0.55 || isSpacedAsTyped(line, column, 0.1)),
+          !line.isTall && (isStatement(line) || (line.evenness ?? 0) > 0.55 || isSpacedAsTyped(line, column, 0)),
       );
       return (
         telling.length + 2 * stretch.filter(isBrace).length >=
@@ -140,6 +140,9 @@ function withNeighbours(code: Set<Line>, lines: readonly Line[], column: Column)
     )
       return true;
     const isShort = widthOf(line) < 12 * em && line.plainWords < 2 && (isStatement(line) || !endsSentence(line));
+    const isAligned = Math.abs(line.left - known.left) < 0.3 * em && line.left > column.left + FLUSH * em;
+    if (isAligned && gap < 0.7 * em && line.right < right - 0.3 * (right - column.left) && !endsSentence(line))
+      return true;
     return (areAllCode && gap < em) || (gap < 0.8 * em && isShort && line.top > known.top);
   }
   // A listing in a frame is a column of its own.

@@ -1,4 +1,5 @@
-import { type Box, breadthOf, clearanceIn, heightOf, lengthOf, widthOf } from '../print/blobs.ts';
+import { type Box, breadthOf, clearanceIn, distanceBetween, heightOf, lengthOf, widthOf } from '../print/blobs.ts';
+import { quantile } from '../statistics.ts';
 import { boxAround, byLeft, grown, overlaps, partition, sumOf, turned } from './boxes.ts';
 import { type Cluster, clusterOf, clustersOf } from './clusters.ts';
 import { type Mark, partOf } from './ink-marks.ts';
@@ -120,4 +121,33 @@ export function isScanEdge(mark: Mark, page: Box): boolean {
   const isThin = breadthOf(mark) < 0.06 * breadthOf(page) && heightOf(mark) > widthOf(mark);
   const isRuleOfText = breadthOf(mark) < 0.01 * breadthOf(page) && clearanceIn(page, mark) > 0.005 * lengthOf(page);
   return !isRuleOfText && (isThin || partOf(mark, grown(page, -0.12 * breadthOf(page))).length === 0);
+}
+
+/** What is left of a page's edge in a scan is slivers and specks, well to the side of all its letters. */
+export function withoutSlivers(marks: Mark[], em: number): Mark[] {
+  const isSliver = ({ left, right }: Mark): boolean => right - left < 0.3 * em;
+  const letters = marks.filter((mark) => !isSliver(mark));
+  if (letters.length < 300) return marks;
+  const from =
+    quantile(
+      letters.map((mark) => mark.left),
+      0.005,
+    ) -
+    1.2 * em;
+  const to =
+    quantile(
+      letters.map((mark) => mark.right),
+      0.995,
+    ) +
+    1.2 * em;
+  // A bracket or a dot there belongs to a number, a note or a figure.
+  const outlying = letters.filter(
+    (mark) => (mark.left < from + em || mark.right > to - em) && mark.bottom - mark.top > 0.3 * em,
+  );
+  return marks.filter(
+    (mark) =>
+      !isSliver(mark) ||
+      (mark.right > from && mark.left < to) ||
+      outlying.some((other) => distanceBetween(other, mark) < 0.6 * em),
+  );
 }

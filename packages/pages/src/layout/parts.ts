@@ -83,7 +83,14 @@ export function partsOf(marks: readonly Mark[], figures: readonly Figure[], type
   const column =
     lines.length > 0
       ? measureColumn(lines, em)
-      : { ...boxAround([...shapes, ...figures]), em, leading: 1.3, isJustified: false, plainLines: [] };
+      : {
+          ...boxAround([...shapes, ...figures]),
+          em,
+          leading: 1.3,
+          isJustified: false,
+          plainLines: [],
+          formulaLines: [],
+        };
   const roles = rolesOf(lines, column);
   const wordy = lines.filter((_, at) => roles[at] === 'prose');
 

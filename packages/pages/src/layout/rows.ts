@@ -97,7 +97,10 @@ function attach(rows: readonly Row[], loose: readonly Mark[], em: number): Mark[
     const unsure: [Mark, Row, Row][] = [];
     for (const mark of marks) {
       const isBy = (any: Row): boolean =>
-        marks === specks && distanceBetween(any, mark) < em && gapTo(any, mark) < 0.25 * any.em;
+        mark.bottom - mark.top < 0.35 * em &&
+        mark.right - mark.left < 3 * em &&
+        distanceBetween(any, mark) < em &&
+        gapTo(any, mark) < 0.25 * any.em;
       const nearest = nearestRow(rows, mark, em, REACH + 0.15);
       const row = nearest && overlapAcross(nearest, mark) > 0 ? nearest : (rows.find(isBy) ?? nearest);
       const distance = row ? distanceTo(row, mark, em) : Infinity;

@@ -11,10 +11,16 @@ const isFlat = (mark: Box): boolean => widthOf(mark) > 2.5 * heightOf(mark);
 /** A brace under or over part of a line, or a few small words. */
 const isAnnotation = (row: Row, em: number): boolean =>
   widthOf(row) < 14 * em &&
-  (row.em < 0.8 * em || (row.marks.length < 8 && heightOf(row) < 0.8 * em) || row.marks.every(isFlat));
+  (row.em < 0.8 * em || (row.marks.length < 10 && heightOf(row) < 0.8 * em) || row.marks.every(isFlat));
 
 /** A brace may lie by anything, but small words stand on a brace, an arrow, a sign or a large operator. */
 function annotates(row: Row, host: Row, em: number): boolean {
+  // A condition such as that under sup or max.
+  const isCondition =
+    widthOf(row) < 6 * em &&
+    heightOf(row) < 0.85 * em &&
+    row.marks.some((mark) => ['bracket', 'sign', 'index'].includes(shapeOf(mark, { ...row, em: 0.7 * em })));
+  if (isCondition && row.marks.some((mark) => gapTo(host, mark) < 0.3 * em)) return true;
   const isBearer = (mark: Mark): boolean =>
     heightOf(mark) > TALLEST_LETTER * em ||
     (isFlat(mark) && heightOf(mark) < 0.3 * em && widthOf(mark) > 0.55 * em) ||

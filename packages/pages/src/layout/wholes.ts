@@ -82,12 +82,30 @@ function isInSubcaptions(line: Line, wholes: readonly WholePart[], em: number): 
   return isFirst ? !!isUnder('figure', 2.2) : !!above && line.left > above.left + 0.5 * em && !startsAsCaption(line);
 }
 
+/** The first line of a chain of equations may have a label or a few words, but the next lines' signs stand under its own. */
+const opensChain = (line: Line, wholes: readonly WholePart[], em: number): boolean =>
+  line.plainWords <= 2 &&
+  wholes.some(
+    ({ kind, top, left, marks }) =>
+      kind === 'formula' &&
+      Math.abs(top - line.bottom) < 0.8 * em &&
+      widthOf(marks[0]!) > 2 * heightOf(marks[0]!) &&
+      line.marks.some(
+        (mark) => Math.abs(mark.left - left) < 0.15 * em && shapeOf(mark, line) === 'sign' && mark !== line.marks[0],
+      ),
+  );
+
 /** Words that are set off from the margin like a formula or a figure, and close to it: a condition, a legend. */
 export function isLettering(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
   const { em, left } = column;
   const isOfCells = line.words.length > 2 && (line.space > 0.9 * em || wideGapsOf(line, 0.9 * em).length > 1);
   const isByTable = wholes.some((whole) => whole.kind === 'table' && overlapDown(whole, line) > -1.2 * em);
-  if ((isOfCells && isByTable && !startsAsCaption(line)) || isInSubcaptions(line, wholes, em)) return true;
+  if (
+    (isOfCells && isByTable && !startsAsCaption(line)) ||
+    isInSubcaptions(line, wholes, em) ||
+    opensChain(line, wholes, em)
+  )
+    return true;
   if (
     line.left < left + (line.wordShare > WORDY && line.em > 0.8 * em ? 3 : 1.5) * em ||
     (startsAsProse(line, column) && line.em > 0.8 * em)
@@ -143,7 +161,7 @@ export function gathered(wholes: readonly WholePart[], prose: readonly Line[], e
       if (whole.top - group.bottom >= widestGapIn(group, whole) * em) return false;
       const both = boxAround([group, whole]);
       const isBetween = (line: Line): boolean =>
-        holdsCentre(both, line) || (line.top >= group.bottom - 0.3 * em && line.bottom <= whole.top + 0.3 * em);
+        holdsCentre(both, line) || (line.bottom > group.bottom && line.top < whole.top && line.top > group.top);
       return !prose.some((line) => isBetween(line) && !holdsCentre(group, line) && !holdsCentre(whole, line));
     });
     if (open) absorb(open, whole);
