@@ -15,6 +15,8 @@ const MOST_IMAGES = 500;
 const DARK_BED = 0.6;
 /** In grey levels: how far a ground strays from a steady fall of light, over a few lines, when it is no paper. */
 const WAVY = 16;
+/** In cells. */
+const BY_EDGE = 5;
 const PURE_WHITE = 252;
 /** On pure white, ink this deep needs no darkening. */
 const FULL_INK = 140;
@@ -175,8 +177,14 @@ export function surveyPaper(picture: Picture, images: readonly Rect[]): PaperSur
 
   const depths = new Uint8Array(cells.darkest.length);
   for (let at = 0; at < depths.length; at++) depths[at] = depthOf(cells.darkest[at]!, lightOf(ground.paper[at]!));
+  // The book's edges are no ink to darken.
+  const byOff = grown(
+    flagsWhere(grid, (at) => ground.zones[at] === ZONE.offPaper),
+    grid,
+    BY_EDGE,
+  );
   const isPlain = shrunk(
-    flagsWhere(grid, (at) => ground.zones[at] === ZONE.paper && leaves.isPaper[at] === 1),
+    flagsWhere(grid, (at) => ground.zones[at] === ZONE.paper && leaves.isPaper[at] === 1 && !byOff[at]),
     grid,
   );
   const { near: ink, usual, grain } = isScan ? findInkDepths(cells, depths, isPlain) : blackInk(grid);

@@ -71,8 +71,10 @@ export function printedPart(
   line: Blob,
   isFigure: boolean,
   byEdge: Uint8Array,
-  { page, inner, body, byOff, nearOff, words, showsBook }: Surroundings,
+  { page, inner, body, byOff, nearOff, words, showsBook, hasBody }: Surroundings,
 ): Int32Array {
+  if (showsBook && !hasBody && !isFigure && (distanceBetween(inner, line) > 0 || heightOf(line) > 4 * widthOf(line)))
+    return new Int32Array();
   const isOnPaper = shareIn(page, [line], byOff) < 0.1;
   const isLoose = isOnPaper && !touches(page, [line], page.isEnd);
   const around = inset(body, -1.5 * SHORT_WORD);

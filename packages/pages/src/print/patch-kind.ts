@@ -56,7 +56,11 @@ export function kindOf(patch: Patch, { isEdge, byEdge, areInView }: Edges, aroun
   const { page, body } = around;
   const isClear = shareIn(page, patch.blobs, byEdge) < 0.3 && !touches(page, patch.blobs, page.isEnd);
   if (shareIn(page, patch.blobs, page.isEnd) > 0.8) return null;
-  if (!around.hasBody && (isSpeck(patch) || patch.depth < PALE)) return isClear ? 'doubtful' : null;
+  if (!around.hasBody) {
+    // A blank page of a book has edges and dirt, and only what looks like a sign or a word makes it any other.
+    const isSign = clearanceIn(body, patch) >= 0 ? lengthOf(patch) >= NEAR : isWriting(patch) && isClear;
+    if (isSpeck(patch) || patch.depth < PALE || (around.showsBook && !isSign)) return isClear ? 'doubtful' : null;
+  }
   if (clearanceIn(body, patch) >= 0)
     return isClear ||
       isLettering(patch) ||

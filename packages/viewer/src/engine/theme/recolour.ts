@@ -21,15 +21,15 @@ const DIMMED = 205;
 /** Light strokes on a dark ground look thinner than they are, so their soft edges are brightened by this power. */
 const NIGHT_WEIGHT = 1.3;
 /** The same power for a scan, whose blur and wiped grain thin its strokes, and for each step of print weight. */
-const SCAN_WEIGHT = 1.35;
+const SCAN_WEIGHT = 1.9;
 const WEIGHT_STEP = 1.6;
 /** On a scan, less colour than this is a stain or a fringe. */
 const FAINTEST_SCANNED_COLOUR = 36;
 /** Show-through reaches this share of the nearby ink, but nothing deeper than `DEEPEST_WIPED`, out of 255, is wiped. */
-const SHOW_THROUGH = 0.2;
+const SHOW_THROUGH = 0.18;
 const DEEPEST_WIPED = 34;
 /** Seen at full size, a stroke's middle is this much deeper than the survey finds it. */
-const FULL_INK = 1.12;
+const FULL_INK = 1.35;
 
 const RECIPROCALS = Int32Array.from({ length: 256 }, (_, value) =>
   Math.ceil((255 * 256) / Math.max(value, DIMMEST_GROUND)),
@@ -66,12 +66,12 @@ function tablesFor(palette: Palette, { kind, grain }: PaperSurvey): Tables {
   const faintest = isToned ? FAINTEST_SCANNED_COLOUR : 1;
   const bytes = { length: 256 };
   const wiped = Uint8Array.from(bytes, (_, near) =>
-    isToned ? Math.min(DEEPEST_WIPED, Math.max(SHOW_THROUGH * near, 2 * grain + 10)) : 0,
+    isToned ? Math.min(DEEPEST_WIPED, Math.max(SHOW_THROUGH * near, 2 * grain + 6)) : 0,
   );
   return {
     wiped,
     gains: Int32Array.from(wiped, (from, near) =>
-      isToned ? (255 * 256) / (clamp(FULL_INK * near, from + 32, 230) - from) : 256,
+      isToned ? (255 * 256) / (clamp(FULL_INK * near, from + 32, 255) - from) : 256,
     ),
     tones: Int32Array.from(bytes, (_, depth) => blend(ink, paper, Math.round(256 * (1 - depth / 255) ** weight))),
     strengths: Uint8ClampedArray.from(bytes, (_, chroma) => strength * Math.min(1, chroma / faintest - 1)),
