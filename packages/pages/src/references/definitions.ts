@@ -36,6 +36,8 @@ const ITEM = /^\(?([ivx]{1,4}|\p{Ll}|\d{1,2})\)/u;
 const YEAR = /\b(?:1[6-9]|20)\d\d\b/;
 const ENDS_IN_PAGE_NUMBER = /\p{L}.*[\s.]\d{1,4}$|(?:\. ?){4}/u;
 const ENDS_SENTENCE = /[.:!?。■□∎]["'”’»)]?$/;
+/** In heights of a word. */
+const LONGEST_FORMULA = 18;
 /** With more lines than this a sheet is a map or a plot, and comparing each with each would take too long. */
 const MOST_LINES = 1500;
 
@@ -62,6 +64,7 @@ function surroundingsOf(text: TextLines, line: TextLine) {
   return {
     column,
     row,
+    lead: worded,
     hasSpace,
     opensParagraph: hasSpace || !isAfterFullLine || ENDS_SENTENCE.test(previous.text),
     opensRow: !row.some((other) => rightOf(other.rect) <= rect.x && other.isProse),
@@ -88,7 +91,7 @@ function tagOf(text: TextLines, line: TextLine): Definition | null {
   const from = [-1, -2].find((start) => TAG.test(spelt(start)));
   if (from === undefined) return null;
   const rect = unionOf(line.words.slice(from).map((word) => word.rect));
-  const { column, row, place } = surroundingsOf(text, line);
+  const { column, row, lead, place } = surroundingsOf(text, line);
   const before = line.words.at(from - 1);
   const isAtRight = rightOf(rect) > rightOf(column) - 2 * text.pitch;
   const isApart = before ? isAtRight && (!line.isProse || gapBetween(before.rect, rect) > 2 * text.pitch) : true;
@@ -97,7 +100,8 @@ function tagOf(text: TextLines, line: TextLine): Definition | null {
   const endsRow = !row.some((other) => other.rect.x > rect.x);
   if (!isApart || !(isAtRight || isAtLeft || (endsRow && row.length > 0))) return null;
   const formula = unionOf([line, ...row].map((each) => each.rect));
-  const top = Math.max(place.top, formula.y - 4 * text.size);
+  // A formula of several lines is tagged on its last, and is shown from the words that lead into it.
+  const top = Math.max(lead?.rect.y ?? 0, formula.y - LONGEST_FORMULA * text.size);
   const number = plainNumber(TAG.exec(spelt(from))![1]!);
   return { ...place, form: 'tag', name: '', number, rect: formula, top, isSetOff: !before, isTopmost: false };
 }

@@ -8,15 +8,16 @@ export interface Excerpt {
   area: Rect;
   /** The line to mark, where one is meant. */
   label: Rect | null;
-  /** The usual height of a word, or null without text. */
-  wordHeight: number | null;
 }
 
 /** An excerpt takes at least this many lines after its label, and stops at the next paragraph's end. */
 const LEAST_LINES = 14;
+/** In heights of the sheet. */
 const LONGEST = 0.6;
-/** A link's target lies this near the line that it means, in lines. Further off, it is the top of a figure. */
+const LINE = 0.025;
+/** A link's target lies this near the line that it means, in lines. Further off, it is the top of a figure, whose caption is meant. */
 const LINK_REACH = 3;
+const STRAY_LINES = 8;
 
 /** `page` is the part of the sheet that holds the target, and `words` are its words. Null if nothing follows on it. */
 export function excerptAt(words: readonly Word[], page: Rect, target: ReferenceTarget): Excerpt | null {
@@ -25,7 +26,8 @@ export function excerptAt(words: readonly Word[], page: Rect, target: ReferenceT
   const { lines, size, pitch } = text;
   if (lines.length === 0) {
     const y = clamp(place.y, 0, 1 - LONGEST / 2);
-    return { area: { ...page, y, h: Math.min(place.y > 0 ? LONGEST : 1, 1 - y) }, label: null, wordHeight: null };
+    const label = place.y > 0 ? { ...page, y: Math.min(place.y, 1 - LINE), h: LINE } : null;
+    return { area: { ...page, y, h: Math.min(place.y > 0 ? LONGEST : 1, 1 - y) }, label };
   }
   const print = unionOf(lines.map(({ rect }) => rect));
   const isWholePage = place.y <= 0 && !target.label;
@@ -36,12 +38,17 @@ export function excerptAt(words: readonly Word[], page: Rect, target: ReferenceT
   // Typesetters leave a target at the foot of the page before, when its paragraph moves to the next.
   if (!target.label && place.y > 0.8 && !following.some(({ text }) => /\p{L}{3}/u.test(text))) return null;
 
-  const [first] = following;
-  const isNear =
-    !isWholePage && first && first.rect.y - place.y < LINK_REACH * size && /\p{L}{3}|.{6}/u.test(first.text);
-  const label = target.label ?? (isNear ? first.rect : null);
-  const start = label ?? following.find((line) => line.isProse)?.rect ?? anchor;
-  const top = Math.max(0, Math.min(place.y > 0 ? place.y : print.y, label?.y ?? 1) - 0.3 * size);
+  // Chromium's links aim a page margin too high, into the paragraph before.
+  const opening = following
+    .slice(0, STRAY_LINES)
+    .find((line, i) => line.rect.y - bottomOf((following[i - 1] ?? line).rect) > 0.7 * size);
+  const isStray = !target.label && !isWholePage && following[0]?.isProse && /^\p{Ll}{2}/u.test(following[0].text);
+  const first = (isStray && opening) || following[0];
+  const isNear = first && (isStray || first.rect.y - place.y < LINK_REACH * size) && /\p{L}{3}|.{6}/u.test(first.text);
+  const caption = following.find((line) => /^\p{L}{3,}\.? ?\d/u.test(line.text) || line.isProse);
+  const label = target.label ?? (isWholePage ? null : ((isNear ? first : (caption ?? first))?.rect ?? null));
+  const start = label ?? anchor;
+  const top = Math.max(0, Math.min(isStray ? 1 : place.y > 0 ? place.y : print.y, label?.y ?? 1) - 0.3 * size);
   const bottom = isWholePage ? bottomOf(print) : endAfter(following, bottomOf(start) + LEAST_LINES * 1.3 * size, size);
   // A line across two columns, such as a wide figure's caption, is shown whole.
   const taken = following.filter(({ rect }) => rect.y < bottom).map(({ rect }) => rect);
@@ -51,7 +58,7 @@ export function excerptAt(words: readonly Word[], page: Rect, target: ReferenceT
     Math.min(rightOf(page), rightOf(across) + 1.5 * pitch),
   ];
   const h = Math.min(1, Math.max(bottom, bottomOf(start), top + 4 * size) + 0.4 * size) - top;
-  return { area: { x: left, y: top, w: Math.max(pitch, right - left), h }, label, wordHeight: size };
+  return { area: { x: left, y: top, w: Math.max(pitch, right - left), h }, label };
 }
 
 /** The foot of the last line before the first space between paragraphs past `least`. */

@@ -53,15 +53,20 @@ export function createReferenceFinder(
   const entries = seriesOf(ofForm(ofForm('entry').length > 1 ? 'entry' : 'listed'));
   const squareCitations = sheets.reduce((sum, labels) => sum + (labels?.squareCitations ?? 0), 0);
   const citesInRound = ofForm('entry').length > 2 * squareCitations && !tags.has('1') && !tags.has('2');
-  const uses = sheets.flatMap((labels) => labels?.uses ?? []);
-  const [definedNames, mentionedNames] = [named.map(({ name }) => name), uses.map(([name]) => name)].map((names) => [
-    ...new Set(names),
-  ]) as [string[], string[]];
+  const definedNames = [...new Set(named.map(({ name }) => name))];
+  // Every form of a word starts with the same two letters, and a long book has thousands of words before numbers.
+  const usesByStart = new Map<string, SheetLabels['uses']>();
+  for (const use of sheets.flatMap((labels) => labels?.uses ?? [])) {
+    const start = labelKey(use[0]).slice(0, 2);
+    if (usesByStart.has(start)) usesByStart.get(start)!.push(use);
+    else usesByStart.set(start, [use]);
+  }
   const byName = new Map<string, Series | null>();
 
   /** For a word that opens no definitions, such as "section" or "equation": what its numbers turn out to be. */
   function seriesByUse(name: string): Series | null {
-    const spellings = new Set(mentionedNames.filter((other) => isSameLabel(name, other)));
+    const uses = usesByStart.get(labelKey(name).slice(0, 2)) ?? [];
+    const spellings = new Set([...new Set(uses.map(([other]) => other))].filter((other) => isSameLabel(name, other)));
     const numbers = [...new Set(uses.filter(([other]) => spellings.has(other)).map(([, number]) => number))];
     const [asHeadings, asTags] = [headings, tags].map((series) => numbers.filter(series.has).length) as [
       number,

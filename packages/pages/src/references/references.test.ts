@@ -114,8 +114,14 @@ describe('an excerpt', () => {
     expect([area.x, area.w]).toEqual([expect.closeTo(0.085), expect.closeTo(0.67)]);
   });
 
+  it('passes over the end of the paragraph before, which a rough link aims into', () => {
+    const rough = typeset(PROSE, PROSE.toLowerCase(), PROSE.toLowerCase(), opens('3.1 Tangents'), PROSE);
+    expect(excerptAt(rough, WHOLE, { place: { sheet: 0, x: 0.1, y: 0.065 } })!.label!.y).toBeCloseTo(0.13);
+  });
+
   it('marks the line that a link aims at, and passes on a target at the foot of a page', () => {
     expect(excerptAt(words, WHOLE, { place: { sheet: 0, x: 0.1, y: 0.28 } })!.label!.y).toBeCloseTo(0.29);
+    expect(excerptAt(words, WHOLE, { place: { sheet: 0, x: 0.1, y: 0.1 } })!.label!.y).toBeCloseTo(0.29);
     expect(excerptAt(words, WHOLE, { place: { sheet: 0, x: 0.1, y: 0.9 } })).toBeNull();
   });
 });

@@ -3,6 +3,7 @@ import {
   bookLabelsOf,
   centreOf,
   type FoundNumbers,
+  type Place,
   type Rect,
   type Sheet,
   type SheetLabels,
@@ -30,6 +31,9 @@ function overlap(a: Rect, b: Rect): boolean {
   return y > b.y && y < b.y + b.h && a.x < b.x + b.w && b.x < a.x + a.w;
 }
 
+/** A link aims only roughly. Where its words lead to the same spot, they also give the line to mark. */
+const isNear = (a: Place, b: Place): boolean => a.sheet === b.sheet && Math.abs(a.y - b.y) < 0.12;
+
 /** The labels of a whole book: its page numbers, and where each theorem, figure and formula is. */
 export function createLabelIndex(
   sheets: readonly Sheet[],
@@ -56,10 +60,17 @@ export function createLabelIndex(
       return { added, pageNumbers: book.pageNumbers };
     },
     withReferences(sheet, text) {
-      const references = (book?.referencesOn(sheet, text.words) ?? [])
-        .filter(({ rect }) => !text.links.some((link) => overlap(rect, link.rect)))
+      const references = book?.referencesOn(sheet, text.words) ?? [];
+      const own = text.links.map((link) => {
+        const found = references.find(({ rect }) => overlap(rect, link.rect))?.target;
+        return found?.label && 'place' in link.target && isNear(link.target.place, found.place)
+          ? { ...link, target: found }
+          : link;
+      });
+      const added = references
+        .filter(({ rect }) => !own.some((link) => overlap(rect, link.rect)))
         .map(({ text: name, ...reference }) => ({ ...reference, name }));
-      return references.length > 0 ? { ...text, links: [...text.links, ...references] } : text;
+      return { ...text, links: [...own, ...added] };
     },
   };
 }

@@ -10,6 +10,7 @@ import { useCovered } from '@/reader/use-covered';
 import { usePrintedPage } from '@/reader/use-printed-page';
 import { useSteadyInsets } from '@/reader/use-view';
 import {
+  BarExtra,
   Button,
   CONTENT_WIDTH,
   IconButton,
@@ -120,6 +121,7 @@ export function DrawingMode({ firstTool = 'pen' }: { firstTool?: Nib['tool'] }):
             ))}
           </View>
           <IconButton icon="arrow-undo-outline" label={words.undo} disabled={!canUndo} onPress={sketch.undo} />
+          <BarExtra />
           <SwitchRow
             label={words.stylusOnly}
             value={stylusOnly}

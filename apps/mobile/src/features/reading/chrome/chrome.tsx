@@ -65,15 +65,16 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
 
   // Dismissed, the jump bar still comes with the other bars, and comes back by itself after the next jump.
   const [dismissed, setDismissed] = useState<typeof history>();
-  const hasJumps = history.back.length + history.forward.length > 0 && !panelOpen && !selection;
+  const hasJumps = history.back.length + history.forward.length > 0 && !selection;
   const keepsJumps = hasJumps && dismissed !== history;
+
+  // Neither a panel nor the bars that hide themselves change this, or the page would be fitted afresh for each.
   const [companionsHeight, measureCompanions] = useHeight();
   const [jumpsHeight, measureJumps] = useHeight();
   const [selectionHeight, measureSelection] = useHeight();
-  const docked = selection ? selectionHeight : keepsJumps ? jumpsHeight : 0;
   const floating = companionsHeight > 2 * COMPANION_SPACE ? companionsHeight : 0;
-  const covered = floating > 0 ? floating + (docked || insets.bottom) : docked;
-  useCovered({ bottom: panelOpen ? 0 : covered });
+  const docked = selection ? selectionHeight - insets.bottom : keepsJumps ? jumpsHeight : 0;
+  useCovered({ bottom: floating + docked > 0 ? floating + docked + insets.bottom : 0 });
 
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
@@ -99,7 +100,7 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
           ))}
         </View>
       </View>
-      {(keepsJumps || (hasJumps && shown)) && (
+      {!panelOpen && (keepsJumps || (hasJumps && shown)) && (
         <JumpBar
           style={[sides, !shown && { paddingBottom: insets.bottom }]}
           onLayout={measureJumps}

@@ -40,8 +40,8 @@ export function JumpBar({ onDismiss, style, onLayout }: Props): ReactElement {
   const { history } = useReading();
   const hasBoth = history.back.length > 0 && history.forward.length > 0;
   return (
-    <View role="toolbar" aria-label={jumps} style={[useBarStyles().bottom, style]} onLayout={onLayout}>
-      <View style={styles.row}>
+    <View role="toolbar" aria-label={jumps} style={[useBarStyles().bottom, style]}>
+      <View style={styles.row} onLayout={onLayout}>
         <Step way="back" isBrief={hasBoth} />
         <Step way="forward" isBrief={hasBoth} />
         <View style={styles.space} />

@@ -66,7 +66,7 @@ export function ThemePanel(): ReactElement {
   return (
     <Panel clear title={theme.title} onClose={useReading().close}>
       <ThemeChoices />
-      <Dimmer />
+      <Dimmer isFlush />
       <OriginalColours />
     </Panel>
   );

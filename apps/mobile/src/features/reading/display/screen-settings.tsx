@@ -18,12 +18,13 @@ export function Dimming(): ReactElement | null {
   return <View testID="dimming" style={[StyleSheet.absoluteFill, styles.shade, { opacity }]} />;
 }
 
-export function Dimmer(): ReactElement {
+/** `isFlush` lines it up with rows that have no icon. */
+export function Dimmer({ isFlush }: { isFlush?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const { dimming } = useAppSelector((state) => state.display);
   return (
-    <View style={styles.row}>
-      <Icon name="moon-outline" size={20} tone="muted" />
+    <View style={[styles.row, isFlush && styles.flush]}>
+      {!isFlush && <Icon name="moon-outline" size={20} tone="muted" />}
       <Text aria-hidden>{words.dimmer}</Text>
       <Slider
         label={words.dimmer}
@@ -66,5 +67,6 @@ export function RotationLock(): ReactElement {
 
 const styles = StyleSheet.create({
   shade: { backgroundColor: 'black', pointerEvents: 'none' },
+  flush: { paddingHorizontal: 0 },
   row: { paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

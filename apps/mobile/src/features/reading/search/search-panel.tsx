@@ -1,7 +1,7 @@
 import type { SearchQuery } from '@reader/pages';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
 import type { SearchState } from '@/reader/search';
@@ -18,6 +18,7 @@ import {
   themedStyles,
   TOUCH_TARGET,
   Touchable,
+  typeScale,
 } from '@/ui';
 import * as strings from '@/ui/strings';
 import { type SectionFinder, useSections } from '../contents/use-contents';
@@ -26,6 +27,8 @@ import { type Result, useResults } from './use-results';
 
 export const LONGEST_QUERY = 500;
 
+/** A narrower screen needs three lines to reach the match. */
+const TWO_LINES_FROM = 380;
 const ROWS_ON_SCREEN = 12;
 /** A strip of the row before shows that the list goes on upward. */
 const ROW_ABOVE_SHOWN = 24;
@@ -79,6 +82,9 @@ function ResultRow({ result: { hit, page }, current, sectionAt }: RowProps): Rea
   const styles = useStyles();
   const { pages, search, leaveFor, close } = useReading();
   const section = useHitSection(hit, sectionAt);
+  // Rows of one height let the list open exactly at any of them.
+  const { width, fontScale } = useWindowDimensions();
+  const lines = width / fontScale < TWO_LINES_FROM ? 3 : 2;
   function show(): void {
     close();
     leaveFor(page);
@@ -94,7 +100,7 @@ function ResultRow({ result: { hit, page }, current, sectionAt }: RowProps): Rea
           {section}
         </Text>
       </View>
-      <Text variant="quote" numberOfLines={3}>
+      <Text variant="quote" numberOfLines={lines} style={{ minHeight: lines * typeScale.quote.lineHeight * fontScale }}>
         {hit.before}
         <Text variant="quote" tone="accentText" style={styles.match}>
           {hit.match}
@@ -127,7 +133,7 @@ function ResultList({ results, current, outcome }: SearchState & { results: Resu
       data={results}
       extraData={[current, sectionAt]}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={({ hit }) => `${hit.sheet} ${hit.start}`}
       renderItem={({ item }) => <ResultRow result={item} current={item.hit === current} sectionAt={sectionAt} />}
       onLoad={() => setLoaded(true)}
       onScrollBeginDrag={() => (isPlaced.current = true)}
