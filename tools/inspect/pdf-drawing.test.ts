@@ -98,6 +98,19 @@ it('a form that is placed again takes the colour and the colour space of each pl
   expect(differenceOf(repeated, await drawn(false))).toBe(0);
 });
 
+it.each([
+  ['a fill', '-20 -20 40 40 re f'],
+  ['a wide line', '-8 0 m 8 0 l S'],
+  ['a moved fill', '1 0 0 1 0 12 cm -4 -4 8 8 re f'],
+])('a form still clips %s that leaves its box', async (_, body) => {
+  const book = await openGenerated((pdf, context) => {
+    const Resources = { XObject: { Dot: form(context, body) } };
+    addPage(pdf, { contents: '40 w 1 0 0 1 150 150 cm /Dot Do', entries: { Resources } });
+  });
+  const picture = await pictureOf(book, 300);
+  expect([141, 138].map((y) => colourAt(picture, 150, y)[0])).toEqual([0, 255]);
+});
+
 it('a page with too many instructions is over the limit, and the next is drawn', async () => {
   const book = await openGenerated((pdf, context) => {
     const Many = form(context, '1 w 2 w '.repeat(200));

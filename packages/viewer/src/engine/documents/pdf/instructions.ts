@@ -50,7 +50,7 @@ const SHEET: Bounds = [0, 0, 1, 1];
 /** Each edge of an instruction's reach is kept in a byte. */
 const STEPS = 255;
 /** How far a mitred corner may stand out, in line widths, at the usual mitre limit. */
-const MITRE_REACH = 5;
+export const MITRE_REACH = 5;
 /** In ems. TeX's tallest brackets reach nearly four. */
 const GLYPH_REACH = 5;
 const LINE_LENGTH = 1e6;

@@ -3,6 +3,7 @@ import { ViewerFailure } from '../../../protocol/failure.ts';
 import { type CoveringImage, coveringImageOf } from './covering-image.ts';
 import { toFractions } from './geometry.ts';
 import { type Instructions, type OperatorList, readInstructions } from './instructions.ts';
+import { dropNeedlessClips } from './needless-clips.ts';
 import type { PdfPlatform } from './platform.ts';
 
 /** A scatter plot of half a million points. Much more would not fit in a phone's memory. */
@@ -51,6 +52,8 @@ export async function interpret(
   await finishUnlessCancelled(task, signal);
   const objects = new Map(await Promise.all([...needed].map((id) => objectOf(page, id))));
   const instructions = readInstructions(operators, toFractions(page), objects);
+  // Only now, since a form's clip is also what says how far it reaches.
+  dropNeedlessClips(operators);
   return { ...instructions, page, objects, covering: coveringImageOf(operators, instructions) };
 }
 

@@ -45,14 +45,16 @@ export function free({ bitmap }: Colours): void {
 export const contextOf = (canvas: OffscreenCanvas): OffscreenCanvasRenderingContext2D =>
   canvas.getContext('2d', { willReadFrequently: true })!;
 
+/** A canvas puts off its drawing, and holds every picture that it was given, until a pixel is read. */
+export const drawNow = (context: OffscreenCanvasRenderingContext2D): unknown => context.getImageData(0, 0, 1, 1);
+
 /** Halving averages every pixel in, which one larger step would not. */
 function halved(colours: Colours, times: number, platform: PdfPlatform): Colours {
   if (times <= 0) return colours;
   const [width, height] = [Math.ceil(colours.width / 2), Math.ceil(colours.height / 2)];
   const bitmap = platform.createCanvas(width, height);
   contextOf(bitmap).drawImage(colours.bitmap, 0, 0, width, height);
-  // Reading a pixel makes the canvas draw now, and let go of the larger picture.
-  contextOf(bitmap).getImageData(0, 0, 1, 1);
+  drawNow(contextOf(bitmap));
   free(colours);
   return halved({ bitmap, width, height }, times - 1, platform);
 }
@@ -77,7 +79,7 @@ export async function decodeJpegPart(
     const file = cropper.crop({ ...rect, y: rect.y + top, h: Math.min(rows, rect.h - top) });
     const strip = halved(coloursOf(await platform.decodeJpeg(file)), halvings, platform);
     contextOf(bitmap).drawImage(strip.bitmap, 0, top * scale);
-    contextOf(bitmap).getImageData(0, 0, 1, 1);
+    drawNow(contextOf(bitmap));
     free(strip);
   }
   return { colours: { bitmap, width, height }, rect };

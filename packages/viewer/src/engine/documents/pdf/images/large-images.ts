@@ -20,7 +20,7 @@ export interface DeferredImage extends Size {
 export interface LargeImages {
   /** Runs `draw` with those images decoded that show in `part`, given in fractions of a sheet drawn at `size`. */
   withDecoded<Result>(page: InterpretedPage, size: Size, part: Rect, draw: () => Promise<Result>): Promise<Result>;
-  /** Lets go of the last sheet's images if they are very large. */
+  /** A page of the last sheet has been painted whole. Its images go at the next sheet, or now if they are very large. */
   trim(): void;
   clear(): void;
 }
@@ -77,9 +77,12 @@ function unlessDamaged(error: unknown): null {
 /** Decodes a PDF's large images at the size shown, and keeps them from one drawing to the next. Drawings must not overlap. */
 export function createLargeImages(platform: PdfPlatform): LargeImages {
   const kept = new Map<string, Kept>();
+  /** Of the last sheet, unless it may have a second half. */
+  let [spentAfterPainting, spent] = [[] as string[], [] as string[]];
 
   function forget(entry: Kept): void {
     if (entry.whole?.colours) free(entry.whole.colours);
+    if (entry.whole?.mask) platform.discard?.(entry.whole.mask.data.buffer as ArrayBuffer);
     delete entry.whole;
   }
 
@@ -138,6 +141,11 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
       const deferred = [...objects].flatMap(([id, image]) => (isDeferred(image) ? [{ id, image }] : []));
       const inHand = new Set(deferred.map(({ image }) => image.key));
       shrink(
+        spent.filter((key) => kept.has(key) && !inHand.has(key)),
+        -1,
+      );
+      [spentAfterPainting, spent] = [size.width < size.height ? [...inHand] : [], []];
+      shrink(
         [...kept.keys()].filter((key) => !inHand.has(key)),
         EARLIER_BYTES,
       );
@@ -155,7 +163,10 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
         }
       }
     },
-    trim: () => shrink([...kept.keys()], IDLE_BYTES),
+    trim() {
+      spent = spentAfterPainting;
+      shrink([...kept.keys()], IDLE_BYTES);
+    },
     clear: () => shrink([...kept.keys()], -1),
   };
 }

@@ -13,13 +13,13 @@ import {
 } from '@reader/pages';
 import { pixelsOf } from '../../../paint/pixels.ts';
 import type { PdfPlatform } from '../platform.ts';
-import { type Colours, contextOf, free } from './decode.ts';
+import { type Colours, contextOf, drawNow, free } from './decode.ts';
 import type { DeferredImage } from './large-images.ts';
 
 /** An image is never unpacked at more than this many times its own size. The canvas does the rest. */
 const MOST_ENLARGEMENT = 16;
-/** Unpacking in bands needs no buffer the size of a page. */
-const BAND_PIXELS = 500_000;
+/** Painting in bands needs no canvas the size of a page. */
+const BAND_PIXELS = 200_000;
 
 /** `paint` is pdf.js's own drawing of a picture: over the unit square, from its top left corner at (0, 1). */
 type Painter<Image> = (
@@ -67,23 +67,22 @@ function regionOn({ width, height }: Size, grid: Size, gridToCanvas: Matrix): Re
  * pdf.js would make 135 MB of a page scanned at 600 dpi.
  */
 export function createImagePainters(draw: DrawBitonal, platform: PdfPlatform): ImagePainters {
-  function unpack(image: PackedImage, size: Size, { x, y, w: width, h: height }: Rect, inking: Inking): Colours {
-    const bitmap = platform.createCanvas(width, height);
-    const target = contextOf(bitmap);
-    const rows = Math.ceil(BAND_PIXELS / width);
-    const band = target.createImageData(width, Math.min(rows, height));
-    for (let top = 0; top < height; top += rows) {
-      const region = { x, y: y + top, w: width, h: Math.min(rows, height - top) };
-      const pixels = pixelsOf(draw(image, { size, region }, band.data));
-      if (inking !== 'black on white') for (let at = 0; at < pixels.length; at++) pixels[at] = ~pixels[at]! << 24;
-      target.putImageData(band, 0, top);
-    }
-    platform.discard?.(band.data.buffer);
+  function unpack(
+    image: PackedImage,
+    size: Size,
+    region: Rect,
+    inking: Inking,
+    onto: OffscreenCanvas,
+    band: ImageData,
+  ): void {
+    const target = contextOf(onto);
+    const pixels = pixelsOf(draw(image, { size, region }, band.data));
+    if (inking !== 'black on white') for (let at = 0; at < pixels.length; at++) pixels[at] = ~pixels[at]! << 24;
+    target.putImageData(band, 0, 0);
     if (typeof inking === 'object') {
       target.globalCompositeOperation = 'source-in';
-      target.drawImage(inking.bitmap, -x, -y, size.width, size.height);
+      target.drawImage(inking.bitmap, -region.x, -region.y, size.width, size.height);
     }
-    return { bitmap, width, height };
   }
 
   const paintPacked =
@@ -93,11 +92,22 @@ export function createImagePainters(draw: DrawBitonal, platform: PdfPlatform): I
       const { size, gridToCanvas } = gridOf(image, [before.a, before.b, before.c, before.d, before.e, before.f]);
       const region = regionOn(context.canvas, size, gridToCanvas);
       if (!region) return;
-      const part = unpack(image, size, region, inking);
-      context.setTransform(...chain([region.w, 0, 0, -region.h, region.x, region.y + region.h], gridToCanvas));
-      paint(part);
+      const { x, y, w: width, h } = region;
+      // Bands that are resampled would show their seams.
+      const rows = gridToCanvas.every(Number.isInteger) ? Math.min(h, Math.ceil(BAND_PIXELS / width)) : h;
+      const bitmap = platform.createCanvas(width, rows);
+      const band = contextOf(bitmap).createImageData(width, rows);
+      for (let top = y; top < y + h; top += rows) {
+        const height = Math.min(rows, y + h - top);
+        if (height < rows) bitmap.height = height;
+        unpack(image, size, { x, y: top, w: width, h: height }, inking, bitmap, band);
+        context.setTransform(...chain([width, 0, 0, -height, x, top + height], gridToCanvas));
+        paint({ bitmap, width, height });
+        if (rows < h) drawNow(context);
+      }
       context.setTransform(before);
-      free(part);
+      platform.discard?.(band.data.buffer);
+      free({ bitmap, width, height: rows });
     };
 
   return {
