@@ -132,7 +132,7 @@ function withNeighbours(code: Set<Line>, lines: readonly Line[], column: Column)
     )
       return false;
     const spaces = gapsBetween(clustersOf(line.marks, 0.85 * pitch));
-    const typed = spaces.filter((space) => space > 0.95 * pitch).length;
+    const typed = pitch === 0 ? 0 : spaces.filter((space) => space > 0.95 * pitch).length;
     if (
       typed > widthOf(line) / (20 * em) &&
       ((typed > 1 && pitch > 0.5 * em) || (line.evenness ?? 0) > 0.1) &&
@@ -148,7 +148,7 @@ function withNeighbours(code: Set<Line>, lines: readonly Line[], column: Column)
   // A listing in a frame is a column of its own.
   const areAllCode =
     3 * code.size > lines.length && lines.every((line) => code.has(line) || !endsSentence(line) || isStatement(line));
-  for (const step of pitch > 0 ? [1, -1] : []) {
+  for (const step of code.size > 0 ? [1, -1] : []) {
     for (let at = step > 0 ? 1 : lines.length - 2; lines[at]; at += step)
       if (code.has(lines[at - step]!) && goesWith(lines[at]!, lines[at - step]!)) code.add(lines[at]!);
   }

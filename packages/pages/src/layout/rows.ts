@@ -160,6 +160,13 @@ export function findRows(marks: readonly Mark[], type: BodyType): { rows: Row[];
 
   // Twice, since the words on a brace come close to their line only once the brace is part of it.
   const joined = withSatellites(withSatellites(rows, em), em);
+  // An accent over an index comes close to its line only once the index is part of it.
+  const apart = strays.filter((mark) => {
+    const isAccent = !isSpeck(mark, em) && heightOf(mark) < 0.4 * em && widthOf(mark) < 3 * em;
+    const row = isAccent && joined.find((any) => distanceBetween(any, mark) < em && gapTo(any, mark) < 0.4 * em);
+    if (row) Object.assign(row, boxAround([row, mark])).marks.push(mark);
+    return !row;
+  });
   for (const row of joined) row.marks.sort(byLeft);
-  return { rows: joined.sort((a, b) => a.baseline(centreX(a)) - b.baseline(centreX(b))), strays };
+  return { rows: joined.sort((a, b) => a.baseline(centreX(a)) - b.baseline(centreX(b))), strays: apart };
 }

@@ -54,7 +54,8 @@ function isSatellite(row: Row, host: Row, em: number): boolean {
     bearers.some((bearer) =>
       isBar(bearer, em)
         ? overlapAcross(bearer, mark) >= widthOf(mark) - 1 && overlapDown(bearer, row) > -0.45 * em
-        : overlapAcross(bearer, mark) > -0.6 * em && overlapDown(bearer, row) > -0.25 * em,
+        : overlapAcross(bearer, mark) > -0.6 * em &&
+          overlapDown(bearer, row) > (row.marks.length < 3 ? -0.4 : -0.25) * em,
     ),
   );
 }
