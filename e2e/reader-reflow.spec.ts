@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { centreOf } from '@reader/pages';
 import { SAMPLES } from '../tools/paths.ts';
-import { inkPaths, noteBadge, noteText } from './support/annotations.ts';
+import { inkPaths, noteBadge, noteText, startDrawing } from './support/annotations.ts';
 import { openBook } from './support/library.ts';
 import {
   button,
@@ -101,12 +101,12 @@ test('a scan with no text: the split is offered first, and Draw uses the printed
   await pinch(page, { x: 160, y: 200 }, 1.2);
   await expectTextSize(page, 20);
   await tapEdge(page, 'right');
-  await addNoteAt(page, 60, 'No words');
+  await addNoteAt(page, 140, 'No words');
   await expect(noteBadge(page, 'No words')).toBeInViewport();
   await expectSharp(page, 3);
 
   const reflowed = await viewOf(page);
-  await useTool(page, 'Draw');
+  await startDrawing(page);
   await expectTextSize(page, 'printed');
   await expect(noteBadge(page, 'No words')).toBeInViewport();
   const { y } = centreOf(await boxOf(noteBadge(page, 'No words')));

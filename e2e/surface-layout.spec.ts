@@ -114,3 +114,35 @@ for (const [name, choices] of [
     expect(await heard(page, 'pageFailed')).toContainEqual({ page: 15, code: 'incomplete' });
   });
 }
+
+test('a blank half is not landed on when its sheet is split, and is a short strip in a column', async ({
+  page,
+  open,
+}, info) => {
+  const pdf = await PDFDocument.create();
+  const lines = Array.from({ length: 24 }, (_, at) => `${7 ** (at % 6)}: only the right half is printed.`).join('\n');
+  for (let sheet = 0; sheet < 3; sheet++)
+    pdf.addPage([840, 600]).drawText(lines, { x: 520, y: 520, size: 15, lineHeight: 19 });
+  await writeFile(info.outputPath('rectos.pdf'), await pdf.save());
+  await open({ name: 'rectos', path: info.outputPath('rectos.pdf'), choices: {} }, 2, { turnMode: 'slide' });
+  await callViewer(page, 'setView', viewWith({ ...SPLIT.choices, turnMode: 'slide' }));
+  await expectSharp(page, 4);
+  await callViewer(page, 'setView', viewWith(SPLIT.choices));
+  await callViewer(page, 'goTo', { page: 2 });
+  await expectSharp(page, 3);
+  expect((await boxOf(bookPage(page, 3))).h).toBeLessThan(90);
+  const marks = [
+    {
+      id: 'a',
+      sheet: 1,
+      kind: 'sticker' as const,
+      colour: '#bfdbfe',
+      label: 'Low',
+      rects: [{ x: 0.2, y: 0.8, w: 0, h: 0 }],
+    },
+  ];
+  await callViewer(page, 'setMarks', { sheets: [1], marks });
+  await expect(viewerFrame(page).getByRole('button', { name: 'Low' })).toBeInViewport();
+  await expectSharp(page, 3);
+  expect((await boxOf(bookPage(page, 3))).h).toBeGreaterThan(300);
+});

@@ -1,6 +1,8 @@
+import { writeFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { centreOf, type Point } from '@reader/pages';
 import type { BookFile } from '@reader/viewer/protocol';
+import { PDFDocument } from 'pdf-lib';
 import {
   boxOf,
   doubleTap,
@@ -39,6 +41,20 @@ async function wordAt(page: Page, file: BookFile, { x, y }: Point): Promise<Word
 
 async function heightOf(page: Page, file: BookFile, { id }: WordOnScreen): Promise<number> {
   return centreOf((await inView(page, file)).find((word) => word.id === id)!.box).y;
+}
+
+/** A page of prose with a table that is too wide for a phone. */
+async function writeWideTable(path: string): Promise<string> {
+  const pdf = await PDFDocument.create();
+  const sheet = pdf.addPage([600, 800]);
+  const prose =
+    'The table gives the powers of the first few numbers, which grow faster than most readers would guess. ';
+  for (const y of [740, 560]) sheet.drawText(prose.repeat(4), { x: 60, y, size: 10, lineHeight: 13, maxWidth: 480 });
+  for (let row = 0; row < 5; row++)
+    for (let column = 0; column < 7; column++)
+      sheet.drawText(String((row + 2) ** (column + 1)), { x: 70 + 70 * column, y: 660 - 14 * row, size: 10 });
+  await writeFile(path, await pdf.save());
+  return path;
 }
 
 for (const [at, screen] of SCREENS.entries()) {
@@ -170,6 +186,25 @@ test('a double tap enlarges the text, even near the edge, and a second returns',
   expect(Math.abs((await heightOf(page, file, word)) - centreOf(word.box).y)).toBeLessThan(70);
   await doubleTap(page, { x: 195, y: 400 });
   await expectTextSize(page, 17);
+});
+
+test('a block that is too small opens on a tap, where it pans, and a tap comes back', async ({ page, open }, info) => {
+  const file = await open(
+    { name: 'wide table', path: await writeWideTable(info.outputPath('table.pdf')), choices: {} },
+    1,
+    { ...REFLOW, turnMode: 'slide' },
+  );
+  const block = viewerFrame(page).getByRole('button', { name: 'Enlarge' });
+  const [reflowed, area] = [await viewOf(page), await boxOf(block)];
+  const small = await wordAt(page, file, centreOf(area));
+  await tap(page, centreOf(area));
+  await expectTextSize(page, 'printed');
+  const opened = (await wordsOnScreen(page, file)).find(({ id }) => id === small.id)!;
+  expect(opened.box.h / small.box.h).toBeGreaterThan(1.4);
+  await step(page, () => drag(page, { x: 260, y: 300 }, { x: 160, y: 300 }));
+  await tap(page, { x: 195, y: 300 });
+  await expectTextSize(page, 17);
+  expect(await viewOf(page)).toBe(reflowed);
 });
 
 test('a bar that stays up hides no line of a screenful', async ({ page, open }) => {

@@ -1,6 +1,7 @@
 import type { Engine } from '../engine/open-book.ts';
 import { ViewerFailure } from '../protocol/failure.ts';
 import type { Emit, Handlers, surfaceCalls, surfaceEvents } from '../protocol/index.ts';
+import { keepClearOfBars } from './bars.ts';
 import { excerptImage } from './excerpt.ts';
 import { addTurningButtons, listenToKeys, listenToWheel } from './input/keys-and-wheel.ts';
 import { listenToPointers } from './input/pointers.ts';
@@ -60,20 +61,20 @@ export function createSurface(
     },
     hide,
     setView: order((open, view) => open.setView(view)),
-    goTo: order((open, destination) => open.goTo(destination)),
-    turn: order((open, { by }) => open.turn(by)),
-    setCovered: order((open, covered) => open.setCovered(covered)),
+    goTo: order((open, destination) => open.navigation.goTo(destination)),
+    turn: order((open, { by }) => open.navigation.turn(by)),
+    setCovered: order(keepClearOfBars),
     showPrinted: order(({ reflow }, isHeld) => (isHeld ? reflow.holdPrinted() : reflow.returnToText())),
     printedTypeSize: (_, signal) => printedTypeSize(required(), signal),
     setMarks: order((open, { sheets, marks }) => open.overlays.setMarks(sheets, marks)),
-    spotlight: order((open, target) => open.spotlight(target)),
+    spotlight: order((open, target) => open.navigation.spotlight(target)),
     clearSelection: order((open) => open.overlays.selection.clear()),
     rereadText: order((open) => open.stage.forgetWords()),
     pageImage: (params, signal) => pageImage(required(), params, signal),
     excerpt: (params, signal) => excerptImage(required(), params, signal),
     setPageNames: order((open, names) => open.stage.setPageNames(names)),
     findSplit: ({ sheet }, signal) => required().findings.split(sheet, signal),
-    firstPlaceInView: () => required().firstPlaceInView,
+    firstPlaceInView: () => required().navigation.firstPlaceInView,
     pagesOnScreen() {
       const open = required();
       open.halt();

@@ -16,10 +16,10 @@ export function listenToKeys(shown: ShownBook): void {
 
   function nudge(way: 1 | -1): void {
     const { scene } = shown;
-    if (!scene.continuous && isAtLimit(scene, mover.camera, way)) return shown.turn(way);
+    if (!scene.continuous && isAtLimit(scene, mover.camera, way)) return shown.navigation.turn(way);
     mover.travel = way;
     mover.glide(constrain(scene, shifted(mover.camera, { x: 0, y: -way * ARROW_PIXELS })));
-    shown.readerMoved();
+    shown.navigation.readerMoved();
   }
 
   function zoomBy(factor: number): void {
@@ -29,20 +29,20 @@ export function listenToKeys(shown: ShownBook): void {
     const zoom = clamp(mover.camera.zoom * factor, 1, MAX_ZOOM);
     mover.glide(constrainCentred(scene, zoomedAbout(mover.camera, centreOf(safeBox(scene)), zoom)));
     shown.stepper.zoomedTo(zoom);
-    shown.readerMoved();
+    shown.navigation.readerMoved();
   }
 
   const rightwards = (): 1 | -1 => (shown.scene.direction === 'rtl' ? -1 : 1);
   const actions: Record<string, (event: KeyboardEvent) => void> = {
-    ArrowRight: () => shown.turn(rightwards()),
-    ArrowLeft: () => shown.turn(rightwards() > 0 ? -1 : 1),
+    ArrowRight: () => shown.navigation.turn(rightwards()),
+    ArrowLeft: () => shown.navigation.turn(rightwards() > 0 ? -1 : 1),
     ArrowDown: () => nudge(1),
     ArrowUp: () => nudge(-1),
-    PageDown: () => shown.turn(1),
-    PageUp: () => shown.turn(-1),
-    ' ': ({ shiftKey }) => shown.turn(shiftKey ? -1 : 1),
-    Home: () => shown.goTo({ page: 0 }),
-    End: () => shown.goTo({ page: shown.scene.pageCount - 1 }),
+    PageDown: () => shown.navigation.turn(1),
+    PageUp: () => shown.navigation.turn(-1),
+    ' ': ({ shiftKey }) => shown.navigation.turn(shiftKey ? -1 : 1),
+    Home: () => shown.navigation.goTo({ page: 0 }),
+    End: () => shown.navigation.goTo({ page: shown.scene.pageCount - 1 }),
     '+': () => zoomBy(KEY_ZOOM),
     '=': () => zoomBy(KEY_ZOOM),
     '-': () => zoomBy(1 / KEY_ZOOM),
@@ -85,9 +85,9 @@ export function listenToWheel(shown: ShownBook): void {
   /** Browsers report a touchpad's pinch as the wheel with Control held. */
   function zoom(centre: Point, delta: number): void {
     mover.pinch(centre, Math.exp(-clamp(delta, -30, 30) / 100), { x: 0, y: 0 });
-    shown.readerMoved();
+    shown.navigation.readerMoved();
     clearTimeout(pinchEnd);
-    pinchEnd = setTimeout(() => shown.release({ x: 0, y: 0 }), WHEEL_QUIET_MS);
+    pinchEnd = setTimeout(() => shown.navigation.release({ x: 0, y: 0 }), WHEEL_QUIET_MS);
   }
 
   function scroll(delta: Point, time: number): void {
@@ -99,9 +99,9 @@ export function listenToWheel(shown: ShownBook): void {
     mover.catchFling();
     const left = mover.pan({ x: -delta.x, y: -delta.y });
     const hasMoved = Math.abs(left[axis] + delta[axis]) > 0.5;
-    if (hasMoved || shown.scene.continuous) shown.readerMoved();
+    if (hasMoved || shown.scene.continuous) shown.navigation.readerMoved();
     else if (isFresh && size > 0)
-      shown.turn(delta[axis] > 0 === (axis === 'y' || shown.scene.direction === 'ltr') ? 1 : -1);
+      shown.navigation.turn(delta[axis] > 0 === (axis === 'y' || shown.scene.direction === 'ltr') ? 1 : -1);
     if (hasMoved || isFresh) lastAction = time;
   }
 
@@ -120,7 +120,7 @@ export function addTurningButtons(shown: ShownBook, text: SurfaceText): void {
   for (const by of [-1, 1] as const) {
     const button = element('button', 'turner', { type: 'button' });
     button.textContent = by > 0 ? text.nextPage : text.previousPage;
-    button.addEventListener('click', () => shown.turn(by));
+    button.addEventListener('click', () => shown.navigation.turn(by));
     shown.stage.node[by > 0 ? 'append' : 'prepend'](button);
   }
 }

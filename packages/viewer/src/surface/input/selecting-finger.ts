@@ -7,6 +7,7 @@ import type { ShownBook } from '../shown-book.ts';
 /** These are in CSS pixels. A finger this near the top or bottom, which has come this far towards it, goes on. */
 const EDGE = 48;
 const LEAST_TRAVEL = 12;
+const HALF_LINE = 10;
 const FASTEST_SCROLL_PER_MS = 0.6;
 /** How long it rests there before a page turns, and between one turn and the next. */
 const TURN_AFTER_MS = { first: 600, later: 1400 };
@@ -31,7 +32,10 @@ export class SelectingFinger {
     const on = this.selectableAt(at);
     const word = Selection.wordUnder(frames, on, at, reach);
     if (word === null && !takesBareSpot) return false;
-    overlays.selection.begin(frames, on, at, word);
+    // The paper below a short screenful is not where the next one's print is.
+    const { top, bottom } = frames.rangeOf(on.page);
+    const y = clamp(at.y, on.box.y + top * on.box.h + HALF_LINE, on.box.y + bottom * on.box.h - HALF_LINE);
+    overlays.selection.begin(frames, on, { x: at.x, y }, word);
     this.shown.requestRender();
     return true;
   }
@@ -101,9 +105,9 @@ export class SelectingFinger {
       if (past === 0 || shown.lifetime.signal.aborted) return void (this.frameRequest = 0);
       if (shown.scene.continuous) {
         shown.mover.pan({ x: 0, y: -past * FASTEST_SCROLL_PER_MS * Math.min(now - last, 50) });
-        shown.readerMoved();
+        shown.navigation.readerMoved();
       } else if (now >= turnAt) {
-        shown.overlays.selection.keepThrough(() => shown.turn(past > 0 ? 1 : -1));
+        shown.overlays.selection.keepThrough(() => shown.navigation.turn(past > 0 ? 1 : -1));
         turnAt = now + TURN_AFTER_MS.later;
       }
       if (!shown.mover.isAnimating) this.extend();

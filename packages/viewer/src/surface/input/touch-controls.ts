@@ -51,7 +51,7 @@ export class TouchControls implements GestureListener {
     // Reflowed text turns so often that it can't wait. If a second tap comes, the turn is taken back.
     else if (!tappable && this.shown.reflow.textSize !== null) {
       const by = this.turnAt(at);
-      if (by !== 0) this.hastyTurn = { undo: this.shown.turnForNow(by) };
+      if (by !== 0) this.hastyTurn = { undo: this.shown.navigation.turnForNow(by) };
     }
     return isSure;
   }
@@ -61,7 +61,7 @@ export class TouchControls implements GestureListener {
     if (this.contact.tappable) return this.contact.tappable.click();
     const by = this.turnAt(at);
     const { reflow, frames, scene } = this.shown;
-    if (by !== 0) return this.shown.turn(by);
+    if (by !== 0) return this.shown.navigation.turn(by);
     if (reflow.isLookingAtPrint) return reflow.returnToText();
     const { page, box } = this.shown.pageNear(at);
     const block = reflow.blockAt(at, smallBlocksOf(frames.at(page)));
@@ -82,14 +82,14 @@ export class TouchControls implements GestureListener {
     if (mover.camera.zoom > 1) {
       mover.glide(constrainCentred(shown.scene, zoomedAbout(mover.camera, at, 1)));
       stepper.zoomedTo(1);
-      return shown.readerMoved();
+      return shown.navigation.readerMoved();
     }
     const { page } = this.shown.pageNear(at);
     await frames.findBlocks(page, shown.lifetime.signal).catch(() => null);
     // The reader may have gone elsewhere while the columns were being found.
     if (frames !== shown.frames || !layOutPages(shown.scene, mover.camera).some((laid) => laid.page === page)) return;
     mover.glide(stepper.zoomIn(shown.scene, anchoredOn(shown.scene, mover.camera, page), at));
-    shown.readerMoved();
+    shown.navigation.readerMoved();
   }
 
   dragStart(from: Point, travel: Point): void {
@@ -100,17 +100,17 @@ export class TouchControls implements GestureListener {
   drag(by: Point, to: Point): void {
     if (this.selecting.isDown) return this.holdMove(to);
     this.shown.mover.dragBy(by);
-    this.shown.readerMoved();
+    this.shown.navigation.readerMoved();
   }
 
   release(velocity: Point): void {
     if (this.selecting.isDown) return this.holdEnd();
-    this.shown.release(velocity);
+    this.shown.navigation.release(velocity);
   }
 
   pinch(centre: Point, factor: number, by: Point): void {
     this.shown.mover.pinch(centre, factor, by);
-    this.shown.readerMoved();
+    this.shown.navigation.readerMoved();
   }
 
   hold(at: Point): Promise<void> {

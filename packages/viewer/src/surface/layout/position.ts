@@ -94,8 +94,10 @@ export function placeWithin(frame: PageFrame, point: { x: number; y: number }): 
 export function positionOf(
   scene: Scene,
   frames: ShownPages,
-  { camera, travel, destination }: { camera: Camera; travel: 1 | -1; destination: Destination | null },
+  { camera, travel, destination: sent }: { camera: Camera; travel: 1 | -1; destination: Destination | null },
 ): { page: number; place: Place } {
+  // A place that is held elsewhere than at the reading point is not the reader's.
+  const destination = sent && 'at' in sent ? null : sent;
   const page = destination ? pageOfDestination(frames, destination) : currentPage(scene, camera, travel);
   if (destination && 'place' in destination) return { page, place: destination.place };
   const spot = spotOn(scene, camera, page);

@@ -39,6 +39,12 @@ export class ReflowControl {
     return this.printedView ? null : this.chosenSize;
   }
 
+  /** The zooms at which a pinch shows the least and the most text size. */
+  get previewRange(): { least: number; most: number } | null {
+    const { textSize } = this;
+    return textSize === null ? null : { least: TEXT_SIZES.least / textSize, most: TEXT_SIZES.most / textSize };
+  }
+
   /** The book is reflowed, though a printed page may be on show. */
   get isOn(): boolean {
     return this.chosenSize !== null;
@@ -136,14 +142,14 @@ export class ReflowControl {
   /** For the app's tools that need the printed page. */
   holdPrinted(): void {
     if (this.printedView) this.setPrintedView({ ...this.printedView, isHeld: true });
-    else this.lookAtPrint({ place: this.shown.position.place }, true);
+    else this.lookAtPrint({ place: this.shown.navigation.position.place }, true);
   }
 
   /** Back to the very view that was left, unless the reader has gone on to another page. */
   returnToText(): void {
     const { shown, printedView } = this;
     if (!printedView) return;
-    const { place } = shown.position;
+    const { place } = shown.navigation.position;
     const isNear = shown.stage.visible.some(({ page }) => page === printedView.page);
     this.setPrintedView(null);
     if (isNear) shown.layOut(printedView.back, { anchor: printedView.anchor ?? null });

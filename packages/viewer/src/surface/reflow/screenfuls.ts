@@ -12,9 +12,8 @@ export interface ScreenfulAnchor {
 
 /** The usual cuts are kept if they show the anchor within this share of a screen of where it should be. */
 const NEAR_ENOUGH = 0.06;
-/** A page's last screenful that fills less of the screen than this is evened out, over so many screenfuls. */
-const LEAST_FILLED = 0.35;
-const SHARING = 3;
+/** A page's last screenful that fills less of the screen than this takes lines from the one before. */
+const LEAST_FILLED = 0.3;
 
 /** Fills screens from `from` down to `to`. Only what is taller than a screen is cut elsewhere than at a break. */
 function fill(breaks: readonly number[], from: number, to: number, room: number): number[] {
@@ -27,16 +26,13 @@ function fill(breaks: readonly number[], from: number, to: number, room: number)
   return cuts;
 }
 
-/** As `fill`, but a last screenful that would be nearly empty gets lines from those before it. */
+/** As `fill`, but a last screenful that would be nearly empty gets lines from the one before. */
 function cutsBetween(breaks: readonly number[], from: number, to: number, room: number): number[] {
   const cuts = fill(breaks, from, to, room);
   if (cuts.length < 3 || to - cuts.at(-2)! >= LEAST_FILLED * room) return cuts;
-  const [kept, shared] = [cuts.slice(0, -SHARING - 1), cuts.slice(-SHARING - 1)];
-  for (let less = Math.ceil((to - shared[0]!) / (shared.length - 1)); less < room; less += 4) {
-    const even = fill(breaks, shared[0]!, to, less);
-    if (even.length === shared.length && even.slice(1, -1).every((y) => breaks.includes(y))) return [...kept, ...even];
-  }
-  return cuts;
+  const [before, last] = cuts.slice(-3) as [number, number];
+  const sooner = breaks.findLast((y) => y > before && to - y >= LEAST_FILLED * room && to - y <= room);
+  return [...cuts.slice(0, -2), sooner ?? last, to];
 }
 
 const between = (cuts: readonly number[]): Screenful[] =>
