@@ -12,3 +12,13 @@ export const MAX_MESSAGE_LENGTH = 48 * 1024 * 1024;
 
 /** The Day theme, in which `inspect` shows pages too. */
 export const DAY_COLOURS = { paper: '#FFFFFF', ink: '#1A1A1A' };
+
+/** The sizes of reflowed text, in CSS pixels. */
+export const TEXT_SIZES = { least: 12, usual: 17, most: 28 };
+
+/** In CSS pixels. */
+export const SMALLEST_READABLE_TYPE = 11;
+
+/** A tablet on its side, and no phone. */
+export const hasRoomToFace = ({ width, height }: { width: number; height: number }): boolean =>
+  width >= 900 && height >= 500 && width > 1.15 * height;

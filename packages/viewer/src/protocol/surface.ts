@@ -6,7 +6,6 @@ import type {
   ReferenceTarget,
   Sheet,
   SheetSplit,
-  Size,
   SplitSettings,
 } from '@reader/pages';
 import { z } from 'zod';
@@ -19,16 +18,6 @@ export interface PageColours {
   /** Steps by which strokes are made bolder, or lighter if negative. */
   weight?: number;
 }
-
-/** The sizes of reflowed text, in CSS pixels. */
-export const TEXT_SIZES = { least: 12, usual: 17, most: 28 };
-
-/** In CSS pixels. */
-export const SMALLEST_READABLE_TYPE = 11;
-
-/** A tablet on its side, and no phone. */
-export const hasRoomToFace = ({ width, height }: Size): boolean =>
-  width >= 900 && height >= 500 && width > 1.15 * height;
 
 export interface View {
   colours: PageColours;

@@ -1,14 +1,14 @@
 import { clamp, type Point, type Size } from '@reader/pages';
 import { Findings } from '../engine/findings.ts';
 import type { OpenBook } from '../engine/open-book.ts';
-import {
-  type Emit,
-  type FailureCode,
-  type ParamsOf,
-  type SurfaceText,
-  type surfaceCalls,
-  type surfaceEvents,
-  type View,
+import type {
+  Emit,
+  FailureCode,
+  ParamsOf,
+  SurfaceText,
+  surfaceCalls,
+  surfaceEvents,
+  View,
 } from '../protocol/index.ts';
 import { setData } from './dom.ts';
 import { readingPoint } from './layout/aim.ts';

@@ -33,11 +33,13 @@ export class Stage {
     this.node.append(this.leaves, this.curl.node, this.thumb);
   }
 
-  applyView({ colours, originalColours, turnMode, reducedMotion }: View): void {
+  applyView({ colours, originalColours, turnMode, reducedMotion, pixelRatio = 0 }: View): void {
     this.node.style.setProperty('--paper', colours.paper);
     this.node.style.setProperty('--ink', colours.ink);
     setData(this.node, 'mode', turnMode);
     setData(this.node, 'dark', isDarkPaper(colours.paper) && !originalColours);
+    // A frame that reports too low a ratio would blend, and so show the print under a mark, at that ratio.
+    setData(this.node, 'blends', devicePixelRatio >= Math.floor(pixelRatio));
     this.curls = turnMode === 'curl' && !reducedMotion;
   }
 

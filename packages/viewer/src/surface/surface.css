@@ -162,6 +162,12 @@
   mix-blend-mode: screen;
   opacity: 0.27;
 }
+.stage[data-blends='false'][data-dark] .wash {
+  mix-blend-mode: normal;
+}
+.stage[data-blends='false'][data-dark='false'] .wash:not(.chosen) {
+  opacity: 0.36;
+}
 .box {
   background: var(--colour);
   border-radius: 2px;

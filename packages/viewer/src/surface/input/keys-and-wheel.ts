@@ -1,5 +1,6 @@
 import { centreOf, clamp, type Point } from '@reader/pages';
-import { type SurfaceText, TEXT_SIZES } from '../../protocol/index.ts';
+import { TEXT_SIZES } from '../../protocol/constants.ts';
+import type { SurfaceText } from '../../protocol/index.ts';
 import { element } from '../dom.ts';
 import { constrain, constrainCentred, isAtLimit, MAX_ZOOM, safeBox, shifted, zoomedAbout } from '../layout/camera.ts';
 import type { ShownBook } from '../shown-book.ts';

@@ -1,5 +1,6 @@
 import type { Size } from '@reader/pages';
-import { hasRoomToFace, type View } from '../../protocol/index.ts';
+import { hasRoomToFace } from '../../protocol/constants.ts';
+import type { View } from '../../protocol/index.ts';
 import { safeBox, type Scene } from './camera.ts';
 import type { Arrangement, ShownPages } from './shown-pages.ts';
 

@@ -1,5 +1,5 @@
 import { centreOf, clamp, type Place, placeOnSheet, type Point, pointOnPage, type ReflowedBlock } from '@reader/pages';
-import { TEXT_SIZES } from '../../protocol/index.ts';
+import { TEXT_SIZES } from '../../protocol/constants.ts';
 import { readingPoint } from '../layout/aim.ts';
 import { anchoredOn, boxOf, clearBox, fittedSize, fractionIn, MAX_ZOOM, pointIn, rectIn } from '../layout/camera.ts';
 import { COLUMN_MARGIN } from '../layout/columns.ts';

@@ -1,5 +1,5 @@
 import type { PageFrame, ReflowedBlock } from '@reader/pages';
-import { SMALLEST_READABLE_TYPE } from '../../protocol/index.ts';
+import { SMALLEST_READABLE_TYPE } from '../../protocol/constants.ts';
 import { cover, element } from '../dom.ts';
 
 /** The formulas, tables and figures of a reflowed page that had to be made too small to read. */
