@@ -98,8 +98,10 @@ test('a scan with no text: the split is offered first, and Draw uses the printed
   await setDisplay(page, 'Curl');
   await goToPage(page, 3);
   await button(page, 'Dismiss').click();
-  await pinch(page, { x: 160, y: 200 }, 1.2);
-  await expectTextSize(page, 20);
+  await useTool(page, 'Display settings');
+  await button(page, 'Larger text').click();
+  await expectTextSize(page, 18);
+  await closeSheet(page);
   await tapEdge(page, 'right');
   await addNoteAt(page, 140, 'No words');
   await expect(noteBadge(page, 'No words')).toBeInViewport();
@@ -113,15 +115,15 @@ test('a scan with no text: the split is offered first, and Draw uses the printed
   await drag(page, { x: 80, y }, { x: 240, y });
   await expect(inkPaths(page)).toHaveCount(1);
   await button(page, 'Done').click();
-  await expectTextSize(page, 20);
+  await expectTextSize(page, 18);
   expect(await viewOf(page)).toBe(reflowed);
 
-  await restart(page, 20);
+  await restart(page, 18);
   const mark = viewerFrame(page).getByRole('button', { name: /^Show the drawing/ });
   await tap(page, centreOf(await boxOf(mark)));
   await expect(inkPaths(page)).toBeInViewport();
   await button(page, 'Back to reflowed text').click();
-  await expectTextSize(page, 20);
+  await expectTextSize(page, 18);
   await expect(mark).toBeInViewport();
 });
 

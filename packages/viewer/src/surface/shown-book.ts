@@ -1,15 +1,7 @@
 import { clamp, type Point, type Size } from '@reader/pages';
 import { Findings } from '../engine/findings.ts';
 import type { OpenBook } from '../engine/open-book.ts';
-import type {
-  Emit,
-  FailureCode,
-  ParamsOf,
-  SurfaceText,
-  surfaceCalls,
-  surfaceEvents,
-  View,
-} from '../protocol/index.ts';
+import type { Emit, FailureCode, ParamsOf, SurfaceText, surfaceCalls, surfaceEvents, View } from '../protocol/index.ts';
 import { setData } from './dom.ts';
 import { readingPoint } from './layout/aim.ts';
 import { anchoredOn, layOutPages, MAX_ZOOM, type PageBox, safeBox, type Scene } from './layout/camera.ts';
