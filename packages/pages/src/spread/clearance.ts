@@ -115,3 +115,12 @@ export function besideFrame(tracks: Tracks, fold: number, reach: number): number
   const beside = clamp(fold, Math.min(from + 1, to), Math.max(to - 1, from));
   return followsRule(tracks, fold, beside) ? beside : fold;
 }
+
+/** The stems of letters that lie one under another, as in a table, can pass for a thin fold. Bare paper nearby tells. */
+export function isAmidLetters(tracks: Tracks, fold: number, reach: number): boolean {
+  const rows = tracks.blocks.length / tracks.tones.length;
+  if (fewestNear(tracks, fold, EDGE_REACH / 2) < SHORTEST_RULE * rows || fewestNear(tracks, fold, reach) > 0)
+    return false;
+  const { from, to } = clearRunNear(tracks, fold, reach);
+  return followsRule(tracks, fold, (from + to) >> 1) && edgeNear(tracks, fold) === null;
+}

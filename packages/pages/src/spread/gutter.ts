@@ -1,7 +1,7 @@
 import { clamp } from '../geometry.ts';
 import type { Picture } from '../sheet.ts';
 import type { Cut } from '../split-settings.ts';
-import { besideFrame, clearRunNear, edgeNear, readTracks } from './clearance.ts';
+import { besideFrame, clearRunNear, edgeNear, isAmidLetters, readTracks } from './clearance.ts';
 import { alongLines, foldAlong, readStrip, type Strip } from './strip.ts';
 
 /** Where the cut may cross mid-height, and how much further we look for the ends of a gap, in fractions of the width. */
@@ -87,7 +87,8 @@ export function findGutter(picture: Picture): Gutter {
 
   const tracks = readTracks(picture, strip.left, strip.width, line.slope);
   const detour = (kind: keyof typeof DETOUR): number => Math.round(DETOUR[kind] * picture.width);
-  if (line.fold >= VISIBLE_FOLD) {
+  const isFalseFold = line.fold >= VISIBLE_FOLD && isAmidLetters(tracks, line.x, detour('gap'));
+  if (line.fold >= VISIBLE_FOLD && !isFalseFold) {
     // A typeset spread does not lean, and a photograph that bleeds to its fold passes for the fold's shadow.
     const upright =
       line.lean === 0 ? tracks : Math.abs(line.lean) <= LEAN_STEP && readTracks(picture, strip.left, strip.width, 0);
@@ -101,12 +102,12 @@ export function findGutter(picture: Picture): Gutter {
     };
   }
 
-  const middle = Math.round((line.from + line.to) / 2);
+  const middle = Math.round(isFalseFold ? picture.width / 2 - strip.left : (line.from + line.to) / 2);
   const run = clearRunNear(tracks, middle, detour('gap'));
   const room = Math.min((run.to - run.from) / 2, (CLEARANCE / 2) * picture.width);
   // What lies in the middle may be a fold too faint to count, so the cut goes no further from it than it must.
   const spare = Math.min(room, 1);
-  const hasTwoSides = line.from > 0 && line.to < strip.width - 1;
+  const hasTwoSides = Math.min(line.from, run.from) > 0 && Math.max(line.to, run.to) < strip.width - 1;
   return {
     cut: cutThrough(clamp(middle, run.from + spare, run.to - spare)),
     evidence: hasTwoSides ? 'gap' : 'none',

@@ -50,6 +50,11 @@ describe('the gutter', () => {
     },
   );
 
+  it('does not follow the stems of lines that are all alike', () => {
+    const stems: Layer = (x, y) => (x > 408 && x < 640 && y > 58 && y < 440 && y % 16 < 10 && x % 6 < 1.2 ? 0.1 : 1);
+    expect(cutOf(survey(stems))).toBeLessThan(408);
+  });
+
   it('leans with the fold', () => {
     const found = survey(turned(together(left, right, shadow(FOLD, 6, 0.5)), 3, FOLD, 250));
     const shift = 250 * Math.tan((3 * Math.PI) / 180);
