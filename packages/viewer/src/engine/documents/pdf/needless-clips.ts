@@ -14,6 +14,13 @@ export function dropNeedlessClips({ fnArray, argsArray }: OperatorList): void {
   const savedWidths: number[] = [];
   let lineWidth = 1;
   let form: { index: number; matrix: unknown; box: Box } | null = null;
+
+  function unclip(begin: number, end: number, matrix: unknown): void {
+    argsArray[begin] = matrix ? [matrix, null] : null;
+    // What is left is a plain save, which spares pdf.js a DOMMatrix for each marker.
+    if (!matrix) [fnArray[begin], fnArray[end]] = [OPS.save, OPS.restore];
+  }
+
   fnArray.forEach((operator, index) => {
     const args = argsArray[index] as unknown[];
     if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) savedWidths.push(lineWidth);
@@ -26,7 +33,7 @@ export function dropNeedlessClips({ fnArray, argsArray }: OperatorList): void {
     else if (form && operator === OPS.constructPath) {
       if (args[2] && !holds(form.box, args[2] as Box, FILLS.has(args[0]) ? 0 : MITRE_REACH * lineWidth)) form = null;
     } else if (!COLOURS.has(operator)) {
-      if (form && operator === OPS.paintFormXObjectEnd) argsArray[form.index] = [form.matrix, null];
+      if (form && operator === OPS.paintFormXObjectEnd) unclip(form.index, index, form.matrix);
       form = null;
     }
   });
