@@ -79,7 +79,7 @@ test('marks on the right half of a spread stay on their print without the split,
   const marked = await boxIn('.box[data-mark]');
   const { y } = centreOf(marked);
   await drag(page, { x: marked.x, y }, { x: marked.x + marked.w, y });
-  await expect(inkPaths(page)).toHaveCount(1);
+  await expect(bookPage(page, 4).locator('svg.ink path')).toHaveCount(1);
   await button(page, 'Done').click();
   await leaveReader(page);
   await openTab(page, 'Annotations');
@@ -187,9 +187,10 @@ test('the hub filters, edits, exports and deletes across books', async ({ page }
   await openBook(page, 'Sums, Slopes and Areas (DjVu)');
   await expectReading(page);
   await uncrop(page);
-  await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
   await goToPage(page, 3);
-  await button(await selectAt(page, 3, ON_WORDS), 'Scrap').click();
+  const bar = await selectAt(page, 3, ON_WORDS);
+  await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
+  await button(bar, 'Scrap').click();
   await leaveReader(page);
   await page.clock.setSystemTime(Date.now());
   await openBook(page, 'Sums, Slopes and Areas');

@@ -109,6 +109,6 @@ test('read-aloud goes sentence by sentence into the other half of a spread, with
 test('read-aloud of a scan with no text says what to do', async ({ page }) => {
   await readBook(page, SAMPLES.scan);
   await useTool(page, 'Listen');
-  await expect(page.getByText('A scan needs Recognise text first')).toBeVisible();
+  await expect(page.getByText('Use Recognise text first')).toBeVisible();
   await expect(page.getByRole('toolbar', { name: 'Reading aloud' })).toBeHidden();
 });
