@@ -152,7 +152,8 @@ export function phrasesOf(words: readonly Word[], sheet: Size): Phrases {
     // A recognised word's box hugs its letters, so a line's tallest says more of the size of its type.
     const tallest = boxes.reduce((most, box) => Math.max(most, heightOf(box)), 0);
     for (let next = 0; next < joined.length; next++) {
-      const [word, box] = [joined[next]!, boxes[next]!];
+      const word = joined[next]!;
+      const box = boxes[next]!;
       const isNear =
         phrase &&
         gapBetween(phrase, box) < WIDEST_SPACE * Math.min(tallest, 1.7 * Math.max(heightOf(last!), heightOf(box)));

@@ -62,7 +62,7 @@ export function createEngine(read: ReadRange, kept: KeptText): BookEngine {
       for (const lane of painting[file.format]) lane.prolong();
       const book = openBook(file, known, {
         painting: painting[file.format],
-        text: { lanes: lanesFor(file.format, TEXT_WORKERS), kept, version: packHash() },
+        text: { lanes: Array.from({ length: TEXT_WORKERS }, () => newLane(file.format)), kept, version: packHash() },
         matching: newLane('match'),
       });
       book.catch(() => books.get(key)?.book === book && books.delete(key));

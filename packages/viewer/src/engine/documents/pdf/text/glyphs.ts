@@ -53,10 +53,15 @@ export interface Glyph {
   em: number;
   /** The file draws a space before it. */
   followsSpace: boolean;
+  /** The string that it was drawn in, and its place there. Plain letters that follow each other are one glyph at first. */
+  codes: string;
+  at: number;
+  count: number;
 }
 
 export const UNKNOWN = '\uFFFD';
 
+const NEEDS_NEIGHBOURS = /[\p{M}\u0590-\u08FF\uF730-\uF77A\uFB1D-\uFEFC]/u;
 const COMPUTER_MODERN = /^(?:[A-Z]{6}\+)?CM/i;
 /** The usual width of a letter, in ems. */
 const LETTER_WIDTH = 0.52;
@@ -81,9 +86,51 @@ function mappedText({ toUnicode }: Font, code: number, given: string): string {
   return mapped === '' ? '' : given;
 }
 
+/** Latin, Greek and Cyrillic letters and common signs, which take nothing from their neighbours. */
+const isPlain = (unit: number): boolean =>
+  (unit > 0x20 && unit < 0x7f) ||
+  (unit >= 0xc0 && unit < 0x2b0) ||
+  (unit >= 0x386 && unit < 0x483) ||
+  (unit >= 0x2010 && unit < 0x2028);
+
+/** Takes apart the letters that were collected as one. */
+export function singleGlyphsOf(glyph: Glyph): Glyph[] {
+  const { font, codes, at, count, dx, dy } = glyph;
+  if (count === 1) return [glyph];
+  const letters = font.charsToGlyphs(codes).slice(at, at + count);
+  const scale = glyph.width / letters.reduce((sum, { width }) => sum + width, 0);
+  let along = 0;
+  return letters.map(({ unicode: text, width: units }, next): Glyph => {
+    const x = glyph.x + dx * along;
+    const y = glyph.y + dy * along;
+    const width = units * scale;
+    const code = font.composite ? -1 : codes.charCodeAt(at + next);
+    const followsSpace = glyph.followsSpace && next === 0;
+    along += width;
+    return {
+      text,
+      code,
+      font,
+      span: null,
+      x,
+      y,
+      dx,
+      dy,
+      width,
+      em: glyph.em,
+      followsSpace,
+      codes,
+      at: at + next,
+      count: 1,
+    };
+  });
+}
+
 /** Collects a page's glyphs in the order drawn. Our patch has pdf.js call it as it interprets the page. */
 export class GlyphReader {
   readonly glyphs: Glyph[] = [];
+  /** Some glyph is a mark, has no letters of its own, or runs from the right, so each must be seen by itself. */
+  isIntricate = false;
   readonly #toShown: Matrix;
   readonly #size: Size;
   /** For each open level of marked content, the outermost span that has a text of its own. */
@@ -127,7 +174,12 @@ export class GlyphReader {
     const span = this.#spans.at(-1) ?? null;
     const shown = font.charsToGlyphs(codes);
     const isWide = codes.length === 2 * shown.length;
+    const isMapped = !font.isType3Font && (!font.composite || font.toUnicode?.firstChar === undefined);
+    const mayJoin = isMapped && !span && charSpacing === 0 && !isMirrored && !font.vertical;
+    // TeX's stroke for ł lies at the code of a space, in fonts that draw no spaces.
+    const drawsSpaces = !font.isType3Font && !COMPUTER_MODERN.test(font.name);
     let pen = 0;
+    let open: Glyph | null = null;
     for (let at = 0; at < shown.length; at++) {
       const { unicode, width: units, vmetric, isSpace } = shown[at]!;
       const text = isWide
@@ -135,15 +187,31 @@ export class GlyphReader {
         : unicode;
       const advance = (font.vertical ? -(vmetric?.[0] ?? -units) : units) * scale;
       const start = isMirrored ? pen + advance : pen;
-      const [x, y, width] = [startX + stepX * start, startY + stepY * start, Math.abs(advance * step)];
+      const x = startX + stepX * start;
+      const y = startY + stepY * start;
+      const width = Math.abs(advance * step);
       const spacing = charSpacing + (isSpace ? wordSpacing : 0);
       pen += advance + (font.vertical ? -spacing : spacing);
-      // TeX's stroke for ł lies at the code of a space, in fonts that draw no spaces.
-      if (text === ' ' && !span && !font.isType3Font && !COMPUTER_MODERN.test(font.name)) this.#followsSpace = true;
+      const last: Glyph | null = open;
+      open = null;
+      if (text === ' ' && !span && drawsSpaces) this.#followsSpace = true;
       else if (em > 0 && step > 0 && this.#isOnSheet(x + (dx * width) / 2, y + (dy * width) / 2)) {
         const code = font.composite ? -1 : codes.charCodeAt(at);
-        this.glyphs.push({ text, code, font, span, x, y, dx, dy, width, em, followsSpace: this.#followsSpace });
+        const unit = text.charCodeAt(0);
+        const isSure = isMapped && width > 0 && (unit !== code || font.toUnicode?.has(code) === true);
+        const joins = mayJoin && isSure && !isSpace && text.length === 1 && isPlain(unit);
+        if (joins && last) {
+          last.text += text;
+          last.width += width;
+          last.count++;
+          open = last;
+          continue;
+        }
+        this.isIntricate ||= !isSure || span !== null || (!joins && NEEDS_NEIGHBOURS.test(text));
+        const followsSpace = this.#followsSpace;
+        this.glyphs.push({ text, code, font, span, x, y, dx, dy, width, em, followsSpace, codes, at, count: 1 });
         this.#followsSpace = false;
+        if (joins) open = this.glyphs.at(-1)!;
       }
     }
     if (font.vertical) state.translateTextMatrix(0, -pen - extraSpacing);

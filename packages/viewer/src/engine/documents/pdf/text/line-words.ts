@@ -14,6 +14,8 @@ const INVISIBLE = /^[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]$/;
 /** Shapes that stand for plain letters: ligatures, joined Arabic forms, and the signs for micro and ohm. */
 const SHAPES = /[\u00B5\u2126\uFB00-\uFDFF\uFE70-\uFEFC]/g;
 
+const plainShape = (shape: string): string => shape.normalize('NFKC');
+
 /** Many files map every hyphen to the soft one. A browser's unused one is a blank that the next glyph covers. */
 const isPrinted = (hyphen: Glyph, next: Glyph | undefined): boolean =>
   hyphen.width > 0.1 * hyphen.em && !(next && sharesLine(hyphen, next) && alongFrom(hyphen, next) < hyphen.width / 2);
@@ -50,17 +52,22 @@ function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
     const em = Math.max(Math.min(last.em, glyph.em), 0.8 * Math.max(last.em, glyph.em));
     const gap = (alongFrom(last, glyph) - last.width) / em;
     const least = isSameType(last, glyph) ? NARROWEST_SPACE.inOneFont : NARROWEST_SPACE.betweenFonts;
-    const isSpace = glyph.followsSpace && (Math.abs(gap) > NO_GAP || (last.text.length === 1 && last.text < '\uFB00'));
+    const isSpace =
+      glyph.followsSpace && (Math.abs(gap) > NO_GAP || (last.text.length === last.count && last.text < '\uFB00'));
     gaps.push(gap);
     starts.push(isSpace || gap > least || gap < -STEP_BACK);
-    spacedOut = gap > NO_GAP ? spacedOut + 1 : 0;
+    spacedOut = gap > NO_GAP && last.count + glyph.count === 2 ? spacedOut + 1 : 0;
     mayBeSpacedOut ||= spacedOut >= 2 && starts[at]!;
   }
   if (mayBeSpacedOut && !isRightToLeft) {
     // Variables and their operators come from several fonts, and a heading from one.
-    const letters = line.map(({ text, font, em, followsSpace }, at) => ({
+    const letters = line.map(({ text, font, em, count, followsSpace }, at) => ({
       text,
-      gap: gaps[at]! > NO_GAP && (font !== line[at - 1]?.font || em > 1.1 * line[at - 1]!.em) ? Infinity : gaps[at]!,
+      gap:
+        gaps[at]! > NO_GAP &&
+        (font !== line[at - 1]?.font || count + line[at - 1]!.count > 2 || em > 1.1 * line[at - 1]!.em)
+          ? Infinity
+          : gaps[at]!,
       followsSpace,
     }));
     for (const at of letterSpacedGaps(letters)) starts[at] = false;
@@ -71,13 +78,28 @@ function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
 /** A font may be embedded in several subsets, each with a prefix of its own. Fonts of bitmaps have no name. */
 const faceOf = ({ name, isType3Font }: Font): string => (isType3Font ? '' : name.slice(name.indexOf('+') + 1));
 
-/** Fonts state wild ascents and descents, maths fonts above all. */
+const extents = new WeakMap<Font, { above: number; below: number }>();
+
+/** In ems from the baseline. Fonts state wild ascents and descents, and TeX's large brackets hang from theirs. */
+function extentOf(font: Font): { above: number; below: number } {
+  if (!extents.has(font)) {
+    const usual = { above: clamp(font.ascent || 0, 0.78, 0.95), below: clamp(Math.abs(font.descent || 0), 0.22, 0.3) };
+    const hangs = /CMEX|MathExtension|[tp]xex/i.test(font.name);
+    extents.set(font, font.vertical ? { above: 0.5, below: 0.5 } : hangs ? { above: 0, below: 1.2 } : usual);
+  }
+  return extents.get(font)!;
+}
+
 function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeight }: Size): Word {
   let text = '';
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
   for (const { text: letters, x, y, dx, dy, width, em, font } of glyphs) {
-    const above = em * (font.vertical ? 0.5 : clamp(font.ascent || 0, 0.78, 0.95));
-    const below = em * (font.vertical ? 0.5 : clamp(Math.abs(font.descent || 0), 0.22, 0.3));
+    const extent = extentOf(font);
+    const above = em * extent.above;
+    const below = em * extent.below;
     text += letters;
     left = Math.min(left, x + Math.min(0, dx * width) + Math.min(dy * above, -dy * below));
     right = Math.max(right, x + Math.max(0, dx * width) + Math.max(dy * above, -dy * below));
@@ -85,7 +107,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
     bottom = Math.max(bottom, y + Math.max(0, dy * width) + Math.max(-dx * above, dx * below));
   }
   return {
-    text: text.replace(SHAPES, (shape) => shape.normalize('NFKC')).trim(),
+    text: text.replace(SHAPES, plainShape).trim(),
     rect: {
       x: left / sheetWidth,
       y: top / sheetHeight,
@@ -93,7 +115,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
       h: (bottom - top) / sheetHeight,
     },
     endsLine: false,
-    face: faceOf(glyphs[glyphs.length >> 1]!.font),
+    face: faceOf(glyphs[(glyphs.length - 1) >> 1]!.font),
   };
 }
 

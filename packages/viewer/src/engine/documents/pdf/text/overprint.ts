@@ -1,4 +1,4 @@
-import { alongFrom, type Glyph, riseFrom } from './glyphs.ts';
+import { alongFrom, type Glyph, riseFrom, sharesLine } from './glyphs.ts';
 
 /** In ems. A second impression, for bold type or a shadow, lies no further than this from the first. */
 const SHIFT = 0.12;
@@ -21,6 +21,22 @@ function repeats(glyph: Glyph, { glyphs }: Row): boolean {
     if (Math.abs(alongFrom(other, glyph)) <= shift && Math.abs(riseFrom(other, glyph)) < SHIFT * glyph.em) return true;
   }
   return false;
+}
+
+/** Whether any glyph may lie on another, as an accent or a second impression does. Kerning steps back by less. */
+export function mayOverlap(glyphs: readonly Glyph[]): boolean {
+  const reaches = new Map<number, number>();
+  return glyphs.some((glyph, at) => {
+    const { x, y, dx, dy, em, width } = glyph;
+    const last = glyphs[at - 1];
+    const slack = Math.min(0.15 * em, width / 2);
+    if (last && sharesLine(last, glyph) && alongFrom(last, glyph) < last.width - slack) return true;
+    const along = x * dx + y * dy;
+    const row = Math.round((y * dx - x * dy) / ROW);
+    for (let near = row - 1; near <= row + 1; near++) if (along < (reaches.get(near) ?? -Infinity) - slack) return true;
+    reaches.set(row, along + width);
+    return false;
+  });
 }
 
 /** Drops each glyph that is printed over a like one, whether a letter, a word or a whole line is printed twice. */
