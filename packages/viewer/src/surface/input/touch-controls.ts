@@ -1,5 +1,6 @@
 import { type Point, type Rect, unionOf } from '@reader/pages';
 import { anchoredOn, constrainCentred, layOutPages, rectIn, zoomedAbout } from '../layout/camera.ts';
+import { COLUMN_MARGIN } from '../layout/columns.ts';
 import { distanceTo } from '../overlay/word-picking.ts';
 import { smallBlocksOf } from '../reflow/small-blocks.ts';
 import type { ShownBook } from '../shown-book.ts';
@@ -130,7 +131,8 @@ export class TouchControls implements GestureListener {
     const { tappable } = this.contact;
     if (!tappable?.classList.contains('link')) return false;
     const { x, y, width, height } = tappable.getBoundingClientRect();
-    return distanceTo({ x, y, w: width, h: height }, at) > MOUSE_REACH;
+    const isInMargin = Math.min(at.x, this.shown.scene.viewport.width - at.x) < COLUMN_MARGIN;
+    return isInMargin || distanceTo({ x, y, w: width, h: height }, at) > MOUSE_REACH;
   }
 
   private isOnPrint(at: Point): boolean {

@@ -9,7 +9,7 @@ const PAGES_AHEAD = { inColumn: 2, oneAtATime: 3 };
 /** In a zoomed column, tiles are made this many screens ahead. */
 const SCREENS_AHEAD = 0.4;
 /** Bands are made this many screens from the view. */
-const BAND_REACH = { next: 1, ahead: 2, behind: 1 };
+const BAND_REACH = { next: 1, ahead: 1.5, behind: 0.5 };
 
 /** In view, the next to come into view, or further off. */
 type Need = 'now' | 'next' | 'later';
