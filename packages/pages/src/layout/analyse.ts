@@ -1,5 +1,5 @@
 import { type Size, withArea } from '../geometry.ts';
-import { type Box, clearanceIn } from '../print/blobs.ts';
+import { type Box, clearanceIn, lengthOf } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
 import { blocksOf, type PageContext, proseWidthIn } from './blocks.ts';
 import { findBodyType } from './body-type.ts';
@@ -8,7 +8,7 @@ import { createCutter } from './cutouts.ts';
 import { isRightToLeft } from './direction.ts';
 import { SMALLEST_FIGURE } from './figures.ts';
 import { type Hint, hyphenKeeper } from './hyphens.ts';
-import { findInkMarks, findTints, mirrored, paperToneOf } from './ink-marks.ts';
+import { findInkMarks, findTints, type Mark, mirrored, paperToneOf } from './ink-marks.ts';
 import { marginalBlocksOf, stampBlockOf } from './marginal-blocks.ts';
 import { divideAtMargins, isScanEdge, withoutSlivers } from './margins.ts';
 import type { Block, PageLayout } from './page-layout.ts';
@@ -29,6 +29,8 @@ const COARSEST = 14;
 const FINE_ENOUGH = 19;
 /** A page with more marks is a map or a screened photograph. */
 const MOST_MARKS = 60_000;
+/** In ems: less than any dot. */
+const GRAIN = 0.075;
 /** In ems of prose. */
 const LEAST_PROSE = 6;
 const LONGEST_TITLE = 200;
@@ -83,14 +85,16 @@ export function analysePage(picture: Picture, { size: points, hints = [], isScan
   // In a mirror, a right-to-left page is like any other.
   const rightToLeft = isRightToLeft(hints.map(({ text }) => text).join(''), print, type);
   const flipped = (box: Box): Box => ({ ...box, left: size.width - box.right, right: size.width - box.left });
-  const marks = rightToLeft ? print.map((mark) => mirrored(mark, size.width)) : print;
+  // A photocopy's grain is not cut round: it would hold lines and blocks together.
+  const withoutGrain = (some: Mark[]): Mark[] => (isScan ? some.filter((mark) => lengthOf(mark) > GRAIN * em) : some);
+  const marks = withoutGrain(print).map((mark) => (rightToLeft ? mirrored(mark, size.width) : mark));
   const tints = findTints(picture, paperTone, (SMALLEST_FIGURE / 2) * em)
     .filter((tint) => !isScan || clearanceIn(whole, tint) > em / 2)
     .map((tint) => (rightToLeft ? flipped(tint) : tint));
   const hyphenates = !rightToLeft && type.writing === 'letters';
   const context: PageContext = {
     script: { ...type, isScan, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
-    cut: createCutter(rightToLeft ? marks : ink, size, em),
+    cut: createCutter(rightToLeft ? marks : withoutGrain(ink), size, em),
   };
 
   const { head, text, foot, stamps } = divideAtMargins(isScan ? withoutSlivers(marks, em) : marks, em);

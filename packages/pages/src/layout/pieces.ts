@@ -95,7 +95,8 @@ function spaceBefore(line: Line, at: number, em: number, { writing }: Script): n
   if (writing === 'square' || printed > 1.8 * line.space || (at === 1 && startsWithLabel(line)))
     return Math.min(printed, WIDEST_SPACE * em);
   const usual = usualSpace(line, em);
-  return clamp(printed, printed > 0.7 * line.space && line.wordShare > WORDY ? 0.85 * usual : 0, 1.1 * usual);
+  const least = printed > 0.7 * line.space && line.wordShare > WORDY ? 0.85 * usual : Math.min(printed, usual);
+  return clamp(printed - Math.max(0, line.space - 1.25 * usual), least, 2 * usual);
 }
 
 /** Between square characters there is none, but their punctuation leaves half of its square empty. */

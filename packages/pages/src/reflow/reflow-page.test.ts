@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { noise } from '../../test/pictures.ts';
 import { type Kind, type PagePlan, typeset } from '../../test/typeset.ts';
 import * as pages from '../index.ts';
 import type { Box } from '../print/blobs.ts';
@@ -192,6 +193,14 @@ describe('prose', () => {
     );
     expect(layout.blocks).toHaveLength(2);
     expect(Math.max(...misses)).toBeLessThan(2);
+  });
+
+  it('flows through the grain of a photocopy', () => {
+    const { picture } = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'formula', 'prose']] });
+    const pixels = new Int32Array(picture.data.buffer);
+    for (let grain = 0; grain < 1500; grain++) pixels[Math.floor(noise(grain, 1) * pixels.length)] = 255 << 24;
+    const { blocks } = pages.analysePage(picture, { size: picture, isScan: true });
+    expect(blocks.map((block) => block.kind)).toEqual(['paragraph', 'whole', 'paragraph']);
   });
 
   it('keeps the indents of paragraphs and the hanging bullets of lists', () => {

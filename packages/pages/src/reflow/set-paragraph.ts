@@ -14,6 +14,8 @@ const [ABOVE, BELOW] = [1, 0.38];
 /** Type within these shares of the body's keeps its proportion. Smaller print is made readable, and titles modest. */
 const [SMALLEST, LARGEST] = [0.85, 1.5];
 const MARGINAL = 0.8;
+/** In ems. */
+const DEEPEST_HANG = 1.7;
 
 /** A phone has no room for a page's indents. Their order is kept, and deep ones are shortened most. */
 export const shortened = (ems: number): number => 3 * (1 - Math.exp(-ems / 3.5));
@@ -65,8 +67,11 @@ export function setParagraph(galley: Galley, paragraph: Paragraph, measure: Meas
     (Math.abs(paragraph.size - 1) < 0.12 ? 1 : Math.min(paragraph.size, Math.max(1, 0.8 * paragraph.size)));
   const width = measure.right - measure.left;
   const step = Math.min(textSize, width / 20);
-  const indents = [paragraph.indent + paragraph.firstIndent, paragraph.indent].map((ems) => shortened(ems) * step);
-  const indentOn = (line: number): number => indents[Math.min(line, 1)]!;
+  const first = shortened(paragraph.indent + paragraph.firstIndent);
+  // Lines that hang stay under the first word after their label, if that is short.
+  const rest =
+    paragraph.firstIndent < 0 ? first + Math.min(-paragraph.firstIndent, DEEPEST_HANG) : shortened(paragraph.indent);
+  const indentOn = (line: number): number => (line === 0 ? first : rest) * step;
 
   const shortest = paragraph.pieces.map((piece) =>
     piece.isLeader ? { ...piece, left: Math.max(piece.left, piece.right - em) } : piece,
