@@ -105,7 +105,7 @@ test('marks on the right half of a spread stay on their print without the split,
 test('a scan with no text takes notes and stickers, which a tap edits and deletes', async ({ page }) => {
   await readBook(page, SAMPLES.scan);
   const bar = await selectAt(page, 1, { x: 0.7, y: 0.3 });
-  await expect(button(bar, 'Scrap')).toBeHidden();
+  await expect(button(bar, 'Define')).toBeHidden();
   await button(bar, 'Sticker').click();
   await radio(page, 'Pink').click();
   await closeSheet(page);

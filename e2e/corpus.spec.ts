@@ -8,7 +8,7 @@ import { findProgram } from './support/browser.ts';
 import { decodeImage, openEngineRig } from './support/engine-rig.ts';
 import { bookMenu, chooseFiles, importRow, openBook } from './support/library.ts';
 import { inkAgreement } from './support/ink-agreement.ts';
-import { button, expectReading, goToPage, leaveReader, readBook, typePage } from './support/reader.ts';
+import { button, counter, expectReading, leaveReader, readBook, typePage } from './support/reader.ts';
 import { bookPage } from './support/surface.ts';
 
 const PASSWORD = 'openpassword';
@@ -75,9 +75,11 @@ function poppler(path: string, sheet: number, { width, height }: Picture): Promi
 
 test('a DjVu book that was cut short shows what survives, and says which pages are lost', async ({ page }) => {
   await readBook(page, damaged('download-cut-short.djvu'));
-  await goToPage(page, 50);
+  // Its printed numbers start after ten pages.
+  await expect(counter(page)).toContainText('/ 105');
+  await typePage(page, '40');
   await expect(bookPage(page, 50)).toHaveAttribute('data-sharp', 'true');
-  await typePage(page, '60');
+  await typePage(page, '50');
   await expect(bookPage(page, 60)).toContainText('This page is missing');
 });
 

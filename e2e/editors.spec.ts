@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
-import { fromRoot, SAMPLES } from '../tools/paths.ts';
-import { bookMenu, expectShelf, importBooks, openBook, shelfBook, showGroup } from './support/library.ts';
+import { fromRoot, LOCKED, SAMPLES } from '../tools/paths.ts';
+import { bookMenu, chooseFiles, expectShelf, importBooks, openBook, shelfBook, showGroup } from './support/library.ts';
 import { button, expectReading, leaveReader, setDisplay } from './support/reader.ts';
 import { storedFiles, storedRecords } from './support/stored-library.ts';
 
@@ -160,4 +160,29 @@ test('Auto-build shows what it found before it replaces anything', async ({ page
   await button(page, 'Discard').click();
   await expect(shelfBook(page)).toBeVisible();
   await expect(page).toHaveURL('/');
+});
+
+test('the editors ask for a PDF’s password when they need it, once', async ({ page }) => {
+  async function unlock(password: string): Promise<void> {
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await button(page, 'Unlock').click();
+  }
+  await page.goto('/');
+  await chooseFiles(page, LOCKED.path);
+  await unlock(LOCKED.password);
+  await button(page, 'Show in library').click();
+  await page.reload();
+  await bookMenu(page, undefined, 'Edit contents');
+  await button(page, 'Auto-build').click();
+  await unlock('wrong');
+  await expect(page.getByText('2 tries left')).toBeVisible();
+  await unlock(LOCKED.password);
+  await expect(page.getByText(/headings? found/)).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Back').click();
+
+  await bookMenu(page, undefined, 'Edit metadata');
+  await button(page, 'Use a page').click();
+  await button(page, 'Use').click();
+  await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringMatching(/^tmp\//));
 });

@@ -52,3 +52,12 @@ test('a selection is spoken', async () => {
   await waitFor(() => expect(speak).toHaveBeenCalledWith('Two pebbles.', expect.anything()));
   await press('Stop');
 });
+
+test('a long quote can be read whole in its editor', async () => {
+  const quote = `${'A long sentence about pebbles. '.repeat(60)}The end.`;
+  await read(book);
+  select(quote);
+  await press('Sticker');
+  expect((await screen.findByText(quote)).props.numberOfLines).toBeUndefined();
+  await press('Done');
+});
