@@ -6,6 +6,7 @@ import type { Link } from '../../open-book.ts';
 export interface Annotation {
   id: string;
   subtype: string;
+  annotationFlags: number;
   rect: [number, number, number, number] | null;
   /** The four corners of each line that a highlight covers. */
   quadPoints?: ArrayLike<number> | null;
@@ -17,6 +18,9 @@ export interface Annotation {
   /** Set on an entry that only records a change of status, such as Accepted. */
   state?: unknown;
 }
+
+/** ISO 32000, table 165. */
+const HIDDEN_FLAG = 2;
 
 /** Their contents describe them, or repeat another annotation's. */
 const NOT_COMMENTS = new Set([
@@ -30,6 +34,9 @@ const NOT_COMMENTS = new Set([
   'PrinterMark',
   'Watermark',
 ]);
+
+/** pdf.js does not draw a hidden annotation, but still lists it. */
+export const isShown = ({ annotationFlags }: Annotation): boolean => (annotationFlags & HIDDEN_FLAG) === 0;
 
 /** In fractions of the sheet: each line of a highlight, or else the annotation's whole box. */
 export function areasOf({ rect, quadPoints }: Annotation, toSheet: Matrix): Rect[] {
@@ -61,7 +68,7 @@ export function commentLinks(annotations: Annotation[], toSheet: Matrix): Link[]
     const thread = threads.get(first) ?? [];
     threads.set(first, first === annotation ? [comment, ...thread] : [...thread, comment]);
   }
-  return [...threads].flatMap(([first, comments]) =>
-    areasOf(first, toSheet).map((rect) => ({ rect, target: { comments } })),
-  );
+  return [...threads]
+    .filter(([first]) => isShown(first))
+    .flatMap(([first, comments]) => areasOf(first, toSheet).map((rect) => ({ rect, target: { comments } })));
 }

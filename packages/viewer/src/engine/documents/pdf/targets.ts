@@ -2,7 +2,7 @@ import { clamp, type Place, transform } from '@reader/pages';
 import type { PDFDocumentProxy } from '#pdfjs';
 import type { LinkTarget, OutlineEntry } from '../../../protocol/index.ts';
 import type { Link } from '../../open-book.ts';
-import { type Annotation, areasOf, commentLinks } from './comments.ts';
+import { type Annotation, areasOf, commentLinks, isShown } from './comments.ts';
 import { toFractions } from './geometry.ts';
 
 type Destination = string | unknown[] | null | undefined;
@@ -72,7 +72,7 @@ export async function linksOf(pdf: PDFDocumentProxy, sheet: number): Promise<Lin
   const toSheet = toFractions(page);
   const annotations = (await page.getAnnotations()) as LinkAnnotation[];
   const links = annotations
-    .filter(({ subtype }) => subtype === 'Link')
+    .filter((annotation) => annotation.subtype === 'Link' && isShown(annotation))
     .map(async (annotation) => {
       const target = await targetOf(annotation);
       return target ? areasOf(annotation, toSheet).map((rect) => ({ rect, target })) : [];
