@@ -8,7 +8,7 @@ import { extentOf } from './extent.ts';
 import { spanAt } from './hull.ts';
 import { sortMarks, type Sorted } from './marks.ts';
 import { outliersAmong } from './outliers.ts';
-import { pageMarksOf } from './page-marks.ts';
+import { type PageMarks, pageMarksOf } from './page-marks.ts';
 import { SHORT_WORD, SMALLEST_LETTER } from './patches.ts';
 
 /** What the pixels say about a page, in fractions of its uncropped frame. */
@@ -84,29 +84,45 @@ function columnsOf(rects: readonly Rect[], { width, height }: Size): Rect[] {
   }));
 }
 
-/** `words` are the sheet's: a text layer can know of print too faint or too near an edge to see. */
-export function findPrint(survey: PaperSurvey | null, frame: PageFrame, words: readonly Word[] = []): PrintLayout {
-  if (!survey) return { box: WHOLE, outliers: [], columns: [WHOLE] };
+interface Print extends Pick<Sorted, 'sure' | 'slight'>, Pick<PrintLayout, 'extent'> {
+  page: PageMarks;
+  /** All of it, in pixels of the survey. */
+  boxes: Box[];
+}
+
+function printOn(survey: PaperSurvey, { outline }: PageFrame, words: readonly Word[]): Print {
   const { size, kind } = survey;
-  const page = pageMarksOf(survey, frame.outline);
+  const page = pageMarksOf(survey, outline);
   // On a typeset page every mark was meant.
   const { sure, slight, doubtful }: Sorted =
     kind === 'typeset' ? { sure: blobsOf(page.marks, size), slight: [], doubtful: [] } : sortMarks(page);
-  const onPage = (box: Box): Rect => boxOnPage(box, frame, size);
+  const boxes = [...sure, ...slight]
+    .flatMap((blob) => piecesOf(blob, size.width))
+    .concat(page.photos, wordBoxes(kind === 'typeset' ? [] : words, outline, size));
+  if (kind === 'typeset') return { page, sure, slight, boxes };
+  const printed = boxes.length > 0 && enclosing(boxes);
+  const spared = doubtful.filter((blob) => printed && clearanceIn(printed, blob) >= 0);
+  return { page, sure, slight, boxes, extent: extentOf([...boxes, ...spared], outline, page) };
+}
+
+/** The `extent` of `findPrint`, without the cost of the rest. */
+export const findExtent = (survey: PaperSurvey, frame: PageFrame, words: readonly Word[]): PrintLayout['extent'] =>
+  printOn(survey, frame, words).extent;
+
+/** `words` are the sheet's: a text layer can know of print too faint or too near an edge to see. */
+export function findPrint(survey: PaperSurvey | null, frame: PageFrame, words: readonly Word[] = []): PrintLayout {
+  if (!survey) return { box: WHOLE, outliers: [], columns: [WHOLE] };
+  const { page, sure, slight, boxes, extent } = printOn(survey, frame, words);
+  const onPage = (box: Box): Rect => boxOnPage(box, frame, survey.size);
   const isLetter = (blob: Blob): boolean => lengthOf(blob) >= SMALLEST_LETTER;
   const lettering = [...(sure.length > 0 ? sure : slight).filter(isLetter), ...page.photos];
   const letteringRects = lettering.map(onPage);
   const mapped = new Map(lettering.map((box, at) => [box, letteringRects[at]!]));
-  const boxes = [...sure, ...slight]
-    .flatMap((blob) => piecesOf(blob, size.width))
-    .concat(page.photos, wordBoxes(kind === 'typeset' ? [] : words, frame.outline, size));
   const { body, outliers } = outliersAmong(boxes.map((box) => mapped.get(box) ?? onPage(box)));
-  const printed = boxes.length > 0 && enclosing(boxes);
-  const spared = doubtful.filter((blob) => printed && clearanceIn(printed, blob) >= 0);
   return {
     box: body.length > 0 ? unionOf(body) : null,
     outliers,
-    ...(kind === 'typeset' ? {} : { extent: extentOf([...boxes, ...spared], frame.outline, page) }),
+    ...(extent && { extent }),
     columns: columnsOf(letteringRects, frame.size),
   };
 }

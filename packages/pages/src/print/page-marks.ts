@@ -79,5 +79,8 @@ export function shareWhere(blobs: readonly Blob[], counts: (at: number) => boole
 export const shareIn = (page: PageMarks, blobs: readonly Blob[], cells: Uint8Array): number =>
   shareWhere(blobs, (at) => cells[cellOf(page, at)] === 1);
 
-export const touches = (page: PageMarks, blobs: readonly Blob[], cells: Uint8Array): boolean =>
-  blobs.some(({ pixels }) => pixels.some((at) => cells[cellOf(page, at)]));
+export function touches(page: PageMarks, blobs: readonly Blob[], cells: Uint8Array): boolean {
+  for (const { pixels } of blobs)
+    for (let i = 0; i < pixels.length; i++) if (cells[cellOf(page, pixels[i]!)]) return true;
+  return false;
+}

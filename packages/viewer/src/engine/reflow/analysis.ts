@@ -2,7 +2,7 @@ import {
   analysePage,
   analysisSize,
   centreOf,
-  findPrint,
+  findExtent,
   finerSize,
   type PageFrame,
   type PageLayout,
@@ -30,7 +30,7 @@ export async function analyse(
   const survey = (await document.isScan(frame.sheet, signal))
     ? await painter.surveyOf(frame.sheet, frame.sheetSize, signal)
     : null;
-  const { extent } = findPrint(survey, frame, words);
+  const extent = survey ? findExtent(survey, frame, words) : undefined;
   const shown = extent ? { ...frame, trimmed: extent } : frame;
   const analyseAt = (size: Size): Promise<PageLayout> =>
     painter.paint({ frame: shown, size, tile: wholeOf(size), colours: DAY_COLOURS }, signal, (picture) =>
