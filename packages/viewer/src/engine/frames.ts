@@ -24,8 +24,12 @@ import {
   type Place,
   type PrintLayout,
 } from '@reader/pages';
+import pLimit from 'p-limit';
 import type { View } from '../protocol/index.ts';
 import type { Findings } from './findings.ts';
+
+/** One for each worker. A worker that took turns between sheets would decode each again for every step. */
+const EXAMINED_AT_ONCE = 2;
 
 export interface PrintedPage extends MeasuredPage {
   print: PrintLayout;
@@ -41,6 +45,7 @@ export class Frames {
   private readonly view: Pick<View, 'split' | 'crop'>;
   private readonly settled = new Map<number, PageFrame>();
   private readonly samples = new Map<string, Promise<PrintedPage[]>>();
+  private readonly inTurn = pLimit(EXAMINED_AT_ONCE);
   private readonly lifetime = new AbortController();
   private firstAutoInsets: Insets | undefined;
 
@@ -107,7 +112,11 @@ export class Frames {
 
   private async examine(page: number, signal: AbortSignal): Promise<PageFrame> {
     if (this.cropModeOf(page) !== 'auto') return this.uncropped(page, signal).then(() => this.at(page));
-    const [own, samples] = await Promise.all([this.printed(page, signal), this.samplesFor(page)]);
+    // The page's own sheet comes last, so that it is still decoded when it is painted.
+    const sampled = this.samplesFor(page);
+    const findOwn = (): Promise<PrintedPage> => this.printed(page, signal);
+    const isSample = cropSamples(this.pagination.pages, page).includes(page);
+    const [samples, own] = await Promise.all([sampled, isSample ? sampled.then(findOwn) : this.inTurn(findOwn)]);
     this.firstAutoInsets ??= autoInsets(own, samples);
     return autoFrame(own, samples);
   }
@@ -118,9 +127,9 @@ export class Frames {
     const kind = `${side} ${isOddPage(page, side)}`;
     const examine = (sample: number): Promise<PrintedPage | never[]> =>
       this.printed(sample, this.lifetime.signal).catch(() => []);
-    const samples =
-      this.samples.get(kind) ??
-      Promise.all(cropSamples(this.pagination.pages, page).map(examine)).then((found) => found.flat());
+    const furthestFirst = (): number[] =>
+      cropSamples(this.pagination.pages, page).sort((a, b) => Math.abs(b - page) - Math.abs(a - page));
+    const samples = this.samples.get(kind) ?? this.inTurn.map(furthestFirst(), examine).then((found) => found.flat());
     this.samples.set(kind, samples);
     return samples;
   }

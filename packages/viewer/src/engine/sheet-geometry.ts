@@ -12,8 +12,8 @@ import { type BookDocument, wholeSheet } from './documents/document.ts';
 import { createRecent } from './documents/recent.ts';
 import type { ShapeRequest } from './open-book.ts';
 
-/** Room for two sheets. */
-const DRAWN_BYTES = 3 * 2 ** 20;
+/** Room for four sheets: auto-crop comes back to its samples for their other halves. */
+const DRAWN_BYTES = 6 * 2 ** 20;
 
 /** A sheet and the size in pixels at which to examine it. */
 export interface SizedSheet {

@@ -131,3 +131,19 @@ test('the runner fills its slots in order, cancels what drops out, and makes roo
   for (const key of ['a', 'c']) started.get(key)!.finish();
   await vi.waitFor(() => expect(finished).toHaveBeenCalledOnce());
 });
+
+test('a postponed job leaves its slot to the next, and is not cancelled once it has started', () => {
+  const started = new Map<string, AbortSignal>();
+  const job = (key: string, isPostponed = false): Job => ({
+    key,
+    isPostponed,
+    run: (signal) => new Promise(() => void started.set(key, signal)),
+  });
+  const runner = new Runner(2, vi.fn());
+  runner.want([job('a'), job('b', true), job('c')]);
+  runner.want([job('a'), job('c', true)]);
+  expect([...started].map(([key, { aborted }]) => [key, aborted])).toEqual([
+    ['a', false],
+    ['c', false],
+  ]);
+});

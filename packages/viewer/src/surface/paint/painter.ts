@@ -42,6 +42,7 @@ export class Painter {
     const jobs: Job[] = [];
     const wanted = new Map(plan.map(({ page }) => [page, new Map<string, PictureTask>()]));
     const unfinished = new Set<number>();
+    const busySheets = new Set<number>();
     this.planned = new Set(wanted.keys());
     // In motion, a page that has dropped out is left for a frame with less to do.
     this.stage.keepOnly(this.planned, motion === 'none' ? 0 : 1);
@@ -49,6 +50,7 @@ export class Painter {
 
     for (const task of plan) {
       const view = this.stage.viewOf(task.page);
+      const { sheet } = frames.pageAt(task.page);
       if (isPicture(task)) {
         const frame = frames.at(task.page);
         const key = `${taskKey(task)} ${frameKey(frame)} ${colours?.paper} ${colours?.ink} ${colours?.weight}`;
@@ -64,11 +66,15 @@ export class Painter {
         } else if (!view.failed.has(key)) {
           const request = { frame, size: task.size, tile: task.tile, colours };
           jobs.push({ key, run: (signal) => this.paint(view, key, task, request, signal) });
+          busySheets.add(sheet);
         }
       } else if (task.kind === 'frame') {
         unfinished.add(task.page);
         if (frames.isSettled(task.page)) continue;
-        jobs.push({ key: taskKey(task), run: async (signal) => void (await frames.settle(task.page, signal)) });
+        const run: Job['run'] = async (signal) => void (await frames.settle(task.page, signal));
+        // A spread's halves share a worker, where examining the second would hold up painting the first.
+        jobs.push({ key: taskKey(task), run, isPostponed: busySheets.has(sheet) });
+        busySheets.add(sheet);
       } else if (task.kind === 'blocks') {
         if (frames.blocksOf(task.page)) continue;
         jobs.push({ key: taskKey(task), run: (signal) => frames.findBlocks(task.page, signal) });

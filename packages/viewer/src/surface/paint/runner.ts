@@ -1,5 +1,7 @@
 export interface Job {
   key: string;
+  /** It is not started yet, but goes on if it has been. */
+  isPostponed?: boolean;
   /** Records its own result or failure, so that it is not wanted again. */
   run(signal: AbortSignal): Promise<void>;
 }
@@ -25,7 +27,7 @@ export class Runner {
     // The most urgent job never waits for a slot that look-ahead holds.
     jobs.forEach((job, rank) => {
       const hasRoom = this.running.size < this.slots + (rank === 0 ? 1 : 0);
-      if (hasRoom && !this.running.has(job.key)) void this.start(job);
+      if (hasRoom && !job.isPostponed && !this.running.has(job.key)) void this.start(job);
     });
   }
 
