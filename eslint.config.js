@@ -85,7 +85,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   // AssemblyScript has no `import type`.
-  { files: ['packages/djvu/assembly/**'], rules: { '@typescript-eslint/consistent-type-imports': 'off' } },
+  { files: ['packages/*/assembly/**'], rules: { '@typescript-eslint/consistent-type-imports': 'off' } },
   {
     files: ['apps/mobile/**'],
     plugins: { 'react-hooks': reactHooks },

@@ -1,6 +1,6 @@
 // The app's own engine on a file, with no interface. Prints one JSON object a line.
 import { parseArgs } from 'node:util';
-import { djvuStep } from '../build/djvu.ts';
+import { kernelsStep } from '../build/kernels.ts';
 import { runIfStale } from '../build/step.ts';
 import { OPTIONS, type Verb } from './verb.ts';
 
@@ -19,7 +19,8 @@ try {
   const [name = '', path, ...rest] = positionals;
   const load = VERBS.get(name);
   if (!load || !path) throw new Error(`Usage: inspect ${[...VERBS.keys()].join('|')} BOOK [options]`);
-  await runIfStale(djvuStep);
+  await runIfStale(kernelsStep('djvu'));
+  await runIfStale(kernelsStep('viewer'));
   const verb = await load();
   for await (const line of verb({ path, rest, options: values })) console.log(JSON.stringify(line));
 } catch (error) {

@@ -5,7 +5,6 @@ import {
   DIMMEST_GROUND,
   green,
   luma,
-  lumaOf,
   type Matrix,
   NOISE,
   type PaperSurvey,
@@ -14,6 +13,7 @@ import {
   ZONE,
 } from '@reader/pages';
 import { blend, pack, pixelsOf, WHITE } from '../paint/pixels.ts';
+import { kernelsWith } from './kernels.ts';
 import { isDark, type Palette } from './palette.ts';
 
 /** Out of 256: how much of a picture's light is left on a dark theme, where it would glare. */
@@ -55,6 +55,8 @@ interface Tables {
   tones: Int32Array;
   /** By chroma: how much of the pixel's own colour is added back, out of 256. */
   strengths: Uint8ClampedArray;
+  /** Up to this chroma, nothing is. */
+  faintest: number;
   noise: number;
 }
 
@@ -75,55 +77,12 @@ function tablesFor(palette: Palette, { kind, grain }: PaperSurvey): Tables {
     ),
     tones: Int32Array.from(bytes, (_, depth) => blend(ink, paper, Math.round(256 * (1 - depth / 255) ** weight))),
     strengths: Uint8ClampedArray.from(bytes, (_, chroma) => strength * Math.min(1, chroma / faintest - 1)),
+    faintest,
     noise: isToned ? NOISE : 0,
   };
 }
 
 const depthOf = (value: number, paper: number): number => limited(Math.imul(paper - value, RECIPROCALS[paper]!) >> 8);
-
-const HIGH_BITS = 0x808080;
-/** Seven bits of each channel, so that one subtraction compares all three. */
-const halved = (colour: number): number => (colour >> 1) & 0x7f7f7f;
-
-/**
- * Recolours pixels that share one `ground`: the paper's colour, with the nearby ink's depth in the top byte. A pixel's
- * depth against those picks a tone of the theme's, and its hue is added back.
- */
-function recolourRun(pixels: Int32Array, start: number, end: number, ground: number, tables: Tables): void {
-  const { tones, strengths, noise } = tables;
-  const wiped = tables.wiped[ground >>> 24]!;
-  const blank = tones[0]!;
-  // Most of a page is blank.
-  const darkestBlank = halved(blend(ground, 0, wiped));
-  let at = start;
-  for (; at < end && (((halved(pixels[at]!) | HIGH_BITS) - darkestBlank) & HIGH_BITS) === HIGH_BITS; at++)
-    pixels[at] = blank;
-  if (at === end) return;
-
-  const gain = tables.gains[ground >>> 24]!;
-  const perRed = RECIPROCALS[red(ground)]!;
-  const perGreen = RECIPROCALS[green(ground)]!;
-  const perBlue = RECIPROCALS[blue(ground)]!;
-  // Browned paper has little blue light, so a slight stain takes a large share of it.
-  const paleness = Math.min(256, (Math.imul(blue(ground), perRed) >> 8) + 1);
-  for (; at < end; at++) {
-    const pixel = pixels[at]!;
-    const r = limited(Math.imul(red(ground) - noise - red(pixel), perRed) >> 8);
-    const g = limited(Math.imul(green(ground) - noise - green(pixel), perGreen) >> 8);
-    const b = limited(Math.imul(blue(ground) - noise - blue(pixel), perBlue) >> 8);
-    const depth = lumaOf(r, g, b);
-    const tone = tones[limited(Math.imul(depth - wiped, gain) >> 8)]!;
-    const share = strengths[Math.imul(Math.max(r, g, b) - Math.min(r, g, b), paleness) >> 8]!;
-    pixels[at] =
-      share === 0
-        ? tone
-        : pack(
-            limited(red(tone) + (((depth - r) * share) >> 8)),
-            limited(green(tone) + (((depth - g) * share) >> 8)),
-            limited(blue(tone) + (((depth - b) * share) >> 8)),
-          );
-  }
-}
 
 /** A photograph in a scan loses the paper's cast, so that it meets the whitened paper without a seam. */
 const balanced = (pixel: number, ground: number): number =>
@@ -182,38 +141,72 @@ function recolourPhoto(
 export function recolourPrint(picture: Picture, [a, , , d, e, f]: Matrix, survey: PaperSurvey, palette: Palette): void {
   const { grid, size, zones, paper, ink } = survey;
   const pixels = pixelsOf(picture);
-  const tables = tablesFor(palette, survey);
+  const { faintest, noise, ...tables } = tablesFor(palette, survey);
   const [across, down] = [size.width / CELL, size.height / CELL];
-  const { starts, places } = runsOf(picture.width, a * across, e * across, grid.width);
+  const runs = runsOf(picture.width, a * across, e * across, grid.width);
+  const count = runs.places.length;
+  const [perRun, perColumn] = [new Int32Array(count), new Int32Array(picture.width)];
+  const { kernels, arrays } = kernelsWith({
+    ...tables,
+    ...runs,
+    reciprocals: RECIPROCALS,
+    cells: new Int32Array(grid.width + 1),
+    grounds: perRun,
+    darkestBlanks: perRun,
+    skipped: perRun,
+    source: perColumn,
+    target: perColumn,
+  });
+  const { tones, wiped, gains, strengths, reciprocals } = arrays;
+  kernels.useTables(tones.byteOffset, wiped.byteOffset, gains.byteOffset, strengths.byteOffset, reciprocals.byteOffset);
+  kernels.ignoreUpTo(noise, faintest);
+  const { starts, places, cells, grounds, darkestBlanks, skipped, source, target } = arrays;
   const [first, last] = [places[0]! >> 8, Math.min(grid.width - 1, (places.at(-1)! >> 8) + 1)];
-  const grounds = new Int32Array(grid.width + 1);
 
   function blendRows(place: number): void {
     const upper = (place >> 8) * grid.width;
     const lower = Math.min(upper + grid.width, zones.length - grid.width);
     for (let x = first; x <= last; x++) {
       const above = (paper[upper + x]! & 0xffffff) | (ink[upper + x]! << 24);
-      grounds[x] = blend(above, (paper[lower + x]! & 0xffffff) | (ink[lower + x]! << 24), place & 255);
+      cells[x] = blend(above, (paper[lower + x]! & 0xffffff) | (ink[lower + x]! << 24), place & 255);
     }
-    grounds[last + 1] = grounds[last]!;
+    cells[last + 1] = cells[last]!;
+    kernels.findGrounds(cells.byteOffset, places.byteOffset, count, grounds.byteOffset, darkestBlanks.byteOffset);
   }
 
-  const ofRuns = new Int32Array(places.length);
-  for (let y = 0, lastPlace = -1; y < picture.height; y++) {
-    const place = Math.min((placeOf(y, d * down, f * down, grid.height) & ~63) + 32, 256 * (grid.height - 1));
-    if (place !== lastPlace) {
-      blendRows((lastPlace = place));
-      for (let run = 0; run < places.length; run++)
-        ofRuns[run] = blend(grounds[places[run]! >> 8]!, grounds[(places[run]! >> 8) + 1]!, places[run]! & 255);
-    }
-    const [row, zoneRow] = [y * picture.width, ((place + 128) >> 8) * grid.width];
-    for (let run = 0; run < places.length; run++) {
+  /** Flags the runs that hold a photograph or the paper's edge with their zone, and lists them. */
+  function skipRuns(zoneRow: number): number[] {
+    const listed: number[] = [];
+    for (let run = 0; run < count; run++) {
       const zone = zones[zoneRow + ((places[run]! + 128) >> 8)]!;
+      skipped[run] = zone < ZONE.paperEdge ? 0 : zone;
+      if (skipped[run]) listed.push(run);
+    }
+    return listed;
+  }
+
+  let others: number[] = [];
+  for (let y = 0, lastPlace = -1, lastZoneRow = -1; y < picture.height; y++) {
+    const place = Math.min((placeOf(y, d * down, f * down, grid.height) & ~63) + 32, 256 * (grid.height - 1));
+    const [row, zoneRow] = [y * picture.width, ((place + 128) >> 8) * grid.width];
+    if (place !== lastPlace) blendRows((lastPlace = place));
+    if (zoneRow !== lastZoneRow) others = skipRuns((lastZoneRow = zoneRow));
+    source.set(pixels.subarray(row, row + picture.width));
+    kernels.recolourRow(
+      source.byteOffset,
+      target.byteOffset,
+      starts.byteOffset,
+      count,
+      grounds.byteOffset,
+      darkestBlanks.byteOffset,
+      skipped.byteOffset,
+    );
+    pixels.set(target, row);
+    for (const run of others) {
       const start = row + starts[run]!;
       const end = row + starts[run + 1]!;
-      if (zone < ZONE.paperEdge) recolourRun(pixels, start, end, ofRuns[run]!, tables);
-      else if (zone === ZONE.paperEdge) pixels.fill(palette.paper, start, end);
-      else recolourPhoto(pixels, start, end, ofRuns[run]!, zone === ZONE.photoEdge, palette);
+      if (skipped[run] === ZONE.paperEdge) pixels.fill(palette.paper, start, end);
+      else recolourPhoto(pixels, start, end, grounds[run]!, skipped[run] === ZONE.photoEdge, palette);
     }
   }
 }

@@ -3,7 +3,6 @@ import { dirname } from 'node:path';
 import { fromRoot } from '../paths.ts';
 import type { BuildStep } from './step.ts';
 
-const OUTPUT = 'packages/djvu/generated/kernels.js';
 const OPTIONS = [
   '-O3',
   '--enable',
@@ -19,15 +18,15 @@ const OPTIONS = [
 /** In WebAssembly instructions. */
 const LARGEST_HELPER = 400;
 
-async function compile(): Promise<Uint8Array> {
+async function compile(folder: string): Promise<Uint8Array> {
   // Loaded only when needed: the compiler takes a second to start.
   const { main } = await import('assemblyscript/asc');
   let binary = new Uint8Array();
   const { error, stderr } = await main(
-    ['index.ts', '--baseDir', fromRoot('packages', 'djvu', 'assembly'), '--outFile', 'kernels.wasm', ...OPTIONS],
+    ['index.ts', '--baseDir', fromRoot(folder), '--outFile', 'kernels.wasm', ...OPTIONS],
     { writeFile: (_name, contents) => void (binary = new Uint8Array(contents as Uint8Array)) },
   );
-  if (error) throw new Error(`The DjVu kernels do not compile:\n${stderr.toString()}`);
+  if (error) throw new Error(`The kernels in ${folder} do not compile:\n${stderr.toString()}`);
   return binary;
 }
 
@@ -47,14 +46,17 @@ async function inlineHelpers(binary: Uint8Array): Promise<Uint8Array> {
   return module.emitBinary();
 }
 
-/** The decoder's WebAssembly, inside a module, so that it loads the same way in Node and in a worker. */
-export const djvuStep: BuildStep = {
-  name: 'djvu',
-  inputs: ['packages/djvu/assembly/**', 'tools/build/djvu.ts'],
-  output: OUTPUT,
-  async run() {
-    const base64 = Buffer.from(await inlineHelpers(await compile())).toString('base64');
-    mkdirSync(dirname(fromRoot(OUTPUT)), { recursive: true });
-    writeFileSync(fromRoot(OUTPUT), `export default '${base64}';\n`);
-  },
-};
+/** A package's WebAssembly, inside a module, so that it loads the same way in Node and in a worker. */
+export function kernelsStep(name: 'djvu' | 'viewer'): BuildStep {
+  const [folder, output] = [`packages/${name}/assembly`, `packages/${name}/generated/kernels.js`];
+  return {
+    name: `${name}-kernels`,
+    inputs: [`${folder}/**`, 'tools/build/kernels.ts'],
+    output,
+    async run() {
+      const base64 = Buffer.from(await inlineHelpers(await compile(folder))).toString('base64');
+      mkdirSync(dirname(fromRoot(output)), { recursive: true });
+      writeFileSync(fromRoot(output), `export default '${base64}';\n`);
+    },
+  };
+}
