@@ -7,9 +7,12 @@ export type Evidence = 'sure' | 'likely' | 'unlikely' | 'none';
 
 /** These are in line heights. */
 const NARROWEST_PROSE = 9;
+const NARROWEST_LIST = 7;
 const NARROWEST_NOTE = 4;
 const WIDEST_LABEL = 3.5;
 const BLANK_LINE = 0.6;
+
+const FEWEST_PROSE_ROWS = 4;
 
 interface Row extends Box {
   /** How much of its width is print. */
@@ -54,7 +57,11 @@ function rowsOf(runs: readonly Box[], line: number): Row[] {
   for (const run of [...runs].sort((a, b) => middleOf(a) - middleOf(b))) {
     const row = rows.at(-1);
     if (row && middleOf(run) - middle < 0.6 * line) {
-      Object.assign(row, enclosing([row, run]), { covered: row.covered + widthOf(run) });
+      row.left = Math.min(row.left, run.left);
+      row.top = Math.min(row.top, run.top);
+      row.right = Math.max(row.right, run.right);
+      row.bottom = Math.max(row.bottom, run.bottom);
+      row.covered += widthOf(run);
     } else {
       rows.push({ left: run.left, top: run.top, right: run.right, bottom: run.bottom, covered: widthOf(run) });
       middle = middleOf(run);
@@ -85,7 +92,7 @@ function describe(runs: readonly Box[], line: number): Stripe {
 
 /** A wide column may be mostly formulas. A narrow one with so few full lines is code. */
 const isProse = ({ fullRows, rows, box }: Stripe, line: number): boolean =>
-  fullRows >= Math.max(4, 0.6 * rows.length) ||
+  fullRows >= Math.max(FEWEST_PROSE_ROWS, 0.6 * rows.length) ||
   (fullRows >= Math.max(8, 0.3 * rows.length) && widthOf(box) >= 1.7 * NARROWEST_PROSE * line);
 
 const countLevel = (ys: readonly number[], others: readonly number[], within: number): number =>
@@ -112,7 +119,7 @@ function standsAlone(other: Stripe, whole: Box, prose: Stripe, line: number): bo
 /** An index has short lines, but they fill tall columns, and unlike a table's they don't come in pairs. */
 function isList(a: Stripe, b: Stripe, line: number): boolean {
   const isFilled = ({ rows, restarts, box }: Stripe): boolean =>
-    rows.length >= 12 && restarts.length < rows.length / 3 && widthOf(box) >= 7 * line;
+    rows.length >= 12 && restarts.length < rows.length / 3 && widthOf(box) >= NARROWEST_LIST * line;
   const isIndented = ({ rows, box }: Stripe): boolean =>
     rows.filter((row) => row.left - box.left > 0.7 * line).length >= 2;
   const areAlike = Math.max(widthOf(a.box), widthOf(b.box)) < 1.7 * Math.min(widthOf(a.box), widthOf(b.box));
@@ -120,13 +127,19 @@ function isList(a: Stripe, b: Stripe, line: number): boolean {
   return isFilled(a) && isFilled(b) && areAlike && (areUnpaired || (isIndented(a) && isIndented(b)));
 }
 
+/** To be prose or a list. Most channels run through a formula, and this saves describing their sides. */
+const isTooSmall = (runs: readonly Box[], line: number): boolean =>
+  runs.length < FEWEST_PROSE_ROWS || widthOf(enclosing(runs)) < NARROWEST_LIST * line;
+
 /** Tells columns from tables, matrices, commented code and numbered formulas, which have channels too. */
 export function evidenceFor(left: readonly Box[], right: readonly Box[], gap: number, line: number): Evidence {
   const [leftBox, rightBox] = [enclosing(left), enclosing(right)];
   if (Math.min(widthOf(leftBox), widthOf(rightBox)) < NARROWEST_NOTE * line) return 'none';
   const channelWidth = rightBox.left - leftBox.right;
-  const a = describe(nearestOf(stripesOf(left, gap).reverse(), channelWidth, line), line);
-  const b = describe(nearestOf(stripesOf(right, gap), channelWidth, line), line);
+  const nearLeft = nearestOf(stripesOf(left, gap).reverse(), channelWidth, line);
+  const nearRight = nearestOf(stripesOf(right, gap), channelWidth, line);
+  if (isTooSmall(nearLeft, line) && isTooSmall(nearRight, line)) return 'unlikely';
+  const [a, b] = [describe(nearLeft, line), describe(nearRight, line)];
   // Wide spaces between words, a typewriter's above all, line up by chance for a few lines.
   if (channelWidth < 1.5 * line && Math.max(a.rows.length, b.rows.length) < 7 && a.figureShare + b.figureShare === 0)
     return 'unlikely';

@@ -26,18 +26,27 @@ const HEAD = { height: 2.6, space: 1.2 };
 /** A map or a large table has channels without end. Gutters are among the tallest. */
 const CHANNELS_TRIED = 24;
 
-type Division = [above: Run[], left: Run[], right: Run[], below: Run[]];
+/** The runs on the two sides of a channel, and those level with it that make a running head or foot. */
+interface Division {
+  left: Run[];
+  right: Run[];
+  head: Run[];
+  foot: Run[];
+}
 
 /** Empty upright strips, `gap` wide, that have print against their right side. The tallest come first. */
 function channelsOf(runs: readonly Run[], gap: number, line: number): Box[] {
   const area = enclosing(runs);
   const channels: Box[] = [];
-  for (const run of runs.filter(({ left }) => left > area.left + 4 * line).sort((a, b) => a.left - b.left)) {
+  const fromTheLeft = [...runs].sort((a, b) => a.left - b.left);
+  for (const run of fromTheLeft) {
+    if (run.left <= area.left + 4 * line) continue;
     const [left, right, y] = [run.left - gap, run.left, middleOf(run)];
     if (channels.some((known) => right - known.right < gap && y > known.top && y < known.bottom)) continue;
     let { top, bottom } = area;
-    for (const other of runs) {
-      if (other.right <= left || other.left >= right) continue;
+    for (const other of fromTheLeft) {
+      if (other.left >= right) break;
+      if (other.right <= left) continue;
       if (middleOf(other) < y) top = Math.max(top, other.bottom);
       else bottom = Math.min(bottom, other.top);
     }
@@ -83,29 +92,30 @@ function withIntrudersCut(runs: Run[], channels: readonly Box[], items: readonly
   });
 }
 
-/** How many of `spans`, which are in order of their start, make a head that stands clear of the rest. */
-function headLength(spans: [start: number, end: number][], line: number): number {
-  let reach = spans[0]![1];
-  for (const [at, [start, end]] of spans.entries()) {
-    if (reach - spans[0]![0] > HEAD.height * line) break;
-    if (start - reach >= HEAD.space * line) return spans.at(-1)![1] - start > 2 * HEAD.height * line ? at : 0;
-    reach = Math.max(reach, end);
+/** How many of `runs`, which are in order from the top or the foot, make a head that stands clear of the rest. */
+function headLength(runs: readonly Run[], from: 'top' | 'foot', line: number): number {
+  const startOf = (run: Run): number => (from === 'top' ? run.top : -run.bottom);
+  const endOf = (run: Run): number => (from === 'top' ? run.bottom : -run.top);
+  let reach = endOf(runs[0]!);
+  for (let at = 0; at < runs.length && reach - startOf(runs[0]!) <= HEAD.height * line; at++) {
+    const start = startOf(runs[at]!);
+    if (start - reach >= HEAD.space * line) return endOf(runs.at(-1)!) - start > 2 * HEAD.height * line ? at : 0;
+    reach = Math.max(reach, endOf(runs[at]!));
   }
   return 0;
 }
 
 /** A gutter often runs on through a running head or foot, whose two ends belong to neither column. */
-function divideAt(channel: Box, runs: readonly Run[], line: number): Division | null {
-  const above = runs.filter((run) => middleOf(run) <= channel.top);
-  const below = runs.filter((run) => middleOf(run) >= channel.bottom);
-  const beside = runs.filter((run) => middleOf(run) > channel.top && middleOf(run) < channel.bottom);
-  const downwards = beside.sort((a, b) => a.top - b.top).map((run): [number, number] => [run.top, run.bottom]);
-  above.push(...beside.splice(0, headLength(downwards, line)));
-  const upwards = beside.sort((a, b) => b.bottom - a.bottom).map((run): [number, number] => [-run.bottom, -run.top]);
-  below.push(...beside.splice(0, headLength(upwards, line)));
+function divideAt(channel: Box, downwards: readonly Run[], upwards: readonly Run[], line: number): Division | null {
+  const isLevel = (run: Run): boolean => middleOf(run) > channel.top && middleOf(run) < channel.bottom;
+  const fromTop = downwards.filter(isLevel);
+  const head = fromTop.slice(0, headLength(fromTop, 'top', line));
+  const inHead = new Set(head);
+  const beside = upwards.filter((run) => isLevel(run) && !inHead.has(run));
+  const foot = beside.splice(0, headLength(beside, 'foot', line));
   const left = beside.filter((run) => run.left < channel.left);
   const right = beside.filter((run) => run.left >= channel.left);
-  return left.length > 0 && right.length > 0 ? [above, left, right, below] : null;
+  return left.length > 0 && right.length > 0 ? { left, right, head, foot } : null;
 }
 
 /** A rule between columns, or a frame round them, would hide the gutter. */
@@ -129,13 +139,16 @@ export function readingOrder<Item extends Box>(
   const line = options.lineHeight ?? lineHeightOf(items);
   const gap = NARROWEST_GUTTER * line;
   const inOrder = (left: Run[], right: Run[]): [Run[], Run[]] => (options.rightToLeft ? [right, left] : [left, right]);
+  const isMember = new Uint8Array(items.length);
   function itemsOf(runs: Run[]): Item[] {
-    const isMember = new Uint8Array(items.length);
+    isMember.fill(0);
     for (const { members } of runs) for (const index of members) isMember[index] = 1;
-    return items.filter((_, index) => isMember[index]);
+    const held: Item[] = [];
+    for (let index = 0; index < items.length; index++) if (isMember[index]) held.push(items[index]!);
+    return held;
   }
 
-  function isGutter([, left, right]: Division): boolean {
+  function isGutter({ left, right }: Division): boolean {
     const evidence = evidenceFor(left, right, gap, line);
     if (evidence === 'none') return false;
     const guess = evidence !== 'unlikely';
@@ -146,11 +159,17 @@ export function readingOrder<Item extends Box>(
   function divide(whole: Run[], isColumn: boolean): { runs: Run[]; isColumn: boolean }[] {
     if (whole.length === 0) return [];
     const channels = channelsOf(whole, gap, line);
+    if (channels.length === 0) return [{ runs: whole, isColumn }];
     const runs = withIntrudersCut(whole, channels, items, line);
+    // A page of formulas has many channels to try, so it is sorted once for them all.
+    const downwards = [...runs].sort((a, b) => a.top - b.top);
+    const upwards = [...downwards].sort((a, b) => b.bottom - a.bottom);
     for (const channel of runs === whole ? channels : channelsOf(runs, gap, line)) {
-      const division = divideAt(channel, runs, line);
+      const division = divideAt(channel, downwards, upwards, line);
       if (!division || !isGutter(division)) continue;
-      const [above, left, right, below] = division;
+      const { left, right, head, foot } = division;
+      const above = runs.filter((run) => middleOf(run) <= channel.top).concat(head);
+      const below = runs.filter((run) => middleOf(run) >= channel.bottom).concat(foot);
       const columns = inOrder(left, right).flatMap((column) => divide(column, true));
       return [...divide(above, isColumn), ...columns, ...divide(below, isColumn)];
     }

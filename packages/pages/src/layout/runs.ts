@@ -18,13 +18,13 @@ export function usualHeight(boxes: readonly Box[]): number {
 }
 
 /** The indexes of `boxes` from the left. Sorting plain numbers is several times quicker than comparing boxes. */
-function fromTheLeft(boxes: readonly Box[]): Int32Array {
-  const lefts = new Float64Array(boxes.length);
-  for (let at = 0; at < boxes.length; at++) lefts[at] = boxes[at]!.left;
-  const order = Int32Array.from(lefts.keys());
-  if (!lefts.every((left) => left === (left & 0xffff))) return order.sort((a, b) => lefts[a]! - lefts[b]! || a - b);
-  const keys = lefts.map((left, at) => left * boxes.length + at).sort();
-  return order.map((_, at) => keys[at]! % boxes.length);
+function fromTheLeft(boxes: readonly Box[]): number[] {
+  if (boxes.some(({ left }) => left !== (left & 0xffff)))
+    return boxes.map((_, at) => at).sort((a, b) => boxes[a]!.left - boxes[b]!.left);
+  const keys = new Float64Array(boxes.length);
+  for (let at = 0; at < boxes.length; at++) keys[at] = boxes[at]!.left * boxes.length + at;
+  keys.sort();
+  return boxes.map((_, at) => (keys[at]! % boxes.length) | 0);
 }
 
 /** Joins boxes of one line that are less than `gap` apart. */

@@ -12,12 +12,22 @@ const COMMENT = /^(?:\/[/*]|#|;|%|--|\(\*)/;
 
 const textOf = ({ words }: Phrase): string => words.map(({ text }) => text).join(' ');
 
+const mayRunOn = (line: Phrase): boolean =>
+  /[\p{L},-]$/u.test(line.words.at(-1)!.text.slice(-2)) && /\S \S+ \S/.test(textOf(line));
+
 /** The share of lines that are several words long and go on in the next, as a table's cells don't. */
 function shareRunningOn(phrases: readonly Phrase[]): number {
-  const lines = [...phrases].sort((a, b) => a.top - b.top).map(textOf);
-  const runsOn = (line: string, next: string): boolean =>
-    /\S+ \S+ \S/.test(line) && /[\p{L},-]$/u.test(line) && /^\p{Ll}/u.test(next);
-  return lines.filter((line, at) => runsOn(line, lines[at + 1] ?? '')).length / Math.max(2, lines.length - 1);
+  const lines = [...phrases].sort((a, b) => a.top - b.top);
+  const runsOn = (line: Phrase, at: number): boolean =>
+    at + 1 < lines.length && mayRunOn(line) && /^\p{Ll}/u.test(lines[at + 1]!.words[0]!.text);
+  return lines.filter(runsOn).length / Math.max(2, lines.length - 1);
+}
+
+function isSentences(side: readonly Phrase[]): boolean {
+  const least = 0.6;
+  // This bound needs no sorting, and it rules out the sides of a formula.
+  if (side.filter(mayRunOn).length / Math.max(2, side.length - 1) < least) return false;
+  return shareRunningOn(side) >= least && side.some((phrase) => /\p{L}[.?!]( |$)|\p{L}-$/u.test(textOf(phrase)));
 }
 
 /** Where shapes leave it open, the file's order and the words themselves decide. */
@@ -26,11 +36,7 @@ function areColumns(first: Phrase[], second: Phrase[], guess: boolean): boolean 
   if (comments.length >= Math.max(2, second.length / 3)) return false;
   if (guess) return true;
   const isStoredInTurn = first.at(-1)!.index < second[0]!.index;
-  if (!isStoredInTurn) {
-    const isSentences = (side: Phrase[]): boolean =>
-      shareRunningOn(side) >= 0.6 && side.some((phrase) => /\p{L}[.?!]( |$)|\p{L}-$/u.test(textOf(phrase)));
-    return isSentences(first) && isSentences(second);
-  }
+  if (!isStoredInTurn) return isSentences(first) && isSentences(second);
   const lineCount = (side: Phrase[]): number => side.filter(({ words }) => words.at(-1)!.endsLine).length;
   if (!first.at(-1)!.words.at(-1)!.endsLine || Math.min(lineCount(first), lineCount(second)) < 2) return false;
   // Recognition programs store a table by columns. Its rows give it away: each cell has one level with it.
