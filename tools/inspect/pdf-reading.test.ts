@@ -67,7 +67,7 @@ it('finds each page, and each link’s page, in a tree of any shape', async () =
 
 describe('a long scan with a flat page tree', async () => {
   const [PAGES, SIDE] = [100, 600];
-  const scan = (sharesResources: boolean) =>
+  const scan = (sharesResources: boolean, padding = '') =>
     generatePdf((pdf, context) => {
       const shared = context.obj({});
       for (let index = 0; index < PAGES; index++) {
@@ -75,7 +75,7 @@ describe('a long scan with a flat page tree', async () => {
         const XObject = sharesResources ? shared : context.obj({});
         const grey = new Uint8Array(SIDE * SIDE).fill(100 + index);
         XObject.set(PDFName.of(`I${index}`), context.register(context.stream(grey, image)));
-        const contents = `q 300 0 0 300 0 0 cm /I${index} Do Q ${saying(index)}`;
+        const contents = `q 300 0 0 300 0 0 cm /I${index} Do Q ${saying(index)}${padding}`;
         addPage(pdf, { contents, entries: { Resources: { Font, XObject } } });
       }
     });
@@ -93,6 +93,14 @@ describe('a long scan with a flat page tree', async () => {
     const book = await openPdf(source, { pageObjects });
     for (let sheet = 0; sheet < PAGES; sheet++) expect(await book.words(sheet)).toHaveLength(1);
     expect(sum(source.reads)).toBeLessThan(bytes.length / 25);
+  });
+
+  it('gives its text in about one read a page', async () => {
+    const source = sourceOf(await scan(false, ' '.repeat(3000)));
+    const book = await openPdf(source, { pageObjects });
+    const texts = await book.texts([...Array(PAGES).keys()], NEVER_CANCELLED);
+    expect(texts.map(({ text }) => text)).toEqual(texts.map((_, sheet) => `Page${sheet}`));
+    expect(source.reads.length).toBeLessThan(1.15 * PAGES);
   });
 
   it('reads one image for one page, though every page names them all', async () => {

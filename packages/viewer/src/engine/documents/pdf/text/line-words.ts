@@ -12,7 +12,8 @@ const STEP_BACK = 1;
 const NOTHING_PRINTED = /^[\s\p{Cc}]+$/u;
 const INVISIBLE = /^[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]$/;
 /** Shapes that stand for plain letters: ligatures, joined Arabic forms, and the signs for micro and ohm. */
-const SHAPES = /[\u00B5\u2126\uFB00-\uFDFF\uFE70-\uFEFC]/g;
+const SHAPE = /[\u00B5\u2126\uFB00-\uFDFF\uFE70-\uFEFC]/;
+const SHAPES = new RegExp(SHAPE, 'g');
 
 const plainShape = (shape: string): string => shape.normalize('NFKC');
 
@@ -78,16 +79,25 @@ function wordStarts(line: readonly Glyph[], isRightToLeft: boolean): boolean[] {
 /** A font may be embedded in several subsets, each with a prefix of its own. Fonts of bitmaps have no name. */
 const faceOf = ({ name, isType3Font }: Font): string => (isType3Font ? '' : name.slice(name.indexOf('+') + 1));
 
-const extents = new WeakMap<Font, { above: number; below: number }>();
+interface FontFacts {
+  face: string;
+  above: number;
+  below: number;
+}
 
 /** In ems from the baseline. Fonts state wild ascents and descents, and TeX's large brackets hang from theirs. */
 function extentOf(font: Font): { above: number; below: number } {
-  if (!extents.has(font)) {
-    const usual = { above: clamp(font.ascent || 0, 0.78, 0.95), below: clamp(Math.abs(font.descent || 0), 0.22, 0.3) };
-    const hangs = /CMEX|MathExtension|[tp]xex/i.test(font.name);
-    extents.set(font, font.vertical ? { above: 0.5, below: 0.5 } : hangs ? { above: 0, below: 1.2 } : usual);
-  }
-  return extents.get(font)!;
+  if (font.vertical) return { above: 0.5, below: 0.5 };
+  if (/CMEX|MathExtension|[tp]xex/i.test(font.name)) return { above: 0, below: 1.2 };
+  return { above: clamp(font.ascent || 0, 0.78, 0.95), below: clamp(Math.abs(font.descent || 0), 0.22, 0.3) };
+}
+
+const fontFacts = new WeakMap<Font, FontFacts>();
+
+function factsOf(font: Font): FontFacts {
+  let facts = fontFacts.get(font);
+  if (!facts) fontFacts.set(font, (facts = { face: faceOf(font), ...extentOf(font) }));
+  return facts;
 }
 
 function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeight }: Size): Word {
@@ -97,7 +107,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
   let right = -Infinity;
   let bottom = -Infinity;
   for (const { text: letters, x, y, dx, dy, width, em, font } of glyphs) {
-    const extent = extentOf(font);
+    const extent = factsOf(font);
     const above = em * extent.above;
     const below = em * extent.below;
     text += letters;
@@ -107,7 +117,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
     bottom = Math.max(bottom, y + Math.max(0, dy * width) + Math.max(-dx * above, dx * below));
   }
   return {
-    text: text.replace(SHAPES, plainShape).trim(),
+    text: (SHAPE.test(text) ? text.replace(SHAPES, plainShape) : text).trim(),
     rect: {
       x: left / sheetWidth,
       y: top / sheetHeight,
@@ -115,7 +125,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
       h: (bottom - top) / sheetHeight,
     },
     endsLine: false,
-    face: faceOf(glyphs[(glyphs.length - 1) >> 1]!.font),
+    face: factsOf(glyphs[(glyphs.length - 1) >> 1]!.font).face,
   };
 }
 

@@ -26,6 +26,9 @@ function repeats(glyph: Glyph, { glyphs }: Row): boolean {
 /** Whether any glyph may lie on another, as an accent or a second impression does. Kerning steps back by less. */
 export function mayOverlap(glyphs: readonly Glyph[]): boolean {
   const reaches = new Map<number, number>();
+  const reachOf = (row: number): number => reaches.get(row) ?? -Infinity;
+  // Those of the row in hand, and of the two beside it.
+  const held = { row: Infinity, reach: -Infinity, beside: -Infinity };
   return glyphs.some((glyph, at) => {
     const { x, y, dx, dy, em, width } = glyph;
     const last = glyphs[at - 1];
@@ -33,8 +36,14 @@ export function mayOverlap(glyphs: readonly Glyph[]): boolean {
     if (last && sharesLine(last, glyph) && alongFrom(last, glyph) < last.width - slack) return true;
     const along = x * dx + y * dy;
     const row = Math.round((y * dx - x * dy) / ROW);
-    for (let near = row - 1; near <= row + 1; near++) if (along < (reaches.get(near) ?? -Infinity) - slack) return true;
-    reaches.set(row, along + width);
+    if (row !== held.row) {
+      reaches.set(held.row, held.reach);
+      held.row = row;
+      held.reach = reachOf(row);
+      held.beside = Math.max(reachOf(row - 1), reachOf(row + 1));
+    }
+    if (along < Math.max(held.reach, held.beside) - slack) return true;
+    held.reach = along + width;
     return false;
   });
 }
