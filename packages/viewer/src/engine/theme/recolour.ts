@@ -12,8 +12,8 @@ import {
   red,
   ZONE,
 } from '@reader/pages';
+import { kernelsWith } from '../paint/kernels.ts';
 import { blend, pack, pixelsOf, WHITE } from '../paint/pixels.ts';
-import { kernelsWith } from './kernels.ts';
 import { isDark, type Palette } from './palette.ts';
 
 /** Out of 256: how much of a picture's light is left on a dark theme, where it would glare. */
@@ -145,17 +145,16 @@ export function recolourPrint(picture: Picture, [a, , , d, e, f]: Matrix, survey
   const [across, down] = [size.width / CELL, size.height / CELL];
   const runs = runsOf(picture.width, a * across, e * across, grid.width);
   const count = runs.places.length;
-  const [perRun, perColumn] = [new Int32Array(count), new Int32Array(picture.width)];
   const { kernels, arrays } = kernelsWith({
     ...tables,
     ...runs,
     reciprocals: RECIPROCALS,
-    cells: new Int32Array(grid.width + 1),
-    grounds: perRun,
-    darkestBlanks: perRun,
-    skipped: perRun,
-    source: perColumn,
-    target: perColumn,
+    cells: grid.width + 1,
+    grounds: count,
+    darkestBlanks: count,
+    skipped: count,
+    source: picture.width,
+    target: picture.width,
   });
   const { tones, wiped, gains, strengths, reciprocals } = arrays;
   kernels.useTables(tones.byteOffset, wiped.byteOffset, gains.byteOffset, strengths.byteOffset, reciprocals.byteOffset);
