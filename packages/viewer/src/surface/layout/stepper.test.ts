@@ -158,3 +158,15 @@ test('any part of any page can be brought clear of the bars', async () => {
     }),
   );
 });
+
+test.each([
+  ['ltr', -400, 0],
+  ['rtl', 0, -400],
+] as const)('a swipe at the end of %s lines too long for the screen leads to their start', (direction, end, start) => {
+  const blocksOf = () => [{ x: 0.1, y: 0.1, w: 0.8, h: 0.8 }];
+  const scene = sceneOf(pagesOf(2), { continuous: false, direction, blocksOf });
+  const camera = { page: 0, x: end, y: 0, zoom: 2 };
+  const step = new Stepper(2).peek(scene, { camera, page: 0, destination: null }, 1, true)!;
+  expect(step.camera).toMatchObject({ page: 0, x: start, zoom: 2 });
+  expect(step.camera.y).toBeLessThan(0);
+});

@@ -182,9 +182,9 @@ export class Stepper {
     const area = areaOnScreen(scene, camera, column);
     const within = (to: Camera): Step => ({ camera: to, destination: null, column });
     if (isCutOff(scene, camera, column)) {
-      const lineStart = by > 0 === (scene.direction === 'ltr') ? Infinity : -Infinity;
+      const acrossPage = (by > 0 === (scene.direction === 'ltr') ? 1 : -1) * camera.zoom * scene.viewport.width;
       if (isSwipe && camera.zoom > column.zoom && !this.isFitted)
-        return fromPage(scene, { ...from, camera: constrain(scene, { ...camera, x: lineStart }) }, by);
+        return fromPage(scene, { ...from, camera: constrain(scene, shifted(camera, { x: acrossPage, y: 0 })) }, by);
       const fitted = fitColumn(scene, camera, column, by > 0 ? clear.y : clear.y + clear.h);
       if (!isSameView(scene, camera, fitted, 0.5)) return within(fitted);
     }
