@@ -23,4 +23,10 @@ export async function openTool(name: string): Promise<void> {
 }
 
 export const select = (text: string): void =>
-  viewerPage().emit('selected', { text, place, rects: [{ x: 0.1, y: 0.2, w: 0.2, h: 0.02 }] });
+  viewerPage().emit('selected', {
+    text,
+    place,
+    rects: [{ x: 0.1, y: 0.2, w: 0.2, h: 0.02 }],
+    continued: [],
+    isUnreadable: false,
+  });
