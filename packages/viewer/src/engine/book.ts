@@ -87,8 +87,11 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
   });
   book.pageObjects = pageObjectsOf(sheets);
   // A block of a DjVu's text takes less time than one page, and far less than starting a worker.
-  const unpack: TextSources['unpack'] = (some, signal) => run('texts', some[0]!, { sheets: some }, signal);
-  const text = createBookText(book, sheets, file.format === 'djvu' ? { ...lanes.text, unpack } : lanes.text);
+  const borrowed: TextSources['borrowed'] = {
+    count: lanes.painting.length,
+    texts: (some, signal) => run('texts', some[0]!, { sheets: some }, signal),
+  };
+  const text = createBookText(book, sheets, file.format === 'djvu' ? { ...lanes.text, borrowed } : lanes.text);
   const wordsRequest = async (sheet: number) => ({
     sheet,
     size: sheets[sheet]!,

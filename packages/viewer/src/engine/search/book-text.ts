@@ -21,8 +21,8 @@ export interface TextSources {
   kept: KeptText;
   /** Changes with the code that turns files into text. */
   version: string;
-  /** Where it is given, it reads the text that search runs on, in place of `lanes`. */
-  unpack?(sheets: number[], signal: AbortSignal): Promise<SheetText[]>;
+  /** Workers that are running already. They read the text that search runs on, in place of as many of `lanes`. */
+  borrowed?: { count: number; texts(sheets: number[], signal: AbortSignal): Promise<SheetText[]> };
 }
 
 /** A whole book's text. Slow work on it has workers of its own, so that it never holds up a page. */
@@ -42,23 +42,27 @@ export interface BookText {
 }
 
 const SHEETS_NEAR = 32;
+/** Borrowed workers finish a shorter book before another could start and be of use. */
+const SHEETS_WORTH_A_WORKER = 400;
 
 export function createBookText(
   book: BookRef,
   sizes: readonly Sheet[],
-  { lanes, kept, version, unpack }: TextSources,
+  { lanes, kept, version, borrowed }: TextSources,
 ): BookText {
   const { path, format } = book.file;
   const index = createTextIndex(book.file, kept, version);
   const blocks = blocksOf(sizes.length, format);
-  const turns = lanes.map(() => pLimit(1));
+  const turns = pLimit(lanes.length);
+  const idle = new Set(lanes);
 
   /** One block at a time on each worker, so that a hang is blamed on the block that caused it. */
-  function inTurn<Result>(sheets: number[], signal: AbortSignal, work: (lane: TextLane) => Promise<Result>) {
-    const lane = Math.floor(sheets[0]! / blocks[0]!.length) % lanes.length;
-    return turns[lane]!(() => {
+  function inTurn<Result>(signal: AbortSignal, work: (lane: TextLane) => Promise<Result>): Promise<Result> {
+    return turns(() => {
       signal.throwIfAborted();
-      return work(lanes[lane]!);
+      const lane = lanes.find((each) => idle.has(each))!;
+      idle.delete(lane);
+      return work(lane).finally(() => idle.add(lane));
     });
   }
 
@@ -67,19 +71,25 @@ export function createBookText(
     return new Map(found.filter(([, words]) => words.length > 0));
   }
 
-  async function textsOf(sheets: number[], stamps: Map<number, string>, signal: AbortSignal): Promise<SheetText[]> {
+  async function textsOf(
+    sheets: number[],
+    stamps: Map<number, string>,
+    isLongJob: boolean,
+    signal: AbortSignal,
+  ): Promise<SheetText[]> {
     const stampOf = (sheet: number): string | null => stamps.get(sheet) ?? null;
     const current = async (): Promise<(SheetText | undefined)[]> =>
       (await index.get(sheets)).map((entry, at) => (entry?.stamp === stampOf(sheets[at]!) ? entry : undefined));
     const indexed = await current();
     if (indexed.every((entry) => entry !== undefined)) return indexed;
-    return inTurn(sheets, signal, async (lane) => {
+    return inTurn(signal, async (lane) => {
       const known = await current();
       const unread = sheets.filter((_, at) => !known[at]);
       const recognised = await recognisedAmong(unread.filter((sheet) => stamps.has(sheet)));
       const own = unread.filter((sheet) => !recognised.has(sheet));
+      const running = borrowed && (!isLongJob || lanes.indexOf(lane) < borrowed.count) ? borrowed : undefined;
       const read =
-        own.length > 0 ? await (unpack?.(own, signal) ?? lane.run('texts', { book, sheets: own }, signal)) : [];
+        own.length > 0 ? await (running?.texts(own, signal) ?? lane.run('texts', { book, sheets: own }, signal)) : [];
       return Promise.all(
         sheets.map(async (sheet, at) => {
           if (known[at]) return known[at];
@@ -94,15 +104,17 @@ export function createBookText(
 
   /** The workers hold nothing that is needed again, and a PDF's hold much. */
   function stopIdleWorkers(): void {
-    lanes.forEach((lane, at) => lane.load + turns[at]!.activeCount === 0 && lane.stop());
+    for (const lane of idle) if (lane.load === 0) lane.stop();
   }
 
-  async function* read(signal: AbortSignal, near = 0): ReturnType<BookText['read']> {
+  async function* read(signal: AbortSignal, from?: number): ReturnType<BookText['read']> {
+    const near = from ?? 0;
+    const isLongJob = from === undefined && sizes.length >= SHEETS_WORTH_A_WORKER;
     const stamps = new Map(await kept.recognisedStamps(path));
     const distanceTo = (sheets: number[]): number => Math.max(0, sheets[0]! - near, near - sheets.at(-1)!);
     const nearestFirst = blocks.toSorted((a, b) => distanceTo(a) - distanceTo(b));
     try {
-      yield* eachBlock(nearestFirst, (sheets, stop) => textsOf(sheets, stamps, stop), signal);
+      yield* eachBlock(nearestFirst, (sheets, stop) => textsOf(sheets, stamps, isLongJob, stop), signal);
       stopIdleWorkers();
     } finally {
       // After the caller has had its answer.
@@ -135,7 +147,7 @@ export function createBookText(
     async proposeContents(signal) {
       const lines: SheetLines[] = [];
       const linesOf = (sheets: number[], stop: AbortSignal): Promise<SheetLines[]> =>
-        inTurn(sheets, stop, async (lane) => lane.run('outlineLines', await blockOf(sheets), stop));
+        inTurn(stop, async (lane) => lane.run('outlineLines', await blockOf(sheets), stop));
       for await (const { result } of eachBlock(blocks, linesOf, signal)) lines.push(...result);
       stopIdleWorkers();
       return proposeHeadings(lines);
