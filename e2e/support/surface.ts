@@ -20,10 +20,13 @@ export async function expectSharp(page: Page, number?: number): Promise<void> {
   await expect(viewerFrame(page).locator(`.stage${current}${state}`)).toBeVisible({ timeout: 30_000 });
 }
 
+/** Marks are drawn anew when their page's shape is found, so the element may be replaced while it is measured. */
 export async function boxOf(locator: Locator): Promise<Rect> {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} is not on the screen`);
-  return { x: box.x, y: box.y, w: box.width, h: box.height };
+  let box: Awaited<ReturnType<Locator['boundingBox']>> = null;
+  const measure = async (): Promise<unknown> => (box = await locator.boundingBox());
+  await expect.poll(measure, { message: `${locator} is on the screen`, intervals: [20] }).not.toBeNull();
+  const { x, y, width, height } = box!;
+  return { x, y, w: width, h: height };
 }
 
 /** What is on the screen, in device pixels. */
