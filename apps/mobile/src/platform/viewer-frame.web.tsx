@@ -2,6 +2,22 @@ import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import { viewerHtml } from '../../generated/viewer-html';
 import type { ViewerFrameProps } from './viewer-frame';
 
+/** Keys turn pages only while the frame has the focus, and no event tells when a closing panel has dropped it. */
+function holdFocus(frame: HTMLIFrameElement): () => void {
+  const ended = new AbortController();
+  // Taking the focus blurs this window, at which react-native-web cancels any press or drag.
+  let isPressed = false;
+  for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
+    addEventListener(type, () => (isPressed = type === 'pointerdown'), { capture: true, signal: ended.signal });
+  }
+  frame.focus();
+  const timer = setInterval(() => !isPressed && document.activeElement === document.body && frame.focus(), 200);
+  return () => {
+    ended.abort();
+    clearInterval(timer);
+  };
+}
+
 export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
 
@@ -23,13 +39,7 @@ export function ViewerFrame({ attach, active, title }: ViewerFrameProps): ReactE
     };
   }, [attach]);
 
-  // Keys turn pages only while the frame has the focus, and no event tells when a closing panel has dropped it.
-  useEffect(() => {
-    if (!active) return;
-    frame.current?.focus();
-    const timer = setInterval(() => document.activeElement === document.body && frame.current?.focus(), 200);
-    return () => clearInterval(timer);
-  }, [active]);
+  useEffect(() => (active && frame.current ? holdFocus(frame.current) : undefined), [active]);
 
   return (
     <iframe
