@@ -1,8 +1,9 @@
 import { clamp } from '@reader/pages';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DRAGGABLE, sliderProps, useDrag } from './drag';
-import { radii, themedStyles, TOUCH_TARGET } from './theme';
+import { SliderTrack } from './slider-track';
+import { TOUCH_TARGET } from './theme';
 
 const KNOB = 22;
 
@@ -16,7 +17,6 @@ interface Props {
 
 /** From 0 to `max`. It reports all through a drag. */
 export function Slider({ label, value, max, step, onChange }: Props): ReactElement {
-  const styles = useStyles();
   const [length, setLength] = useState(1);
   const set = (wanted: number): void => onChange(clamp(step * Math.round(wanted / step), 0, max));
   const handlers = useDrag((from) => {
@@ -24,7 +24,6 @@ export function Slider({ label, value, max, step, onChange }: Props): ReactEleme
     move({ x: 0 });
     return { move };
   });
-  const filled = (length * value) / max;
   return (
     <View
       {...handlers}
@@ -32,30 +31,11 @@ export function Slider({ label, value, max, step, onChange }: Props): ReactEleme
       style={styles.slider}
       onLayout={({ nativeEvent }) => setLength(Math.max(1, nativeEvent.layout.width - KNOB))}
     >
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: filled }]} />
-      </View>
-      <View style={[styles.knob, { left: filled }]} />
+      <SliderTrack inset={KNOB / 2} filled={(length * value) / max} knobSize={KNOB} />
     </View>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   slider: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center', ...DRAGGABLE },
-  track: {
-    height: 4,
-    marginHorizontal: KNOB / 2,
-    borderRadius: radii.round,
-    backgroundColor: colours.border,
-    pointerEvents: 'none',
-  },
-  fill: { height: 4, borderRadius: radii.round, backgroundColor: colours.accent },
-  knob: {
-    position: 'absolute',
-    width: KNOB,
-    height: KNOB,
-    borderRadius: radii.round,
-    backgroundColor: colours.accent,
-    pointerEvents: 'none',
-  },
-}));
+});

@@ -1,14 +1,15 @@
 import { clamp } from '@reader/pages';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { defineQuery } from '@/data';
 import { useBarStyles } from '@/reader/bar-styles';
 import { useReading } from '@/reader/reading';
 import { imageSource } from '@/services/viewer/pictures';
 import { tellViewer, viewer } from '@/services/viewer/viewer';
-import { radii, Text, themedStyles, TOUCH_TARGET } from '@/ui';
+import { Text, TOUCH_TARGET } from '@/ui';
 import { DRAGGABLE, sliderProps, useDrag } from '@/ui/drag';
+import { SliderTrack } from '@/ui/slider-track';
 import * as strings from '@/ui/strings';
 
 const KNOB = 16;
@@ -27,7 +28,6 @@ const useThumbnail = defineQuery({
 });
 
 function Thumbnail({ page, left }: { page: number; left: number }): ReactElement {
-  const styles = useStyles();
   const { pages } = useReading();
   const { latest } = useThumbnail({ page });
   return (
@@ -52,7 +52,6 @@ interface Props {
 }
 
 export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
-  const styles = useStyles();
   const { pages, page, choices, jump } = useReading();
   const [width, setWidth] = useState(0);
   const length = Math.max(1, width - 2 * END_ROOM);
@@ -90,10 +89,7 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
       style={styles.scrubber}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={[styles.track, rtl && styles.fromRight]}>
-        <View style={[styles.fill, { width: length * share }]} />
-      </View>
-      <View style={[styles.knob, { left: knobAt - KNOB / 2 }]} />
+      <SliderTrack inset={END_ROOM} filled={length * share} knobSize={KNOB} fromRight={rtl} />
       {scrubbed !== null && (
         <Thumbnail page={scrubbed} left={clamp(knobAt - cardWidth / 2, -TOUCH_TARGET, width - cardWidth / 2)} />
       )}
@@ -101,24 +97,8 @@ export function Scrubber({ scrubbed, onScrub }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   scrubber: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', ...DRAGGABLE },
-  track: {
-    marginHorizontal: END_ROOM,
-    borderRadius: radii.round,
-    backgroundColor: colours.border,
-    pointerEvents: 'none',
-  },
-  fromRight: { alignItems: 'flex-end' },
-  fill: { height: 4, borderRadius: radii.round, backgroundColor: colours.accent },
-  knob: {
-    position: 'absolute',
-    width: KNOB,
-    height: KNOB,
-    borderRadius: radii.round,
-    backgroundColor: colours.accent,
-    pointerEvents: 'none',
-  },
   thumbnail: {
     position: 'absolute',
     bottom: TOUCH_TARGET + 10,
@@ -130,4 +110,4 @@ const useStyles = themedStyles((colours) => ({
   },
   picture: { width: THUMBNAIL.width, height: THUMBNAIL.height },
   stale: { opacity: 0.4 },
-}));
+});
