@@ -16,7 +16,7 @@ import {
   typePage,
   useTool,
 } from './support/reader.ts';
-import { bookPage, expectSharp, screenPixels } from './support/surface.ts';
+import { bookPage, boxOf, expectSharp, screenPixels } from './support/surface.ts';
 import { openTab, signIn, syncNow, test } from './support/sync.ts';
 
 const TITLE = 'Sums, Slopes and Areas';
@@ -134,4 +134,22 @@ test('a page has one number on the counter, the shelf, the hub and another devic
   await useTool(other, 'Contents');
   await radio(other, 'Bookmarks').click();
   await expect(other.getByRole('button', { name: /^Page 111–112/ })).toBeVisible();
+});
+
+test('a later opening crops alike without examining the sample pages again', async ({ page }) => {
+  let samplings = 0;
+  await page.exposeFunction('countSampling', () => samplings++);
+  await page.addInitScript(
+    `addEventListener('message', ({ data }) => String(data).includes('"cropSamplesFound"') && countSampling())`,
+  );
+  await readNewBook(page, SAMPLES.pdf);
+  await goToPage(page, 4);
+  await expect.poll(() => samplings).toBe(2);
+  const { w, h } = await boxOf(bookPage(page, 4));
+  await leaveReader(page);
+  await openBook(page);
+  await expectReading(page, 4);
+  expect(await boxOf(bookPage(page, 4))).toMatchObject({ w: expect.closeTo(w), h: expect.closeTo(h) });
+  await goToPage(page, 9);
+  expect(samplings).toBe(2);
 });

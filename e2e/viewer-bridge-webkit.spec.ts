@@ -35,7 +35,7 @@ test('WebKit shows PDF, DjVu and split DjVu, zoomed and at night, over the phone
         place: { sheet, x: 0.25, y: 0.15 },
         zoom: 2,
         view: viewWith({ colours: NIGHT, split: { enabled: true } }),
-        known: { sheets: null, splits: {} },
+        known: { sheets: null, splits: {}, cropSamples: {} },
         text: showing(file).text,
       });
       await expect

@@ -1,6 +1,5 @@
 import {
   autoInsets,
-  cropSamples,
   findPrint,
   frameOf,
   type Insets,
@@ -11,6 +10,7 @@ import {
   surveyPaper,
   type Rect,
   unionOf,
+  sampledPages,
 } from '@reader/pages';
 import { sheetsOf } from '@reader/viewer/engine/documents/document.ts';
 import { median } from '../bench/support/figures.ts';
@@ -57,7 +57,7 @@ export async function scoreCrop(path: string, step = 1): Promise<CropScore> {
   for (let sheet = 0; sheet < sheets.length; sheet += step) {
     const words = (await book.words(sheet)).filter(({ text }) => text);
     if (words.length === 0) continue;
-    const [own, samples] = [await measure(sheet), await Promise.all(cropSamples(pages, sheet).map(measure))];
+    const [own, samples] = [await measure(sheet), await Promise.all(sampledPages(pages, sheet).map(measure))];
     const insetsBy = (way: keyof typeof own): Insets =>
       autoInsets(
         own[way],

@@ -43,7 +43,7 @@ export function pagesOf(
   textSize: number | null,
 ): (sheet: number) => AsyncGenerator<ShownPage> {
   const view = { split: { ...DEFAULT_SPLIT, enabled: split }, crop: DEFAULT_CROP };
-  const frames = new Frames(new Findings({ ...book, release: book.close }, {}, () => {}), view);
+  const frames = new Frames(new Findings({ ...book, release: book.close }), view);
   async function frameOf(page: number): Promise<PageFrame> {
     if (textSize !== null) {
       const printed = await frames.uncropped(page, NEVER_CANCELLED);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { type CropSettings, NO_INSETS, type Place, type Sheet, type SplitSettings } from '@reader/pages';
 import type { CallName, CallParams, CallResult, Events } from '@reader/viewer/client';
-import type { BookFile, View } from '@reader/viewer/protocol';
+import type { BookFile, KeptSamples, View } from '@reader/viewer/protocol';
 import type {} from './page.ts';
 
 export { startViewerHost, type ViewerHost } from './server.ts';
@@ -48,13 +48,14 @@ export const showing = (
     place = { sheet: 0, x: 0, y: 0 },
     zoom = 1,
     sheets = null,
-  }: { place?: Place; zoom?: number; sheets?: Sheet[] | null } = {},
+    cropSamples = {},
+  }: { place?: Place; zoom?: number; sheets?: Sheet[] | null; cropSamples?: KeptSamples } = {},
 ): CallParams<'show'> => ({
   file,
   place,
   zoom,
   view: viewWith(choices),
-  known: { sheets, splits: {} },
+  known: { sheets, splits: {}, cropSamples },
   text: {
     pageName: 'Page {page} of {count}',
     nextPage: 'Next page',

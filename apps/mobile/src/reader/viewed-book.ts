@@ -1,8 +1,8 @@
 import type { Book } from '@reader/core';
 import { clamp, type Place, type Sheet, type SheetSplit } from '@reader/pages';
-import type { BookFile, View } from '@reader/viewer/protocol';
+import type { BookFile, KeptSamples, View } from '@reader/viewer/protocol';
 import { AppState } from 'react-native';
-import { bookFileOf, keepBookPassword, loadSheets, saveSheets, updateBook } from '@/data';
+import { bookCache, bookFileOf, keepBookPassword, loadSheets, saveSheets, updateBook } from '@/data';
 import { gutterCache } from '@/services/pages/pagination';
 import { failureCodeOf, failureText } from '@/services/viewer/failure-text';
 import { tellViewer, viewer } from '@/services/viewer/viewer';
@@ -12,6 +12,9 @@ import type { Position } from './progress';
 import { createSaver } from './saver';
 
 const MAX_CRASHES = 2;
+
+/** One entry, so that a book's first page need not wait for other pages to be examined. */
+const cropSampleCache = bookCache<KeptSamples>('crop-samples');
 
 const openingDeadlineMs = (bytes: number): number => Math.min(180_000, 30_000 + bytes / 1000);
 
@@ -77,16 +80,18 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
         splits.set(sheet, split);
         saver.note({ splits: [[sheet, split]] });
       }),
+      viewer.on('cropSamplesFound', (all) => void cropSampleCache.save(book.id, [[0, all]]).catch(console.warn)),
     ];
     signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
   }
 
   async function show(signal: AbortSignal, password?: string): Promise<void> {
     const before = shown.get();
-    const [kept, knownSheets = null, splits] = await Promise.all([
+    const [kept, knownSheets = null, splits, cropSamples] = await Promise.all([
       before?.file ?? bookFileOf(book),
       before?.sheets ?? loadSheets(book.id),
       before?.splits ?? gutterCache.load(book.id),
+      cropSampleCache.load(book.id),
       // Once this is answered, nothing more can arrive about the last book.
       viewer.call('hide', null, signal),
     ]);
@@ -104,7 +109,7 @@ export function viewBook({ book, place, zoom, view, saveZoom }: Start): ViewedBo
         zoom,
         view,
         text: strings.viewer.surface,
-        known: { sheets: knownSheets, splits: Object.fromEntries(splits) },
+        known: { sheets: knownSheets, splits: Object.fromEntries(splits), cropSamples: cropSamples.get(0) ?? {} },
       },
       signal,
     );

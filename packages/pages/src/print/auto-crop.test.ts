@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
   autoInsets,
-  cropSamples,
   frameOf,
   type Insets,
   MAX_CROP_INSET,
   type Page,
   type Rect,
+  sampledPages,
   WHOLE,
 } from '../index.ts';
 
@@ -59,6 +59,6 @@ it('samples the same five pages for every page on one side', () => {
     sheet: page >> 1,
     side: page % 2 ? 'right' : 'left',
   }));
-  expect(cropSamples(pages, 3)).toEqual([11, 31, 51, 71, 91]);
-  expect(cropSamples(pages, 77)).toEqual(cropSamples(pages, 3));
+  expect(sampledPages(pages, 3)).toEqual([11, 31, 51, 71, 91]);
+  expect(sampledPages(pages, 77)).toEqual(sampledPages(pages, 3));
 });

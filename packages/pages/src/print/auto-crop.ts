@@ -10,6 +10,12 @@ const MARGIN = 0.02;
 /** Of the page: a stamp lies this exactly where it does on other pages, and no handwriting does. */
 const SAME_PLACE = 0.01;
 
+/** What a page tells of where the book's print usually lies. */
+export interface CropSample {
+  frame: Pick<PageFrame, 'size' | 'sheetSize'>;
+  print: Pick<PrintLayout, 'box' | 'outliers'>;
+}
+
 /** An uncropped page and the print found on it. */
 export interface MeasuredPage {
   frame: PageFrame;
@@ -17,7 +23,7 @@ export interface MeasuredPage {
 }
 
 /** The pages whose print steadies the crop of `page`: the same few for every page on its side of the book. */
-export function cropSamples(pages: readonly Page[], page: number): number[] {
+export function sampledPages(pages: readonly Page[], page: number): number[] {
   const kindOf = (index: number): string => `${pages[index]?.side} ${isOddPage(index, pages[index]?.side ?? 'whole')}`;
   const kind = kindOf(page);
   return evenlySpaced(
@@ -39,7 +45,7 @@ const isSame = (a: Rect, b: Rect): boolean =>
   Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y), Math.abs(a.w - b.w), Math.abs(a.h - b.h)) < SAME_PLACE;
 
 /** All of a page's print, but for a stamp that most of the samples repeat. */
-function keptBox({ print }: MeasuredPage, samples: readonly MeasuredPage[]): Rect | null {
+function keptBox({ print }: CropSample, samples: readonly CropSample[]): Rect | null {
   const isStamp = (strip: Rect): boolean =>
     samples.filter((sample) => sample.print.outliers.some((other) => isSame(strip, other))).length >
     Math.max(1, samples.length / 2);
@@ -47,10 +53,10 @@ function keptBox({ print }: MeasuredPage, samples: readonly MeasuredPage[]): Rec
   return kept.length > 0 ? unionOf(kept) : null;
 }
 
-function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly MeasuredPage[]): [number, number] {
+function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly CropSample[]): [number, number] {
   const ends = (rect: Rect): [number, number] => [rect[axis.start], rect[axis.start] + rect[axis.length]];
   const box = keptBox(own, samples);
-  const shareOfSheet = ({ size, sheetSize }: PageFrame): number => size[axis.side] / sheetSize[axis.side];
+  const shareOfSheet = ({ size, sheetSize }: CropSample['frame']): number => size[axis.side] / sheetSize[axis.side];
   // Halves differ in width with the gutter, so lengths are compared on the sheet.
   const votes = samples.flatMap((sample) => {
     const [vote, scale] = [keptBox(sample, samples), shareOfSheet(sample.frame) / shareOfSheet(own.frame)];
@@ -71,14 +77,14 @@ function insetsAlong(axis: Axis, own: MeasuredPage, samples: readonly MeasuredPa
  * The samples' usual print box, widened to hold this page's own print, plus a margin.
  * Blank samples have no vote.
  */
-export function autoInsets(own: MeasuredPage, samples: readonly MeasuredPage[]): Insets {
+export function autoInsets(own: MeasuredPage, samples: readonly CropSample[]): Insets {
   const [left, right] = insetsAlong(ACROSS, own, samples);
   const [top, bottom] = insetsAlong(DOWN, own, samples);
   return { top, right, bottom, left };
 }
 
 /** The page as auto-crop shows it. An upright crop can't remove a clamp or a leaning edge, so those are painted over. */
-export function autoFrame(own: MeasuredPage, samples: readonly MeasuredPage[]): PageFrame {
+export function autoFrame(own: MeasuredPage, samples: readonly CropSample[]): PageFrame {
   const cropped = cropFrame(own.frame, autoInsets(own, samples));
   return own.print.extent ? { ...cropped, trimmed: own.print.extent } : cropped;
 }

@@ -6,7 +6,7 @@ import {
   chosenCut,
   cropFrame,
   cropModeOf,
-  cropSamples,
+  type CropSample,
   type CropSettings,
   type Cut,
   frameOf,
@@ -23,6 +23,7 @@ import {
   type Pagination,
   type Place,
   type PrintLayout,
+  sampledPages,
 } from '@reader/pages';
 import pLimit from 'p-limit';
 import type { View } from '../protocol/index.ts';
@@ -35,6 +36,11 @@ export interface PrintedPage extends MeasuredPage {
   print: PrintLayout;
 }
 
+const sampleOf = ({ frame: { size, sheetSize }, print: { box, outliers } }: PrintedPage): CropSample => ({
+  frame: { size, sheetSize },
+  print: { box, outliers },
+});
+
 /**
  * The frames of a book's pages under one choice of split and crop. A frame is an estimate until its gutter, shape and
  * print have been found. Then it is settled, and never changes again.
@@ -44,7 +50,7 @@ export class Frames {
   private readonly findings: Findings;
   private readonly view: Pick<View, 'split' | 'crop'>;
   private readonly settled = new Map<number, PageFrame>();
-  private readonly samples = new Map<string, Promise<PrintedPage[]>>();
+  private readonly samples = new Map<string, Promise<CropSample[]>>();
   private readonly inTurn = pLimit(EXAMINED_AT_ONCE);
   private readonly lifetime = new AbortController();
   private firstAutoInsets: Insets | undefined;
@@ -115,22 +121,34 @@ export class Frames {
     // The page's own sheet comes last, so that it is still decoded when it is painted.
     const sampled = this.samplesFor(page);
     const findOwn = (): Promise<PrintedPage> => this.printed(page, signal);
-    const isSample = cropSamples(this.pagination.pages, page).includes(page);
+    const isSample = sampledPages(this.pagination.pages, page).includes(page);
     const [samples, own] = await Promise.all([sampled, isSample ? sampled.then(findOwn) : this.inTurn(findOwn)]);
     this.firstAutoInsets ??= autoInsets(own, samples);
     return autoFrame(own, samples);
   }
 
   /** Many pages wait for the same samples, so no one page's cancellation stops them. */
-  private samplesFor(page: number): Promise<PrintedPage[]> {
+  private samplesFor(page: number): Promise<CropSample[]> {
     const { side } = this.pageAt(page);
     const kind = `${side} ${isOddPage(page, side)}`;
-    const examine = (sample: number): Promise<PrintedPage | never[]> =>
-      this.printed(sample, this.lifetime.signal).catch(() => []);
-    const furthestFirst = (): number[] =>
-      cropSamples(this.pagination.pages, page).sort((a, b) => Math.abs(b - page) - Math.abs(a - page));
-    const samples = this.samples.get(kind) ?? this.inTurn.map(furthestFirst(), examine).then((found) => found.flat());
+    const samples = this.samples.get(kind) ?? this.findSamples(kind, page);
     this.samples.set(kind, samples);
+    return samples;
+  }
+
+  private async findSamples(kind: string, near: number): Promise<CropSample[]> {
+    const { split } = this.view;
+    const sampled = sampledPages(this.pagination.pages, near);
+    const settingsOf = (page: Page): unknown => [page, chosenCut(page.sheet, split), split.tilts?.[pageKey(page)]];
+    const basis = JSON.stringify([split.straighten, sampled.map((page) => settingsOf(this.pageAt(page)))]);
+    const known = this.findings.knownSamples(kind, basis);
+    if (known) return known;
+    const furthestFirst = [...sampled].sort((a, b) => Math.abs(b - near) - Math.abs(a - near));
+    const examine = (page: number): Promise<CropSample | never[]> =>
+      this.printed(page, this.lifetime.signal).then(sampleOf, () => []);
+    const samples = (await this.inTurn.map(furthestFirst, examine)).flat();
+    // A sample that failed may be read another time.
+    if (samples.length === sampled.length) this.findings.keepSamples(kind, basis, samples);
     return samples;
   }
 

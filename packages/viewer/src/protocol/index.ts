@@ -8,7 +8,15 @@ export * from './failure.ts';
 export * from './jobs.ts';
 export * from './kept-text.ts';
 export * from './surface.ts';
-export type { BookFile, EncodedImage, FailureCode, FileMetadata, LinkTarget, OutlineEntry } from './shapes.ts';
+export type {
+  BookFile,
+  EncodedImage,
+  FailureCode,
+  FileMetadata,
+  KeptSamples,
+  LinkTarget,
+  OutlineEntry,
+} from './shapes.ts';
 
 export const viewerCalls = { ...jobCalls, ...surfaceCalls };
 export const viewerEvents = { ...jobEvents, ...surfaceEvents };

@@ -47,6 +47,14 @@ const reflow = z.object({
 });
 export const frame = printedFrame.extend({ reflow: reflow.optional() });
 
+const cropSample = z.object({
+  frame: z.object({ size, sheetSize: size }),
+  print: z.object({ box: rect.nullable(), outliers: z.array(rect) }),
+});
+/** Auto-crop's samples for each kind of page. `basis` says which pages they are, and how those were cut and turned. */
+export const keptSamples = z.record(z.string(), z.object({ basis: z.string(), samples: z.array(cropSample) }));
+export type KeptSamples = z.infer<typeof keptSamples>;
+
 /** An encoded image, as base64. */
 export const image = z.object({
   base64: z.string(),

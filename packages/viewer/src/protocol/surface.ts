@@ -10,7 +10,20 @@ import type {
 } from '@reader/pages';
 import { z } from 'zod';
 import { call } from './call.ts';
-import { comment, type BookFile, failureCode, frame, image, index, place, rect, sheet, sheetSplit } from './shapes.ts';
+import {
+  comment,
+  type BookFile,
+  failureCode,
+  frame,
+  image,
+  index,
+  type KeptSamples,
+  keptSamples,
+  place,
+  rect,
+  sheet,
+  sheetSplit,
+} from './shapes.ts';
 
 export interface PageColours {
   paper: string;
@@ -76,7 +89,7 @@ export const surfaceCalls = {
     zoom: number;
     view: View;
     text: SurfaceText;
-    known: { sheets: Sheet[] | null; splits: Record<string, SheetSplit> };
+    known: { sheets: Sheet[] | null; splits: Record<string, SheetSplit>; cropSamples: KeptSamples };
   }>()(z.object({ sheets: z.array(sheet) })),
   hide: call<null>()(z.null()),
   /** Keeps the reader on the same spot. */
@@ -129,6 +142,8 @@ export const surfaceEvents = {
   lookingAtPrint: z.boolean(),
   centreTapped: z.null(),
   splitFound: z.object({ sheet: index, split: sheetSplit }),
+  /** All of them, to replace what was kept. */
+  cropSamplesFound: keptSamples,
   /** Null when the selection is cleared. A long press where there is no text selects a place with no rects. */
   selected: z
     .object({

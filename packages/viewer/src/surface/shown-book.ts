@@ -77,7 +77,11 @@ export class ShownBook {
     const zoom = view.reflow ? 1 : clamp(opening.zoom, 1, MAX_ZOOM);
     this.emit = emit;
     this.view = view;
-    this.findings = new Findings(book, opening.known.splits, (sheet, split) => emit('splitFound', { sheet, split }));
+    this.findings = new Findings(book, {
+      ...opening.known,
+      onSplit: (sheet, split) => emit('splitFound', { sheet, split }),
+      onCropSamples: (all) => emit('cropSamplesFound', all),
+    });
     this.reflow = new ReflowControl(this, view.reflow?.textSize ?? null);
     this.overlays = new Overlays(book, emit, {
       text,

@@ -18,7 +18,7 @@ function setUp(mode: 'off' | 'auto', direction: 'ltr' | 'rtl' = 'ltr', findSplit
   const findShape: OpenBook['findShape'] = async ({ side }) => ({ tilt: side === 'left' ? 3 : -2 });
   const book = { sheets, findSplit, findShape, findPrint: async () => PRINT } as unknown as OpenBook;
   const onSplit = vi.fn();
-  const printed = new PrintedPages(new Findings(book, { 3: LEANING }, onSplit), {
+  const printed = new PrintedPages(new Findings(book, { splits: { 3: LEANING }, onSplit }), {
     split: { enabled: true, direction, straighten: true, cutForAll: null, overrides: {} },
     crop: { mode, scope: 'all', insets: NO_INSETS, oddInsets: null, evenInsets: null },
   });
