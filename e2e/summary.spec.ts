@@ -3,6 +3,7 @@ import { SAMPLES } from '../tools/paths.ts';
 import { exportAs } from './support/annotations.ts';
 import { bookMenu, importBooks } from './support/library.ts';
 import { button, expectReading, goToPage, radio, readBook, selectAt, useTool } from './support/reader.ts';
+import { boxOf } from './support/surface.ts';
 
 const editor = (page: Page): Locator => page.getByRole('textbox', { name: 'Summary' });
 
@@ -42,6 +43,19 @@ test('a quote comes from the selection or from a scrap, and PDF prints the same 
   await expect(page.locator('body')).toHaveAttribute('data-printed', /<blockquote>/);
   await button(page, 'Back').click();
   await expectReading(page, 3);
+});
+
+test('the preview sets right-to-left blocks and their markers from the right', async ({ page }) => {
+  await importBooks(page, [SAMPLES.pdf]);
+  await bookMenu(page, undefined, 'Summary');
+  await editor(page).fill('# משפט\n\n7. הוכחה\n\nProof');
+  await radio(page, 'Preview').click();
+  const leftOf = async (text: string) =>
+    (await boxOf(page.getByTestId('summary-preview').getByText(text, { exact: true }))).x;
+  expect(await leftOf('7.')).toBeGreaterThan(await leftOf('הוכחה'));
+  expect(await leftOf('הוכחה')).toBeGreaterThan(250);
+  expect(await leftOf('משפט')).toBeGreaterThan(250);
+  expect(await leftOf('Proof')).toBeLessThan(30);
 });
 
 test('the preview of a long summary draws what is near the screen, and scrolls to its end', async ({ page }) => {

@@ -77,9 +77,11 @@ export function SummaryPreview({ markdown }: { markdown: string }): ReactElement
       tabIndex={0}
       data={blocks}
       renderItem={({ item }) => (
-        <Markdown markdownit={summaryParser()} rules={rules} style={style} onLinkPress={openLink}>
-          {item as unknown as ReactNode}
-        </Markdown>
+        <View style={item[0]?.attributes['dir'] === 'rtl' && styles.fromRight}>
+          <Markdown markdownit={summaryParser()} rules={rules} style={style} onLinkPress={openLink}>
+            {item as unknown as ReactNode}
+          </Markdown>
+        </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -89,5 +91,6 @@ export function SummaryPreview({ markdown }: { markdown: string }): ReactElement
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingTop: 0 },
+  fromRight: Platform.OS === 'web' ? { writingDirection: 'rtl' } : { direction: 'rtl' },
   heading: { flexDirection: 'row', marginTop: 12, marginBottom: 4 },
 });
