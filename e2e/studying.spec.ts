@@ -15,7 +15,7 @@ import {
   useTool,
 } from './support/reader.ts';
 import { finishSentence, said, standInForVoice } from './support/speech.ts';
-import { bookPage, boxOf, expectSharp, longPress, stage, tap, viewerFrame } from './support/surface.ts';
+import { bookPage, boxOf, expectSharp, expectTextSize, longPress, stage, tap, viewerFrame } from './support/surface.ts';
 
 /** Only the PDF has links of its own; in the others, references are found in the text. */
 const VISITS = [
@@ -24,6 +24,9 @@ const VISITS = [
   { width: 390, height: 844, book: 'pdf', display: ['Reflow', 'Slide'] },
   { width: 844, height: 390, book: 'pdf', display: [] },
   { width: 1180, height: 820, book: 'djvu', display: ['Slide', 'Sepia'] },
+  { width: 320, height: 568, book: 'scanWithText', display: ['Split spreads', 'Reflow', 'Curl'] },
+  { width: 844, height: 390, book: 'scanWithText', display: ['Split spreads', 'Reflow', 'Slide', 'Night'] },
+  { width: 1180, height: 820, book: 'scanWithText', display: ['Split spreads', 'Reflow'] },
 ] as const;
 
 const lit = (page: Page): Locator => viewerFrame(page).locator('.leaf:not([hidden]) .lit .box').first();
@@ -131,6 +134,10 @@ for (const { book, display, ...viewport } of VISITS) {
       await button(page, 'Stop').click();
       await goToPage(page, 5);
       await startDrawing(page);
+      await expectTextSize(page, 'printed');
+      // From reflowed text a wide screen goes to the line that was being read, which may be far down the page.
+      if (viewport.width > viewport.height && display.some((choice) => choice === 'Reflow'))
+        return expectSharp(page, 5);
       const tools = await boxOf(page.getByRole('radiogroup', { name: 'Tool' }));
       expect((await boxOf(bookPage(page, 5))).y).toBeGreaterThanOrEqual(tools.y + tools.h);
     });
