@@ -29,8 +29,8 @@ export interface Drawing {
 }
 
 export interface DrawnPicture extends Picture {
-  /** Hands the picture over without copying it. Null once `data` has been read, since that may have been changed. */
-  takeBitmap?(): ImageBitmap | null;
+  /** Hands runs of whole rows over without reading them. Null once `data` has been read, since that may have been changed. */
+  takeBitmaps?(strips: Rect[]): Promise<ImageBitmap[]> | null;
 }
 
 /** A small picture of a whole sheet, and what the file says about how it was made. */

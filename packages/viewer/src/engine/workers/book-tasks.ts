@@ -18,6 +18,7 @@ import { type BookDocument, type DrawnPicture, type Opening, sheetsOf, wholeShee
 import { encodeCanvas } from '../encode.ts';
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
+import { bitmapOf } from '../paint/bitmap.ts';
 import { createPainter } from '../paint/painter.ts';
 import { analyse } from '../reflow/analysis.ts';
 import { withReflow } from '../reflow/painter.ts';
@@ -37,15 +38,9 @@ const SHEETS_SAMPLED_FOR_TEXT = 9;
 const imageDataOf = ({ data, width, height }: Picture): ImageData =>
   new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
 
-const rowsOf = ({ data, width }: Picture, { y, h }: Rect): ImageData =>
-  imageDataOf({ data: data.subarray(4 * width * y, 4 * width * (y + h)), width, height: h });
-
-async function cutUp(picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap[]> {
-  const whole = picture.takeBitmap?.();
-  if (!whole) return Promise.all(strips.map((strip) => createImageBitmap(rowsOf(picture, strip))));
-  if (strips.length === 1) return [whole];
-  return Promise.all(strips.map(({ x, y, w, h }) => createImageBitmap(whole, x, y, w, h))).finally(() => whole.close());
-}
+const cutUp = async (picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap[]> =>
+  picture.takeBitmaps?.(strips) ??
+  strips.map((strip) => bitmapOf(strip, (context) => context.putImageData(imageDataOf(picture), 0, -strip.y)));
 
 function encode(picture: Picture): Promise<EncodedImage> {
   const canvas = new OffscreenCanvas(picture.width, picture.height);

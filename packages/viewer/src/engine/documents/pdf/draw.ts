@@ -1,13 +1,20 @@
+import type { Rect, Size } from '@reader/pages';
 import type { PDFPageProxy } from '#pdfjs';
+import { bitmapOf } from '../../paint/bitmap.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import { finishUnlessCancelled } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
+import { empty, giveBack, takeCanvas } from './spare-canvases.ts';
 
 const BAND_PIXELS = 60_000;
 
 /** Each reading makes a buffer. Small ones that are freed at once take half the time, and leave no garbage. */
-function readPixels(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8ClampedArray): Uint8ClampedArray {
-  const { width, height } = canvas;
+function readPixels(
+  canvas: OffscreenCanvas,
+  { width, height }: Size,
+  platform: PdfPlatform,
+  into?: Uint8ClampedArray,
+): Uint8ClampedArray {
   const pixels = into?.subarray(0, 4 * width * height) ?? new Uint8ClampedArray(4 * width * height);
   const rows = Math.ceil(BAND_PIXELS / width);
   for (let top = 0; top < height; top += rows) {
@@ -15,25 +22,31 @@ function readPixels(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8
     pixels.set(data, 4 * width * top);
     platform.discard?.(data.buffer);
   }
+  giveBack(canvas);
   return pixels;
 }
 
+async function cutUp(canvas: OffscreenCanvas, strips: Rect[]): Promise<ImageBitmap[]> {
+  const isWhole = strips.length === 1 && strips[0]!.w === canvas.width && strips[0]!.h === canvas.height;
+  // A bitmap of all of a canvas shares its pixels, for as long as neither changes.
+  const bitmaps = isWhole
+    ? [await createImageBitmap(canvas)]
+    : strips.map((strip) => bitmapOf(strip, (context) => context.drawImage(canvas, 0, -strip.y)));
+  // One that is too large for pictures of one strip would have each of them copied.
+  if (isWhole || strips.length > 1) giveBack(canvas);
+  else empty(canvas);
+  return bitmaps;
+}
+
 /** Reads the pixels back only if someone asks for them: that takes longer than drawing a page of text. */
-function pictureOn(canvas: OffscreenCanvas, platform: PdfPlatform, into?: Uint8ClampedArray): DrawnPicture {
-  const { width, height } = canvas;
+function pictureOn(canvas: OffscreenCanvas, size: Size, platform: PdfPlatform, into?: Uint8ClampedArray): DrawnPicture {
   let data: Uint8ClampedArray | undefined;
-  function emptying<Value>(value: Value): Value {
-    // Safari frees a canvas only when it is emptied.
-    Object.assign(canvas, { width: 0, height: 0 });
-    return value;
-  }
   return {
-    width,
-    height,
+    ...size,
     get data() {
-      return (data ??= emptying(readPixels(canvas, platform, into)));
+      return (data ??= readPixels(canvas, size, platform, into));
     },
-    takeBitmap: () => (data ? null : emptying(canvas.transferToImageBitmap())),
+    takeBitmaps: (strips) => (data ? null : cutUp(canvas, strips)),
   };
 }
 
@@ -49,7 +62,8 @@ export async function drawPage(
   const viewport = page.getViewport({ scale: size.width / natural.width });
   // Any stretch makes thin lines three times slower to draw, so mere rounding is not made up for.
   const stretch = Math.round(viewport.height) === size.height ? 1 : size.height / viewport.height;
-  const canvas = platform.createCanvas(region.w, region.h);
+  const drawn = { width: region.w, height: region.h };
+  const canvas = takeCanvas(drawn, platform);
   // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
   canvas.getContext('2d', { willReadFrequently: true });
   const task = page.render({
@@ -60,5 +74,5 @@ export async function drawPage(
   });
   task.onContinue = platform.pause;
   await finishUnlessCancelled(task, signal);
-  return pictureOn(canvas, platform, into);
+  return pictureOn(canvas, drawn, platform, into);
 }
