@@ -1,6 +1,6 @@
 // Each way in which a PDF's glyphs differ from the words that a person sees.
 import { copyText, legibilityOf, readWords } from '@reader/pages';
-import { PDFDocument, PDFName } from 'pdf-lib';
+import { PDFDocument, PDFName, StandardFonts } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { sourceOf } from './generated-pdf.ts';
 import { openPdf } from './pdf.ts';
@@ -65,6 +65,15 @@ async function read(content: string, plan: FontPlan = {}, form = ''): Promise<st
 /** As TeX sets text: a gap for each space, and ⟨ for a step back over an accent. */
 const tex = (text: string) =>
   `[(${text.replace(/\\/g, '\\\\').replaceAll(' ', ')-333(').replaceAll('⟨', ')500(')})] TJ`;
+
+it('tells a face of fixed pitch by the widths of its glyphs', async () => {
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage([SIZE.width, SIZE.height]);
+  for (const [at, name] of [StandardFonts.Courier, StandardFonts.TimesRoman, StandardFonts.Helvetica].entries())
+    page.drawText('while', { font: await pdf.embedFont(name), x: 40, y: 350 - 40 * at });
+  const words = await (await openPdf(sourceOf(await pdf.save()))).words(0);
+  expect(words.map(({ isFixedPitch }) => isFixedPitch)).toEqual([true, false, false]);
+});
 
 describe('accents drawn as glyphs of their own', () => {
   const map = { '1': '¨', '2': '´', '3': '˝', '4': 'ˇ', '5': '¸', '6': 'ı', '7': 'ˆ' };

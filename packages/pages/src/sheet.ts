@@ -23,6 +23,8 @@ export interface Word {
   isTight?: boolean;
   /** The name of its font, where the file has fonts. */
   face?: string;
+  /** All the letters of that font are equally wide, as in code. */
+  isFixedPitch?: boolean;
 }
 
 /** RGBA, row by row from the top. */

@@ -4,7 +4,8 @@ import type { Box } from '../src/print/blobs.ts';
 import { boxAround } from '../src/layout/boxes.ts';
 import { noise } from './pictures.ts';
 
-export type Kind = 'prose' | 'heading' | 'list' | 'formula' | 'table' | 'code' | 'figure' | 'framed' | 'squares';
+export type Kind =
+  'prose' | 'heading' | 'list' | 'formula' | 'table' | 'code' | 'figure' | 'framed' | 'titled' | 'squares';
 
 export interface PagePlan {
   seed: number;
@@ -220,6 +221,17 @@ export function typeset({
       y += 1.6;
       paragraph(left + 1, left + 1, right - 1, 3);
       put(outline(right - left, y - top), left, top);
+      y += 2;
+    },
+    titled(left, right) {
+      const top = (y += 1.2);
+      const title = [0, 7, 6, 1, 7].map((letter) => LETTERS[letter]!);
+      const [middle, half] = [(right - left) / 2, lengthOf(title) / 2];
+      page.words.push([putWord(title, left + middle - half, top + 0.2)]);
+      y += 1.8;
+      paragraph(left + 1, left + 1, right - 1, 3);
+      const sides = outline(right - left, y - top).slice(1);
+      put([...sides, [0, 0, middle - half - 0.4, 0.08], [middle + half + 0.4, 0, right - left, 0.08]], left, top);
       y += 2;
     },
     squares(left, right) {

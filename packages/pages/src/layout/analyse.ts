@@ -7,7 +7,7 @@ import { overlapAcross, overlapDown, sumOf } from './boxes.ts';
 import { createCutter } from './cutouts.ts';
 import { isRightToLeft } from './direction.ts';
 import { SMALLEST_FIGURE } from './figures.ts';
-import { type Hint, hyphenKeeper } from './hyphens.ts';
+import { boxOfHint, type Hint, hyphenKeeper } from './hints.ts';
 import { findInkMarks, findTints, type Mark, mirrored, paperToneOf } from './ink-marks.ts';
 import { marginalBlocksOf, stampBlockOf } from './marginal-blocks.ts';
 import { divideAtMargins, isScanEdge, withoutSlivers } from './margins.ts';
@@ -92,8 +92,13 @@ export function analysePage(picture: Picture, { size: points, hints = [], isScan
     .filter((tint) => !isScan || clearanceIn(whole, tint) > em / 2)
     .map((tint) => (rightToLeft ? flipped(tint) : tint));
   const hyphenates = !rightToLeft && type.writing === 'letters';
+  // The unseen font of a scan's text layer says nothing of the print, and square characters are all equally wide.
+  const typedWords = (hyphenates && !isScan ? hints : []).flatMap((hint) =>
+    hint.isFixedPitch ? [boxOfHint(hint, size)] : [],
+  );
+  const isTypeset = typedWords.length > 0 && typedWords.length < 0.8 * hints.length;
   const context: PageContext = {
-    script: { ...type, isScan, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
+    script: { ...type, isScan, typedWords, isTypeset, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
     cut: createCutter(rightToLeft ? marks : withoutGrain(ink), size, em),
   };
 

@@ -176,12 +176,13 @@ function blockOf(part: Part, spaceAbove: number, all: readonly Part[], context: 
     const inner = boxAround([part.frame.inner, grown(boxAround(contents), 1)]);
     const blocks = blocksOf(contents, [], context);
     const prose = proseWidthIn(blocks);
+    const outer = context.cut(part.marks, part);
     const isOnlyType = blocks.length <= 3 && contents.every((mark) => heightOf(mark) < SMALLEST_FIGURE * em);
     if (isOnlyType || (prose > 12 * em && prose > 0.4 * sumOf(contents, widthOf)))
       return {
         ...setting,
         kind: 'panel',
-        outer: boxAround([context.cut(part.marks, part), grown(inner, 1)]),
+        outer: { ...outer, ...boxAround([outer, grown(inner, 1)]) },
         inner,
         isTinted,
         blocks,

@@ -1,4 +1,4 @@
-import { heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import { evenlySpaced, median, quantile } from '../statistics.ts';
 import { sumOf, turned } from './boxes.ts';
 import type { Mark } from './ink-marks.ts';
@@ -22,6 +22,10 @@ export interface BodyType {
   writing: 'letters' | 'joined' | 'square';
   /** Its lines may be bent, and its letters blurred. */
   isScan?: boolean;
+  /** Where the text layer has words in a face of fixed pitch. */
+  typedWords?: readonly Box[];
+  /** The text layer shows that much of the page is in other faces, so it is not typewritten. */
+  isTypeset?: boolean;
 }
 
 /** The height of the rows that hold most of a word's ink: that of its small letters, or of square characters. */

@@ -47,6 +47,16 @@ function united(figures: Figure[], reach: number): Figure[] {
   return kept;
 }
 
+/** The words that stand in a gap of a frame's top side, half within it. */
+function titleOn(frame: Box, marks: readonly Mark[], em: number): Mark[] {
+  const near = marks.filter(
+    (mark) => mark.top < frame.top + 0.3 * em && mark.bottom > frame.top - 0.3 * em && heightOf(mark) < 2 * em,
+  );
+  return runsOf(near, em, em)
+    .filter((run) => run.top < frame.top && overlapAcross(frame, run) > 0)
+    .flatMap(({ members }) => members.map((index) => near[index]!));
+}
+
 /** Takes the frames and tints that hold something out of `marks`, the largest first. */
 function findFrames(marks: Mark[], tints: readonly Box[], em: number): { frames: Figure[]; rest: Mark[] } {
   const outlines = marks
@@ -59,9 +69,10 @@ function findFrames(marks: Mark[], tints: readonly Box[], em: number): { frames:
   let rest = marks;
   for (const { box, inner, own } of [...outlines, ...shaded].sort((a, b) => widthOf(b.box) - widthOf(a.box))) {
     if (!inner || frames.some((frame) => holdsCentre(frame, box))) continue;
+    const title = titleOn(box, rest, em);
     const [held, outside] = partition(
       rest,
-      (mark) => mark === own || (holdsCentre(box, mark) && widthOf(mark) <= widthOf(box)),
+      (mark) => mark === own || (holdsCentre(box, mark) && widthOf(mark) <= widthOf(box) && !title.includes(mark)),
     );
     const contents = held.filter((mark) => mark !== own);
     if (

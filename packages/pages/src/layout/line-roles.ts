@@ -1,4 +1,5 @@
 import { heightOf, widthOf } from '../print/blobs.ts';
+import type { BodyType } from './body-type.ts';
 import { overlapDown } from './boxes.ts';
 import {
   areClose,
@@ -132,8 +133,8 @@ const isBraced = (line: Line, others: readonly (Line | undefined)[], em: number)
   );
 
 /** What each of a column's lines is. When it is unsure, it does not say prose. */
-export function rolesOf(lines: readonly Line[], column: Column): Role[] {
-  const [code, tables] = [findCode(lines, column), new Set(findTables(lines, column))];
+export function rolesOf(lines: readonly Line[], column: Column, type: BodyType): Role[] {
+  const [code, tables] = [findCode(lines, column, type), new Set(findTables(lines, column))];
   const roles: Role[] = [];
   lines.forEach((line, at) => {
     const before = roles[at - 1] === 'prose' ? lines[at - 1] : undefined;

@@ -1,9 +1,9 @@
 import { clamp } from '../geometry.ts';
-import { heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import { median } from '../statistics.ts';
 import { throughWords } from './baseline.ts';
 import type { BodyType } from './body-type.ts';
-import { boxAround } from './boxes.ts';
+import { boxAround, holdsCentre, overlapDown } from './boxes.ts';
 import { type Cluster, clustersOf, gapsBetween } from './clusters.ts';
 import type { Mark } from './ink-marks.ts';
 import { pitchOf } from './pitch.ts';
@@ -22,6 +22,8 @@ export interface Line extends Row, Wording {
   /** How well its letters keep one pitch, as a typewriter's do, up to 1. Null if it has too few to tell. */
   evenness: number | null;
   pitch: number;
+  /** For each word, the one of the page's `typedWords` that it is part of. */
+  typedIn: (Box | undefined)[];
   /** It holds a large operator or bracket, or a tall fraction. */
   isTall: boolean;
 }
@@ -68,6 +70,7 @@ export function describeRow(row: Row, type: BodyType): Line {
   const spaces = gapsBetween(words).filter((gap) => gap < 1.5 * em);
   const { wordShare, plainWords, symbols, hasSign } = wordingOf(words, { ...row, baseline }, type);
   const { left, top, right, bottom } = boxAround(marks);
+  const typedWords = type.typedWords?.filter((word) => overlapDown(word, row) > 0);
   const hasTallPart = (): boolean =>
     marks.some((mark) => heightOf(mark) > TALLEST_LETTER * em) || words.some((word) => heightOf(word) > 1.7 * em);
   return {
@@ -87,6 +90,7 @@ export function describeRow(row: Row, type: BodyType): Line {
     space: spaces.length > 0 && type.writing !== 'square' ? median(spaces) : 0.3 * em,
     evenness: measured?.evenness ?? null,
     pitch: measured?.pitch ?? 0,
+    typedIn: words.map((word) => typedWords?.find((typed) => holdsCentre(typed, word))),
     isTall: bottom - top > 1.7 * row.em && hasTallPart(),
   };
 }

@@ -1,11 +1,13 @@
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import { median } from '../statistics.ts';
+import type { BodyType } from './body-type.ts';
 import { overlapDown, stretchesOf, sumOf } from './boxes.ts';
 import { clustersOf, gapsBetween } from './clusters.ts';
 import { areClose, type Column, FLUSH, isFull, wideGapsOf, WORDY } from './column.ts';
 import { endsSentence, startsWithLabel } from './line-ends.ts';
 import { FIXED_PITCH, type Line } from './lines.ts';
 import { shapeOf } from './symbols.ts';
+import { inTypedFace, isMostlyTyped } from './typed-lines.ts';
 
 export const hasFixedPitch = (line: Line): boolean => line.evenness !== null && line.evenness > FIXED_PITCH;
 
@@ -155,7 +157,14 @@ function withNeighbours(code: Set<Line>, lines: readonly Line[], column: Column)
   return code;
 }
 
-export function findCode(lines: readonly Line[], column: Column): Set<Line> {
-  if (isTypewritten(lines, column)) return new Set();
-  return withNeighbours(new Set([...inFixedPitch(lines, column), ...inShortLines(lines, column)]), lines, column);
+export function findCode(lines: readonly Line[], column: Column, { isTypeset }: BodyType): Set<Line> {
+  if (!isTypeset && isTypewritten(lines, column)) return new Set();
+  const seen = withNeighbours(new Set([...inFixedPitch(lines, column), ...inShortLines(lines, column)]), lines, column);
+  // Where the text layer shows a listing, it knows its ends better than the pixels do.
+  const confirmed = stretchesOf(lines, (a, b) => seen.has(a) && seen.has(b))
+    .filter(([first]) => seen.has(first!))
+    .flatMap((stretch) => (stretch.some(isMostlyTyped) ? stretch.filter(isMostlyTyped) : stretch));
+  // Some files give all glyphs one width and place each by itself, so a page with no other face needs its pixels to agree.
+  const typed = isTypeset || lines.some(hasFixedPitch) ? inTypedFace(lines, column) : [];
+  return new Set([...confirmed, ...typed]);
 }

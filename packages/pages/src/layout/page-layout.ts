@@ -57,7 +57,7 @@ export interface Rule extends Setting {
 /** Prose in a printed frame or on a tint. The frame's ink lies between `outer` and `inner`. */
 export interface Panel extends Setting {
   kind: 'panel';
-  outer: Box;
+  outer: Cutout;
   inner: Box;
   isTinted: boolean;
   blocks: Block[];

@@ -91,7 +91,7 @@ export function partsOf(marks: readonly Mark[], figures: readonly Figure[], type
           plainLines: [],
           formulaLines: [],
         };
-  const roles = rolesOf(lines, column);
+  const roles = rolesOf(lines, column, type);
   const wordy = lines.filter((_, at) => roles[at] === 'prose');
 
   const [initials, drawn] = partition(

@@ -79,6 +79,8 @@ function withoutHyphen(line: Line, script: Script): Cluster | null {
 
 /** A line should not start with a sign such as =, nor leave the short term after it for the next line. */
 function isTied(line: Line, at: number): boolean {
+  // In a fixed pitch, the room round a dot or a bracket looks like a space.
+  if (line.typedIn[at] && line.typedIn[at] === line.typedIn[at - 1]) return true;
   const isSign = (word: Cluster): boolean =>
     widthOf(word) > 0.45 * line.em &&
     widthOf(word) < 1.3 * line.em &&

@@ -48,7 +48,8 @@ export const isBeside = (whole: Box, line: Line): boolean => overlapDown(whole, 
 /** A line beside a large bracket or among a figure's parts is no prose, unless it is part of a text that runs by. */
 export function isHeld(line: Line, prose: readonly Line[], wholes: readonly WholePart[], column: Column): boolean {
   const { em, left, right } = column;
-  const beside = wholes.filter((whole) => whole.kind !== 'rule' && isBeside(whole, line));
+  const isTitleOf = (whole: WholePart): boolean => !!whole.frame && line.top < whole.top;
+  const beside = wholes.filter((whole) => whole.kind !== 'rule' && isBeside(whole, line) && !isTitleOf(whole));
   if (beside.length === 0) return false;
   const isLong = (any: Line): boolean => any.wordShare > 0.4 && widthOf(any) > Math.max(8 * em, 0.25 * (right - left));
   const above = prose[prose.indexOf(line) - 1];

@@ -182,6 +182,7 @@ describe('prose', () => {
         );
     expect(showsHyphen(['well-', 'known'])).toBe(false);
     expect(showsHyphen(['well-', 'known', 'well-known'])).toBe(true);
+    expect(showsHyphen(['primal–', 'dual'])).toBe(true);
   });
 
   it('stands on even baselines though its lines were bent', () => {
@@ -226,6 +227,15 @@ describe('prose', () => {
     expect(layout.blocks[1]).toMatchObject({ kind: 'panel', blocks: [{ kind: 'paragraph' }] });
   });
 
+  it('has the title that stands in its frame’s side above it, whole and once', () => {
+    const page = reflowed({ columns: [['prose', 'titled', 'prose']] });
+    expect(page.layout.blocks.map(({ kind }) => kind)).toEqual(['paragraph', 'paragraph', 'panel', 'paragraph']);
+    expect(page.layout.blocks[1]).toMatchObject({ pieces: [{}] });
+    const times = timesShown(page);
+    for (const hyphen of page.hyphens) eachPixel(hyphen, page.picture.width, (at) => (times[at] = 1));
+    expect(times.findIndex((count, at) => page.picture.data[4 * at] === 0 && count !== 1)).toBe(-1);
+  });
+
   it('flows from the right where paragraphs end on the left', () => {
     const { words, shown, layout } = reflowed({
       isMirrored: true,
@@ -251,6 +261,42 @@ describe('prose', () => {
     const { words, shown, picture } = reflowed({});
     const { top, bottom } = words[0]![0]!;
     expect(shown({ left: 0, top, right: picture.width, bottom })).toHaveLength(2);
+  });
+});
+
+describe('a face of fixed pitch in the text layer', () => {
+  const { picture, words } = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'prose', 'prose']] });
+  const blocksWith = (isTyped: (word: Box) => boolean, isScan = false) =>
+    pages.analysePage(picture, {
+      size: picture,
+      isScan,
+      hints: words.flat().map((box) => ({
+        text: 'word',
+        isFixedPitch: isTyped(box),
+        rect: {
+          x: box.left / picture.width,
+          y: box.top / picture.height,
+          w: (box.right - box.left) / picture.width,
+          h: (box.bottom - box.top) / picture.height,
+        },
+      })),
+    }).blocks;
+  const { pieces } = blocksWith(() => false)[1] as pages.Paragraph;
+  const isIn = (from: number, to: number) => (word: Box) => word.bottom > from - 1 && word.top < to;
+  const [first, last] = [pieces[0]!.baseline, pieces.at(-1)!.baseline];
+  const kindsWith = (...hint: Parameters<typeof blocksWith>) => blocksWith(...hint).map(({ kind }) => kind);
+
+  it('makes a listing of lines that look like prose', () => {
+    expect(kindsWith(isIn(first, last))).toEqual(['paragraph', 'whole', 'paragraph']);
+  });
+
+  it('leaves an address that ends a paragraph in it', () => {
+    expect(kindsWith(isIn(last, last))).toEqual(['paragraph', 'paragraph', 'paragraph']);
+  });
+
+  it('says nothing of a scan, or where a file gives every word that face', () => {
+    expect(kindsWith(() => true)).toEqual(['paragraph', 'paragraph', 'paragraph']);
+    expect(kindsWith(isIn(first, last), true)).toEqual(['paragraph', 'paragraph', 'paragraph']);
   });
 });
 

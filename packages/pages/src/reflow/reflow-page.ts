@@ -1,6 +1,7 @@
 import type { PageFrame } from '../frame.ts';
 import type { Rect, Size } from '../geometry.ts';
-import type { Block, PageLayout, Panel, Rule } from '../layout/page-layout.ts';
+import { overlaps } from '../layout/boxes.ts';
+import type { Block, Cutout, PageLayout, Panel, Rule } from '../layout/page-layout.ts';
 import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import { Galley, type Measure } from './galley.ts';
 import type { Patch, Reflow } from './patches.ts';
@@ -40,6 +41,19 @@ function setRule(galley: Galley, { body, share, align }: Rule, measure: Measure,
   galley.endLineAt(to.bottom);
 }
 
+/** A part of a cutout, with the holes that lie in that part. */
+function within(part: Box, { holes = [] }: Cutout): Cutout {
+  const inside = holes
+    .filter((hole) => overlaps(hole, part))
+    .map(({ left, top, right, bottom }) => ({
+      left: Math.max(left, part.left),
+      top: Math.max(top, part.top),
+      right: Math.min(right, part.right),
+      bottom: Math.min(bottom, part.bottom),
+    }));
+  return inside.length > 0 ? { ...part, holes: inside } : part;
+}
+
 /** The frame keeps its corners and its thickness, and its sides are stretched round the rewrapped text. */
 function setPanel(galley: Galley, { outer, inner, isTinted, blocks }: Panel, measure: Measure, setup: Setup): void {
   const scale = setup.textSize / setup.em;
@@ -62,7 +76,7 @@ function setPanel(galley: Galley, { outer, inner, isTinted, blocks }: Panel, mea
   for (const row of [0, 1, 2]) {
     for (const column of [0, 1, 2]) {
       const to = cell(xs, ys, column, row);
-      if (row !== 1 || column !== 1) galley.stretch(cell(printedXs, printedYs, column, row), to, scale);
+      if (row !== 1 || column !== 1) galley.stretch(within(cell(printedXs, printedYs, column, row), outer), to, scale);
       else if (isTinted) galley.stretch(tint, to, scale);
     }
   }

@@ -14,9 +14,9 @@ import { DAY_COLOURS } from '../../protocol/index.ts';
 import { type BookDocument, wholeOf } from '../documents/document.ts';
 import type { Painter } from '../paint/painter.ts';
 
-const hintsOf = (words: readonly Word[], frame: PageFrame): Pick<Word, 'text' | 'rect'>[] =>
+const hintsOf = (words: readonly Word[], frame: PageFrame): Word[] =>
   words
-    .map(({ text, rect }) => ({ text, rect: rectOnPage(frame, rect) }))
+    .map((word) => ({ ...word, rect: rectOnPage(frame, word.rect) }))
     .filter(({ rect }) => Object.values(centreOf(rect)).every((share) => share >= 0 && share <= 1));
 
 /** Analyses a page as the Day theme shows it: flat, on white paper, and without what a scan has round the print. */

@@ -1,4 +1,4 @@
-import { clamp, letterSpacedGaps, type Size, type Word } from '@reader/pages';
+import { clamp, letterSpacedGaps, median, type Size, type Word } from '@reader/pages';
 import { alongFrom, type Font, type Glyph, sharesLine } from './glyphs.ts';
 import { inReadingOrder, RIGHT_TO_LEFT } from './right-to-left.ts';
 
@@ -81,6 +81,7 @@ const faceOf = ({ name, isType3Font }: Font): string => (isType3Font ? '' : name
 
 interface FontFacts {
   face: string;
+  isFixedPitch: boolean;
   above: number;
   below: number;
 }
@@ -92,11 +93,19 @@ function extentOf(font: Font): { above: number; below: number } {
   return { above: clamp(font.ascent || 0, 0.78, 0.95), below: clamp(Math.abs(font.descent || 0), 0.22, 0.3) };
 }
 
+/** pdf.js's own flag also counts the default width, which a subset of a CID font leaves at one em. */
+function hasFixedPitch({ widths }: Font): boolean {
+  const used = Object.values(widths).filter((width) => !!width) as number[];
+  const usual = median(used);
+  return used.filter((width) => Math.abs(width - usual) < 0.005 * usual).length >= 0.95 * used.length;
+}
+
 const fontFacts = new WeakMap<Font, FontFacts>();
 
 function factsOf(font: Font): FontFacts {
   let facts = fontFacts.get(font);
-  if (!facts) fontFacts.set(font, (facts = { face: faceOf(font), ...extentOf(font) }));
+  if (!facts)
+    fontFacts.set(font, (facts = { face: faceOf(font), isFixedPitch: hasFixedPitch(font), ...extentOf(font) }));
   return facts;
 }
 
@@ -116,6 +125,7 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
     top = Math.min(top, y + Math.min(0, dy * width) + Math.min(-dx * above, dx * below));
     bottom = Math.max(bottom, y + Math.max(0, dy * width) + Math.max(-dx * above, dx * below));
   }
+  const { face, isFixedPitch } = factsOf(glyphs[(glyphs.length - 1) >> 1]!.font);
   return {
     text: (SHAPE.test(text) ? text.replace(SHAPES, plainShape) : text).trim(),
     rect: {
@@ -125,7 +135,8 @@ function wordOf(glyphs: readonly Glyph[], { width: sheetWidth, height: sheetHeig
       h: (bottom - top) / sheetHeight,
     },
     endsLine: false,
-    face: factsOf(glyphs[(glyphs.length - 1) >> 1]!.font).face,
+    face,
+    isFixedPitch,
   };
 }
 
