@@ -13,7 +13,7 @@ const SYMBOLS = memory.data(256);
 const WEIGHTS = memory.data(WEIGHED_RANKS * 4, 16);
 
 let lastRank = 0;
-let increment: u32 = 0;
+let lastIncrement: u32 = 0;
 let forgetting: u32 = 0;
 let marker = 0;
 
@@ -26,14 +26,16 @@ function readRaw(count: i32): i32 {
   return value;
 }
 
+function nextIncrement(last: u32): u32 {
+  const next = last + (last >> forgetting);
+  if (next <= 0x10000000) return next;
+  v128.store(WEIGHTS, i32x4.shr_u(v128.load(WEIGHTS), 24));
+  return next >> 24;
+}
+
 /** Moves a symbol forward as far as its recent frequency earns. */
-function promote(rank: i32): u8 {
+function promote(rank: i32, increment: u32): u8 {
   const symbol = load<u8>(SYMBOLS + rank);
-  increment += increment >> forgetting;
-  if (increment > 0x10000000) {
-    increment >>= 24;
-    v128.store(WEIGHTS, i32x4.shr_u(v128.load(WEIGHTS), 24));
-  }
   const weight = increment + (rank < WEIGHED_RANKS ? load<u32>(WEIGHTS + rank * 4) : 0);
   let to = rank;
   for (; to >= WEIGHED_RANKS + 16; to -= 16) v128.store(SYMBOLS + to - 15, v128.load(SYMBOLS + to - 16));
@@ -49,28 +51,39 @@ function promote(rank: i32): u8 {
 
 function readSymbols(column: usize, from: i32, to: i32): void {
   let coder = resume();
+  let rank = lastRank;
+  let increment = lastIncrement;
   for (let i = from; i < to; i++) {
-    const recent = CONTEXTS + min(lastRank, 2) * CONTEXT_BYTES;
-    let rank = 0;
+    const recent = CONTEXTS + min(rank, 2) * CONTEXT_BYTES;
     coder = decide(coder, recent);
-    if (!bit) {
-      rank = 1;
-      coder = decide(coder, recent + 3 * CONTEXT_BYTES);
-      // Ranks from 2 come in octaves. Each has a context that selects it, followed by a tree for the low bits.
-      while (!bit && (rank <<= 1) < MARKER_RANK) {
-        coder = decide(coder, CONTEXTS + (4 + rank) * CONTEXT_BYTES);
-      }
-      if (rank < MARKER_RANK) {
-        const octave = rank;
-        for (rank = 1; rank < octave; rank = (rank << 1) | bit) {
-          coder = decide(coder, CONTEXTS + (4 + octave + rank) * CONTEXT_BYTES);
-        }
-      }
+    // Most of a text layer is zones, whose symbols come in long runs.
+    if (bit) {
+      rank = 0;
+      increment = nextIncrement(increment);
+      store<u32>(WEIGHTS, load<u32>(WEIGHTS) + increment);
+      store<u8>(column + i, load<u8>(SYMBOLS));
+      continue;
     }
-    lastRank = rank;
-    if (rank === MARKER_RANK) marker = i;
-    store<u8>(column + i, rank === MARKER_RANK ? 0 : inline.always(promote(rank)));
+    rank = 1;
+    coder = decide(coder, recent + 3 * CONTEXT_BYTES);
+    // Ranks from 2 come in octaves. Each has a context that selects it, followed by a tree for the low bits.
+    while (!bit && (rank <<= 1) < MARKER_RANK) {
+      coder = decide(coder, CONTEXTS + (4 + rank) * CONTEXT_BYTES);
+    }
+    if (rank === MARKER_RANK) {
+      marker = i;
+      store<u8>(column + i, 0);
+      continue;
+    }
+    const octave = rank;
+    for (rank = 1; rank < octave; rank = (rank << 1) | bit) {
+      coder = decide(coder, CONTEXTS + (4 + octave + rank) * CONTEXT_BYTES);
+    }
+    increment = nextIncrement(increment);
+    store<u8>(column + i, inline.always(promote(rank, increment)));
   }
+  lastRank = rank;
+  lastIncrement = increment;
   park(coder);
 }
 
@@ -89,12 +102,17 @@ function unsort(column: usize, size: i32): void {
     store<u32>(starts + symbol * 4, start);
     start += count;
   }
+  // Each step below waits for the one before, so it is left with a single load.
+  for (let i = 0; i < size; i++) {
+    const link = load<u32>(links + i * 4);
+    store<u32>(links + i * 4, link + (load<u32>(starts + (link & 0xff) * 4) << 8));
+  }
   let row = 0;
   for (let i = size - 2; i >= 0; i--) {
     if (row === marker) badCompression();
     const link = load<u32>(links + row * 4);
     store<u8>(column + i, link);
-    row = load<u32>(starts + (link & 0xff) * 4) + (link >> 8);
+    row = link >> 8;
   }
   if (row !== marker) badCompression();
 }
@@ -111,7 +129,7 @@ export function expandBzzBlock(): bool {
   if (size > compressedBlockBytes) badCompression();
   forgetting = readRaw(1) ? 1 + readRaw(1) : 0;
   lastRank = 3;
-  increment = 4;
+  lastIncrement = 4;
   marker = 0;
   memory.fill(WEIGHTS, 0, WEIGHED_RANKS * 4);
   for (let symbol = 0; symbol < 256; symbol++) store<u8>(SYMBOLS + symbol, symbol);

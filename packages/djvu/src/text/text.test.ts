@@ -51,6 +51,12 @@ describe.skipIf(lacksDjvuLibre)('words', () => {
     ]);
   });
 
+  it('keep their letters whole, whatever the number of bytes in each', async () => {
+    const texts = ['é', 'ряд', '𝐱∞', 'end'];
+    const words = texts.map((text, i) => `(word ${40 * i} 140 ${40 * i + 30} 160 "${text}")`).join('');
+    expect((await wordsIn(`(page 0 0 200 160 (line 0 140 150 160 ${words}))`)).map(([text]) => text)).toEqual(texts);
+  });
+
   it('are gathered from characters', async () => {
     const characters = [...'ab c'].map((letter, i) => `(char ${10 * i} 140 ${10 * i + 10} 160 "${letter}")`).join('');
     expect(await wordsIn(`(page 0 0 200 160 (line 0 140 40 160 ${characters}))`)).toEqual([

@@ -92,6 +92,28 @@ function splitLayer(layer: Uint8Array): { text: Uint8Array; zones: ByteReader } 
   return { text, zones };
 }
 
+/** Gives the text of a range of bytes. Decoding them all at once costs less than a call for each of a few zones. */
+function rangeDecoder(bytes: Uint8Array): (from: number, to: number) => string {
+  const whole = textOf(bytes);
+  if (whole.length === bytes.length) return (from, to) => whole.slice(from, to);
+  const apart = (from: number, to: number): string => textOf(bytes.subarray(from, to));
+  if (whole.includes('\uFFFD') || whole.includes('\uFEFF') || bytes[0] === 0xef) return apart;
+  // For each byte, where its character starts in `whole`, or -1 in the middle of one.
+  const offsets = new Int32Array(bytes.length + 1);
+  let length = 0;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at]!;
+    if (byte >> 6 === 2) offsets[at] = -1;
+    else {
+      offsets[at] = length;
+      length += byte >= 0xf0 ? 2 : 1;
+    }
+  }
+  offsets[bytes.length] = length;
+  return (from, to) =>
+    offsets[from]! >= 0 && offsets[to]! >= 0 ? whole.slice(offsets[from], offsets[to]) : apart(from, to);
+}
+
 /** One space lies between them in the text, and no more than a wide one on the sheet. */
 function runsOn(last: Zone, word: Zone, tallest: number, text: Uint8Array): boolean {
   const near = 0.6 * Math.min(tallest, 1.7 * Math.max(word.h, last.h));
@@ -127,10 +149,11 @@ export function wordsOf(layer: Uint8Array, info: SheetInfo, by: 'words' | 'phras
   const words: Word[] = [];
   // Zones never share text. Holding them to that keeps the work in step with the layer's size.
   let readTo = 0;
+  const decode = rangeDecoder(text);
   const takeText = ({ start, end }: Zone): string => {
     const from = Math.max(start, readTo);
     readTo = Math.max(end, readTo);
-    return textOf(text.subarray(from, readTo));
+    return decode(from, readTo);
   };
   const boxOf = (zone: Rect): Rect => turnedRect(fractionsFromTop(zone, info), WHOLE_SHEET, info.turns);
   const add = (word: Word): void => {
