@@ -54,7 +54,12 @@ export function boundsOf(points: readonly Point[]): Rect {
   return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
-export const unionOf = (rects: readonly Rect[]): Rect => boundsOf(rects.flatMap(cornersOf));
+export function unionOf(rects: readonly Rect[]): Rect {
+  // `flatMap` takes several times as long, and every line of a book's text comes here.
+  const corners: Point[] = [];
+  for (const rect of rects) corners.push(rect, { x: rect.x + rect.w, y: rect.y + rect.h });
+  return boundsOf(corners);
+}
 
 export const transform = ([a, b, c, d, e, f]: Matrix, { x, y }: Point): Point => ({
   x: a * x + c * y + e,

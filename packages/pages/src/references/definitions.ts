@@ -34,7 +34,7 @@ const NAMED = new RegExp(
 const HEADING = new RegExp(String.raw`^(${NUMBER})\.? (?=\p{Lu}|\p{Lo})(?:(\p{L}+)(?:[.:]| \())?`, 'u');
 const ITEM = /^\(?([ivx]{1,4}|\p{Ll}|\d{1,2})\)/u;
 const YEAR = /\b(?:1[6-9]|20)\d\d\b/;
-const ENDS_IN_PAGE_NUMBER = /\p{L}.*[\s.]\d{1,4}$|(?:\. ?){4}/u;
+const ENDS_IN_PAGE_NUMBER = /^\P{L}*\p{L}.*[\s.]\d{1,4}$|(?:\. ?){4}/u;
 const ENDS_SENTENCE = /[.:!?。■□∎]["'”’»)]?$/;
 /** In heights of a word. */
 const LONGEST_FORMULA = 18;

@@ -27,7 +27,7 @@ export const bottomOf = ({ y, h }: Rect): number => y + h;
 export const sharesColumn = (a: Rect, b: Rect): boolean => a.x < rightOf(b) && b.x < rightOf(a);
 export const gapBetween = (a: Rect, b: Rect): number => Math.max(b.x - rightOf(a), a.x - rightOf(b));
 
-const speltLetters = (text: string): number => text.replace(/(\p{L}{3,})|./gsu, '$1').length;
+const speltLetters = (text: string): number => text.length - text.replace(/\p{L}{3,}/gu, '').length;
 
 export function textLinesOf(all: readonly Word[]): TextLines {
   const words = all.filter(({ text }) => text.trim() !== '');

@@ -32,9 +32,12 @@ function anchorsOf(words: readonly Word[], starts: readonly number[]): number[] 
   return anchors;
 }
 
-/** From a sheet's words, or whole phrases, in the file's order. */
-export function sheetTextOf(stored: readonly Word[], sheet: Size): SheetText {
-  const words = readWords(stored, sheet);
+/** From a sheet's words as `readWords` gives them. */
+export function sheetTextOfRead(words: readonly Word[]): SheetText {
   const { text, starts } = joinWords(words);
   return { text, legibility: legibilityOf(text), anchors: anchorsOf(words, starts) };
 }
+
+/** From a sheet's words, or whole phrases, in the file's order. */
+export const sheetTextOf = (stored: readonly Word[], sheet: Size): SheetText =>
+  sheetTextOfRead(readWords(stored, sheet));

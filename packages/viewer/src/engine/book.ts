@@ -98,9 +98,7 @@ export async function openBook(file: BookFile, known: readonly Sheet[] | null, l
     recognised: await text.recognised(sheet),
   });
   const words: Book['words'] = async (sheet, signal) => run('words', sheet, await wordsRequest(sheet), signal);
-  const labels = createLabelIndex(sheets, lanes.text.lanes.at(-1), async (lane, some, signal) =>
-    lane.run('sheetLabels', await text.blockOf(some), signal),
-  );
+  const labels = createLabelIndex(sheets, lanes.text.lanes.at(-1), text);
 
   return {
     sheets,

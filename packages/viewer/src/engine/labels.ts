@@ -9,7 +9,7 @@ import {
   type SheetLabels,
 } from '@reader/pages';
 import type { PageText } from './open-book.ts';
-import type { TextLane } from './search/book-text.ts';
+import type { BookText, TextLane } from './search/book-text.ts';
 
 /** Sheets in one task: few enough that a search never waits long for the worker. */
 const SHEETS_AT_ONCE = 8;
@@ -24,8 +24,6 @@ export interface LabelIndex {
   withReferences(sheet: number, text: PageText): PageText;
 }
 
-type ReadSheets = (lane: TextLane, sheets: number[], signal: AbortSignal) => Promise<(SheetLabels | null)[]>;
-
 function overlap(a: Rect, b: Rect): boolean {
   const { y } = centreOf(a);
   return y > b.y && y < b.y + b.h && a.x < b.x + b.w && b.x < a.x + a.w;
@@ -38,7 +36,7 @@ const isNear = (a: Place, b: Place): boolean => a.sheet === b.sheet && Math.abs(
 export function createLabelIndex(
   sheets: readonly Sheet[],
   lane: TextLane | undefined,
-  readSheets: ReadSheets,
+  { labelsOf, save }: Pick<BookText, 'labelsOf' | 'save'>,
 ): LabelIndex {
   let book: BookLabels | null = null;
   return {
@@ -49,9 +47,10 @@ export function createLabelIndex(
       try {
         while (unread.length > 0) {
           const some = unread.splice(0, SHEETS_AT_ONCE);
-          (await readSheets(lane!, some, signal)).forEach((labels, i) => (added[some[i]!] = JSON.stringify(labels)));
+          (await labelsOf(lane!, some, signal)).forEach((labels, i) => (added[some[i]!] = JSON.stringify(labels)));
         }
       } finally {
+        setTimeout(save);
         // A worker holds tens of megabytes, and most visits need no other work on the whole text.
         if (lane?.load === 0 && !wasStarted) lane.stop();
       }

@@ -2,6 +2,7 @@ import {
   type Heading,
   proposeHeadings,
   type Sheet,
+  type SheetLabels,
   type SheetLines,
   type SheetText,
   sheetTextOf,
@@ -33,14 +34,18 @@ export interface BookText {
   read(signal: AbortSignal, near?: number): AsyncGenerator<{ sheets: number[]; result: SheetText[] }>;
   /** What is known already of the sheets round this one, nearest first. It reads nothing of the file. */
   knownNear(sheet: number): Promise<string[]>;
-  /** What a worker needs to read the words of these sheets. */
-  blockOf(sheets: number[]): Promise<TextBlock & { book: BookRef }>;
+  /** Reads on the worker given. The text that comes with the labels is indexed, which spares a first search. */
+  labelsOf(lane: TextLane, sheets: number[], signal: AbortSignal): Promise<(SheetLabels | null)[]>;
+  /** Hands the host the text that has been read. */
+  save(): void;
   /** Those with none, and those whose text is unreadable. */
   sheetsWithoutText(signal: AbortSignal): Promise<number[]>;
   proposeContents(signal: AbortSignal): Promise<Heading[]>;
   close(): void;
 }
 
+/** On each worker. A DjVu's next block is fetched while one is unpacked. A PDF's may hang, and must take the blame alone. */
+const BLOCKS_AT_ONCE = { pdf: 1, djvu: 2 };
 const SHEETS_NEAR = 32;
 /** Borrowed workers finish a shorter book before another could start and be of use. */
 const SHEETS_WORTH_A_WORKER = 400;
@@ -53,16 +58,15 @@ export function createBookText(
   const { path, format } = book.file;
   const index = createTextIndex(book.file, kept, version);
   const blocks = blocksOf(sizes.length, format);
-  const turns = pLimit(lanes.length);
-  const idle = new Set(lanes);
+  const turns = pLimit(lanes.length * BLOCKS_AT_ONCE[format]);
+  const blocksHeld = new Map(lanes.map((lane) => [lane, 0]));
 
-  /** One block at a time on each worker, so that a hang is blamed on the block that caused it. */
   function inTurn<Result>(signal: AbortSignal, work: (lane: TextLane) => Promise<Result>): Promise<Result> {
     return turns(() => {
       signal.throwIfAborted();
-      const lane = lanes.find((each) => idle.has(each))!;
-      idle.delete(lane);
-      return work(lane).finally(() => idle.add(lane));
+      const [lane, held] = [...blocksHeld].reduce((least, other) => (other[1] < least[1] ? other : least));
+      blocksHeld.set(lane, held + 1);
+      return work(lane).finally(() => blocksHeld.set(lane, blocksHeld.get(lane)! - 1));
     });
   }
 
@@ -104,7 +108,7 @@ export function createBookText(
 
   /** The workers hold nothing that is needed again, and a PDF's hold much. */
   function stopIdleWorkers(): void {
-    for (const lane of idle) if (lane.load === 0) lane.stop();
+    for (const [lane, held] of blocksHeld) if (held === 0 && lane.load === 0) lane.stop();
   }
 
   async function* read(signal: AbortSignal, from?: number): ReturnType<BookText['read']> {
@@ -122,7 +126,7 @@ export function createBookText(
     }
   }
 
-  const blockOf: BookText['blockOf'] = async (sheets) => ({
+  const blockOf = async (sheets: number[]): Promise<TextBlock & { book: BookRef }> => ({
     book,
     sheets,
     sizes: sheets.map((sheet) => sizes[sheet]!),
@@ -131,7 +135,16 @@ export function createBookText(
 
   return {
     read,
-    blockOf,
+    async labelsOf(lane, sheets, signal) {
+      const block = await blockOf(sheets);
+      const found = await lane.run('sheetLabels', block, signal);
+      for (const [at, { text }] of found.entries()) {
+        const sheet = sheets[at]!;
+        if (text && !block.recognised.has(sheet)) await index.set(sheet, { ...text, stamp: null });
+      }
+      return found.map(({ labels }) => labels);
+    },
+    save: index.save,
     recognised: async (sheet) => (await recognisedAmong([sheet])).get(sheet),
     async knownNear(sheet) {
       const near = Array.from({ length: 2 * SHEETS_NEAR }, (_, at) => sheet + (at % 2 ? (at + 1) / 2 : -at / 2));

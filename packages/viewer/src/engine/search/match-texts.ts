@@ -1,4 +1,5 @@
-import { createMatcher, type SearchQuery, type Span } from '@reader/pages';
+import { createMatcher, type Matcher, type SearchQuery, type Span } from '@reader/pages';
+import { LRUCache } from 'lru-cache';
 import { ViewerFailure } from '../../protocol/failure.ts';
 
 export interface TextMatch {
@@ -8,9 +9,18 @@ export interface TextMatch {
   limit: number;
 }
 
+/** Making a matcher takes longer than running it over a block, so a search makes it once. */
+const matchers = new LRUCache<string, Matcher>({
+  max: 1,
+  memoMethod(query) {
+    const matcher = createMatcher(JSON.parse(query) as SearchQuery);
+    if (!matcher) throw new ViewerFailure('invalid-pattern', 'Invalid pattern');
+    return matcher;
+  },
+});
+
 export function matchTexts({ texts, query, limit }: TextMatch): Span[][] {
-  const matcher = createMatcher(query);
-  if (!matcher) throw new ViewerFailure('invalid-pattern', 'Invalid pattern');
+  const matcher = matchers.memo(JSON.stringify(query));
   let room = limit;
   return texts.map((text) => {
     const spans = room > 0 ? matcher(text, room) : [];

@@ -41,7 +41,11 @@ export function createTextIndex(file: BookFile, kept: KeptText, version: string)
   const numberOf = (sheet: number): number => Math.floor(sheet / SHEETS_IN_PART);
 
   return {
-    get: (sheets) => Promise.all(sheets.map((sheet) => parts.memo(numberOf(sheet)).then((part) => part[sheet]))),
+    async get(sheets) {
+      const numbers = [...new Set(sheets.map(numberOf))];
+      const held = await Promise.all(numbers.map((number) => parts.memo(number)));
+      return sheets.map((sheet) => held[numbers.indexOf(numberOf(sheet))]![sheet]);
+    },
     async set(sheet, entry) {
       const part = await parts.memo(numberOf(sheet));
       part[sheet] = entry;

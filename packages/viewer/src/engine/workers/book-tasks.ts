@@ -8,6 +8,7 @@ import {
   readWords,
   type Rect,
   sheetLabelsOf,
+  sheetTextOfRead,
   type Size,
   type Word,
 } from '@reader/pages';
@@ -154,12 +155,18 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
     analyse: task(({ document, painter }, { frame }: { frame: PageFrame }, signal) =>
       analyse(document, painter, frame, signal),
     ),
-    texts: task(({ document }, { sheets }: { sheets: number[] }, signal) => document.texts(sheets, signal)),
+    // Out of turn, so that the worker is not idle while a block's bytes are on their way.
+    texts: async ({ book, sheets }: { book: BookRef; sheets: number[] }, signal: AbortSignal) =>
+      (await bookOf(book)).document.texts(sheets, signal),
     outlineLines: task(async ({ document }, block: TextBlock) =>
       (await wordsOfBlock(document, block)).map(outlineLines),
     ),
-    sheetLabels: task(async ({ document }, block: TextBlock) =>
-      (await wordsOfBlock(document, block)).map(sheetLabelsOf),
+    sheetLabels: task(async ({ document }, block: TextBlock & { book: BookRef }) =>
+      (await wordsOfBlock(document, block)).map((words) => ({
+        labels: sheetLabelsOf(words),
+        // Search reads a DjVu by phrases, which is quick and may give a slightly different text.
+        text: block.book.file.format === 'pdf' ? sheetTextOfRead(words) : null,
+      })),
     ),
   };
 }

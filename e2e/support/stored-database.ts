@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import type { Page } from '@playwright/test';
-import { besideTheApp } from '../../../e2e/support/stored-library.ts';
+import { besideTheApp } from './stored-library.ts';
 
 /** expo-sqlite's web side keeps each file behind a header of this size, which starts with the file's name. */
 const HEADER_BYTES = 4096;
