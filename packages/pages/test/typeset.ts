@@ -206,7 +206,8 @@ export function typeset({
         for (let line = 0; line < 4; line++) {
           for (let cell = 2 * (line % 3); cell < 22 + 3 * line; cell++) {
             const glyph = LETTERS[[0, 1, 2, 3, 6, 7][pick(6)]!]!;
-            if ((cell + line) % 6 !== 5)
+            // Some listings have no spaces.
+            if (seed % 2 === 0 || (cell + line) % 6 !== 5)
               put(glyph, left + 1 + 0.6 * cell + 0.3 - widthOf(glyph) / 2, y + line * leading);
           }
         }

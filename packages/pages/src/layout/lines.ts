@@ -31,6 +31,7 @@ export interface Line extends Row, Wording {
 /** In ems. */
 const NARROWEST_SPACE = 0.18;
 export const FIXED_PITCH = 0.76;
+const UNEVEN = { pitch: 0, evenness: 0 };
 
 /** The run of dots that leads from a title to the number of its page. */
 function leaderOf(marks: readonly Mark[], { baseline, em }: Row): Mark[] {
@@ -53,10 +54,10 @@ export function describeRow(row: Row, type: BodyType): Line {
   const wide = gaps.filter((gap) => gap >= NARROWEST_SPACE * em && gap < 1.5 * em);
   // A typewriter's space is as wide as a letter.
   const mayBeTyped = wide.length < 3 || wide.filter((gap) => gap > 0.5 * em).length > widthOf(row) / (11 * em);
-  const measured =
-    mayBeTyped && type.writing === 'letters'
-      ? pitchOf(marks, row, Math.max(em, 0.95 * type.em))
-      : { pitch: 0, evenness: 0 };
+  // A statement may have no spaces. Its letters still stand further apart than prose's, but then the pitch must be plain.
+  const isMeasured = type.writing === 'letters' && (mayBeTyped || median(gaps) > 0.085 * em);
+  const found = isMeasured ? pitchOf(marks, row, Math.max(em, 0.95 * type.em)) : UNEVEN;
+  const measured = mayBeTyped || (found && found.evenness > FIXED_PITCH) ? found : UNEVEN;
 
   function narrowestSpace(): number {
     if (type.writing === 'square') return 1.1 * em;

@@ -7,7 +7,7 @@ import { areClose, type Column, FLUSH, isFull, wideGapsOf, WORDY } from './colum
 import { endsSentence, startsWithLabel } from './line-ends.ts';
 import { FIXED_PITCH, type Line } from './lines.ts';
 import { shapeOf } from './symbols.ts';
-import { inTypedFace, isMostlyTyped } from './typed-lines.ts';
+import { inTypedFace, isAllTyped, isMostlyTyped } from './typed-lines.ts';
 
 export const hasFixedPitch = (line: Line): boolean => line.evenness !== null && line.evenness > FIXED_PITCH;
 
@@ -163,7 +163,10 @@ export function findCode(lines: readonly Line[], column: Column, { isTypeset }: 
   // Where the text layer shows a listing, it knows its ends better than the pixels do.
   const confirmed = stretchesOf(lines, (a, b) => seen.has(a) && seen.has(b))
     .filter(([first]) => seen.has(first!))
-    .flatMap((stretch) => (stretch.some(isMostlyTyped) ? stretch.filter(isMostlyTyped) : stretch));
+    .flatMap((stretch) => {
+      const typed = stretch.filter(isMostlyTyped);
+      return typed.length === 0 ? stretch : typed.filter((line) => typed.length > 1 && !isAllTyped(line));
+    });
   // Some files give all glyphs one width and place each by itself, so a page with no other face needs its pixels to agree.
   const typed = isTypeset || lines.some(hasFixedPitch) ? inTypedFace(lines, column) : [];
   return new Set([...confirmed, ...typed]);

@@ -11,7 +11,7 @@ const typedShareOf = ({ words, typedIn }: Line): number =>
   ) / sumOf(words, widthOf);
 
 export const isMostlyTyped = (line: Line): boolean => typedShareOf(line) > 0.7;
-const isAllTyped = (line: Line | undefined): line is Line => !!line && typedShareOf(line) > 0.9;
+export const isAllTyped = (line: Line): boolean => typedShareOf(line) > 0.9;
 
 /** An address or a long name may fill a line of a paragraph. */
 const goesOnFrom = (before: Line, line: Line, column: Column): boolean =>
@@ -27,7 +27,7 @@ export function inTypedFace(lines: readonly Line[], column: Column): Line[] {
   lines.forEach((line, at) => {
     if (!isAllTyped(line) || line.em > 1.3 * em) return;
     const [before, after] = [lines[at - 1], lines[at + 1]];
-    const leadsToMore = isAllTyped(after) && areClose(line, after, column) && !isFull(line, after, column);
+    const leadsToMore = after && isAllTyped(after) && areClose(line, after, column) && !isFull(line, after, column);
     const isInListing = leadsToMore || (!!before && found.has(before));
     if (isInListing || !(isCentred(line, column) || (before && goesOnFrom(before, line, column)))) found.add(line);
   });
