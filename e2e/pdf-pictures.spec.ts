@@ -1,5 +1,8 @@
-// A worker draws one PDF page after another on the same canvas.
+// What only a browser does to a PDF page: it reuses a canvas, and draws glyphs in runs.
+import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { pdfDataFiles } from '../tools/build/pdf-data.ts';
+import { addPage, differenceOf, generatePdf } from '../tools/inspect/generated-pdf.ts';
 import { SAMPLES } from '../tools/paths.ts';
 import { openEngineRig } from './support/engine-rig.ts';
 import { DAY, NIGHT } from './support/viewer-host/index.ts';
@@ -36,3 +39,31 @@ for (const [theme, colours] of Object.entries({ Day: DAY, Night: NIGHT })) {
     expect([other, ...again].map((picture) => picture === first)).toEqual([false, true, true, true]);
   });
 }
+
+test('glyphs that are drawn in runs lie where the PDF puts them, whatever their font’s own widths', async ({
+  page,
+}, info) => {
+  const file = readFileSync(pdfDataFiles().get('Tinos_400Regular.ttf')!);
+  const words = ['abba', 'cabbac', 'ddaadd', 'bbbbbbbbbbbbbbbbbbbb'];
+  const pieces = words.flatMap((word, at) => [...[...word].map((letter) => `(${letter})`), [-300, 60, 3, -900][at]]);
+  const lines = (text: string) => ['0 Tc', '1 Tc', '0 Tc 70 Tz'].map((spacing) => `${spacing} ${text} T*`).join(' ');
+  const path = info.outputPath('runs.pdf');
+  const bytes = await generatePdf((pdf, context) => {
+    const FontDescriptor = { FontName: 'Tinos', Flags: 32, FontFile2: context.register(context.stream(file)) };
+    // The font's own are 444, 500, 444 and 500.
+    const widths = { FirstChar: 97, LastChar: 100, Widths: [444, 501, 600, 400] };
+    const F = { Type: 'Font', Subtype: 'TrueType', BaseFont: 'Tinos', FontDescriptor, ...widths };
+    for (const text of [`[${pieces.join(' ')}] TJ`, pieces.map((piece) => `[${piece}] TJ`).join(' ')]) {
+      addPage(pdf, {
+        contents: `BT /F 12 Tf 20 TL 9 270 Td ${lines(text)} ET`,
+        entries: { Resources: { Font: { F } } },
+      });
+    }
+    addPage(pdf, { contents: '' });
+  });
+  writeFileSync(path, bytes);
+  const rig = await openEngineRig(page);
+  const view = { file: await rig.add(path), width: 1170 };
+  const [inRuns, oneByOne, blank] = await Promise.all([0, 1, 2].map((sheet) => rig.paint({ ...view, sheet })));
+  expect(differenceOf(inRuns!, oneByOne!)).toBeLessThan(0.04 * differenceOf(blank!, oneByOne!));
+});

@@ -1,5 +1,6 @@
 // Instructions: those that a tile leaves out, those that repeat, and too many of them.
 import { type OperatorList, readInstructions } from '@reader/viewer/engine/documents/pdf/instructions.ts';
+import { joinText } from '@reader/viewer/engine/documents/pdf/joined-text.ts';
 import * as fc from 'fast-check';
 import type { PDFContext } from 'pdf-lib';
 import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -77,6 +78,31 @@ it('a tile leaves out the paths, forms and lines of text that lie elsewhere', ()
     h: 0.5,
   });
   expect(steps.map((_, index) => Number(reaches(index))).join('')).toBe('1' + '10' + '111000' + '1110');
+});
+
+it('text that is placed glyph by glyph is joined, and nothing moves', async () => {
+  const piece = fc.oneof(
+    { weight: 6, arbitrary: fc.integer({ min: -9, max: 20 }).map((by) => `${by} 0 Td [(a) 250 (W)] TJ`) },
+    fc.constantFrom('(on) Tj', '/F 8 Tf', '/F -12 Tf', '/F 16 Tf', '3 -20 Td (i) Tj', 'T*', 'q /F 4 Tf Q', '2 Tc'),
+  );
+  // A change of flatness between two pieces keeps them apart.
+  const drawn = (pieces: string[], between: string) =>
+    openGenerated((pdf) => {
+      const contents = `BT /F 16 Tf 14 TL 40 270 Td ${pieces.join(between)} ET`;
+      addPage(pdf, { contents, entries: { Resources: { Font } } });
+    }).then((book) => pictureOf(book, 300));
+  await fc.assert(
+    fc.asyncProperty(fc.array(piece, { minLength: 15, maxLength: 25 }), async (pieces) => {
+      expect(differenceOf(await drawn(pieces, ' '), await drawn(pieces, ' 1 i '))).toBeLessThan(0.02);
+    }),
+    { numRuns: 15 },
+  );
+
+  const letter = [OPS.showText, [[{ width: 500 }]]];
+  const steps = [[OPS.setFont, ['f', 10]], ...[1, 5, 6].flatMap((by) => [[OPS.moveText, [by, 0]], letter])];
+  const operators = { fnArray: steps.map(([fn]) => fn), argsArray: steps.map(([, args]) => args) } as OperatorList;
+  joinText(operators, new Map([['f', {}]]));
+  expect(operators.fnArray).toEqual([OPS.setFont, OPS.moveText, OPS.showText]);
 });
 
 it('a form that is placed again takes the colour and the colour space of each place', async () => {

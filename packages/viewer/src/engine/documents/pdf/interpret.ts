@@ -3,6 +3,7 @@ import { ViewerFailure } from '../../../protocol/failure.ts';
 import { type CoveringImage, coveringImageOf } from './covering-image.ts';
 import { toFractions } from './geometry.ts';
 import { type Instructions, type OperatorList, readInstructions } from './instructions.ts';
+import { joinText } from './joined-text.ts';
 import { dropNeedlessClips } from './needless-clips.ts';
 import type { PdfPlatform } from './platform.ts';
 
@@ -51,6 +52,7 @@ export async function interpret(
   });
   await finishUnlessCancelled(task, signal);
   const objects = new Map(await Promise.all([...needed].map((id) => objectOf(page, id))));
+  joinText(operators, objects);
   const instructions = readInstructions(operators, toFractions(page), objects);
   // Only now, since a form's clip is also what says how far it reaches.
   dropNeedlessClips(operators);
