@@ -64,8 +64,6 @@ export async function drawPage(
   const stretch = Math.round(viewport.height) === size.height ? 1 : size.height / viewport.height;
   const drawn = { width: region.w, height: region.h };
   const canvas = takeCanvas(drawn, platform);
-  // With an alpha channel, text is smoothed in greys and not for the stripes of one kind of screen.
-  canvas.getContext('2d', { willReadFrequently: true });
   const task = page.render({
     canvas: canvas as unknown as HTMLCanvasElement,
     viewport,

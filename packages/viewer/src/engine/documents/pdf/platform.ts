@@ -22,18 +22,22 @@ interface Surface {
   context: OffscreenCanvasRenderingContext2D | null;
 }
 
+/** On the CPU, to be read back. With an alpha channel, text is smoothed in greys and not for one screen's stripes. */
+function contextOf(canvas: OffscreenCanvas): Surface['context'] {
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  // Hinting takes time, and bends letters to the pixels of one zoom.
+  context.textRendering = 'geometricPrecision';
+  return context;
+}
+
 /** pdf.js takes these as classes. Its own use the DOM, or fetch from the network. */
 export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): object {
-  // A canvas on the CPU: every picture is read back to be recoloured.
-  const contextOf = (canvas: OffscreenCanvas, alpha: boolean): Surface['context'] =>
-    canvas.getContext('2d', { alpha, willReadFrequently: true });
-
   class CanvasFactory {
     paintImage = painters.paintImage;
     paintStencil = painters.paintStencil;
     create(width: number, height: number): Surface {
       const canvas = platform.createCanvas(width, height);
-      return { canvas, context: contextOf(canvas, true) };
+      return { canvas, context: contextOf(canvas) };
     }
     reset({ canvas }: Surface, width: number, height: number): void {
       Object.assign(canvas, { width, height });
@@ -41,9 +45,7 @@ export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): ob
     destroy(surface: Surface): void {
       this.reset(surface, 0, 0);
     }
-    getNoAlphaContext(canvas: OffscreenCanvas): Surface['context'] {
-      return contextOf(canvas, false);
-    }
+    getNoAlphaContext = contextOf;
   }
 
   /** Given "none", pdf.js applies masks and transfer functions to the pixels itself. */
