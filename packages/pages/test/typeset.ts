@@ -5,7 +5,19 @@ import { boxAround } from '../src/layout/boxes.ts';
 import { noise } from './pictures.ts';
 
 export type Kind =
-  'prose' | 'heading' | 'list' | 'formula' | 'table' | 'code' | 'figure' | 'framed' | 'titled' | 'squares';
+  | 'prose'
+  | 'heading'
+  | 'list'
+  | 'formula'
+  | 'table'
+  | 'code'
+  | 'figure'
+  | 'framed'
+  | 'titled'
+  | 'deepIndex'
+  | 'longFraction'
+  | 'footnoteRule'
+  | 'squares';
 
 export interface PagePlan {
   seed: number;
@@ -234,6 +246,34 @@ export function typeset({
       const sides = outline(right - left, y - top).slice(1);
       put([...sides, [0, 0, middle - half - 0.4, 0.08], [middle + half + 0.4, 0, right - left, 0.08]], left, top);
       y += 2;
+    },
+    deepIndex(left, right) {
+      paragraph(left + 1.5, left, right, 3);
+      const [x, line] = [page.words.at(-1)![0]!.right / em + SPACE, y - leading];
+      const [hanging, tall] = [LETTERS[7]!, LETTERS[6]!];
+      const levels = [
+        put(tall, x, line),
+        put(hanging, x + 0.5, line + 0.35, 0.8),
+        put(tall, x + 0.9, line + 0.85, 0.8),
+      ];
+      page.words.push([boxAround(levels)]);
+      y += 1;
+    },
+    longFraction: (left, right) =>
+      whole(2, () => {
+        const terms = (from: number, to: number, line: number): void => {
+          for (let x = from; x < to; x += 3) putWord([BRACKET, ...word(1), SUPERSCRIPT, BRACKET, EQUALS], x, line);
+        };
+        terms(left, left + 1, y + 0.6);
+        put([[0, -0.28, 15, -0.22]], left + 4, y + 0.6);
+        terms(left + 4.5, left + 17, y - 0.1);
+        putWord(word(5), left, y + 1.7);
+        terms(left + 20, right - 3, y + 0.6);
+        put(INTEGRAL, right - 0.5, y + 0.6);
+      }),
+    footnoteRule(left) {
+      put([[0, 0, 11, 0.06]], left, y - 1.5);
+      y += 0.2;
     },
     squares(left, right) {
       for (let line = 0; line < 4; line++, y += leading + 0.4)

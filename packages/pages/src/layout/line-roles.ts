@@ -55,7 +55,9 @@ function standingOf(line: Line, before: Line | undefined, after: Line | undefine
     line.left < other.left + FLUSH * em ||
     (!centred && other.words.slice(1, 4).some((word) => Math.abs(word.left - line.left) < 0.2 * em));
   const follows = !!before && areClose(before, line, column);
-  const leads = !!after && areClose(line, after, column) && after.wordShare > 0.2;
+  // A display may fill its column, with a word such as lim hanging under it.
+  const isDisplay = line.isTall && line.wordShare < 0.1;
+  const leads = !isDisplay && !!after && areClose(line, after, column) && after.wordShare > 0.2;
   return {
     indent,
     isAtUsualStart,

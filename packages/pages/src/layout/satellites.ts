@@ -46,6 +46,9 @@ function isSatellite(row: Row, host: Row, em: number): boolean {
   if (isInside && isAnnotation(row, em) && annotates(row, host, em)) return true;
   if (row.marks.length > 5 && row.em > 0.85 * em && row.left < host.left + 0.5 * em) return false;
   const isSmall = row.marks.every((mark) => heightOf(mark) < 0.75 * em) && 3 * row.marks.length < host.marks.length;
+  // The index of an index lies almost a line away, but reaches in among the line's own ink.
+  const isAlong = row.left > host.left + 0.5 * em && row.left < host.right + 0.5 * em;
+  if (isAlong && isSmall && overlapDown(row, host) > 0.2 * em) return true;
   const bearers = host.marks.filter(
     (mark) =>
       heightOf(mark) > (isSmall ? 0.95 : TALLEST_LETTER) * em || (isBar(mark, em) && distanceTo(host, mark, em) < 0.15),

@@ -149,8 +149,11 @@ function absorb(group: WholePart, whole: WholePart): void {
 function widestGapIn(a: WholePart, b: WholePart): number {
   if (a.frame || b.frame) return -0.5;
   const isNumbered = a.numbers.length + b.numbers.length > 0;
-  if (isNumbered && (a.kind === 'figure' || b.kind === 'figure')) return 0;
-  if (a.kind === 'rule' || b.kind === 'rule') return a.kind === 'formula' || b.kind === 'formula' ? 0.8 : 1.1;
+  const has = (kind: WholePart['kind']): boolean => a.kind === kind || b.kind === kind;
+  if (isNumbered && has('figure')) return 0;
+  // A fraction's bar lies under the formula, and the rule over the footnotes off to one side.
+  if (has('rule') && has('formula')) return overlapAcross(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b)) ? 0.8 : 0;
+  if (has('rule')) return 1.1;
   return a.kind === 'formula' && b.kind === 'formula' ? 1.3 : 2.2;
 }
 

@@ -222,6 +222,12 @@ describe('prose', () => {
     expect(layout.blocks.map((block) => block.kind === 'paragraph' && block.isMarginal)).toEqual([true, false, false]);
   });
 
+  it('keeps the index of an index with its word', () => {
+    const { layout, words, shown } = reflowed({ columns: [['prose', 'deepIndex', 'prose']] });
+    expect(layout.blocks.map(({ kind }) => kind)).toEqual(['paragraph', 'paragraph', 'paragraph']);
+    expect(words.flat().filter((word) => shown(word).length !== 1)).toEqual([]);
+  });
+
   it('flows inside its frame', () => {
     const { layout } = reflowed({ columns: [['prose', 'framed', 'prose']] });
     expect(layout.blocks[1]).toMatchObject({ kind: 'panel', blocks: [{ kind: 'paragraph' }] });
@@ -315,6 +321,14 @@ describe('a block', () => {
       .blocks;
     expect(block!.rect.w).toBeCloseTo(0.97);
     expect(block!.textSize).toBeLessThan(28);
+  });
+
+  it.each<[string, Kind[], string[]]>([
+    ['holds a display that fills its column', ['longFraction'], ['whole']],
+    ['leaves out the rule over the footnotes', ['formula', 'footnoteRule'], ['whole', 'rule']],
+  ])('%s', (_, kinds, expected) => {
+    const { layout } = reflowed({ columns: [['prose', 'prose', ...kinds, 'prose']] });
+    expect(layout.blocks.slice(2, -1).map(({ kind }) => kind)).toEqual(expected);
   });
 
   it('is no taller than a screenful', () => {
