@@ -4,6 +4,9 @@ import { areClose, type Column, FLUSH, isCentred, isFull } from './column.ts';
 import { endsSentence } from './line-ends.ts';
 import type { Line } from './lines.ts';
 
+/** In lines. More are the indented text between a function's name and its example. */
+const LONGEST_COMMENT = 2;
+
 const typedShareOf = ({ words, typedIn }: Line): number =>
   sumOf(
     words.filter((_, at) => typedIn[at]),
@@ -35,6 +38,7 @@ export function inTypedFace(lines: readonly Line[], column: Column): Line[] {
     const [first, last] = [stretch[0]!, stretch.at(-1)!];
     const [before, after] = [lines[lines.indexOf(first) - 1]!, lines[lines.indexOf(last) + 1]!];
     return (
+      stretch.length <= LONGEST_COMMENT &&
       found.has(before) &&
       found.has(after) &&
       areClose(before, first, column) &&
