@@ -1,5 +1,6 @@
 import type { ImagePainters } from './images/paint.ts';
 import { isStockTextFont } from './substitute-fonts.ts';
+import { createType3Text } from './type3-text.ts';
 
 /** What pdf.js needs from where it runs: a worker in the app, or Node under `inspect`. */
 export interface PdfPlatform {
@@ -35,6 +36,7 @@ export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): ob
   class CanvasFactory {
     paintImage = painters.paintImage;
     paintStencil = painters.paintStencil;
+    showType3Text = createType3Text(platform);
     create(width: number, height: number): Surface {
       const canvas = platform.createCanvas(width, height);
       return { canvas, context: contextOf(canvas) };
