@@ -9,12 +9,15 @@ import type { InterpretedPage } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
 import type { ReopeningPdf } from './reopening.ts';
 import { hasLostEveryImage, isScan, mayShowScannedPaper } from './scanned.ts';
+import { keepSpares } from './spare-canvases.ts';
 import { substituteFont } from './substitute-fonts.ts';
 
 type PdfDrawing = Required<Pick<BookDocument, 'draw' | 'overview' | 'isScan' | 'isClean' | 'trim' | 'close'>>;
 
 /** In pixels. A hairline, or the soft edge of any line, lies this far outside its path. */
 const SPILL = 2;
+/** A plot or a map. A page of type has a few thousand. */
+const HEAVY_INSTRUCTIONS = 50_000;
 
 const partOf = ({ size: { width, height }, region: { x, y, w, h } }: Drawing): Rect => ({
   x: (x - SPILL) / width,
@@ -41,6 +44,7 @@ export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform, drawB
   ): Promise<DrawnPicture> {
     const { sheet, size, region } = drawing;
     const part = partOf(drawing);
+    keepSpares(page.count < HEAVY_INSTRUCTIONS && !isScan(page));
     return images.withDecoded(page, size, part, async () => {
       if (!mayShowScannedPaper(page)) clean.add(sheet);
       const cover = page.objects.get(page.covering?.id ?? '');

@@ -8,6 +8,7 @@ const MOST_SURPLUS = 1.2;
 
 /** Oldest first. New memory costs as much as drawing a page of text, since the system hands it over bit by bit. */
 const spares = new Set<OffscreenCanvas>();
+let allowedPixels = MOST_PIXELS;
 
 const areaOf = ({ width, height }: Size): number => width * height;
 
@@ -23,15 +24,24 @@ export function takeCanvas(size: Size, platform: PdfPlatform): OffscreenCanvas {
   return spare ?? platform.createCanvas(size.width, size.height);
 }
 
-export function giveBack(canvas: OffscreenCanvas): void {
-  // A damaged page can leave a group open, and with it a transform and a clip.
-  if (!canvas.getContext('2d')!.getTransform().isIdentity) return empty(canvas);
-  spares.add(canvas);
+function shrinkTo(mostPixels: number): void {
   let pixels = [...spares].reduce((sum, spare) => sum + areaOf(spare), 0);
   for (const oldest of spares) {
-    if (pixels <= MOST_PIXELS) return;
+    if (pixels <= mostPixels) return;
     pixels -= areaOf(oldest);
     spares.delete(oldest);
     empty(oldest);
   }
+}
+
+export function giveBack(canvas: OffscreenCanvas): void {
+  // A damaged page can leave a group open, and with it a transform and a clip.
+  if (!canvas.getContext('2d')!.getTransform().isIdentity) return empty(canvas);
+  spares.add(canvas);
+  shrinkTo(allowedPixels);
+}
+
+/** A heavy page needs the memory, and its canvas is a small part of its time. */
+export function keepSpares(isWanted: boolean): void {
+  shrinkTo((allowedPixels = isWanted ? MOST_PIXELS : 0));
 }
