@@ -3,6 +3,7 @@ import type { EncodedImage } from '../protocol/index.ts';
 
 const JPEG_QUALITY = 0.86;
 
+/** For workers only. On a page, Chromium encodes in idle time, and waits a second for it while nothing is drawn. */
 export async function encodeCanvas(canvas: OffscreenCanvas): Promise<EncodedImage> {
   const { width, height } = canvas;
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });

@@ -21,6 +21,7 @@ import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../
 import { pageTextOf } from '../page-text.ts';
 import { bitmapOf } from '../paint/bitmap.ts';
 import { createPainter } from '../paint/painter.ts';
+import { drawInk, type InkedPiece } from '../piece-image.ts';
 import { analyse } from '../reflow/analysis.ts';
 import { withReflow } from '../reflow/painter.ts';
 import type { TextBlock } from '../search/blocks.ts';
@@ -43,9 +44,11 @@ const cutUp = async (picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap
   picture.takeBitmaps?.(strips) ??
   strips.map((strip) => bitmapOf(strip, (context) => context.putImageData(imageDataOf(picture), 0, -strip.y)));
 
-function encode(picture: Picture): Promise<EncodedImage> {
+function encode(picture: Picture, piece?: InkedPiece): Promise<EncodedImage> {
   const canvas = new OffscreenCanvas(picture.width, picture.height);
-  canvas.getContext('2d', { willReadFrequently: true })!.putImageData(imageDataOf(picture), 0, 0);
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  context.putImageData(imageDataOf(picture), 0, 0);
+  if (piece) drawInk(context, piece);
   return encodeCanvas(canvas);
 }
 
@@ -135,6 +138,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       return bitmaps;
     }),
     image: task(({ painter }, request: PaintRequest, signal) => painter.paint(request, signal, encode)),
+    pieceImage: task(({ painter }, request: PaintRequest & InkedPiece, signal) =>
+      painter.paint(request, signal, (picture) => encode(picture, request)),
+    ),
     pixels: task(({ painter }, request: PaintRequest, signal) =>
       painter.paint(request, signal, ({ data, width, height }): Picture => ({ data: data.slice(), width, height })),
     ),

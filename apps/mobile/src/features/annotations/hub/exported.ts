@@ -31,7 +31,9 @@ export async function loadExport(ids: readonly string[]): Promise<ExportContent>
       caption: captionOf(each),
       sheet: pages.sheets[each.annotation.sheet] ?? { width: 1, height: 1 },
     }));
-    for (const each of annotations) each.piece = await loadPiecePicture(each.annotation, each.sheet);
+    await Promise.all(
+      annotations.map(async (each) => (each.piece = await loadPiecePicture(each.annotation, each.sheet))),
+    );
     books.push({ title, authors, annotations });
   }
   return { title: strings.common.tabs.annotations, books: books.sort((a, b) => a.title.localeCompare(b.title)) };

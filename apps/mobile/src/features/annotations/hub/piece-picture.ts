@@ -7,8 +7,8 @@ import { viewer } from '@/services/viewer/viewer';
 /** About 200 dpi on paper, and sharp on a phone. */
 const PIXELS_PER_POINT = 2.8;
 
-/** The viewer opens each book to draw from it, so a list of many takes them in turn. */
-const oneAtATime = pLimit(1);
+/** The viewer opens each book to draw from it, so a list of many takes only as many at once as it has workers. */
+const inTurn = pLimit(2);
 
 /** Undefined where the annotation has no piece, or its book can't be read here. It is then shown without. */
 export async function loadPiecePicture(
@@ -21,7 +21,7 @@ export async function loadPiecePicture(
   if (!book || !rect || !isOnDevice(bookId)) return undefined;
   const width = Math.ceil(pieceSize(rect, sheetSize).width * PIXELS_PER_POINT);
   const request = { file: await bookFileOf(book), sheet, rect, width, ink: { strokes, colour: color } };
-  return oneAtATime(() => viewer.call('pieceImage', request, signal)).then(
+  return inTurn(() => viewer.call('pieceImage', request, signal)).then(
     (image) => ({ ...image, rect }),
     () => undefined,
   );
