@@ -5,7 +5,7 @@ import { closeSheet, expectReading, leaveReader, readNewBook, searchFor } from '
 import { editDatabase } from './support/stored-database.ts';
 import { openTab } from './support/sync.ts';
 import { test } from './support/viewer-host/fixture.ts';
-import { callViewer } from './support/viewer-host/index.ts';
+import { callViewer, heard } from './support/viewer-host/index.ts';
 
 async function hitsFor(page: Page, text: string): Promise<string[]> {
   await searchFor(page, text);
@@ -46,4 +46,11 @@ test('reading a PDF’s references stores the very index that a search would', a
   expect(await indexAfter(() => callViewer(page, 'readLabels', { file, known: {} }))).toEqual(
     await indexAfter(() => callViewer(page, 'search', { file, query, searchId: 0 })),
   );
+});
+
+test('the labels of the sheets that the host lacks are handed over to be kept', async ({ page, host }) => {
+  await page.goto(host.url);
+  await callViewer(page, 'readLabels', { file: host.offer(SAMPLES.djvu), known: { 0: 'null', 5: 'null' } });
+  const sheets = (await heard(page, 'labelsRead')).flatMap(({ labels }) => Object.keys(labels).map(Number));
+  expect(sheets).toEqual([1, 2, 3, 4, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15]);
 });

@@ -24,7 +24,7 @@ function startEngine() {
         .arrayBuffer(),
     );
   }, kept);
-  const jobs = createJobHandlers(engine, (_, progress) => rig.onHits(progress.hits));
+  const jobs = createJobHandlers(engine, (_, event) => 'hits' in event && rig.onHits(event.hits));
   return { engine, jobs };
 }
 

@@ -20,13 +20,16 @@ async function readLabels(bookId: string, file: BookFile, signal: AbortSignal): 
   const stamps = new Map(stamped);
   const fresh = [...kept].filter(([sheet, { stamp }]) => stamp === stamps.get(sheet));
   const known = Object.fromEntries(fresh.map(([sheet, { labels }]) => [sheet, labels]));
-  const { added, pageNumbers } = await viewer.call('readLabels', { file, known }, signal);
-  const entries = Object.entries(added).map(
-    ([key, labels]) => [Number(key), { labels, stamp: stamps.get(Number(key)) }] as const,
-  );
-  // What is not kept is simply read again.
-  if (entries.length > 0) labelCache.save(bookId, entries).catch(console.warn);
-  return pageNumbers;
+  const stop = viewer.on('labelsRead', ({ path, labels: added }) => {
+    // After recognition has restarted the reading, what arrives is the next call's, with other stamps.
+    if (path !== file.path || signal.aborted) return;
+    const entries = Object.entries(added).map(
+      ([key, labels]) => [Number(key), { labels, stamp: stamps.get(Number(key)) }] as const,
+    );
+    // What is not kept is simply read again.
+    labelCache.save(bookId, entries).catch(console.warn);
+  });
+  return (await viewer.call('readLabels', { file, known }, signal).finally(stop)).pageNumbers;
 }
 
 interface OpenedBook {

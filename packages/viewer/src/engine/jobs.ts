@@ -71,7 +71,9 @@ export function createJobHandlers(engine: BookEngine, emit: Emit<typeof jobEvent
       return searchBook(book, query, add, signal).finally(flush);
     }),
     locateHit: onBook(async (book, { hit }, signal) => rectsOfHit(await book.words(hit.sheet, signal), hit)),
-    readLabels: onBook((book, { known }, signal) => book.labels.read(known, signal)),
+    readLabels: onBook((book, { file, known }, signal) =>
+      book.labels.read(known, (labels) => emit('labelsRead', { path: file.path, labels }), signal),
+    ),
     proposeContents: onBook((book, _, signal) => book.text.proposeContents(signal)),
   };
 }

@@ -13,13 +13,18 @@ import type { BookText, TextLane } from './search/book-text.ts';
 
 /** Sheets in one task: few enough that a search never waits long for the worker. */
 const SHEETS_AT_ONCE = 8;
+const SHEETS_IN_REPORT = 64;
 
 /** By sheet, as JSON, for the host to keep. */
 export type StoredLabels = Record<string, string>;
 
 export interface LabelIndex {
-  /** Reads the sheets that `known` lacks, and answers with those alone. */
-  read(known: StoredLabels, signal: AbortSignal): Promise<{ added: StoredLabels; pageNumbers: FoundNumbers | null }>;
+  /** Reads the sheets that `known` lacks, and reports those alone, some at a time. */
+  read(
+    known: StoredLabels,
+    report: (added: StoredLabels) => void,
+    signal: AbortSignal,
+  ): Promise<{ pageNumbers: FoundNumbers | null }>;
   /** Makes a link of each reference that has none. Until the book has been read, it adds nothing. */
   withReferences(sheet: number, text: PageText): PageText;
 }
@@ -40,14 +45,20 @@ export function createLabelIndex(
 ): LabelIndex {
   let book: BookLabels | null = null;
   return {
-    async read(known, signal) {
+    async read(known, report, signal) {
       const unread = [...sheets.keys()].filter((sheet) => !(sheet in known));
       const wasStarted = lane?.isStarted;
       const added: StoredLabels = {};
       try {
         while (unread.length > 0) {
-          const some = unread.splice(0, SHEETS_AT_ONCE);
-          (await labelsOf(lane!, some, signal)).forEach((labels, i) => (added[some[i]!] = JSON.stringify(labels)));
+          const run = unread.splice(0, SHEETS_IN_REPORT);
+          const read: StoredLabels = {};
+          while (run.length > 0) {
+            const some = run.splice(0, SHEETS_AT_ONCE);
+            (await labelsOf(lane!, some, signal)).forEach((labels, i) => (read[some[i]!] = JSON.stringify(labels)));
+          }
+          Object.assign(added, read);
+          report(read);
         }
       } finally {
         setTimeout(save);
@@ -56,7 +67,7 @@ export function createLabelIndex(
       }
       const labels = sheets.map((_, sheet) => JSON.parse(added[sheet] ?? known[sheet]!) as SheetLabels | null);
       book = bookLabelsOf(sheets, labels);
-      return { added, pageNumbers: book.pageNumbers };
+      return { pageNumbers: book.pageNumbers };
     },
     withReferences(sheet, text) {
       const references = book?.referencesOn(sheet, text.words) ?? [];

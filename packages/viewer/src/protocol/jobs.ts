@@ -46,15 +46,17 @@ export const jobCalls = {
   /** One box for each line that the hit touches, in fractions of its sheet. */
   locateHit: call<{ file: BookFile; hit: Hit }>()(z.array(rect)),
   /**
-   * Reads the labels of the sheets that `known` lacks, and gives them back to be kept. From then on, references in the
+   * Reads the labels of the sheets that `known` lacks, and hands them over in `labelsRead`. From then on, references in the
    * text are links. `pageNumbers` has, for each sheet, its printed number or those of its two halves.
    */
   readLabels: call<{ file: BookFile; known: Record<string, string> }>()(
-    z.object({ added: z.record(z.string(), z.string()), pageNumbers: z.array(z.array(z.string())).nullable() }),
+    z.object({ pageNumbers: z.array(z.array(z.string())).nullable() }),
   ),
   proposeContents: call<{ file: BookFile }>()(z.array(outlineEntry)),
 };
 
 export const jobEvents = {
   searchProgress: z.object({ searchId: index, hits: z.array(hit), sheetsSearched: index }),
+  /** For the host to keep as they come, since a visit to a long book may end before all are read. */
+  labelsRead: z.object({ path: z.string(), labels: z.record(z.string(), z.string()) }),
 };
