@@ -6,6 +6,8 @@ import { noise } from './pictures.ts';
 
 export type Kind =
   | 'prose'
+  | 'fromLastPage'
+  | 'toNextPage'
   | 'heading'
   | 'list'
   | 'formula'
@@ -15,6 +17,9 @@ export type Kind =
   | 'framed'
   | 'titled'
   | 'deepIndex'
+  | 'punctuated'
+  | 'labelled'
+  | 'lastIndex'
   | 'longFraction'
   | 'footnoteRule'
   | 'squares';
@@ -28,6 +33,7 @@ export interface PagePlan {
   /** What each column holds. */
   columns: Kind[][];
   hasHead?: boolean;
+  hasPageNumber?: boolean;
   /** How far the middle of each line sags, in ems. */
   bend?: number;
   isMirrored?: boolean;
@@ -80,6 +86,7 @@ const INTEGRAL: Glyph = [
   [0, 0.75, 0.3, 0.85],
 ];
 const HYPHEN: Glyph = [[0, -0.27, 0.27, -0.19]];
+const DASH: Glyph = [[0, -0.27, 0.95, -0.2]];
 const STOP: Glyph = [[0, -0.11, 0.11, 0]];
 const BULLET: Glyph = [[0, -0.42, 0.3, -0.12]];
 const SQUARE: Glyph = [-0.8, -0.53, -0.26, 0.02]
@@ -98,6 +105,7 @@ export function typeset({
   leading,
   columns,
   hasHead = false,
+  hasPageNumber = false,
   bend = 0,
   isMirrored = false,
 }: PagePlan): TypesetPage {
@@ -139,10 +147,10 @@ export function typeset({
   let y = 0;
 
   /** Justified, with a word broken at the end of some lines, and a short last line. */
-  function paragraph(first: number, left: number, right: number, lines: number): void {
+  function paragraph(first: number, left: number, right: number, lines: number, ends = true): void {
     let rest: Glyph[] | null = null;
     for (let line = 0; line < lines; line++, y += leading) {
-      const isLast = line === lines - 1;
+      const isLast = ends && line === lines - 1;
       const start = line === 0 ? first : left;
       const room = isLast ? (right - start) / 2 : right - start;
       const isContinued = rest !== null;
@@ -166,6 +174,19 @@ export function typeset({
     }
   }
 
+  /** A full line that starts and ends with given words. */
+  function lineWith(first: Glyph[][], last: Glyph[], left: number, right: number): void {
+    const words = [...first, last];
+    const spare = (): number => words.reduce((room, one) => room - lengthOf(one), right - left);
+    while (spare() - words.length * SPACE > 2.2) words.splice(-1, 0, word(3));
+    let x = left;
+    for (const glyphs of words) {
+      page.words.push([putWord(glyphs, x, y)]);
+      x += lengthOf(glyphs) + spare() / (words.length - 1);
+    }
+    y += leading;
+  }
+
   function whole(height: number, draw: () => void): void {
     const before = strokes.length;
     y += 1.2;
@@ -183,6 +204,8 @@ export function typeset({
 
   const KINDS: Record<Kind, (left: number, right: number) => void> = {
     prose: (left, right) => paragraph(left + 1.5, left, right, 3 + pick(3)),
+    fromLastPage: (left, right) => paragraph(left, left, right, 3),
+    toNextPage: (left, right) => paragraph(left + 1.5, left, right, 3, false),
     heading(left) {
       y += 1.4;
       page.words.push([putWord(word(6), left, y, 1.4)], [putWord(word(5), left + 7, y, 1.4)]);
@@ -259,6 +282,27 @@ export function typeset({
       page.words.push([boxAround(levels)]);
       y += 1;
     },
+    punctuated(left, right) {
+      const interval = [
+        [BRACKET, DIGIT, STOP],
+        [DIGIT, BRACKET],
+      ];
+      lineWith([word(6), ...interval, word(6), [STOP]], [...word(4), LETTERS[0]!, DASH], left + 1.5, right);
+      paragraph(left, left, right, 2);
+    },
+    labelled(left, right) {
+      const [small, dotted] = [LETTERS[1]!, LETTERS[8]!];
+      lineWith([[BRACKET, small, small, BRACKET]], word(4), left, right);
+      page.words.push([putWord([small, dotted, small], left, y)]);
+      y += 2 * leading;
+    },
+    lastIndex(left, right) {
+      const [small, hanging] = [LETTERS[2]!, LETTERS[7]!];
+      lineWith([Array<Glyph>(9).fill(hanging)], word(4), left, right);
+      const base = Array<Glyph>(6).fill(small);
+      page.words.push([putWord(base, left, y)], [put(small, left + lengthOf(base) + 0.1, y - 0.42, 0.6)]);
+      y += 2 * leading;
+    },
     longFraction: (left, right) =>
       whole(2, () => {
         const terms = (from: number, to: number, line: number): void => {
@@ -288,6 +332,7 @@ export function typeset({
     const left = MARGIN + column * (measure + 2);
     for (const kind of kinds) KINDS[kind](left, left + measure);
   });
+  if (hasPageNumber) page.words.push([putWord([DIGIT, DIGIT], width / em / 2, boxAround(strokes).bottom / em + 3)]);
 
   const height = boxAround(strokes).bottom + Math.round(MARGIN * em);
   const pixels = new Int32Array(width * height).fill(-1);

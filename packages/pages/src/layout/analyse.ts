@@ -1,17 +1,18 @@
 import { type Size, withArea } from '../geometry.ts';
 import { type Box, clearanceIn, lengthOf } from '../print/blobs.ts';
 import type { Picture } from '../sheet.ts';
-import { blocksOf, type PageContext, proseWidthIn } from './blocks.ts';
+import { blocksOf, type PageContext, partsInOrder, proseWidthIn } from './blocks.ts';
 import { findBodyType } from './body-type.ts';
 import { overlapAcross, overlapDown, sumOf } from './boxes.ts';
 import { createCutter } from './cutouts.ts';
 import { isRightToLeft } from './direction.ts';
 import { SMALLEST_FIGURE } from './figures.ts';
-import { boxOfHint, type Hint, hyphenKeeper } from './hints.ts';
+import { boxOfHint, type Hint, hyphenKeeper, lowerCaseTest } from './hints.ts';
 import { findInkMarks, findTints, type Mark, mirrored, paperToneOf } from './ink-marks.ts';
 import { marginalBlocksOf, stampBlockOf } from './marginal-blocks.ts';
 import { divideAtMargins, isScanEdge, withoutSlivers } from './margins.ts';
 import type { Block, PageLayout } from './page-layout.ts';
+import { placesOfMargins } from './run-on-sentences.ts';
 
 /** What else is known of the page that a picture shows. */
 export interface PageFacts {
@@ -64,6 +65,11 @@ function isTangled(body: readonly Block[], { width, height }: Size): boolean {
 
 const setApart = ([first, ...rest]: Block[]): Block[] => (first ? [{ ...first, spaceAbove: 1 }, ...rest] : []);
 
+const withInserted = (blocks: Block[], at: number, inserted: Block[]): Block[] =>
+  inserted.length === 0
+    ? blocks
+    : [...blocks.slice(0, at), ...(at > 0 ? setApart(inserted) : inserted), ...setApart(blocks.slice(at))];
+
 /** Finds the paragraphs, formulas, tables, listings and figures of a flat, clean page, in reading order. */
 export function analysePage(picture: Picture, { size: points, hints = [], isScan = false }: PageFacts): PageLayout {
   const size = { width: picture.width, height: picture.height };
@@ -97,18 +103,19 @@ export function analysePage(picture: Picture, { size: points, hints = [], isScan
     hint.isFixedPitch ? [boxOfHint(hint, size)] : [],
   );
   const isTypeset = typedWords.length > 0 && typedWords.length < 0.8 * hints.length;
+  const [keepsHyphen, isLowerCase] = [hyphenKeeper(hints, size), lowerCaseTest(hints, size)];
   const context: PageContext = {
-    script: { ...type, isScan, typedWords, isTypeset, hyphenates, keepsHyphen: hyphenKeeper(hints, size) },
+    script: { ...type, isScan, typedWords, isTypeset, hyphenates, keepsHyphen, isLowerCase },
     cut: createCutter(rightToLeft ? marks : withoutGrain(ink), size, em),
   };
 
   const { head, text, foot, stamps } = divideAtMargins(isScan ? withoutSlivers(marks, em) : marks, em);
-  const body = blocksOf(text, tints, context);
+  const parts = partsInOrder(text, tints, context.script);
+  const body = blocksOf(parts, context);
   if (isPlateOrTitle(body, size, em) || isTangled(body, size)) return asPrinted;
-  const blocks = [
-    ...marginalBlocksOf(head, context),
-    ...(head.length > 0 ? setApart(body) : body),
-    ...setApart([...marginalBlocksOf(foot, context), ...stamps.map((stamp) => stampBlockOf(stamp, context))]),
-  ];
+  const above = marginalBlocksOf(head, context);
+  const below = [...marginalBlocksOf(foot, context), ...stamps.map((stamp) => stampBlockOf(stamp, context))];
+  const places = placesOfMargins(parts, context.script);
+  const blocks = withInserted(withInserted(body, places.foot, below), places.head, above);
   return { ...measured, hasProse: true, rightToLeft, blocks };
 }

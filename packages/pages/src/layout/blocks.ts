@@ -6,7 +6,7 @@ import { FLUSH, isCentred } from './column.ts';
 import type { Cutter } from './cutouts.ts';
 import { type Figure, findFigures, SMALLEST_FIGURE } from './figures.ts';
 import type { Mark } from './ink-marks.ts';
-import { startsWithLabel } from './line-ends.ts';
+import { startsWithBullet, startsWithLabel } from './line-ends.ts';
 import { describeRow, type Line } from './lines.ts';
 import { hasFixedPitch } from './listings.ts';
 import type { Block, Paragraph, Piece, WholeBlock } from './page-layout.ts';
@@ -46,6 +46,7 @@ function isCentredText({ lines, column }: Part & ProsePart, others: readonly Pro
   const shortest = lines.reduce((a, b) => (widthOf(b) < widthOf(a) ? b : a));
   const startsAlike = (line: Line): boolean =>
     Math.abs(line.left - shortest.left) < 0.2 * em && Math.abs(line.right - shortest.right) > em;
+  if (startsWithBullet(lines[0]!) && lines.length > 1) return false;
   if (!isCentred(shortest, column) || lines.some((line) => Math.abs(centreX(line) - centreX(shortest)) > em))
     return false;
   if (lines.length > 1) return lines.some((line) => widthOf(line) > widthOf(shortest) + em);
@@ -62,18 +63,20 @@ function restOf({ lines: [first, second], column }: Part & ProsePart, others: re
     : Math.min(first!.left, others.find(isAlike)?.lines[1]!.left ?? Infinity);
 }
 
-function partsInOrder(marks: Mark[], tints: readonly Box[], script: Script): Part[] {
+/** What some marks make, in reading order. */
+export function partsInOrder(marks: Mark[], tints: readonly Box[], script: Script): Part[] {
   const { em } = script;
   const { figures, rest } = findFigures(marks, tints, em);
   const columns = readingOrder<Mark | Figure>([...rest, ...figures], {
     lineHeight: 0.95 * em,
     areColumns: (first, second, guess) => guess && !isListing([first, second], script),
   });
-  return columns.flatMap(({ items }) => {
+  const printed = columns.flatMap(({ items }) => {
     const [own, drawn] = partition(items, (item) => 'spans' in item) as [Mark[], Figure[]];
     const isSeparator = own.every((mark) => isSpeck(mark, em) || heightOf(mark) > 20 * widthOf(mark));
     return drawn.length === 0 && isSeparator ? [] : partsOf(own, drawn, script);
   });
+  return inSentenceOrder(printed);
 }
 
 function spaceBetween(before: Part | undefined, part: Part): number {
@@ -174,7 +177,7 @@ function blockOf(part: Part, spaceAbove: number, all: readonly Part[], context: 
   if (part.frame) {
     const { contents, isTinted } = part.frame;
     const inner = boxAround([part.frame.inner, grown(boxAround(contents), 1)]);
-    const blocks = blocksOf(contents, [], context);
+    const blocks = blocksOf(partsInOrder(contents, [], context.script), context);
     const prose = proseWidthIn(blocks);
     const outer = context.cut(part.marks, part);
     const isOnlyType = blocks.length <= 3 && contents.every((mark) => heightOf(mark) < SMALLEST_FIGURE * em);
@@ -191,8 +194,6 @@ function blockOf(part: Part, spaceAbove: number, all: readonly Part[], context: 
   return wholeBlockOf(part, spaceAbove, context);
 }
 
-/** The blocks that some marks make, in reading order. */
-export function blocksOf(marks: Mark[], tints: readonly Box[], context: PageContext): Block[] {
-  const parts = inSentenceOrder(partsInOrder(marks, tints, context.script));
+export function blocksOf(parts: readonly Part[], context: PageContext): Block[] {
   return parts.map((part, at) => blockOf(part, spaceBetween(parts[at - 1], part), parts, context));
 }

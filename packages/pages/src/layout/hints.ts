@@ -13,6 +13,12 @@ export const boxOfHint = ({ rect: { x, y, w, h } }: Hint, { width, height }: Siz
   bottom: (y + h) * height,
 });
 
+/** Whether the word at a box starts with a lower-case letter. */
+export const lowerCaseTest =
+  (hints: readonly Hint[], size: Size) =>
+  (box: Box): boolean =>
+    hints.some((hint) => holdsCentre(boxOfHint(hint, size), box) && /^\p{Ll}/u.test(hint.text));
+
 const spellingOf = (text: string): string => text.toLowerCase().replace(/^\P{L}+|\P{L}+$/gu, '');
 
 /**

@@ -44,6 +44,15 @@ export function hyphenAt(line: Line): number | null {
   return length >= 0.33 * small && length <= longest ? word.right - length : null;
 }
 
+/** A dash that is set close to the word before it has no space after it either. */
+export function endsInClosedDash(line: Line): boolean {
+  const { marks } = line.words.at(-1)!;
+  const last = marks.at(-1)!;
+  const rise = (line.baseline(last.right) - middleOf(last)) / (X_HEIGHT * line.em);
+  const isAfterLetter = marks.length > 2 && shapeOf(marks.at(-2)!, line) === 'letter';
+  return isAfterLetter && widthOf(last) > 4 * heightOf(last) && rise > 0.25 && rise < 0.85;
+}
+
 /** It ends in a full stop or a colon, or in a mark that has a dot for its foot. */
 export function endsSentence(line: Line): boolean {
   const foot = line.baseline(line.right);

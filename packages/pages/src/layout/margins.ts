@@ -38,10 +38,11 @@ function marginalCount(bands: readonly Band[], print: Box, isFoot: boolean, em: 
     const [rules, letters] = partition(band.marks, isAcross);
     if (letters.length === 0 || heightOf(band) > (rules.length > 0 ? 2.6 : 1.7) * em) break;
     const phrases = clustersOf(letters.sort(byLeft), 1.5 * em);
-    const hasNumber = [phrases[0]!, phrases.at(-1)!].some((phrase) =>
-      isNumber(phrase, isFoot || phrases.length > 1, em),
-    );
     const isShort = widthOf(band) < 0.7 * widthOf(print) && heightOf(band) < 1.1 * em;
+    // Beside a title in small capitals, the number may be only a space away.
+    const isInSmallCapitals = isShort && heightOf(band) < 0.65 * em && letters.length > 7;
+    const ends = isInSmallCapitals ? clustersOf(letters, 0.2 * em) : phrases;
+    const hasNumber = [ends[0]!, ends.at(-1)!].some((end) => isNumber(end, isFoot || phrases.length > 1, em));
     const isSmall = heightOf(band) < 0.95 * em;
     const isRuled = next.marks.length < 4 && next.marks.some(isAcross) && apart(band, next) < 1.2;
     const gap = apart(band, next);

@@ -6,10 +6,10 @@ import { type Cluster, clusterOf, clustersOf, gapsBetween } from './clusters.ts'
 import { WORDY } from './column.ts';
 import type { Cutter } from './cutouts.ts';
 import { partOf } from './ink-marks.ts';
-import { hyphenAt, startsWithLabel } from './line-ends.ts';
+import { endsInClosedDash, hyphenAt, startsWithLabel } from './line-ends.ts';
 import { FIXED_PITCH, type Line } from './lines.ts';
 import type { Piece } from './page-layout.ts';
-import { shapeOf } from './symbols.ts';
+import { isTied } from './ties.ts';
 
 /** These are in ems. */
 const LETTER_GAP = 0.03;
@@ -23,6 +23,8 @@ export interface Script extends BodyType {
   hyphenates: boolean;
   /** Whether the text layer says that the hyphen which ends a line, at this box, is part of the word's spelling. */
   keepsHyphen(box: Box): boolean;
+  /** Whether it says that the word at this box starts with a lower-case letter. */
+  isLowerCase(box: Box): boolean;
 }
 
 /** Parts a long word at its widest gaps. */
@@ -77,18 +79,6 @@ function withoutHyphen(line: Line, script: Script): Cluster | null {
   return isOneLetter || script.keepsHyphen(word) ? word : stem;
 }
 
-/** A line should not start with a sign such as =, nor leave the short term after it for the next line. */
-function isTied(line: Line, at: number): boolean {
-  // In a fixed pitch, the room round a dot or a bracket looks like a space.
-  if (line.typedIn[at] && line.typedIn[at] === line.typedIn[at - 1]) return true;
-  const isSign = (word: Cluster): boolean =>
-    widthOf(word) > 0.45 * line.em &&
-    widthOf(word) < 1.3 * line.em &&
-    word.marks.every((mark) => widthOf(mark) > 0.7 * widthOf(word) && ['sign', 'index'].includes(shapeOf(mark, line)));
-  const [before, word] = [line.words[at - 1]!, line.words[at]!];
-  return isSign(word) || (at > 1 && isSign(before) && widthOf(word) < 1.3 * line.em);
-}
-
 const usualSpace = ({ evenness }: Line, em: number): number => ((evenness ?? 0) > FIXED_PITCH ? 2 : 1) * SPACE * em;
 
 /** Justification stretched or squeezed all of a line's spaces alike. A gap that stands out from them was meant. */
@@ -101,9 +91,11 @@ function spaceBefore(line: Line, at: number, em: number, { writing }: Script): n
   return clamp(printed - Math.max(0, line.space - 1.25 * usual), least, 2 * usual);
 }
 
-/** Between square characters there is none, but their punctuation leaves half of its square empty. */
-const spaceAtLineEnd = (line: Line, last: Piece | undefined, em: number, { writing }: Script): number =>
-  writing !== 'square' ? usualSpace(line, em) : (last && lengthOf(last) < 0.55 * em ? 0.6 : 0.1) * em;
+function spaceAfter(line: Line, last: Piece | undefined, em: number, { writing }: Script): number {
+  // Between square characters there is none, but their punctuation leaves half of its square empty.
+  if (writing === 'square') return (last && lengthOf(last) < 0.55 * em ? 0.6 : 0.1) * em;
+  return endsInClosedDash(line) ? LETTER_GAP * em : usualSpace(line, em);
+}
 
 /** The pictures of a paragraph's words, in order. */
 export function piecesOf(lines: readonly Line[], em: number, script: Script, cut: Cutter): Piece[] {
@@ -131,7 +123,7 @@ export function piecesOf(lines: readonly Line[], em: number, script: Script, cut
         ? spaceBefore(line, at, em, script)
         : isBroken
           ? LETTER_GAP * em
-          : spaceAtLineEnd(line, pieces.at(-1), em, script);
+          : spaceAfter(lines[row - 1] ?? line, pieces.at(-1), em, script);
       const isJoined = before ? script.writing === 'letters' && isTied(line, at) : isBroken;
       const groups = script.writing === 'square' ? charactersOf(word, line.em) : [inParts(word, em)];
       for (const [order, group] of groups.entries()) {

@@ -102,7 +102,8 @@ function attach(rows: readonly Row[], loose: readonly Mark[], em: number): Mark[
         distanceBetween(any, mark) < em &&
         gapTo(any, mark) < 0.25 * any.em;
       const nearest = nearestRow(rows, mark, em, REACH + 0.15);
-      const row = nearest && overlapAcross(nearest, mark) > 0 ? nearest : (rows.find(isBy) ?? nearest);
+      const row =
+        nearest && (overlapAcross(nearest, mark) > 0 || isBy(nearest)) ? nearest : (rows.find(isBy) ?? nearest);
       const distance = row ? distanceTo(row, mark, em) : Infinity;
       const other = row && distance > 0.4 && nearestRow(rows, mark, em, REACH + 0.3, row);
       const isAlone = row && widthOf(mark) > 6 * em && isRule(mark, em) && distance > 0.2 && !belongsTo(row, mark, em);

@@ -49,9 +49,13 @@ function isSatellite(row: Row, host: Row, em: number): boolean {
   // The index of an index lies almost a line away, but reaches in among the line's own ink.
   const isAlong = row.left > host.left + 0.5 * em && row.left < host.right + 0.5 * em;
   if (isAlong && isSmall && overlapDown(row, host) > 0.2 * em) return true;
+  // A bracket holds rows beside it, and none over or under it.
+  const bearsSmall = (mark: Mark): boolean =>
+    isSmall && (widthOf(mark) > 0.4 * em || overlapDown(mark, row) > 0.1 * em);
   const bearers = host.marks.filter(
     (mark) =>
-      heightOf(mark) > (isSmall ? 0.95 : TALLEST_LETTER) * em || (isBar(mark, em) && distanceTo(host, mark, em) < 0.15),
+      heightOf(mark) > (bearsSmall(mark) ? 0.95 : TALLEST_LETTER) * em ||
+      (isBar(mark, em) && distanceTo(host, mark, em) < 0.15),
   );
   return row.marks.every((mark) =>
     bearers.some((bearer) =>

@@ -222,6 +222,38 @@ describe('prose', () => {
     expect(layout.blocks.map((block) => block.kind === 'paragraph' && block.isMarginal)).toEqual([true, false, false]);
   });
 
+  it.each<[Kind[], string]>([
+    [['prose', 'prose', 'prose'], 'head text text text number'],
+    [['fromLastPage', 'prose', 'prose'], 'text head text text number'],
+    [['formula', 'prose', 'prose'], 'whole head text text number'],
+    [['prose', 'prose', 'toNextPage'], 'head text text number text'],
+    [['fromLastPage', 'heading', 'toNextPage'], 'text head number text text'],
+    [['fromLastPage', 'formula', 'prose', 'toNextPage'], 'text whole head text number text'],
+  ])('keeps a running head and a page number out of the sentences of %j', (kinds, order) => {
+    const { layout } = reflowed({ columns: [kinds], hasHead: true, hasPageNumber: true });
+    const names = layout.blocks.map((block) => {
+      if (block.kind !== 'paragraph') return block.kind;
+      return block.isMarginal ? (block.pieces.length > 1 ? 'head' : 'number') : 'text';
+    });
+    expect(names.join(' ')).toBe(order);
+  });
+
+  it('starts no line with a stop or the end of a bracket, and puts no space after a closed dash', () => {
+    const { layout } = reflowed({ columns: [['punctuated', 'prose', 'prose']] });
+    const { pieces } = layout.blocks[0] as pages.PageLayout['blocks'][number] & { kind: 'paragraph' };
+    expect(pieces.slice(0, 6).map(({ isJoined }) => isJoined)).toEqual([false, false, true, false, true, false]);
+    expect(pieces.find(({ top }) => top > pieces[0]!.baseline)!.space).toBeLessThan(1);
+  });
+
+  it.each<[string, Kind]>([
+    ['a short last line under a bracketed label', 'labelled'],
+    ['an index that ends a line, under hanging letters', 'lastIndex'],
+  ])('does not take into the line above %s', (_, kind) => {
+    const { words, shown } = reflowed({ columns: [['prose', kind, 'prose']], leading: 1.1 });
+    const rects = words.flat().flatMap(shown);
+    expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect))).toBe(-1);
+  });
+
   it('keeps the index of an index with its word', () => {
     const { layout, words, shown } = reflowed({ columns: [['prose', 'deepIndex', 'prose']] });
     expect(layout.blocks.map(({ kind }) => kind)).toEqual(['paragraph', 'paragraph', 'paragraph']);
