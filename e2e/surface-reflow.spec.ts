@@ -245,3 +245,23 @@ test('a long scroll through tall pages is sharp at the device’s pixels, and ho
   expect(canvases.reduce((sum, { pixels }) => sum + pixels, 0) / (780 * 1688)).toBeLessThan(7);
   expect(contrastOf(await screenPixels(page))).toBeGreaterThan(150);
 });
+
+test('with a third worker to spare, no page is analysed twice', async ({ page, open }) => {
+  const analysed: string[] = [];
+  await page.exposeFunction('noteAnalysis', (request: string) => analysed.push(request));
+  await page.addInitScript(`
+    Object.defineProperty(navigator, 'hardwareConcurrency', { value: 8 });
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, transferred) {
+      const [, task, params] = message.argumentList ?? [];
+      if (task?.value === 'analyse') noteAnalysis(JSON.stringify(params.value));
+      postMessage.call(this, message, transferred);
+    };`);
+  await page.reload();
+  await open(SPLIT, 1, { ...REFLOW, turnMode: 'slide' });
+  analysed.length = 0;
+  await callViewer(page, 'goTo', { page: 11 });
+  await expectSharp(page, 12);
+  expect(analysed).not.toEqual([]);
+  expect(analysed).toEqual([...new Set(analysed)]);
+});
