@@ -4,7 +4,7 @@ import { ViewerFailure } from '../../protocol/index.ts';
 import { Lane } from './lane.ts';
 import type { WorkerSide } from './wire.ts';
 
-type Work = Record<'echo' | 'hang', (params: string) => Promise<string>>;
+type Work = Record<'echo' | 'hang', (params: unknown) => Promise<unknown>>;
 
 const { signal } = new AbortController();
 const PATIENCE = { seconds: 3, failure: new ViewerFailure('search-too-slow') };
@@ -12,20 +12,29 @@ const PATIENCE = { seconds: 3, failure: new ViewerFailure('search-too-slow') };
 /** Once it has been asked to hang, a worker answers nothing more. */
 function laneOfPorts(lifetime?: number) {
   const workers: MessagePort[] = [];
+  const asked: unknown[] = [];
   const cancel = vi.fn();
   const start = vi.fn(async () => {
     const { port1, port2 } = new MessageChannel();
     let isHung = false;
-    const run: WorkerSide['run'] = (_, task, result) =>
-      new Promise((resolve) => (isHung ||= task === 'hang') || resolve({ result }));
+    const run: WorkerSide['run'] = (_, task, result) => {
+      asked.push(result);
+      return new Promise((resolve) => (isHung ||= task === 'hang') || resolve({ result }));
+    };
     expose({ run, cancel }, port2);
     workers.push(port1);
     return Object.assign(port1, { terminate: () => port1.close() }) as unknown as Worker;
   });
-  return { lane: new Lane<Work>(start, { read: vi.fn(), readPacked: vi.fn() }, lifetime), start, workers, cancel };
+  return {
+    lane: new Lane<Work>(start, { read: vi.fn(), readPacked: vi.fn() }, lifetime),
+    start,
+    workers,
+    asked,
+    cancel,
+  };
 }
 
-beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
+beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'setInterval', 'clearInterval'] }));
 afterEach(() => void vi.useRealTimers());
 vi.stubGlobal('ImageBitmap', Blob);
 
@@ -78,14 +87,30 @@ it('starts again after its code could not be read', async () => {
   lane.stop();
 });
 
-it('starts a fresh worker after its lifetime, but never in the midst of a job', async () => {
+const PAGE = { size: { width: 9, height: 9 }, tile: { x: 0, y: 0, w: 9, h: 9 } };
+const TILE = { ...PAGE, size: { width: 90, height: 90 } };
+
+it('starts a fresh worker after its lifetime, but never in the midst of a job or of a page', async () => {
   const { lane, start } = laneOfPorts(2);
-  const together = ['a', 'b', 'c'];
-  expect(await Promise.all(together.map((text) => lane.run('echo', text, signal)))).toEqual(together);
+  for (const params of ['shape', 'print', 'layout', TILE]) await lane.run('echo', params, signal);
+  expect(start).toHaveBeenCalledTimes(1);
+  expect(await Promise.all([PAGE, PAGE].map((params) => lane.run('echo', params, signal)))).toEqual([PAGE, PAGE]);
   expect(start).toHaveBeenCalledTimes(2);
-  await expect(lane.run('echo', 'd', signal)).resolves.toBe('d');
+  await expect(lane.run('echo', PAGE, signal)).resolves.toEqual(PAGE);
   lane.prolong();
-  await lane.run('echo', 'e', signal);
+  await lane.run('echo', PAGE, signal);
   expect(start).toHaveBeenCalledTimes(2);
+  lane.stop();
+});
+
+it.each([
+  ['paints the last page again at rest', [], [PAGE, PAGE, 'last']],
+  ['repeats nothing while jobs keep coming', ['next'], [PAGE, 'next', 'last']],
+])('a fresh worker %s', async (_, following, expected) => {
+  const { lane, asked } = laneOfPorts(1);
+  for (const params of [PAGE, ...following]) await lane.run('echo', params, signal);
+  vi.advanceTimersByTime(500);
+  await lane.run('echo', 'last', signal);
+  expect(asked).toEqual(expected);
   lane.stop();
 });

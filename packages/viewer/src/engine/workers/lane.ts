@@ -12,6 +12,8 @@ export interface Patience {
 const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('too-slow', 'It took over a minute') };
 /** A page that was scrolled past holds up those behind it for no longer than this. */
 const UNWANTED_SECONDS = 4;
+/** With no job for this long, the reader has stopped turning. */
+const REST_MS = 100;
 
 interface Job {
   task: string;
@@ -21,11 +23,14 @@ interface Job {
   finish(outcome: Outcome): void;
 }
 
-/** Tiles add little to a worker's heap, and a new worker would have to interpret or decode their page again. */
-function isTile(params: unknown): boolean {
+/** Tiles add little to a worker's heap. After them, or before a page is painted, a new worker would decode it again. */
+function kindOf(params: unknown): 'page' | 'tile' | 'other' {
   const { tile, size } = (params ?? {}) as { tile?: Rect; size?: Size };
-  return !!tile && !!size && tile.w < size.width;
+  if (!tile || !size) return 'other';
+  return tile.w < size.width ? 'tile' : 'page';
 }
+
+const closeBitmapsIn = (result: unknown): void => bitmapsIn(result).forEach((bitmap) => bitmap.close());
 
 export type StartWorker = () => Promise<Worker>;
 
@@ -36,13 +41,14 @@ export class Lane<Work extends Tasks> {
   readonly #lifetime: number;
   readonly #jobs = new Map<number, Job>();
   #current: Promise<{ worker: Worker; remote: Remote<WorkerSide> }> | null = null;
+  #warmUp: AbortController | undefined;
   #nextId = 0;
   #reads = 0;
   #finished = 0;
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  /** After `lifetime` jobs, tiles aside, a worker is exchanged when it is next idle, which gives back all its memory. */
+  /** After `lifetime` jobs, tiles aside, a worker is exchanged once it has painted a page, which gives back all its memory. */
   constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
     this.#lifetime = lifetime;
     this.#start = start;
@@ -66,6 +72,7 @@ export class Lane<Work extends Tasks> {
   ): Promise<Awaited<ReturnType<Work[Name]>>> {
     return new Promise((resolve, reject) => {
       if (signal.aborted) return reject(new ViewerFailure('cancelled'));
+      if (signal !== this.#warmUp?.signal) this.#warmUp?.abort();
       const id = this.#nextId++;
       const cancel = (): void => {
         reject(new ViewerFailure('cancelled'));
@@ -74,10 +81,12 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
-        if (!isTile(params)) this.#finished++;
-        if (this.#finished >= this.#lifetime && this.#jobs.size === 0) this.#renew();
+        const kind = kindOf(params);
+        if (kind !== 'tile') this.#finished++;
+        const isDue = this.#finished >= this.#lifetime && this.#jobs.size === 0;
+        if (isDue && kind === 'page' && 'result' in outcome) this.#renew(task, params);
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
-        else if (signal.aborted) for (const bitmap of bitmapsIn(outcome.result)) bitmap.close();
+        else if (signal.aborted) closeBitmapsIn(outcome.result);
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
       };
       signal.addEventListener('abort', cancel);
@@ -95,6 +104,7 @@ export class Lane<Work extends Tasks> {
 
   /** Ends the worker and its jobs. The next job starts another. */
   stop(): void {
+    this.#warmUp?.abort();
     this.#terminate();
     for (const job of this.#jobs.values()) job.finish(new ViewerFailure('cancelled'));
   }
@@ -153,9 +163,12 @@ export class Lane<Work extends Tasks> {
     });
   }
 
-  #renew(): void {
+  /** At rest the new worker paints the last page again, so that the next job finds the book open and the code compiled. */
+  #renew<Name extends keyof Work & string>(task: Name, params: Parameters<Work[Name]>[0]): void {
     this.#terminate();
     (this.#current = this.#connect()).catch(() => {});
+    const { signal } = (this.#warmUp = new AbortController());
+    setTimeout(() => void this.run(task, params, signal).then(closeBitmapsIn, () => {}), REST_MS);
   }
 
   #terminate(): void {
