@@ -17,7 +17,7 @@ export interface PrintedDrawing {
 
 /** Starting a drawing costs about as much as this many pixels of one. */
 const WORTH_A_DRAWING = 700_000;
-const LARGEST_DRAWING = 6_000_000;
+const LARGEST_DRAWING = 3_000_000;
 
 function inPixels({ x, y, w, h }: Rect, { width, height }: Size): Rect {
   const [left, top] = [clamp(Math.round(x * width), 0, width - 1), clamp(Math.round(y * height), 0, height - 1)];
