@@ -40,6 +40,18 @@ for (const [theme, colours] of Object.entries({ Day: DAY, Night: NIGHT })) {
   });
 }
 
+test('black type has no coloured fringes', async ({ page }, info) => {
+  const path = info.outputPath('black.pdf');
+  writeFileSync(
+    path,
+    await generatePdf((pdf) => pdf.addPage([200, 100]).drawText('Fringes', { x: 9, y: 40, size: 12 })),
+  );
+  const rig = await openEngineRig(page);
+  const { data } = await rig.paint({ file: await rig.add(path), width: 300, sheet: 0 });
+  expect(data.some((value) => value < 100)).toBe(true);
+  expect(data.findIndex((value, at) => at % 4 === 0 && value !== data[at + 2])).toBe(-1);
+});
+
 test('glyphs that are drawn in runs lie where the PDF puts them, whatever their font’s own widths', async ({
   page,
 }, info) => {

@@ -34,6 +34,9 @@ export const centreOf = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y +
 export const holdsPoint = (rect: Rect, { x, y }: Point): boolean =>
   x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
 
+export const touches = (one: Rect, other: Rect): boolean =>
+  one.x <= other.x + other.w && other.x <= one.x + one.w && one.y <= other.y + other.h && other.y <= one.y + one.h;
+
 export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 export const cornersOf = ({ x, y, w, h }: Rect): Point[] => [

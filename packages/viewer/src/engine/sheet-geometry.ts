@@ -11,6 +11,7 @@ import {
 import { type BookDocument, wholeSheet } from './documents/document.ts';
 import { createRecent } from './documents/recent.ts';
 import type { ShapeRequest } from './open-book.ts';
+import { createScratch } from './paint/scratch.ts';
 
 /** Room for four sheets: auto-crop comes back to its samples for their other halves. */
 const DRAWN_BYTES = 6 * 2 ** 20;
@@ -29,8 +30,15 @@ export interface SheetGeometry {
 /** Finds where pages lie on their sheets. One small picture serves for a sheet's gutter and for both its halves. */
 export function createSheetGeometry(document: Pick<BookDocument, 'draw' | 'isScan'>): SheetGeometry {
   const drawn = createRecent<Picture>({ maxBytes: DRAWN_BYTES, bytesOf: ({ data }) => data.length });
-  const examine = <Found>({ sheet, size }: SizedSheet, signal: AbortSignal, find: (picture: Picture) => Found) =>
-    drawn.use(sheet, () => document.draw(wholeSheet(sheet, size), signal), find);
+  const forSingle = createScratch();
+
+  /** Only a spread is examined more than once. */
+  function examine<Found>({ sheet, size }: SizedSheet, signal: AbortSignal, find: (picture: Picture) => Found) {
+    const draw = (into?: Uint8ClampedArray<ArrayBuffer>) => document.draw(wholeSheet(sheet, size), signal, into);
+    return isSpreadShaped(size)
+      ? drawn.use(sheet, draw, find)
+      : forSingle(4 * size.width * size.height, async (into) => find(await draw(into)));
+  }
 
   return {
     findGutter: async (request, signal) => ({

@@ -1,4 +1,6 @@
 const LARGEST_KEPT = 24 * 2 ** 20;
+/** Crops differ a little from page to page, and a buffer's unused end takes no memory. */
+const HEADROOM = 1.2;
 
 export type Scratch = <Result>(
   bytes: number,
@@ -9,12 +11,12 @@ export type Scratch = <Result>(
 export function createScratch(): Scratch {
   let spare: ArrayBuffer | null = null;
   return async (bytes, work) => {
-    const buffer = spare && spare.byteLength >= bytes ? spare : new ArrayBuffer(bytes);
+    const buffer = spare && spare.byteLength >= bytes ? spare : new ArrayBuffer(Math.ceil(HEADROOM * bytes));
     spare = null;
     try {
       return await work(new Uint8ClampedArray(buffer, 0, bytes));
     } finally {
-      if (buffer.byteLength <= LARGEST_KEPT) spare = buffer;
+      if (bytes <= LARGEST_KEPT) spare = buffer;
     }
   };
 }

@@ -15,12 +15,13 @@ import {
 import pLimit from 'p-limit';
 import type { BookFile, EncodedImage } from '../../protocol/index.ts';
 import { isNearlyBlank } from '../blank.ts';
-import { type BookDocument, type DrawnPicture, type Opening, sheetsOf, wholeSheet } from '../documents/document.ts';
+import { type BookDocument, type Opening, sheetsOf, wholeSheet } from '../documents/document.ts';
 import { encodeCanvas } from '../encode.ts';
 import type { PageTextRequest, PaintRequest, ReadRange, ShapeRequest } from '../open-book.ts';
 import { pageTextOf } from '../page-text.ts';
-import { bitmapOf } from '../paint/bitmap.ts';
+import { contextOf, imageDataOf } from '../paint/canvas.ts';
 import { createPainter } from '../paint/painter.ts';
+import { paintEachStrip, paintStrips } from '../paint/strips.ts';
 import { drawInk, type InkedPiece } from '../piece-image.ts';
 import { analyse } from '../reflow/analysis.ts';
 import { withReflow } from '../reflow/painter.ts';
@@ -37,16 +38,9 @@ type OpenDocument = (source: ByteSource, opening: Opening) => Promise<BookDocume
 
 const SHEETS_SAMPLED_FOR_TEXT = 9;
 
-const imageDataOf = ({ data, width, height }: Picture): ImageData =>
-  new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height);
-
-const cutUp = async (picture: DrawnPicture, strips: Rect[]): Promise<ImageBitmap[]> =>
-  picture.takeBitmaps?.(strips) ??
-  strips.map((strip) => bitmapOf(strip, (context) => context.putImageData(imageDataOf(picture), 0, -strip.y)));
-
 function encode(picture: Picture, piece?: InkedPiece): Promise<EncodedImage> {
   const canvas = new OffscreenCanvas(picture.width, picture.height);
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  const context = contextOf(canvas);
   context.putImageData(imageDataOf(picture), 0, 0);
   if (piece) drawInk(context, piece);
   return encodeCanvas(canvas);
@@ -132,7 +126,9 @@ export function createBookTasks(read: ReadRange, openDocument: OpenDocument) {
       return pageTextOf(words, await document.links(sheet).catch(() => []), side, cut, size);
     }),
     paint: task(async ({ document, painter }, request: PaintRequest & { parts: Rect[] }, signal) => {
-      const bitmaps = await painter.paint(request, signal, (picture) => cutUp(picture, request.parts));
+      // Type and reflow would repeat work for each strip.
+      const isPlainScan = !request.frame.reflow && (await document.isScan(request.frame.sheet, signal));
+      const bitmaps = await (isPlainScan ? paintEachStrip : paintStrips)(painter, request, signal);
       // A tile has neighbours to come, and a whole page has none.
       if (request.tile.w === request.size.width && request.tile.h === request.size.height) document.trim?.();
       return bitmaps;

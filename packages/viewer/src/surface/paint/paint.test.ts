@@ -35,6 +35,11 @@ describe('the plan', () => {
     expect(plan(BOOK, MIDDLE, { travel: -1 }).map(({ page }) => page)).toEqual([50, 51, 49, 48, 52]);
   });
 
+  test('looks fewer pages ahead when zoomed in', () => {
+    const wholes = brief(BOOK, { ...MIDDLE, zoom: 8 }).filter((task) => task.startsWith('whole'));
+    expect(wholes).toEqual(['whole 50', 'whole 51', 'whole 49']);
+  });
+
   test('reads text only at rest', () => {
     expect(brief(BOOK, MIDDLE)).not.toContain('text 50');
     expect(brief(BOOK, MIDDLE, { motion: 'none' })).toContain('text 50');

@@ -1,4 +1,4 @@
-import { type PageFrame, type Rect, rectOnPage, rectOnSheet, type Size } from '@reader/pages';
+import { type PageFrame, type Rect, rectOnPage, rectOnSheet, type Size, touches } from '@reader/pages';
 import { cover, element } from '../dom.ts';
 import { canvasShowing, releaseCanvas } from './canvases.ts';
 import type { PictureTask } from './plan.ts';
@@ -85,9 +85,14 @@ export class Pictures {
 
   /** Drops what is not wanted. Up to `spare` of the newest such tiles stay, and so then does the whole page. */
   keep(wanted: ReadonlyMap<string, PictureTask>, spare: number): void {
-    // A band in old colours stays for its successor, but not one that has been scrolled away from.
+    // An old band or tile stays for its successor, but not one that has been scrolled away from.
     const rows = new Set([...wanted.values()].map(({ tile, size }) => tile.y / size.height));
     this.drop(({ kind, area }) => kind === 'band' && !rows.has(area.y));
+    const areas = [...wanted.values()].flatMap(({ kind, tile, size }) =>
+      kind === 'tile' ? fractionsOf(tile, size) : [],
+    );
+    if (areas.length > 0)
+      this.drop(({ kind, area }) => kind === 'tile' && !areas.some((other) => touches(other, area)));
     const unwanted = [...this.held].filter(([key, { kind }]) => !wanted.has(key) && (spare === 0 || kind === 'tile'));
     const doomed = new Set(unwanted.slice(0, Math.max(0, unwanted.length - spare)).map(([, picture]) => picture));
     if (doomed.size > 0) this.drop((picture) => doomed.has(picture));

@@ -4,7 +4,7 @@ import { bandsBetween, cappedSize, scaled, tilesInView } from './tiles.ts';
 
 /** Pictures out of sight are planned only while all the pictures together stay under this. */
 export const PICTURE_BUDGET_BYTES = 96 * 2 ** 20;
-/** How many pages are made ahead of those in view. A column has part of its next page in view already. */
+/** How many pages are made ahead of those in view, unzoomed. A column has part of its next page in view already. */
 const PAGES_AHEAD = { inColumn: 2, oneAtATime: 3 };
 /** In a zoomed column, tiles are made this many screens ahead. */
 const SCREENS_AHEAD = 0.4;
@@ -106,7 +106,7 @@ export function planWork(input: PlanInput): Task[] {
   }
   const [ahead = [], second = [], ...further] = beyond(
     travel,
-    scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime,
+    Math.ceil((scene.continuous ? PAGES_AHEAD.inColumn : PAGES_AHEAD.oneAtATime) / Math.max(1, camera.zoom)),
   );
   const behind = beyond(travel > 0 ? -1 : 1, 1).flat();
   const inView = [...visible].sort((a, b) => Math.abs(a.page - focus) - Math.abs(b.page - focus));

@@ -1,10 +1,10 @@
 import type { Rect, Size } from '@reader/pages';
 import type { PDFPageProxy } from '#pdfjs';
-import { bitmapOf } from '../../paint/bitmap.ts';
+import { bitmapOf, contextOf, empty } from '../../paint/canvas.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import { finishUnlessCancelled } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
-import { empty, giveBack, takeCanvas } from './spare-canvases.ts';
+import { giveBack, takeCanvas } from './spare-canvases.ts';
 
 const BAND_PIXELS = 60_000;
 
@@ -18,7 +18,7 @@ function readPixels(
   const pixels = into?.subarray(0, 4 * width * height) ?? new Uint8ClampedArray(4 * width * height);
   const rows = Math.ceil(BAND_PIXELS / width);
   for (let top = 0; top < height; top += rows) {
-    const { data } = canvas.getContext('2d')!.getImageData(0, top, width, Math.min(rows, height - top));
+    const { data } = contextOf(canvas).getImageData(0, top, width, Math.min(rows, height - top));
     pixels.set(data, 4 * width * top);
     platform.discard?.(data.buffer);
   }

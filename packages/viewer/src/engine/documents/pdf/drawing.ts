@@ -54,7 +54,7 @@ export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform, drawB
       await Promise.all([...page.objects.values()].map((object) => substituteFont(object, platform)));
       const picture = await drawPage(page.page, { ...drawing, into, reaches: page.reaching(part) }, platform, signal);
       const isWhole = region.w === size.width && region.h === size.height;
-      if (isWhole && hasLostEveryImage(page) && picture.data.every((value) => value === 255)) {
+      if ((isWhole || isScan(page)) && hasLostEveryImage(page) && picture.data.every((value) => value === 255)) {
         throw new ViewerFailure('damaged', 'Its image could not be decoded');
       }
       return picture;

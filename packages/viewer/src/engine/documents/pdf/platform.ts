@@ -1,3 +1,4 @@
+import { contextOf } from '../../paint/canvas.ts';
 import type { ImagePainters } from './images/paint.ts';
 import { isStockTextFont } from './substitute-fonts.ts';
 import { createType3Text } from './type3-text.ts';
@@ -23,10 +24,9 @@ interface Surface {
   context: OffscreenCanvasRenderingContext2D | null;
 }
 
-/** On the CPU, to be read back. With an alpha channel, text is smoothed in greys and not for one screen's stripes. */
-function contextOf(canvas: OffscreenCanvas): Surface['context'] {
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  // Hinting takes time, and bends letters to the pixels of one zoom.
+/** Hinting takes time, and bends letters to the pixels of one zoom. */
+function unhintedContextOf(canvas: OffscreenCanvas): Surface['context'] {
+  const context = contextOf(canvas);
   context.textRendering = 'geometricPrecision';
   return context;
 }
@@ -39,7 +39,7 @@ export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): ob
     showType3Text = createType3Text(platform);
     create(width: number, height: number): Surface {
       const canvas = platform.createCanvas(width, height);
-      return { canvas, context: contextOf(canvas) };
+      return { canvas, context: unhintedContextOf(canvas) };
     }
     reset({ canvas }: Surface, width: number, height: number): void {
       Object.assign(canvas, { width, height });
@@ -47,7 +47,7 @@ export function factoriesFor(platform: PdfPlatform, painters: ImagePainters): ob
     destroy(surface: Surface): void {
       this.reset(surface, 0, 0);
     }
-    getNoAlphaContext = contextOf;
+    getNoAlphaContext = unhintedContextOf;
   }
 
   /** Given "none", pdf.js applies masks and transfer functions to the pixels itself. */

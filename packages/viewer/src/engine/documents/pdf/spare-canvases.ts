@@ -1,4 +1,5 @@
 import type { Size } from '@reader/pages';
+import { contextOf, empty } from '../../paint/canvas.ts';
 import type { PdfPlatform } from './platform.ts';
 
 /** Enough for a page as it is analysed, and for the pieces of it that reflowed screenfuls need. */
@@ -10,9 +11,6 @@ let allowedPixels = MOST_PIXELS;
 
 const areaOf = ({ width, height }: Size): number => width * height;
 
-/** Safari frees a canvas only when it is emptied. */
-export const empty = (canvas: OffscreenCanvas): void => void Object.assign(canvas, { width: 0, height: 0 });
-
 /** Of this size or larger, and clipped to this size. It may still show an earlier picture. */
 export function takeCanvas(size: Size, platform: PdfPlatform): OffscreenCanvas {
   const last = spare ?? size;
@@ -21,7 +19,7 @@ export function takeCanvas(size: Size, platform: PdfPlatform): OffscreenCanvas {
   const canvas = spare?.width === width && spare.height === height ? spare : platform.createCanvas(width, height);
   if (spare && spare !== canvas) empty(spare);
   spare = null;
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
+  const context = contextOf(canvas);
   context.save();
   context.beginPath();
   context.rect(0, 0, size.width, size.height);
@@ -31,7 +29,7 @@ export function takeCanvas(size: Size, platform: PdfPlatform): OffscreenCanvas {
 }
 
 export function giveBack(canvas: OffscreenCanvas): void {
-  const context = canvas.getContext('2d')!;
+  const context = contextOf(canvas);
   // A damaged page can leave a group open, and with it a transform and a clip.
   if (spare || areaOf(canvas) > allowedPixels || !context.getTransform().isIdentity) return empty(canvas);
   context.restore();

@@ -1,7 +1,7 @@
 import { boundsOf, chain, cornersOf, type Matrix, type Rect, transform } from '@reader/pages';
 import { LRUCache } from 'lru-cache';
 import { OPS } from '#pdfjs';
-import { contextOf } from './images/decode.ts';
+import { contextOf } from '../../paint/canvas.ts';
 import type { OperatorList } from './instructions.ts';
 import type { PdfPlatform } from './platform.ts';
 

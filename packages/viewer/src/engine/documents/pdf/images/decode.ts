@@ -2,6 +2,7 @@ import type { PackedImage } from '@reader/djvu';
 import { clamp, type Rect, type Size, WHOLE } from '@reader/pages';
 import { ImageKind } from '#pdfjs';
 import { ViewerFailure } from '../../../../protocol/failure.ts';
+import { contextOf, empty } from '../../../paint/canvas.ts';
 import { pack, pixelsOf } from '../../../paint/pixels.ts';
 import { MAX_PICTURE_PIXELS } from '../../document.ts';
 import type { PdfPlatform } from '../platform.ts';
@@ -37,13 +38,10 @@ export const halvingsWithin = ({ width, height }: Size, most: number): number =>
   Math.max(0, Math.ceil(Math.log2((width * height) / most) / 2));
 
 export function free({ bitmap }: Colours): void {
-  if ('getContext' in bitmap) Object.assign(bitmap, { width: 0, height: 0 });
+  if ('getContext' in bitmap) empty(bitmap);
   // Under Node, an image has no `close`.
   else bitmap.close?.();
 }
-
-export const contextOf = (canvas: OffscreenCanvas): OffscreenCanvasRenderingContext2D =>
-  canvas.getContext('2d', { willReadFrequently: true })!;
 
 /** A canvas puts off its drawing, and holds every picture that it was given, until a pixel is read. */
 export const drawNow = (context: OffscreenCanvasRenderingContext2D): unknown => context.getImageData(0, 0, 1, 1);

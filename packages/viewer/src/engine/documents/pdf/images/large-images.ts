@@ -1,4 +1,4 @@
-import { boundsOf, clamp, cornersOf, invert, type Rect, type Size, transform } from '@reader/pages';
+import { boundsOf, clamp, cornersOf, invert, type Rect, type Size, touches, transform } from '@reader/pages';
 import { ViewerFailure } from '../../../../protocol/failure.ts';
 import { MAX_PICTURE_PIXELS, SCAN_COVERAGE } from '../../document.ts';
 import type { PlacedImage } from '../instructions.ts';
@@ -45,9 +45,6 @@ const bytesOf = ({ whole, cropper }: Kept): number =>
   (whole?.mask?.data.length ?? 0) +
   4 * (whole?.colours?.width ?? 0) * (whole?.colours?.height ?? 0) +
   (cropper?.bytes ?? 0);
-
-const overlap = (one: Rect, other: Rect): boolean =>
-  one.x <= other.x + other.w && other.x <= one.x + one.w && one.y <= other.y + other.h && other.y <= one.y + one.h;
 
 /** How often the image can be halved and still have a pixel for each one drawn. */
 function halvingsAt(image: Size, { toSheet: [a, b, c, d] }: PlacedImage, { width, height }: Size): number {
@@ -152,7 +149,7 @@ export function createLargeImages(platform: PdfPlatform): LargeImages {
       try {
         for (const { id, image } of deferred) {
           const places = inPatterns.has(id) ? [] : images.filter((place) => place.id === id);
-          if (places.length > 0 && !places.some(({ rect }) => overlap(rect, part))) continue;
+          if (places.length > 0 && !places.some(({ rect }) => touches(rect, part))) continue;
           image.decoded = await decode(image, places, size, part);
         }
         return await draw();

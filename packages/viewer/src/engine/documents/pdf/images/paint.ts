@@ -11,9 +11,10 @@ import {
   type Size,
   transform,
 } from '@reader/pages';
+import { contextOf } from '../../../paint/canvas.ts';
 import { pixelsOf } from '../../../paint/pixels.ts';
 import type { PdfPlatform } from '../platform.ts';
-import { type Colours, contextOf, drawNow, free } from './decode.ts';
+import { type Colours, drawNow, free } from './decode.ts';
 import type { DeferredImage } from './large-images.ts';
 
 /** An image is never unpacked at more than this many times its own size. The canvas does the rest. */
