@@ -94,7 +94,8 @@ it('starts a fresh worker after its lifetime, but never in the midst of a job or
   const { lane, start } = laneOfPorts(2);
   for (const params of ['shape', 'print', 'layout', TILE]) await lane.run('echo', params, signal);
   expect(start).toHaveBeenCalledTimes(1);
-  expect(await Promise.all([PAGE, PAGE].map((params) => lane.run('echo', params, signal)))).toEqual([PAGE, PAGE]);
+  const together = [PAGE, 'text'];
+  expect(await Promise.all(together.map((params) => lane.run('echo', params, signal)))).toEqual(together);
   expect(start).toHaveBeenCalledTimes(2);
   await expect(lane.run('echo', PAGE, signal)).resolves.toEqual(PAGE);
   lane.prolong();

@@ -23,8 +23,11 @@ interface Job {
   finish(outcome: Outcome): void;
 }
 
+type JobKind = 'page' | 'tile' | 'other';
+type Repeat = (signal: AbortSignal) => Promise<unknown>;
+
 /** Tiles add little to a worker's heap. After them, or before a page is painted, a new worker would decode it again. */
-function kindOf(params: unknown): 'page' | 'tile' | 'other' {
+function kindOf(params: unknown): JobKind {
   const { tile, size } = (params ?? {}) as { tile?: Rect; size?: Size };
   if (!tile || !size) return 'other';
   return tile.w < size.width ? 'tile' : 'page';
@@ -41,6 +44,8 @@ export class Lane<Work extends Tasks> {
   readonly #lifetime: number;
   readonly #jobs = new Map<number, Job>();
   #current: Promise<{ worker: Worker; remote: Remote<WorkerSide> }> | null = null;
+  /** The page that the worker has painted since it was last idle. */
+  #repaint: Repeat | null = null;
   #warmUp: AbortController | undefined;
   #nextId = 0;
   #reads = 0;
@@ -81,10 +86,7 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
-        const kind = kindOf(params);
-        if (kind !== 'tile') this.#finished++;
-        const isDue = this.#finished >= this.#lifetime && this.#jobs.size === 0;
-        if (isDue && kind === 'page' && 'result' in outcome) this.#renew(task, params);
+        this.#age(kindOf(params), 'code' in outcome ? null : (again) => this.run(task, params, again));
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
         else if (signal.aborted) closeBitmapsIn(outcome.result);
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
@@ -163,12 +165,20 @@ export class Lane<Work extends Tasks> {
     });
   }
 
+  #age(kind: JobKind, repeat: Repeat | null): void {
+    if (kind !== 'tile') this.#finished++;
+    if (kind !== 'other') this.#repaint = kind === 'page' ? repeat : null;
+    if (this.#jobs.size > 0) return;
+    if (this.#repaint && this.#finished >= this.#lifetime) this.#renew(this.#repaint);
+    this.#repaint = null;
+  }
+
   /** At rest the new worker paints the last page again, so that the next job finds the book open and the code compiled. */
-  #renew<Name extends keyof Work & string>(task: Name, params: Parameters<Work[Name]>[0]): void {
+  #renew(repaint: Repeat): void {
     this.#terminate();
     (this.#current = this.#connect()).catch(() => {});
     const { signal } = (this.#warmUp = new AbortController());
-    setTimeout(() => void this.run(task, params, signal).then(closeBitmapsIn, () => {}), REST_MS);
+    setTimeout(() => void repaint(signal).then(closeBitmapsIn, () => {}), REST_MS);
   }
 
   #terminate(): void {

@@ -43,8 +43,6 @@ export class Painter {
     const wanted = new Map(plan.map(({ page }) => [page, new Map<string, PictureTask>()]));
     const unfinished = new Set<number>();
     const busySheets = new Set<number>();
-    const isReflowedAtRest = frames.arrangement.wrapping !== null && motion === 'none';
-    const isInView = (page: number): boolean => !this.stage.viewOf(page).leaf.hidden;
     this.planned = new Set(wanted.keys());
     // In motion, a page that has dropped out is left for a frame with less to do.
     this.stage.keepOnly(this.planned, motion === 'none' ? 0 : 1);
@@ -74,10 +72,8 @@ export class Painter {
         unfinished.add(task.page);
         if (frames.isSettled(task.page)) continue;
         const run: Job['run'] = async (signal) => void (await frames.settle(task.page, signal));
-        // Two analyses at once slow each other, and a reflowed page lasts for several screenfuls.
-        const canWait = isReflowedAtRest && view.leaf.hidden && [...unfinished].some(isInView);
         // A spread's halves share a worker, where examining the second would hold up painting the first.
-        jobs.push({ key: taskKey(task), run, isPostponed: canWait || busySheets.has(sheet) });
+        jobs.push({ key: taskKey(task), run, isPostponed: busySheets.has(sheet) });
         busySheets.add(sheet);
       } else if (task.kind === 'blocks') {
         // Before its frame is settled, this would examine the page a second time.
