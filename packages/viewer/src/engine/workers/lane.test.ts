@@ -104,6 +104,13 @@ it('starts a fresh worker after its lifetime, but never in the midst of a job or
   lane.stop();
 });
 
+it('starts a fresh worker soon after its lifetime though it paints no page', async () => {
+  const { lane, start } = laneOfPorts(2);
+  for (let job = 0; job < 10; job++) await lane.run('echo', 'layout', signal);
+  expect(start).toHaveBeenCalledTimes(2);
+  lane.stop();
+});
+
 it.each([
   ['paints the last page again at rest', [], [PAGE, PAGE, 'last']],
   ['repeats nothing while jobs keep coming', ['next'], [PAGE, 'next', 'last']],

@@ -14,6 +14,8 @@ const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('too-
 const UNWANTED_SECONDS = 4;
 /** With no job for this long, the reader has stopped turning. */
 const REST_MS = 100;
+/** When pages are left as soon as they show, a worker is never idle after painting one. */
+const JOBS_OF_GRACE = 6;
 
 interface Job {
   task: string;
@@ -53,7 +55,7 @@ export class Lane<Work extends Tasks> {
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  /** After `lifetime` jobs, tiles aside, a worker is exchanged once it has painted a page, which gives back all its memory. */
+  /** After `lifetime` jobs, tiles aside, a worker is exchanged, best after painting a page, which gives back all its memory. */
   constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
     this.#lifetime = lifetime;
     this.#start = start;
@@ -169,16 +171,16 @@ export class Lane<Work extends Tasks> {
     if (kind !== 'tile') this.#finished++;
     if (kind !== 'other') this.#repaint = kind === 'page' ? repeat : null;
     if (this.#jobs.size > 0) return;
-    if (this.#repaint && this.#finished >= this.#lifetime) this.#renew(this.#repaint);
+    if (this.#finished >= this.#lifetime + (this.#repaint ? 0 : JOBS_OF_GRACE)) this.#renew(this.#repaint);
     this.#repaint = null;
   }
 
   /** At rest the new worker paints the last page again, so that the next job finds the book open and the code compiled. */
-  #renew(repaint: Repeat): void {
+  #renew(repaint: Repeat | null): void {
     this.#terminate();
     (this.#current = this.#connect()).catch(() => {});
     const { signal } = (this.#warmUp = new AbortController());
-    setTimeout(() => void repaint(signal).then(closeBitmapsIn, () => {}), REST_MS);
+    setTimeout(() => void repaint?.(signal).then(closeBitmapsIn, () => {}), REST_MS);
   }
 
   #terminate(): void {
