@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@reader/pages';
 import type { PDFPageProxy } from '#pdfjs';
-import { bitmapOf, contextOf, empty } from '../../paint/canvas.ts';
+import { bitmapOf, contextOf } from '../../paint/canvas.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import { finishUnlessCancelled } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
@@ -32,9 +32,7 @@ async function cutUp(canvas: OffscreenCanvas, strips: Rect[]): Promise<ImageBitm
   const bitmaps = isWhole
     ? [await createImageBitmap(canvas)]
     : strips.map((strip) => bitmapOf(strip, (context) => context.drawImage(canvas, 0, -strip.y)));
-  // One that is too large for pictures of one strip would have each of them copied.
-  if (isWhole || strips.length > 1) giveBack(canvas);
-  else empty(canvas);
+  giveBack(canvas);
   return bitmaps;
 }
 
