@@ -13,8 +13,16 @@ import { mergeTagsOfOneName } from './tags.ts';
 /** Contents entries that are held in memory at once. */
 const ENTRIES_AT_ONCE = 5000;
 
-/** Run it only after a complete pull. False if an edit came between, which leaves some for the next sync. */
+/** An open book saves its place at any moment, and that spoils a draft. */
+const ATTEMPTS = 4;
+
+/** Run it only after a complete pull. False if edits kept coming between, which leaves some for the next sync. */
 export async function repair(ledger: Ledger, repairedUpTo: string | null): Promise<boolean> {
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) if (await repairOnce(ledger, repairedUpTo)) return true;
+  return false;
+}
+
+async function repairOnce(ledger: Ledger, repairedUpTo: string | null): Promise<boolean> {
   const draft = new Draft(ledger);
   await draft.load(ledger.versions().filter(({ type }) => type in catalogueSchemas));
   mergeTwinBooks(draft, await ledger.store.booksWithFiles());

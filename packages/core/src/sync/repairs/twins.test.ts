@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { contentsChanges, contentsRows, rowsFromOutline } from '../../library/contents.ts';
 import { type Device, devicesOfOneLibrary } from '../test/device.ts';
 import { bookTagItem, folderItem, noteItem, summaryItem, tagItem } from '../test/index.ts';
@@ -32,6 +32,17 @@ describe('one file imported on two devices', () => {
       expect([ids(device.live('bookTag')), device.recovered()]).toEqual([['first:t'], []]);
     }
     expect([...b.files]).toEqual(['first']);
+  });
+
+  it('merges in one sync, though a page of it is turned in the midst', async () => {
+    const { a, b } = twins();
+    await a.sync();
+    vi.spyOn(b, 'booksWithFiles').mockImplementationOnce(async () => {
+      b.turnTo('second', 7);
+      return b.files;
+    });
+    await b.sync();
+    expect(b.live('book')).toMatchObject([{ id: 'first', currentPage: 8 }]);
   });
 
   it('takes in what a device does to its twin before it hears of the merge', async () => {
