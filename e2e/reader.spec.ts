@@ -33,6 +33,21 @@ test('the bars leave by themselves, come at a centre tap, and go when the page m
   await expect(counter(page)).toHaveText('2 / 16');
 });
 
+test('an offer does not drop a moment after the bars have begun to leave', async ({ page }) => {
+  await readNewBook(page, SAMPLES.scanWithText);
+  await showBars(page);
+  const offer = button(page, 'Split spreads');
+  await offer.evaluate((element: HTMLElement) => {
+    new MutationObserver(() => {
+      if (document.querySelector('[aria-hidden="true"] [data-testid="page-counter"]'))
+        element.dataset['topAsBarsLeft'] ??= String(element.getBoundingClientRect().y);
+    }).observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
+  });
+  await tap(page, MIDDLE);
+  await expect(counter(page)).toBeHidden();
+  expect(Number(await offer.getAttribute('data-top-as-bars-left'))).toBeCloseTo((await boxOf(offer)).y, 0);
+});
+
 test('the place and the zoom survive a restart, and an address can name another place', async ({ page }) => {
   await readBook(page, SAMPLES.djvu);
   await goToPage(page, 6);

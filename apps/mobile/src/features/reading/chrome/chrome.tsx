@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useReducer, useState } from 'react';
 import { Animated, Pressable, StatusBar, StyleSheet, View } from 'react-native';
 import { usePlugIns } from '@/reader/plug-ins';
 import { useReading } from '@/reader/reading';
@@ -20,11 +20,13 @@ const COMPANION_SPACE = 12;
 
 interface FadingProps {
   shown: boolean;
+  edge: 'top' | 'bottom';
   onUse(): void;
   children: ReactNode;
 }
 
-function Fading({ shown, onUse, children }: FadingProps): ReactElement {
+/** It gives up its room as it starts to fade, or what floats above it would drop a moment later, under a finger. */
+function Fading({ shown, edge, onUse, children }: FadingProps): ReactElement {
   const opacity = useTransition(shown, FADE_MS);
   const [faded, setFaded] = useState(!shown);
   useEffect(() => {
@@ -37,7 +39,7 @@ function Fading({ shown, onUse, children }: FadingProps): ReactElement {
       onTouchStart={onUse}
       onPointerEnter={onUse}
       onFocus={onUse}
-      style={[{ opacity }, !shown && (faded ? styles.gone : styles.inert)]}
+      style={[{ opacity }, !shown && (faded ? styles.gone : [styles.leaving, { [edge]: 0 }])]}
     >
       {children}
     </Animated.View>
@@ -55,11 +57,13 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
   const show = (): void => setBars('shown');
   const keep = (): void => setBars((now) => (now === 'greeting' ? 'shown' : now));
 
+  // An offer drops when the bars leave, which must not happen while it is pressed.
+  const [touches, countTouch] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (bars !== 'greeting') return;
     const timer = setTimeout(() => setBars((now) => (now === 'greeting' ? 'hidden' : now)), GREETING_MS);
     return () => clearTimeout(timer);
-  }, [bars]);
+  }, [bars, touches]);
   useViewerEvent('centreTapped', () => setBars(shown ? 'hidden' : 'shown'));
   useViewerEvent('moved', ({ cause }) => cause === 'reader' && setBars('hidden'));
 
@@ -88,11 +92,16 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
         onPress={show}
         style={[styles.forScreenReaders, { top: insets.top }]}
       />
-      <Fading shown={shown} onUse={keep}>
+      <Fading shown={shown} edge="top" onUse={keep}>
         <TopBar style={[sides, { paddingTop: insets.top }]} />
       </Fading>
       <View style={[styles.dock, sides, !shown && !selection && !keepsJumps && { paddingBottom: insets.bottom }]}>
-        <View style={[styles.companions, panelOpen && styles.gone]} onLayout={measureCompanions}>
+        <View
+          style={[styles.companions, panelOpen && styles.gone]}
+          onLayout={measureCompanions}
+          onTouchStart={countTouch}
+          onPointerEnter={countTouch}
+        >
           <ReflowOffer />
           <ReflowCompanion />
           {companions.map((Companion, index) => (
@@ -114,7 +123,7 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
           </View>
         )
       ) : (
-        <Fading shown={shown} onUse={keep}>
+        <Fading shown={shown} edge="bottom" onUse={keep}>
           <BottomBar style={[sides, { paddingBottom: insets.bottom }]} />
         </Fading>
       )}
@@ -124,7 +133,7 @@ export function Chrome({ focused, panelOpen }: { focused: boolean; panelOpen: bo
 
 const styles = StyleSheet.create({
   overPages: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
+  leaving: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   gone: { display: 'none' },
   forScreenReaders: { position: 'absolute', alignSelf: 'center', width: 44, height: 44, pointerEvents: 'none' },
   dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
