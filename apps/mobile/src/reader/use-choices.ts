@@ -1,5 +1,6 @@
 import {
   carriedChoicesSchema,
+  live,
   newStamp,
   type ReadingChoices,
   type ReadingPrefs,
@@ -8,7 +9,7 @@ import {
 } from '@reader/core';
 import { DEFAULT_CROP } from '@reader/pages';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { currentCatalogue, saveRecords, store, useRecords } from '@/data';
+import { currentCatalogue, onRecordsSaved, recordsAmong, saveRecords, store, useRecords } from '@/data';
 import { displayChanged } from '@/data/settings/display';
 import { choicesOf } from '@/services/pages/choices';
 import { useChosenScheme } from '@/ui';
@@ -33,10 +34,18 @@ export function useChoices(bookId: string): { choices: ReadingChoices | undefine
   const records = useRecords('readingPrefs', bookId);
   const scheme = useChosenScheme();
   const [starting] = useState(() => startingChoices(bookId));
+  // A render may be a save behind, and a change made to its record would undo that save.
   const latest = useRef<ReadingPrefs>(undefined);
   useEffect(() => {
-    latest.current = records?.[0];
+    latest.current ??= records?.[0];
   }, [records]);
+  useEffect(
+    () =>
+      onRecordsSaved((saved) => {
+        for (const prefs of recordsAmong(saved, 'readingPrefs')) if (prefs.id === bookId) latest.current = live(prefs);
+      }),
+    [bookId],
+  );
 
   const save = useCallback(
     (changes: Partial<ReadingPrefs>) => {
