@@ -12,10 +12,17 @@ export const radio = (within: Page | Locator, name: string): Locator =>
 /** Reads `3 / 16`, whether or not the bars are showing. */
 export const counter = (page: Page): Locator => page.getByTestId('page-counter');
 
+/**
+ * Chromium sends a touch straight to the viewer's frame if nothing lay over it in the last picture drawn, so a test,
+ * which is quicker than the eye, can miss a bar that has just come. With a speck over the frame it asks the page.
+ */
+const SPECK = 'html::after { content: ""; position: fixed; top: 0; left: 0; width: 1px; height: 1px; z-index: 1 }';
+
 /** Waits until the reader's own controls are there and the pages are sharp. */
 export async function expectReading(page: Page, number?: number): Promise<void> {
   await expect(button(page, 'Show controls')).toBeAttached({ timeout: 60_000 });
   await expect(page.getByText('Opening…')).toBeHidden();
+  await page.addStyleTag({ content: SPECK });
   await expectSharp(page, number);
 }
 
