@@ -136,12 +136,10 @@ for (const { book, display, ...viewport } of VISITS) {
       await startDrawing(page);
       await expectTextSize(page, 'printed');
       // From reflowed text a wide screen goes to the line that was being read, which may be far down the page.
-      const isReflowed = display.some((choice) => choice === 'Reflow');
-      if (viewport.width > viewport.height && isReflowed) return expectSharp(page, 5);
+      if (viewport.width > viewport.height && display.some((choice) => choice === 'Reflow'))
+        return expectSharp(page, 5);
       const tools = await boxOf(page.getByRole('radiogroup', { name: 'Tool' }));
-      // That line keeps its height, so the running head above the text may lie under the tools.
-      const { y, h } = await boxOf(bookPage(page, 5));
-      expect(y + (isReflowed ? 0.1 * h : 0)).toBeGreaterThanOrEqual(tools.y + tools.h);
+      expect((await boxOf(bookPage(page, 5))).y).toBeGreaterThanOrEqual(tools.y + tools.h);
     });
   });
 }

@@ -166,7 +166,7 @@ export class ShownBook {
     if (options.fitsColumn) stepper.fitColumns();
     else if (switches || arrangement.wrapping) stepper.zoomedTo(zoom);
     if (isNew) {
-      const screen = { viewport, safeArea: view.safeArea, direction: view.split.direction };
+      const screen = { viewport, safeArea: view.safeArea, direction: view.split.direction, ...this.bars };
       const held = 'place' in destination && {
         place: destination.place,
         offset: (destination.at ?? readingPoint(screen)).y - safeBox(screen).y,

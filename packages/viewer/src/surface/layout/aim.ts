@@ -33,11 +33,13 @@ export interface Spot extends Point {
   page: number;
 }
 
-export function readingPoint(scene: Pick<Scene, 'viewport' | 'safeArea' | 'direction'>): Point {
-  return pointIn(safeBox(scene), {
-    x: scene.direction === 'rtl' ? 1 - READING_SHARE : READING_SHARE,
-    y: READING_SHARE,
-  });
+/** It moves down with the pages when a bar covers the top of the screen. */
+export function readingPoint(scene: Pick<Scene, 'viewport' | 'safeArea' | 'direction' | 'covered'>): Point {
+  const safe = safeBox(scene);
+  return pointIn(
+    { ...safe, y: Math.max(safe.y, scene.covered.top) },
+    { x: scene.direction === 'rtl' ? 1 - READING_SHARE : READING_SHARE, y: READING_SHARE },
+  );
 }
 
 /** The point of this page that is nearest to the reading point. */

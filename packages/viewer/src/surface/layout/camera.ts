@@ -193,12 +193,13 @@ export function constrain(scene: Scene, camera: Camera): Camera {
 export const fitsScreen = (scene: Scene, camera: Camera): boolean =>
   !scene.continuous && extentOf(scene, camera).h <= safeBox(scene).h + 1;
 
-/** As `constrain`, but a page that fits the screen lies in the middle, or as near as a lasting bar lets it. */
+/** As `constrain`, but a page that fits the screen lies in the middle, or as near as lasting bars let it. */
 export function constrainCentred(scene: Scene, camera: Camera): Camera {
   if (!fitsScreen(scene, camera)) return constrain(scene, camera);
   const centred = constrain({ ...scene, covered: { top: 0, bottom: 0 } }, camera);
   const [safe, { y, h }] = [safeBox(scene), extentOf(scene, centred)];
-  return shifted(centred, { x: 0, y: -clamp(y + h - (safe.y + safe.h - scene.reserved), 0, Math.max(0, y - safe.y)) });
+  const up = Math.max(0, y + h - (safe.y + safe.h - scene.reserved));
+  return shifted(centred, { x: 0, y: Math.max(-up, clearBox(scene).y - y) });
 }
 
 export const shifted = (camera: Camera, by: Point): Camera => ({ ...camera, x: camera.x + by.x, y: camera.y + by.y });

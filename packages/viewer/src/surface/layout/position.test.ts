@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { Findings } from '../../engine/findings.ts';
 import type { OpenBook } from '../../engine/open-book.ts';
 import { between, sceneOf } from '../test/scenes.ts';
+import { boxOf } from './camera.ts';
 import { PrintedPages } from './printed-pages.ts';
 import { ShownPages } from './shown-pages.ts';
 import { Stepper } from './stepper.ts';
@@ -82,4 +83,19 @@ test('a jump reports the page or the place that was asked for', () => {
   const place = { sheet: 3, x: 0.48, y: 0.5 };
   expect(goTo({ place })).toEqual({ page: 7, place });
   expect(goTo({ page: 999 }).page).toBe(23);
+});
+
+test('between drawing tools a place is in view, and so is the head of its page if that is near', () => {
+  const { frames, scene: book } = setUp('off');
+  const covered = { top: 60, bottom: 140 };
+  fc.assert(
+    fc.property(between(480, 900), fc.boolean(), between(0, 0.99), (height, continuous, y) => {
+      const scene = { ...book, viewport: { width: 320, height }, continuous, covered };
+      const destination = { place: { sheet: 3, x: 0.2, y } };
+      const box = boxOf(scene, cameraFor(scene, frames, new Stepper(1), destination, { page: 0, x: 0, y: 0, zoom: 1 }));
+      expect(box.y + y * box.h).toBeGreaterThan(covered.top - 1);
+      expect(box.y + y * box.h).toBeLessThan(height - covered.bottom + 1);
+      if (y < 0.15) expect(box.y).toBeGreaterThan(covered.top - 1);
+    }),
+  );
 });

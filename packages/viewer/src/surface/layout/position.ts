@@ -11,7 +11,7 @@ import {
   type Point,
   centreOf,
 } from '@reader/pages';
-import { aimAt, currentPage, openPage, readingPoint, reveal, spotOn } from './aim.ts';
+import { aimAt, bringClear, currentPage, openPage, readingPoint, reveal, spotOn } from './aim.ts';
 import { anchoredOn, boxOf, type Camera, layOutPages, rectIn, type Scene } from './camera.ts';
 import type { ShownPages } from './shown-pages.ts';
 import type { Stepper } from './stepper.ts';
@@ -79,7 +79,9 @@ export function cameraFor(
   const aimed = aimAt(scene, spot, zoom);
   const area = { ...spot, w: 0, h: 0 };
   const level = { ...aimed, y: readingPoint(scene).y - spot.y * boxOf(scene, aimed).h };
-  return stepper.fitAround(scene, level, area, readingPoint(scene).y) ?? aimed;
+  const view = stepper.fitAround(scene, level, area, readingPoint(scene).y) ?? aimed;
+  // A bar at the top pushes the foot of a page that fitted the screen out of sight.
+  return scene.covered.top > 0 && !isHead ? bringClear(scene, view, area) : view;
 }
 
 /** A straightened or leaning half's frame overhangs the other half, and the sheet's edges. */
