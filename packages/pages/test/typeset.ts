@@ -10,6 +10,7 @@ export type Kind =
   | 'toNextPage'
   | 'heading'
   | 'list'
+  | 'insetItem'
   | 'formula'
   | 'table'
   | 'code'
@@ -34,6 +35,8 @@ export interface PagePlan {
   columns: Kind[][];
   hasHead?: boolean;
   hasPageNumber?: boolean;
+  /** An old-style number, and a space away a title in small capitals. */
+  hasFoot?: boolean;
   /** How far the middle of each line sags, in ems. */
   bend?: number;
   isMirrored?: boolean;
@@ -100,15 +103,16 @@ const widthOf = (glyph: Glyph): number => Math.max(...glyph.map((stroke) => stro
 const lengthOf = (word: Glyph[]): number => word.reduce((sum, glyph) => sum + widthOf(glyph) + LETTER_GAP, -LETTER_GAP);
 
 export function typeset({
-  seed,
-  em,
-  leading,
-  columns,
+  seed = 1,
+  em = 20,
+  leading = 1.25,
+  columns = [['prose', 'prose']],
   hasHead = false,
   hasPageNumber = false,
+  hasFoot = false,
   bend = 0,
   isMirrored = false,
-}: PagePlan): TypesetPage {
+}: Partial<PagePlan>): TypesetPage {
   const measure = columns.length > 1 ? 24 : 36;
   const width = Math.round((columns.length * (measure + 2) - 2 + 2 * MARGIN) * em);
   const strokes: Box[] = [];
@@ -216,6 +220,11 @@ export function typeset({
         page.words.push([put(BULLET, left + 1, y)]);
         paragraph(left + 2, left + 2, right, 2);
       }
+    },
+    insetItem(left, right) {
+      page.words.push([put(BULLET, left + 0.7, y)]);
+      paragraph(left + 2, left + 2, right - 2, 2, false);
+      y += 1;
     },
     formula(left, right) {
       whole(1.6, () => {
@@ -333,6 +342,10 @@ export function typeset({
     for (const kind of kinds) KINDS[kind](left, left + measure);
   });
   if (hasPageNumber) page.words.push([putWord([DIGIT, DIGIT], width / em / 2, boxAround(strokes).bottom / em + 3)]);
+  if (hasFoot) {
+    const [small, line] = [LETTERS[2]!, boxAround(strokes).bottom / em + 1.8];
+    page.words.push([putWord([small, small], MARGIN, line)], [putWord(Array(12).fill(small), MARGIN + 1.4, line)]);
+  }
 
   const height = boxAround(strokes).bottom + Math.round(MARGIN * em);
   const pixels = new Int32Array(width * height).fill(-1);

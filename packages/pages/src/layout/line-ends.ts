@@ -1,4 +1,4 @@
-import { heightOf, widthOf } from '../print/blobs.ts';
+import { type Box, heightOf, widthOf } from '../print/blobs.ts';
 import { X_HEIGHT } from './body-type.ts';
 import { centreX } from './boxes.ts';
 import type { Cluster } from './clusters.ts';
@@ -6,6 +6,11 @@ import { eachSpan } from './ink-marks.ts';
 import type { Line } from './lines.ts';
 import { middleOf } from './runs.ts';
 import { shapeOf } from './symbols.ts';
+
+function isAtDashHeight(mark: Box, line: Line): boolean {
+  const rise = (line.baseline(mark.right) - middleOf(mark)) / (X_HEIGHT * line.em);
+  return rise > 0.25 && rise < 0.85;
+}
 
 /**
  * Where the hyphen that ends a line begins, if there is one. It is found by its columns and not as a mark, since in a
@@ -18,10 +23,9 @@ export function hyphenAt(line: Line): number | null {
   if (widthOf(word) < reach) return null;
   const foot = line.baseline(word.right);
   const last = word.marks.reduce((a, b) => (b.right > a.right ? b : a));
-  const rise = (foot - middleOf(last)) / small;
   const isApart = word.marks.every((mark) => mark === last || mark.right <= last.left + 0.3 * widthOf(last));
   const longest = (line.evenness !== null && line.evenness > 0.6 ? 1.3 : 1) * small;
-  if (isApart && heightOf(last) < 0.5 * small && widthOf(last) >= heightOf(last) && rise > 0.25 && rise < 0.85)
+  if (isApart && heightOf(last) < 0.5 * small && widthOf(last) >= heightOf(last) && isAtDashHeight(last, line))
     return widthOf(last) <= longest ? last.left : null;
   if (shapeOf(last, line) !== 'letter') return null;
   const tops = new Float64Array(reach).fill(Infinity);
@@ -48,9 +52,8 @@ export function hyphenAt(line: Line): number | null {
 export function endsInClosedDash(line: Line): boolean {
   const { marks } = line.words.at(-1)!;
   const last = marks.at(-1)!;
-  const rise = (line.baseline(last.right) - middleOf(last)) / (X_HEIGHT * line.em);
   const isAfterLetter = marks.length > 2 && shapeOf(marks.at(-2)!, line) === 'letter';
-  return isAfterLetter && widthOf(last) > 4 * heightOf(last) && rise > 0.25 && rise < 0.85;
+  return isAfterLetter && widthOf(last) > 4 * heightOf(last) && isAtDashHeight(last, line);
 }
 
 /** It ends in a full stop or a colon, or in a mark that has a dot for its foot. */

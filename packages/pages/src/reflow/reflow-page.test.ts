@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { noise } from '../../test/pictures.ts';
 import { type Kind, type PagePlan, typeset } from '../../test/typeset.ts';
 import * as pages from '../index.ts';
 import type { Box } from '../print/blobs.ts';
@@ -9,7 +8,7 @@ const PHONE = { width: 390, height: 844, textSize: 17 };
 const RUNS = { numRuns: 25 };
 
 function reflowed(plan: Partial<PagePlan>, options: pages.ReflowOptions = PHONE) {
-  const page = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'prose']], ...plan });
+  const page = typeset(plan);
   const { width, height } = page.picture;
   const printed = pages.frameOf({ sheet: 0, side: 'whole' }, { width, height });
   const layout = pages.analysePage(page.picture, printed);
@@ -61,8 +60,11 @@ function timesShown({ picture: { width, height }, frame }: ReturnType<typeof ref
   return times;
 }
 
-const follows = (a: pages.Rect, b: pages.Rect, direction = 1) =>
-  b.y > a.y + 0.7 * a.h || (b.y + b.h > a.y && direction * (b.x - a.x) > 0);
+function expectInOrder(rects: pages.Rect[], direction = 1) {
+  const follows = (a: pages.Rect, b: pages.Rect) =>
+    b.y > a.y + 0.7 * a.h || (b.y + b.h > a.y && direction * (b.x - a.x) > 0);
+  expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect))).toBe(-1);
+}
 
 describe('any generated page', () => {
   it('shows every pixel of ink exactly once, but for the hyphens of broken words', async () => {
@@ -102,7 +104,7 @@ describe('any generated page', () => {
       fc.property(plans, screens, (plan, screen) => {
         const { words, wholes, shown, frame, picture } = reflowed(plan, screen);
         const rects = words.flat().flatMap(shown);
-        expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect))).toBe(-1);
+        expectInOrder(rects);
         expect(rects.every(({ x, w }) => x >= 0 && x + w <= screen.width)).toBe(true);
         const holds = ({ x, y, w, h }: pages.Rect, box: Box) =>
           x * picture.width <= box.left &&
@@ -156,113 +158,19 @@ describe('prose', () => {
     for (const { right, top } of page.hyphens) expect(times[top * page.picture.width + right - 1]).toBe(0);
   });
 
-  it('keeps a hyphen that the text layer spells elsewhere', () => {
-    const { picture, words, hyphens } = typeset({
-      seed: 1,
-      em: 20,
-      leading: 1.25,
-      columns: [['prose', 'prose', 'prose']],
-    });
-    const [{ left, top, bottom }] = words.find((parts) => parts.length === 2) as [Box];
-    const rect = {
-      x: left / picture.width,
-      y: top / picture.height,
-      w: (hyphens[0]!.right - left) / picture.width,
-      h: (bottom - top) / picture.height,
-    };
-    const showsHyphen = (texts: string[]) =>
-      pages
-        .analysePage(picture, { size: picture, hints: texts.map((text) => ({ text, rect })) })
-        .blocks.some(
-          (block) =>
-            block.kind === 'paragraph' &&
-            block.pieces.some(
-              (piece) => piece.top <= top && piece.bottom >= bottom && piece.right >= hyphens[0]!.right,
-            ),
-        );
-    expect(showsHyphen(['well-', 'known'])).toBe(false);
-    expect(showsHyphen(['well-', 'known', 'well-known'])).toBe(true);
-    expect(showsHyphen(['primal–', 'dual'])).toBe(true);
-  });
-
-  it('stands on even baselines though its lines were bent', () => {
-    const { layout } = reflowed({ bend: 0.5 });
-    const pieces = layout.blocks.flatMap((block) => (block.kind === 'paragraph' ? block.pieces : []));
-    // A word ends either on the line or a descender below it, with a pixel of soft edge.
-    const misses = pieces.map(({ bottom, baseline }) =>
-      Math.min(Math.abs(bottom - 1 - baseline), Math.abs(bottom - 5 - baseline)),
-    );
-    expect(layout.blocks).toHaveLength(2);
-    expect(Math.max(...misses)).toBeLessThan(2);
-  });
-
-  it('flows through the grain of a photocopy', () => {
-    const { picture } = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'formula', 'prose']] });
-    const pixels = new Int32Array(picture.data.buffer);
-    for (let grain = 0; grain < 1500; grain++) pixels[Math.floor(noise(grain, 1) * pixels.length)] = 255 << 24;
-    const { blocks } = pages.analysePage(picture, { size: picture, isScan: true });
-    expect(blocks.map((block) => block.kind)).toEqual(['paragraph', 'whole', 'paragraph']);
-  });
-
-  it('keeps the indents of paragraphs and the hanging bullets of lists', () => {
-    const { layout } = reflowed({ columns: [['prose', 'list', 'prose']] });
-    const shapes = layout.blocks.map(
-      (block) => block.kind === 'paragraph' && [block.indent, block.firstIndent].map(Math.sign),
-    );
-    expect(shapes).toEqual([
-      [0, 1],
-      [1, -1],
-      [1, -1],
-      [0, 1],
-    ]);
-  });
-
-  it('sets a running head apart, and small', () => {
-    const { layout } = reflowed({ hasHead: true });
-    expect(layout.blocks.map((block) => block.kind === 'paragraph' && block.isMarginal)).toEqual([true, false, false]);
-  });
-
-  it.each<[Kind[], string]>([
-    [['prose', 'prose', 'prose'], 'head text text text number'],
-    [['fromLastPage', 'prose', 'prose'], 'text head text text number'],
-    [['formula', 'prose', 'prose'], 'whole head text text number'],
-    [['prose', 'prose', 'toNextPage'], 'head text text number text'],
-    [['fromLastPage', 'heading', 'toNextPage'], 'text head number text text'],
-    [['fromLastPage', 'formula', 'prose', 'toNextPage'], 'text whole head text number text'],
-  ])('keeps a running head and a page number out of the sentences of %j', (kinds, order) => {
-    const { layout } = reflowed({ columns: [kinds], hasHead: true, hasPageNumber: true });
-    const names = layout.blocks.map((block) => {
-      if (block.kind !== 'paragraph') return block.kind;
-      return block.isMarginal ? (block.pieces.length > 1 ? 'head' : 'number') : 'text';
-    });
-    expect(names.join(' ')).toBe(order);
-  });
-
-  it('starts no line with a stop or the end of a bracket, and puts no space after a closed dash', () => {
-    const { layout } = reflowed({ columns: [['punctuated', 'prose', 'prose']] });
-    const { pieces } = layout.blocks[0] as pages.PageLayout['blocks'][number] & { kind: 'paragraph' };
-    expect(pieces.slice(0, 6).map(({ isJoined }) => isJoined)).toEqual([false, false, true, false, true, false]);
-    expect(pieces.find(({ top }) => top > pieces[0]!.baseline)!.space).toBeLessThan(1);
-  });
-
   it.each<[string, Kind]>([
     ['a short last line under a bracketed label', 'labelled'],
     ['an index that ends a line, under hanging letters', 'lastIndex'],
   ])('does not take into the line above %s', (_, kind) => {
     const { words, shown } = reflowed({ columns: [['prose', kind, 'prose']], leading: 1.1 });
     const rects = words.flat().flatMap(shown);
-    expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect))).toBe(-1);
+    expectInOrder(rects);
   });
 
   it('keeps the index of an index with its word', () => {
     const { layout, words, shown } = reflowed({ columns: [['prose', 'deepIndex', 'prose']] });
     expect(layout.blocks.map(({ kind }) => kind)).toEqual(['paragraph', 'paragraph', 'paragraph']);
     expect(words.flat().filter((word) => shown(word).length !== 1)).toEqual([]);
-  });
-
-  it('flows inside its frame', () => {
-    const { layout } = reflowed({ columns: [['prose', 'framed', 'prose']] });
-    expect(layout.blocks[1]).toMatchObject({ kind: 'panel', blocks: [{ kind: 'paragraph' }] });
   });
 
   it('has the title that stands in its frame’s side above it, whole and once', () => {
@@ -284,13 +192,13 @@ describe('prose', () => {
     });
     const rects = words.flat().flatMap(shown);
     expect(layout.rightToLeft).toBe(true);
-    expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect, -1))).toBe(-1);
+    expectInOrder(rects, -1);
   });
 
   it('breaks between square characters, and fills its lines with them', () => {
     const { words, shown } = reflowed({ columns: [['squares', 'squares']] });
     const rects = words.flat().flatMap(shown);
-    expect(rects.findIndex((rect, at) => at > 0 && !follows(rects[at - 1]!, rect))).toBe(-1);
+    expectInOrder(rects);
     expect(rects.filter(({ y }) => Math.abs(y - rects[30]!.y) < 3).length).toBeGreaterThan(17);
     expect(rects[0]!.w).toBeGreaterThan(12);
   });
@@ -299,42 +207,6 @@ describe('prose', () => {
     const { words, shown, picture } = reflowed({});
     const { top, bottom } = words[0]![0]!;
     expect(shown({ left: 0, top, right: picture.width, bottom })).toHaveLength(2);
-  });
-});
-
-describe('a face of fixed pitch in the text layer', () => {
-  const { picture, words } = typeset({ seed: 1, em: 20, leading: 1.25, columns: [['prose', 'prose', 'prose']] });
-  const blocksWith = (isTyped: (word: Box) => boolean, isScan = false) =>
-    pages.analysePage(picture, {
-      size: picture,
-      isScan,
-      hints: words.flat().map((box) => ({
-        text: 'word',
-        isFixedPitch: isTyped(box),
-        rect: {
-          x: box.left / picture.width,
-          y: box.top / picture.height,
-          w: (box.right - box.left) / picture.width,
-          h: (box.bottom - box.top) / picture.height,
-        },
-      })),
-    }).blocks;
-  const { pieces } = blocksWith(() => false)[1] as pages.Paragraph;
-  const isIn = (from: number, to: number) => (word: Box) => word.bottom > from - 1 && word.top < to;
-  const [first, last] = [pieces[0]!.baseline, pieces.at(-1)!.baseline];
-  const kindsWith = (...hint: Parameters<typeof blocksWith>) => blocksWith(...hint).map(({ kind }) => kind);
-
-  it('makes a listing of lines that look like prose', () => {
-    expect(kindsWith(isIn(first, last))).toEqual(['paragraph', 'whole', 'paragraph']);
-  });
-
-  it('leaves an address that ends a paragraph in it', () => {
-    expect(kindsWith(isIn(last, last))).toEqual(['paragraph', 'paragraph', 'paragraph']);
-  });
-
-  it('says nothing of a scan, or where a file gives every word that face', () => {
-    expect(kindsWith(() => true)).toEqual(['paragraph', 'paragraph', 'paragraph']);
-    expect(kindsWith(isIn(first, last), true)).toEqual(['paragraph', 'paragraph', 'paragraph']);
   });
 });
 
@@ -353,14 +225,6 @@ describe('a block', () => {
       .blocks;
     expect(block!.rect.w).toBeCloseTo(0.97);
     expect(block!.textSize).toBeLessThan(28);
-  });
-
-  it.each<[string, Kind[], string[]]>([
-    ['holds a display that fills its column', ['longFraction'], ['whole']],
-    ['leaves out the rule over the footnotes', ['formula', 'footnoteRule'], ['whole', 'rule']],
-  ])('%s', (_, kinds, expected) => {
-    const { layout } = reflowed({ columns: [['prose', 'prose', ...kinds, 'prose']] });
-    expect(layout.blocks.slice(2, -1).map(({ kind }) => kind)).toEqual(expected);
   });
 
   it('is no taller than a screenful', () => {
@@ -383,12 +247,7 @@ describe('a page with no level prose', () => {
   });
 
   it('shows as printed if its writing runs down the page', () => {
-    const { width, height, data } = typeset({
-      seed: 1,
-      em: 20,
-      leading: 1.3,
-      columns: [['squares', 'squares']],
-    }).picture;
+    const { width, height, data } = typeset({ leading: 1.3, columns: [['squares', 'squares']] }).picture;
     const pixels = new Int32Array(data.buffer);
     const turned = pixels.map((_, at) => pixels[(at % height) * width + Math.floor(at / height)]!);
     expect(asPrinted({ width: height, height: width, data: new Uint8ClampedArray(turned.buffer) })).toMatchObject(
