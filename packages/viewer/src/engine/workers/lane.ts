@@ -1,7 +1,7 @@
-import type { Rect, Size } from '@reader/pages';
 import { expose, type Remote, wrap } from 'comlink';
 import { ViewerFailure } from '../../protocol/failure.ts';
-import { bitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
+import { Renewal } from './renewal.ts';
+import { closeBitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
 
 /** How long a busy worker may stay silent before it counts as hung. */
 export interface Patience {
@@ -12,10 +12,6 @@ export interface Patience {
 const USUAL_PATIENCE: Patience = { seconds: 60, failure: new ViewerFailure('too-slow', 'It took over a minute') };
 /** A page that was scrolled past holds up those behind it for no longer than this. */
 const UNWANTED_SECONDS = 4;
-/** With no job for this long, the reader has stopped turning. */
-const REST_MS = 100;
-/** When pages are left as soon as they show, a worker is never idle after painting one. */
-const JOBS_OF_GRACE = 6;
 
 interface Job {
   task: string;
@@ -25,39 +21,26 @@ interface Job {
   finish(outcome: Outcome): void;
 }
 
-type JobKind = 'page' | 'tile' | 'other';
-type Repeat = (signal: AbortSignal) => Promise<unknown>;
-
-/** Tiles add little to a worker's heap. After them, or before a page is painted, a new worker would decode it again. */
-function kindOf(params: unknown): JobKind {
-  const { tile, size } = (params ?? {}) as { tile?: Rect; size?: Size };
-  if (!tile || !size) return 'other';
-  return tile.w < size.width ? 'tile' : 'page';
-}
-
-const closeBitmapsIn = (result: unknown): void => bitmapsIn(result).forEach((bitmap) => bitmap.close());
-
 export type StartWorker = () => Promise<Worker>;
 
 /** One worker, started when it is first needed and replaced when it dies or hangs. */
 export class Lane<Work extends Tasks> {
   readonly #start: StartWorker;
   readonly #page: PageSide;
-  readonly #lifetime: number;
+  readonly #renewal: Renewal;
   readonly #jobs = new Map<number, Job>();
   #current: Promise<{ worker: Worker; remote: Remote<WorkerSide> }> | null = null;
-  /** The page that the worker has painted since it was last idle. */
-  #repaint: Repeat | null = null;
-  #warmUp: AbortController | undefined;
   #nextId = 0;
   #reads = 0;
-  #finished = 0;
   #silentSeconds = 0;
   #watch: ReturnType<typeof setInterval> | undefined;
 
-  /** After `lifetime` jobs, tiles aside, a worker is exchanged, best after painting a page, which gives back all its memory. */
+  /** The worker is exchanged after about `lifetime` jobs. */
   constructor(start: StartWorker, page: PageSide, lifetime = Infinity) {
-    this.#lifetime = lifetime;
+    this.#renewal = new Renewal(lifetime, () => {
+      this.#terminate();
+      (this.#current = this.#connect()).catch(() => {});
+    });
     this.#start = start;
     this.#page = page;
   }
@@ -79,7 +62,7 @@ export class Lane<Work extends Tasks> {
   ): Promise<Awaited<ReturnType<Work[Name]>>> {
     return new Promise((resolve, reject) => {
       if (signal.aborted) return reject(new ViewerFailure('cancelled'));
-      if (signal !== this.#warmUp?.signal) this.#warmUp?.abort();
+      this.#renewal.jobBegan(signal);
       const id = this.#nextId++;
       const cancel = (): void => {
         reject(new ViewerFailure('cancelled'));
@@ -88,7 +71,8 @@ export class Lane<Work extends Tasks> {
       const finish = (outcome: Outcome): void => {
         this.#jobs.delete(id);
         signal.removeEventListener('abort', cancel);
-        this.#age(kindOf(params), 'code' in outcome ? null : (again) => this.run(task, params, again));
+        this.#renewal.jobEnded(params, 'code' in outcome ? null : (again) => this.run(task, params, again));
+        if (this.#jobs.size === 0) this.#renewal.fellIdle();
         if ('code' in outcome) reject(new ViewerFailure(outcome.code, outcome.message));
         else if (signal.aborted) closeBitmapsIn(outcome.result);
         else resolve(outcome.result as Awaited<ReturnType<Work[Name]>>);
@@ -103,12 +87,12 @@ export class Lane<Work extends Tasks> {
 
   /** Counts the worker's lifetime from now. */
   prolong(): void {
-    this.#finished = 0;
+    this.#renewal.countFromNow();
   }
 
   /** Ends the worker and its jobs. The next job starts another. */
   stop(): void {
-    this.#warmUp?.abort();
+    this.#renewal.cancelWarmUp();
     this.#terminate();
     for (const job of this.#jobs.values()) job.finish(new ViewerFailure('cancelled'));
   }
@@ -167,26 +151,10 @@ export class Lane<Work extends Tasks> {
     });
   }
 
-  #age(kind: JobKind, repeat: Repeat | null): void {
-    if (kind !== 'tile') this.#finished++;
-    if (kind !== 'other') this.#repaint = kind === 'page' ? repeat : null;
-    if (this.#jobs.size > 0) return;
-    if (this.#finished >= this.#lifetime + (this.#repaint ? 0 : JOBS_OF_GRACE)) this.#renew(this.#repaint);
-    this.#repaint = null;
-  }
-
-  /** At rest the new worker paints the last page again, so that the next job finds the book open and the code compiled. */
-  #renew(repaint: Repeat | null): void {
-    this.#terminate();
-    (this.#current = this.#connect()).catch(() => {});
-    const { signal } = (this.#warmUp = new AbortController());
-    setTimeout(() => void repaint?.(signal).then(closeBitmapsIn, () => {}), REST_MS);
-  }
-
   #terminate(): void {
     this.#current?.then(({ worker }) => worker.terminate()).catch(() => {});
     this.#current = null;
     this.#silentSeconds = 0;
-    this.#finished = 0;
+    this.#renewal.countFromNow();
   }
 }

@@ -21,3 +21,5 @@ export interface PageSide {
 /** The bitmaps in a task's result: they are moved between threads, not copied, and closed if no one wants them. */
 export const bitmapsIn = (result: unknown): ImageBitmap[] =>
   [result].flat().filter((item) => item instanceof ImageBitmap);
+
+export const closeBitmapsIn = (result: unknown): void => bitmapsIn(result).forEach((bitmap) => bitmap.close());
