@@ -4,7 +4,7 @@ import { bitmapOf, contextOf } from '../../paint/canvas.ts';
 import type { Drawing, DrawnPicture } from '../document.ts';
 import { finishUnlessCancelled } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
-import { giveBack, takeCanvas } from './spare-canvases.ts';
+import { giveBack, takeCanvas } from './spare-canvas.ts';
 
 const BAND_PIXELS = 60_000;
 

@@ -9,7 +9,7 @@ import type { InterpretedPage } from './interpret.ts';
 import type { PdfPlatform } from './platform.ts';
 import type { ReopeningPdf } from './reopening.ts';
 import { hasLostEveryImage, isScan, mayShowScannedPaper } from './scanned.ts';
-import { keepSpares } from './spare-canvases.ts';
+import { keepSpareCanvas } from './spare-canvas.ts';
 import { substituteFont } from './substitute-fonts.ts';
 
 type PdfDrawing = Required<Pick<BookDocument, 'draw' | 'overview' | 'isScan' | 'isClean' | 'trim' | 'close'>>;
@@ -44,7 +44,7 @@ export function createPdfDrawing(pdf: ReopeningPdf, platform: PdfPlatform, drawB
   ): Promise<DrawnPicture> {
     const { sheet, size, region } = drawing;
     const part = partOf(drawing);
-    keepSpares(page.count < HEAVY_INSTRUCTIONS && !isScan(page));
+    keepSpareCanvas(page.count < HEAVY_INSTRUCTIONS && !isScan(page));
     return images.withDecoded(page, size, part, async () => {
       if (!mayShowScannedPaper(page)) clean.add(sheet);
       const cover = page.objects.get(page.covering?.id ?? '');

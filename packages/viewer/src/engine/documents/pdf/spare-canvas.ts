@@ -37,7 +37,7 @@ export function giveBack(canvas: OffscreenCanvas): void {
 }
 
 /** A heavy page needs the memory, and its canvas is a small part of its time. */
-export function keepSpares(isWanted: boolean): void {
+export function keepSpareCanvas(isWanted: boolean): void {
   allowedPixels = isWanted ? MOST_PIXELS : 0;
   if (isWanted || !spare) return;
   empty(spare);
