@@ -19,7 +19,7 @@ export class Navigation {
   splitAt: PlaceDestination | null = null;
   private readonly shown: ShownBook;
   /** Steps that wait until the page's print has been found, so that they pass over none. */
-  private waitingSteps = 0;
+  private waiting = { steps: 0, isSwipe: false };
   private aimedWith = '';
 
   constructor(shown: ShownBook) {
@@ -59,12 +59,12 @@ export class Navigation {
     this.shown.render();
   }
 
-  turn(by: 1 | -1): void {
+  turn(by: 1 | -1, isSwipe = false): void {
     const { scene, stepper } = this.shown;
     const { origin } = this;
     this.shown.overlays.selection.clear();
-    if (!this.isReadyToStep) return void (this.waitingSteps += by);
-    const step = stepper.peek(scene, origin, by);
+    if (!this.isReadyToStep) return void (this.waiting = { steps: this.waiting.steps + by, isSwipe });
+    const step = stepper.peek(scene, origin, by, isSwipe);
     if (!step) return;
     stepper.take(scene, origin, by, step);
     this.shown.mover.step(by, step.camera);
@@ -78,7 +78,7 @@ export class Navigation {
     this.turn(by);
     return () => {
       if (frames !== this.shown.frames) return;
-      this.waitingSteps = 0;
+      this.waiting.steps = 0;
       this.shown.mover.jump(origin.camera);
       this.readerMoved(origin.destination);
       this.shown.render();
@@ -95,8 +95,9 @@ export class Navigation {
     const steps = { onward: this.swipeStep(1), back: this.swipeStep(-1) };
     const by = mover.release(velocity);
     if (wasPinching) stepper.zoomedTo(mover.camera.zoom);
-    if (by !== 0) {
-      const step = (by > 0 ? steps.onward : steps.back)!;
+    const step = by > 0 ? steps.onward : steps.back;
+    if (by !== 0 && !this.isReadyToStep) this.turn(by, true);
+    else if (by !== 0 && step) {
       stepper.take(scene, origin, by, step);
       overlays.selection.clear();
       this.readerMoved(step.destination);
@@ -141,7 +142,7 @@ export class Navigation {
     const { camera } = this.shown.mover;
     const page = Math.min(Math.floor(camera.page), this.shown.scene.pageCount - 1);
     this.destination = destination;
-    this.waitingSteps = 0;
+    this.waiting.steps = 0;
     this.shown.stepper.forget();
     this.shown.mover.jump(this.cameraFor(destination, { ...camera, page, zoom: clamp(zoom, 1, MAX_ZOOM) }));
     this.aimedWith = this.knowledgeOf(destination);
@@ -158,10 +159,10 @@ export class Navigation {
     mover.correct(destination && known !== this.aimedWith ? this.cameraFor(destination) : mover.camera);
     this.aimedWith = known;
     this.leaveBlankHalf();
-    while (this.waitingSteps !== 0 && this.isReadyToStep) {
-      const by = this.waitingSteps > 0 ? 1 : -1;
-      this.waitingSteps -= by;
-      this.turn(by);
+    while (this.waiting.steps !== 0 && this.isReadyToStep) {
+      const by = this.waiting.steps > 0 ? 1 : -1;
+      this.waiting.steps -= by;
+      this.turn(by, this.waiting.isSwipe);
     }
   }
 

@@ -145,7 +145,7 @@ export class CameraMover {
     this.pinchCentre = centre;
   }
 
-  /** Gives the way in which the drag has stepped, if it has. */
+  /** Gives the way in which the drag asked to step, if it did. */
   release(velocity: Point): 1 | 0 | -1 {
     const scene = this.context.scene();
     const { drag, pinchCentre, camera } = this;
@@ -159,7 +159,7 @@ export class CameraMover {
     else if (by !== 0 && to) this.step(by, to);
     else if (drag?.isStretching) this.glide(camera);
     else if (drag) this.fling({ x: drag.isRailed ? 0 : velocity.x, y: velocity.y });
-    return to ? by : 0;
+    return by;
   }
 
   private heldState(): DrawState {
