@@ -43,9 +43,10 @@ export function createViewerClient(host: ViewerHost): ViewerClient {
   let heartbeat: ReturnType<typeof setInterval> | undefined;
 
   function send(message: ToViewer): void {
-    // A browser copies many small objects far more slowly than their JSON, so only bytes go as they are.
-    const isBinary = page?.encoding === 'binary' && message.kind === 'bytes';
-    if (page?.encoding) page.send(isBinary ? message : JSON.stringify(message));
+    // A browser copies many small objects far more slowly than their JSON, so only bytes and text go as they are.
+    const isText = message.kind === 'reply' && 'result' in message.reply && typeof message.reply.result === 'string';
+    const goesAsItIs = page?.encoding === 'binary' && (message.kind === 'bytes' || isText);
+    if (page?.encoding) page.send(goesAsItIs ? message : JSON.stringify(message));
   }
 
   function sendCall(id: number, { name, params }: Pending): void {

@@ -40,7 +40,7 @@ export type FromViewer = z.infer<typeof fromViewer>;
 
 export type ReadAnswer = { bytes: EncodedBytes } | { error: string };
 
-/** Sent as JSON text, but for bytes where the encoding is binary. */
+/** Sent as JSON text, but for bytes and a reply of text where the encoding is binary. */
 export type ToViewer =
   | { kind: 'call'; id: number; name: string; params: unknown }
   | { kind: 'abort'; id: number }
