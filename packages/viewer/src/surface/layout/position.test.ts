@@ -85,10 +85,10 @@ test('a jump reports the page or the place that was asked for', () => {
   expect(goTo({ page: 999 }).page).toBe(23);
 });
 
-test('between drawing tools a place is in view, and so is the head of its page if that is near', () => {
+test('between drawing tools a place is in view, and so is the head of its page if that is near', async () => {
   const { frames, scene: book } = setUp('off');
   const covered = { top: 60, bottom: 140 };
-  fc.assert(
+  await fc.assert(
     fc.property(between(480, 900), fc.boolean(), between(0, 0.99), (height, continuous, y) => {
       const scene = { ...book, viewport: { width: 320, height }, continuous, covered };
       const destination = { place: { sheet: 3, x: 0.2, y } };
