@@ -1,6 +1,13 @@
+/** A page asks for thousands of quantiles of a line's letters, and a new buffer costs more than sorting so few. */
+const forSorting = new Float64Array(256);
+
 /** The value that `share` of `values` lie below. */
-export const quantile = (values: ArrayLike<number>, share: number): number =>
-  new Float64Array(values).sort()[Math.min(values.length - 1, Math.floor(share * values.length))] ?? 0;
+export function quantile(values: ArrayLike<number>, share: number): number {
+  const { length } = values;
+  const copy = length <= forSorting.length ? forSorting.subarray(0, length) : new Float64Array(length);
+  copy.set(values);
+  return copy.sort()[Math.min(length - 1, Math.floor(share * length))] ?? 0;
+}
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

@@ -24,11 +24,16 @@ export const enclosing = (boxes: readonly Box[]): Box =>
     bottom: Math.max(all.bottom, box.bottom),
   }));
 
+/** Makes every set pixel 1, so that `indexOf` finds it, and counts them. */
+function setToOnes(mask: Uint8Array): number {
+  let count = 0;
+  for (let at = 0; at < mask.length; at++) count += mask[at] = (mask[at]! + 255) >> 8;
+  return count;
+}
+
 export function blobsOf(mask: Uint8Array, { width }: Size): Blob[] {
   const waiting = mask.slice();
-  let count = 0;
-  for (let at = 0; at < waiting.length; at++) if (waiting[at]) count++;
-  const found = new Int32Array(count);
+  const found = new Int32Array(setToOnes(waiting));
   const seeds: number[] = [];
   const blobs: Blob[] = [];
   let end = 0;
@@ -56,8 +61,7 @@ export function blobsOf(mask: Uint8Array, { width }: Size): Blob[] {
     }
   }
 
-  for (let seed = 0; end < count; seed++) {
-    if (!waiting[seed]) continue;
+  for (let seed = waiting.indexOf(1); seed >= 0; seed = waiting.indexOf(1, seed)) {
     const start = end;
     const box = { left: width, top: (seed / width) | 0, right: 0, bottom: 0 };
     for (let next: number | undefined = seed; next !== undefined; next = seeds.pop())

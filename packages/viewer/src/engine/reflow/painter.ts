@@ -29,20 +29,23 @@ function layRow(
 function lay(drawn: Picture, region: Rect, { from, to, holes }: Copy, tile: Picture, paper: number): void {
   const [source, target] = [pixelsOf(drawn), pixelsOf(tile)];
   const step = Math.floor((from.w << 12) / to.w);
+  const fromTheLeft = [...holes].sort((a, b) => a.x - b.x);
+  function layBetween(row: number, y: number, left: number, right: number): void {
+    const first = Math.max(0, to.x + Math.round(((left - from.x) * to.w) / from.w));
+    const last = Math.min(tile.width, to.x + Math.round(((right - from.x) * to.w) / from.w));
+    const start = (row - region.y) * drawn.width + from.x - region.x + (((first - to.x) * step) >> 12);
+    // Rectangles elsewhere hold fractions, so these arrive as floats, which would slow the loop.
+    layRow(source, start | 0, step | 0, target, (y * tile.width + first) | 0, (y * tile.width + last) | 0, paper);
+  }
   for (let y = Math.max(0, to.y); y < Math.min(tile.height, to.y + to.h); y++) {
     const row = from.y + Math.floor(((y - to.y + 0.5) * from.h) / to.h);
-    const layBetween = (left: number, right: number): void => {
-      const first = Math.max(0, to.x + Math.round(((left - from.x) * to.w) / from.w));
-      const last = Math.min(tile.width, to.x + Math.round(((right - from.x) * to.w) / from.w));
-      const start = (row - region.y) * drawn.width + from.x - region.x + (((first - to.x) * step) >> 12);
-      layRow(source, start, step, target, y * tile.width + first, y * tile.width + last, paper);
-    };
     let left = from.x;
-    for (const hole of holes.filter((any) => row >= any.y && row < any.y + any.h).sort((a, b) => a.x - b.x)) {
-      layBetween(left, Math.min(hole.x, from.x + from.w));
+    for (const hole of fromTheLeft) {
+      if (row < hole.y || row >= hole.y + hole.h) continue;
+      layBetween(row, y, left, Math.min(hole.x, from.x + from.w));
       left = Math.max(left, hole.x + hole.w);
     }
-    layBetween(left, from.x + from.w);
+    layBetween(row, y, left, from.x + from.w);
   }
 }
 
