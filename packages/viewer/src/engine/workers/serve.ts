@@ -3,6 +3,9 @@ import { type Endpoint, expose, transfer, wrap } from 'comlink';
 import { ViewerFailure } from '../../protocol/failure.ts';
 import { bitmapsIn, type Outcome, type PageSide, type Tasks, type WorkerSide } from './wire.ts';
 
+/** A WebKit worker that waits only for WebAssembly to compile, ours or pdf.js's, may sleep until some event wakes it. */
+const WAKE_MS = 25;
+
 const remote = wrap<PageSide>(self as Endpoint);
 
 function unreadable(error: Error): never {
@@ -28,12 +31,14 @@ export function serve(tasks: Tasks): void {
     async run(id, task, params) {
       const controller = new AbortController();
       running.set(id, controller);
+      const waking = setInterval(() => {}, WAKE_MS);
       try {
         const result = await tasks[task]!(params as never, controller.signal);
         return transfer({ result }, bitmapsIn(result));
       } catch (error) {
         return outcomeOf(error);
       } finally {
+        clearInterval(waking);
         running.delete(id);
       }
     },
