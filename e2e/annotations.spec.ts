@@ -12,6 +12,7 @@ import {
   noteText,
   startDrawing,
 } from './support/annotations.ts';
+import { fakeClockOf } from './support/clock.ts';
 import { killAndRestart } from './support/kill.ts';
 import { importBooks, openBook } from './support/library.ts';
 import {
@@ -183,16 +184,17 @@ test('killing the app during drawing loses no finished stroke and no note', asyn
 
 test('the hub filters, edits, exports and deletes across books', async ({ page }) => {
   const text = String.raw`Ряд α 積分 ∑ <b>{\par}</b>`;
+  const clock = await fakeClockOf(page);
   await importBooks(page, [SAMPLES.pdf, SAMPLES.djvu]);
   await openBook(page, 'Sums, Slopes and Areas (DjVu)');
   await expectReading(page);
   await uncrop(page);
   await goToPage(page, 3);
   const bar = await selectAt(page, 3, ON_WORDS);
-  await page.clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
+  await clock.setFixedTime(Date.now() - 40 * 24 * 60 * 60 * 1000);
   await button(bar, 'Scrap').click();
   await leaveReader(page);
-  await page.clock.setSystemTime(Date.now());
+  await clock.setSystemTime(Date.now());
   await openBook(page, 'Sums, Slopes and Areas');
   await expectReading(page);
   await uncrop(page);

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
 import { addNote, drawLine, exportAs, hubCards, inkPaths, startDrawing } from './support/annotations.ts';
+import { fakeClockOf } from './support/clock.ts';
 import { bookMenu, importBooks } from './support/library.ts';
 import {
   button,
@@ -112,7 +113,8 @@ test('a pinch leaves no dot, a stroke runs on to the next page, and a palm cuts 
 });
 
 test('the hub searches, follows midnight and a deleted book', async ({ page }) => {
-  await page.clock.setSystemTime(new Date(2027, 0, 6, 12));
+  const clock = await fakeClockOf(page);
+  await clock.setSystemTime(new Date(2027, 0, 6, 12));
   await readBook(page, SAMPLES.pdf);
   await goToPage(page, 3);
   await addNote(page, 3, 'Ёмкость и Poincaré [1]', { x: 0.4, y: 0.3 });
@@ -136,7 +138,7 @@ test('the hub searches, follows midnight and a deleted book', async ({ page }) =
   await page.getByRole('combobox', { name: 'Book' }).selectOption({ index: 1 });
   await closeSheet(page);
   await expect(hubCards(page)).toHaveCount(2);
-  await page.clock.setSystemTime(new Date(2027, 0, 7, 0, 1));
+  await clock.setSystemTime(new Date(2027, 0, 7, 0, 1));
   await expect(page.getByText('No annotations match')).toBeVisible();
 
   await button(page, 'Filters').click();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { SAMPLES } from '../tools/paths.ts';
 import { addNote, editNote, hubCards, noteBadge } from './support/annotations.ts';
+import { fakeClockOf } from './support/clock.ts';
 import { killAndRestart } from './support/kill.ts';
 import { bookMenu, expectShelf, importBooks, shelfBook } from './support/library.ts';
 import { button } from './support/reader.ts';
@@ -111,7 +112,8 @@ test('an app that is killed during a push or a pull loses nothing, and doubles n
 });
 
 test('a slow or refused sync says so, and its records go with the next', async ({ page, other }) => {
-  await page.clock.install();
+  const clock = await fakeClockOf(page);
+  await clock.install();
   const secret = await signIn(page);
   await openTab(page, 'Library');
   await importBooks(page, [SAMPLES.pdf]);
@@ -119,7 +121,7 @@ test('a slow or refused sync says so, and its records go with the next', async (
 
   await page.route('**/sync/push', () => {});
   await Promise.all([page.waitForRequest('**/sync/push'), button(page, 'Sync now').click()]);
-  await page.clock.fastForward(15_000);
+  await clock.fastForward(15_000);
   await expect(syncSwitch(page)).toContainText('Last sync failed. The server took too long to answer.');
 
   await page.route('**/sync/push', (route) => route.fulfill({ status: 401 }));
